@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function inspectAudit(): Promise<object> {
+  return Promise.reject(new Error('Not implemented'));
+}

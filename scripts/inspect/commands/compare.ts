@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function inspectCompare(): Promise<object> {
+  return Promise.reject(new Error('Not implemented'));
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function inspectQuantities(): Promise<object> {
+  return Promise.reject(new Error('Not implemented'));
+}

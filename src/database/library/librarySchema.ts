@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const LIBRARY_SCHEMA = '';

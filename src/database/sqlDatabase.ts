@@ -1,0 +1,16 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's async API that the DAOs use. Scripts and tests back it with sql.js. */
+export interface SqlDatabase {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, params: SqlValue[]): Promise<Row | null>;
+}
+
+export interface Databases {
+  /** What the user made. It changes only through numbered migrations. */
+  user: SqlDatabase;
+  /** Parsed tables, which are rebuilt from the app's copy of a model when stale. */
+  cache: SqlDatabase;
+}

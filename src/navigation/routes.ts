@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EntitySet } from '../database/entity-set/entitySet';
+
+interface ModelParams {
+  modelId: string;
+}
+
+export type ModelTabParams = {
+  Overview: undefined;
+  Tree: undefined;
+  Entities: undefined;
+  Viewer: undefined;
+  More: undefined;
+};
+
+export type RootStackParams = {
+  Library: undefined;
+  Settings: undefined;
+  ModelTabs: ModelParams & Partial<NavigatorScreenParams<ModelTabParams>>;
+  ElementList: { title: string; entitySet: EntitySet };
+  ElementDetail: ModelParams & { entityId: number };
+  RecordList: ModelParams & { className: string };
+  RecordDetail: ModelParams & { recordId: number };
+  Query: ModelParams;
+  Quantities: ModelParams;
+  Audit: ModelParams;
+  AuditFaults: ModelParams & { check: string };
+  Export: ModelParams & { title?: string; entitySet?: EntitySet };
+  Compare: { modelAId?: string };
+  Comparison: { comparisonId: string };
+  ComparisonView: { comparisonId: string; layout: 'overlay' | 'split'; guid?: string };
+  Ids: ModelParams;
+  IdsRun: { runId: string };
+  IdsSpecification: { runId: string; specificationIndex: number };
+  Notes: ModelParams;
+  NoteDetail: ModelParams & { noteId: string };
+  NoteEditor: ModelParams & { noteId?: string };
+  ScanRoom: undefined;
+  SketchRoom: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;

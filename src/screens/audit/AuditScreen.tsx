@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AuditScreen(): null {
+  return null;
+}

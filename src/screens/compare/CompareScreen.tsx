@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CompareScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ComparisonScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ComparisonViewScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ElementDetailScreen(): null {
+  return null;
+}

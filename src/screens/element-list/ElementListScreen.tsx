@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ElementListScreen(): null {
+  return null;
+}

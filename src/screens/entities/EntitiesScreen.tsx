@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function EntitiesScreen(): null {
+  return null;
+}

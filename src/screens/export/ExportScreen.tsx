@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ExportScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function IdsRunScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function IdsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function IdsSpecificationScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function LibraryScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function NoteDetailScreen(): null {
+  return null;
+}

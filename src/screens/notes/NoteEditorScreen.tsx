@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function NoteEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function NotesScreen(): null {
+  return null;
+}

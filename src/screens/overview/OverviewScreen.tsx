@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function OverviewScreen(): null {
+  return null;
+}

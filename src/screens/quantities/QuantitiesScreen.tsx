@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function QuantitiesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function QueryScreen(): null {
+  return null;
+}

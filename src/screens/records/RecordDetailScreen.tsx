@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RecordDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RecordListScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ScanRoomScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function TreeScreen(): null {
+  return null;
+}
