@@ -1,0 +1,17 @@
+import type { Databases } from '../database/sqlDatabase';
+import type { DepthScanner } from './depthScanner';
+import type { EngineHost } from './engine/engineHost';
+import type { FilePicker, FileSharing, IncomingFiles } from './fileExchange';
+import type { ArchiveExtractor, FileStorage } from './fileStorage';
+
+/** Everything that differs by platform. Each entry point passes its own set to `App`. */
+export interface AppServices {
+  files: FileStorage;
+  archives: ArchiveExtractor;
+  engine: EngineHost;
+  databases: Databases;
+  filePicker: FilePicker;
+  incomingFiles: IncomingFiles;
+  sharing: FileSharing;
+  depthScanner: DepthScanner | null;
+}

@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+export interface SizeWarning {
+  name: string;
+  sizeBytes: number;
+  /** `true` parses the model, and `false` leaves it pending. Either closes the warning. */
+  respond(shouldContinue: boolean): void;
+}
+
+export const useSizeWarningStore = create<{ warning: SizeWarning | null }>(() => ({
+  warning: null,
+}));
+
+/** Shows the warning, and resolves to the user's answer, or to `false` when `signal` aborts. */
+export function confirmLargeModel(
+  name: string,
+  sizeBytes: number,
+  signal: AbortSignal,
+): Promise<boolean> {
+  return new Promise((resolve) => {
+    const decline = (): void => respond(false);
+    function respond(shouldContinue: boolean): void {
+      signal.removeEventListener('abort', decline);
+      useSizeWarningStore.setState({ warning: null });
+      resolve(shouldContinue);
+    }
+    signal.addEventListener('abort', decline);
+    useSizeWarningStore.setState({ warning: { name, sizeBytes, respond } });
+  });
+}
