@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export const modelJobs = {};
+import { openModel } from './openModel';
+
+export const modelJobs = { openModel };
