@@ -1,0 +1,109 @@
+import { isMirroring, transformPositions, type Transform } from './transform';
+
+/**
+ * A polygon mesh in the file's length unit. A face is a planar outer loop, counter-clockwise seen
+ * from outside, followed by its holes. Faces stay polygons until they are drawn, so cuts and edge
+ * detection never see a triangulation's diagonals.
+ */
+export class Mesh {
+  /** x, y and z of each vertex. Coincident vertices are welded later, so builders may repeat them. */
+  positions: number[] = [];
+  /** The vertex index of each corner of each loop. */
+  readonly corners: number[] = [];
+  /** Loop `n` spans `corners` from `loopStarts[n]` to `loopStarts[n + 1]`. */
+  readonly loopStarts: number[] = [0];
+  /** Face `n` spans the loops from `faceStarts[n]` to `faceStarts[n + 1]`. */
+  readonly faceStarts: number[] = [0];
+  /** Packed colours by face index. A face without an entry takes its item's colour. */
+  faceColors: (number | undefined)[] | null = null;
+  /** True when every shallow angle between faces comes from faceting a curved surface. */
+  isSmooth = false;
+
+  get vertexCount(): number {
+    return this.positions.length / 3;
+  }
+
+  get faceCount(): number {
+    return this.faceStarts.length - 1;
+  }
+
+  /** Returns the new vertex's index. */
+  addVertex(x: number, y: number, z: number): number {
+    return this.positions.push(x, y, z) / 3 - 1;
+  }
+
+  addTriangle(a: number, b: number, c: number): void {
+    this.corners.push(a, b, c);
+    this.endLoop();
+    this.endFace();
+  }
+
+  addQuad(a: number, b: number, c: number, d: number): void {
+    this.corners.push(a, b, c, d);
+    this.endLoop();
+    this.endFace();
+  }
+
+  /** Each of `holes` must wind opposite to `outer`; `orientHoles` ensures that. */
+  addFace(outer: readonly number[], holes?: readonly (readonly number[])[]): void {
+    this.addLoop(outer);
+    if (holes) for (const hole of holes) this.addLoop(hole);
+    this.endFace();
+  }
+
+  /** Colours the faces from `firstFaceIndex` to the last one. */
+  colorFacesFrom(firstFaceIndex: number, color: number | undefined): void {
+    if (color === undefined) return;
+    this.faceColors ??= [];
+    for (let face = firstFaceIndex; face < this.faceCount; face++) this.faceColors[face] = color;
+  }
+
+  addMesh(other: Mesh): void {
+    const { vertexCount, faceCount } = this;
+    const cornerCount = this.corners.length;
+    const loopCount = this.loopStarts.length - 1;
+    for (const coordinate of other.positions) this.positions.push(coordinate);
+    for (const vertex of other.corners) this.corners.push(vertexCount + vertex);
+    for (const start of other.loopStarts.slice(1)) this.loopStarts.push(cornerCount + start);
+    for (const start of other.faceStarts.slice(1)) this.faceStarts.push(loopCount + start);
+    other.faceColors?.forEach((color, face) => {
+      (this.faceColors ??= [])[faceCount + face] = color;
+    });
+    this.isSmooth ||= other.isSmooth;
+  }
+
+  /** Transforms in place. Faces still point outward after a mirroring `transform`. */
+  applyTransform(transform: Transform): this {
+    transformPositions(this.positions, transform);
+    return isMirroring(transform) ? this.reverseFaces() : this;
+  }
+
+  reverseFaces(): this {
+    for (let face = 0; face < this.faceCount; face++) this.reverseFace(face);
+    return this;
+  }
+
+  reverseFace(face: number): void {
+    const { corners, loopStarts, faceStarts } = this;
+    for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
+      for (let low = loopStarts[loop], high = loopStarts[loop + 1] - 1; low < high; low++, high--) {
+        const vertex = corners[low];
+        corners[low] = corners[high];
+        corners[high] = vertex;
+      }
+    }
+  }
+
+  private addLoop(vertices: readonly number[]): void {
+    for (let index = 0; index < vertices.length; index++) this.corners.push(vertices[index]);
+    this.endLoop();
+  }
+
+  private endLoop(): void {
+    this.loopStarts.push(this.corners.length);
+  }
+
+  private endFace(): void {
+    this.faceStarts.push(this.loopStarts.length - 1);
+  }
+}

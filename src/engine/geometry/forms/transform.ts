@@ -1,0 +1,85 @@
+import { mat4, vec3 } from 'gl-matrix';
+import type { Vector3 } from './vector';
+
+/** An affine 4×4 matrix of doubles, in gl-matrix's column-major order. Never mutated. */
+export type Transform = number[];
+
+export function createTransform(x: Vector3, y: Vector3, z: Vector3, origin: Vector3): Transform {
+  // prettier-ignore
+  return [
+    x[0], x[1], x[2], 0,
+    y[0], y[1], y[2], 0,
+    z[0], z[1], z[2], 0,
+    origin[0], origin[1], origin[2], 1,
+  ];
+}
+
+export function createScaling(x: number, y: number, z: number): Transform {
+  return createTransform([x, 0, 0], [0, y, 0], [0, 0, z], [0, 0, 0]);
+}
+
+export const IDENTITY = createScaling(1, 1, 1);
+
+/** The transform that applies `inner` first and `outer` second. */
+export function multiplyTransforms(outer: Transform, inner: Transform): Transform {
+  if (inner === IDENTITY) return outer;
+  if (outer === IDENTITY) return inner;
+  const product = outer.slice();
+  mat4.multiply(product, outer, inner);
+  return product;
+}
+
+/** Returns null when `transform` is singular. */
+export function invertTransform(transform: Transform): Transform | null {
+  const inverse = transform.slice();
+  return mat4.invert(inverse, transform) ? inverse : null;
+}
+
+/** The factor by which `m` scales volumes; negative for a mirror. */
+export function getDeterminant(m: Transform): number {
+  return (
+    m[0] * (m[5] * m[10] - m[6] * m[9]) -
+    m[4] * (m[1] * m[10] - m[2] * m[9]) +
+    m[8] * (m[1] * m[6] - m[2] * m[5])
+  );
+}
+
+export function isMirroring(transform: Transform): boolean {
+  return getDeterminant(transform) < 0;
+}
+
+/** Columns 0 to 2 are the X, Y and Z axes, and column 3 is the origin. */
+export function getColumn(transform: Transform, columnIndex: 0 | 1 | 2 | 3): Vector3 {
+  const offset = columnIndex * 4;
+  return [transform[offset], transform[offset + 1], transform[offset + 2]];
+}
+
+export function transformPoint(point: Vector3, transform: Transform): Vector3 {
+  const result: Vector3 = [0, 0, 0];
+  vec3.transformMat4(result, point, transform);
+  return result;
+}
+
+export function transformDirection(direction: Vector3, m: Transform): Vector3 {
+  const x = direction[0];
+  const y = direction[1];
+  const z = direction[2];
+  return [
+    m[0] * x + m[4] * y + m[8] * z,
+    m[1] * x + m[5] * y + m[9] * z,
+    m[2] * x + m[6] * y + m[10] * z,
+  ];
+}
+
+/** Transforms a flat list of x, y and z in place. */
+export function transformPositions(positions: number[], m: Transform): void {
+  if (m === IDENTITY) return;
+  for (let offset = 0; offset < positions.length; offset += 3) {
+    const x = positions[offset];
+    const y = positions[offset + 1];
+    const z = positions[offset + 2];
+    positions[offset] = m[0] * x + m[4] * y + m[8] * z + m[12];
+    positions[offset + 1] = m[1] * x + m[5] * y + m[9] * z + m[13];
+    positions[offset + 2] = m[2] * x + m[6] * y + m[10] * z + m[14];
+  }
+}

@@ -1,0 +1,37 @@
+import { vec3 } from 'gl-matrix';
+
+/** A plain array, because gl-matrix's own constructors make single-precision vectors. */
+export type Vector3 = [x: number, y: number, z: number];
+
+const MIN_DIRECTION_LENGTH = 1e-12;
+
+export function crossVectors(a: Vector3, b: Vector3): Vector3 {
+  const product: Vector3 = [0, 0, 0];
+  vec3.cross(product, a, b);
+  return product;
+}
+
+/** Returns null when `vector` has no direction. */
+export function normalizeVector(vector: Vector3): Vector3 | null {
+  const length = Math.sqrt(vec3.squaredLength(vector));
+  if (!(length > MIN_DIRECTION_LENGTH)) return null;
+  return [vector[0] / length, vector[1] / length, vector[2] / length];
+}
+
+/** The unit vector nearest to `hint` that is perpendicular to the unit vector `axis`. */
+export function projectPerpendicular(hint: Vector3, axis: Vector3): Vector3 | null {
+  const projection: Vector3 = [0, 0, 0];
+  vec3.scaleAndAdd(projection, hint, axis, -vec3.dot(hint, axis));
+  return normalizeVector(projection);
+}
+
+/** IfcFirstProjAxis: the X axis for `zAxis`, with the default when `hint` is unset or parallel. */
+export function deriveXAxis(zAxis: Vector3, hint: Vector3 | null): Vector3 {
+  const projectedHint = hint && projectPerpendicular(hint, zAxis);
+  return projectedHint ?? projectPerpendicular([1, 0, 0], zAxis) ?? [0, 1, 0];
+}
+
+export function getVertex(positions: ArrayLike<number>, vertexIndex: number): Vector3 {
+  const offset = vertexIndex * 3;
+  return [positions[offset], positions[offset + 1], positions[offset + 2]];
+}
