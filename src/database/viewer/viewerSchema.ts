@@ -1,2 +1,28 @@
-// PLACEHOLDER
-export const VIEWER_SCHEMA = '';
+export const VIEWER_SCHEMA = `
+-- One row for each element with a body, in metres. A missing shape has a problem and no triangles;
+-- an uncut one has both.
+CREATE TABLE IF NOT EXISTS shapes (
+  model_id INTEGER NOT NULL,
+  id INTEGER NOT NULL,
+  min_x REAL,
+  min_y REAL,
+  min_z REAL,
+  max_x REAL,
+  max_y REAL,
+  max_z REAL,
+  volume REAL,
+  area REAL,
+  is_closed INTEGER NOT NULL,
+  triangle_count INTEGER NOT NULL,
+  problem TEXT,
+  PRIMARY KEY (model_id, id)
+) WITHOUT ROWID;
+
+-- Written last, so a row means that the mesh file and the shape rows are complete.
+CREATE TABLE IF NOT EXISTS geometry_caches (
+  model_id INTEGER PRIMARY KEY,
+  mesh_path TEXT NOT NULL,
+  built_at TEXT NOT NULL,
+  summary TEXT NOT NULL -- MeshFileSummary as JSON
+);
+`;

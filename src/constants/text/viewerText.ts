@@ -1,0 +1,3 @@
+export const viewerText = {
+  geometryTooLarge: 'Geometry too large; tree and data views remain available.',
+};

@@ -1,0 +1,72 @@
+import type { MeshFileSummary } from '../../engine/mesh/meshChunk';
+import type { SqlDatabase } from '../sqlDatabase';
+
+export interface GeometryCache {
+  meshPath: string;
+  summary: MeshFileSummary;
+}
+
+export interface ShapeProblem {
+  id: number;
+  name: string | null;
+  className: string | null;
+  /** 0 for a missing shape. */
+  triangleCount: number;
+  problem: string;
+}
+
+/** `rowsJson` is a batch from the `buildMeshes` job, with its values in the table's column order. */
+export async function insertShapeRows(
+  cache: SqlDatabase,
+  modelId: string,
+  rowsJson: string,
+): Promise<void> {
+  await cache.runAsync(
+    `INSERT INTO shapes
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11
+     FROM json_each(?)`,
+    [modelId, rowsJson],
+  );
+}
+
+export async function deleteShapes(cache: SqlDatabase, modelId: string): Promise<void> {
+  await cache.runAsync('DELETE FROM geometry_caches WHERE model_id = ?', [modelId]);
+  await cache.runAsync('DELETE FROM shapes WHERE model_id = ?', [modelId]);
+}
+
+export async function saveGeometryCache(
+  cache: SqlDatabase,
+  modelId: string,
+  { meshPath, summary }: GeometryCache,
+): Promise<void> {
+  await cache.runAsync('INSERT OR REPLACE INTO geometry_caches VALUES (?, ?, ?, ?)', [
+    modelId,
+    meshPath,
+    new Date().toISOString(),
+    JSON.stringify(summary),
+  ]);
+}
+
+export async function getGeometryCache(
+  cache: SqlDatabase,
+  modelId: string,
+): Promise<GeometryCache | null> {
+  const row = await cache.getFirstAsync<{ meshPath: string; summary: string }>(
+    'SELECT mesh_path AS meshPath, summary FROM geometry_caches WHERE model_id = ?',
+    [modelId],
+  );
+  return row && { meshPath: row.meshPath, summary: JSON.parse(row.summary) as MeshFileSummary };
+}
+
+/** Missing shapes come before uncut ones. */
+export function listShapeProblems(cache: SqlDatabase, modelId: string): Promise<ShapeProblem[]> {
+  return cache.getAllAsync<ShapeProblem>(
+    `SELECT s.id, e.name, e.class_name AS className, s.triangle_count AS triangleCount, s.problem
+     FROM shapes s
+     LEFT JOIN entities e ON e.model_id = s.model_id AND e.id = s.id
+     WHERE s.model_id = ? AND s.problem IS NOT NULL
+     ORDER BY s.triangle_count > 0, e.sort_rank`,
+    [modelId],
+  );
+}
