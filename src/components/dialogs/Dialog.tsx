@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { SurfaceContext } from '../../theme/surfaceContext';
+import { AppText } from '../common/AppText';
+
+interface DialogProps {
+  title: string;
+  /** Called on Escape, on Android's back button, and on a tap outside the dialog. */
+  onClose: () => void;
+  /** Buttons, in a row under the content. */
+  actions?: ReactNode;
+  /** Unset it when the content is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** Visible while mounted. React Native's Modal traps the keyboard focus, which Paper's does not. */
+export function Dialog({
+  title,
+  onClose,
+  actions,
+  isScrollable = true,
+  children,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View onAccessibilityEscape={onClose} style={[styles.dialog, margins]}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            color="primary"
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <SurfaceContext value="surface">
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.scroller, styles.content]}>{children}</View>
+            )}
+          </SurfaceContext>
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '91%',
+    maxWidth: 440,
+    flexShrink: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.surface,
+  },
+  title: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+}));

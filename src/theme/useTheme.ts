@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: ThemeColors;
+}
+
+export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
+export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
