@@ -1,19 +1,93 @@
-// PLACEHOLDER: contract only. The reader replaces it with the implementation.
+import { IfcClass } from './ifcClass';
+import { indexRows, parseTypeUse, splitItems, type SchemaTable } from './schemaTable';
+
+export type { IfcClass };
+
 export type SchemaName = 'IFC2X3' | 'IFC4' | 'IFC4X3' | 'OTHER';
 
-export interface IfcClass {
-  /** The schema's spelling, such as `IfcWallStandardCase`. */
-  readonly name: string;
-  readonly supertype: IfcClass | null;
-  /** Explicit attributes in STEP order, inherited ones first. */
-  readonly attributeNames: readonly string[];
-  /** True for `className` itself and for its subtypes. */
-  isA(className: string): boolean;
-}
+export type PrimitiveType =
+  'REAL' | 'NUMBER' | 'INTEGER' | 'STRING' | 'BOOLEAN' | 'LOGICAL' | 'BINARY';
 
-export interface IfcSchema {
+export type IfcType =
+  | {
+      kind: 'defined';
+      name: string;
+      /** The type that the declaration names, such as `IfcLengthMeasure` or `REAL`. */
+      underlyingTypeName: string;
+      /** The end of the chain of underlying types: a `PrimitiveType`, or a class for a set of records. */
+      baseTypeName: string;
+      aggregateDepth: number;
+    }
+  | { kind: 'enum'; name: string; items: string[] }
+  | { kind: 'select'; name: string; memberNames: string[] };
+
+export class IfcSchema {
+  private readonly classRows: Map<string, string>;
+  private typeRows: Map<string, string> | null = null;
+  private readonly classes = new Map<string, IfcClass>();
+  private readonly types = new Map<string, IfcType>();
+
+  /** `fallback` supplies the declarations that `table` lacks. */
+  constructor(
+    private readonly table: SchemaTable,
+    private readonly fallback: IfcSchema | null = null,
+  ) {
+    this.classRows = indexRows(table.classes);
+  }
+
   /** Case-insensitive. */
-  findClass(className: string): IfcClass | null;
+  findClass(className: string): IfcClass | null {
+    const key = className.toUpperCase();
+    const cachedClass = this.classes.get(key);
+    if (cachedClass) return cachedClass;
+    const row = this.classRows.get(key);
+    if (row === undefined) return this.fallback?.findClass(key) ?? null;
+    const [name, supertypeName, attributeCell, derivedCell, inverseCell] = row.split('|');
+    const supertype = supertypeName === '' ? null : this.findClass(supertypeName);
+    const ifcClass = new IfcClass(name, supertype, attributeCell, derivedCell, inverseCell);
+    this.classes.set(key, ifcClass);
+    return ifcClass;
+  }
+
+  /** Finds a defined type, an enumeration or a select. Case-insensitive. */
+  findType(typeName: string): IfcType | null {
+    const key = typeName.toUpperCase();
+    const cachedType = this.types.get(key);
+    if (cachedType) return cachedType;
+    this.typeRows ??= indexRows(this.table.types);
+    const row = this.typeRows.get(key);
+    if (row === undefined) return this.fallback?.findType(key) ?? null;
+    const type = this.parseType(row);
+    this.types.set(key, type);
+    return type;
+  }
+
   /** `className` and all its subtypes; empty when the schema lacks the class. */
-  listSubtypeNames(className: string): string[];
+  listSubtypeNames(className: string): string[] {
+    const baseName = this.findClass(className)?.name ?? className;
+    return this.listClasses()
+      .filter((ifcClass) => ifcClass.isA(baseName))
+      .map((ifcClass) => ifcClass.name);
+  }
+
+  listClasses(): IfcClass[] {
+    const keys = new Set([...this.classRows.keys(), ...(this.fallback?.classRows.keys() ?? [])]);
+    return [...keys].flatMap((key) => this.findClass(key) ?? []);
+  }
+
+  private parseType(row: string): IfcType {
+    const [name, kind, definition] = row.split('|');
+    if (kind === 'enum') return { kind, name, items: splitItems(definition) };
+    if (kind === 'select') return { kind, name, memberNames: splitItems(definition) };
+    const { typeName, aggregateDepth } = parseTypeUse(definition);
+    const underlyingType = this.findType(typeName);
+    const parent = underlyingType?.kind === 'defined' ? underlyingType : null;
+    return {
+      kind: 'defined',
+      name,
+      underlyingTypeName: typeName,
+      baseTypeName: parent?.baseTypeName ?? typeName,
+      aggregateDepth: aggregateDepth + (parent?.aggregateDepth ?? 0),
+    };
+  }
 }

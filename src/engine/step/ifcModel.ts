@@ -1,16 +1,154 @@
-// PLACEHOLDER: contract only. The reader replaces it with the implementation.
-import type { IfcClass, IfcSchema, SchemaName } from '../schema/ifcSchema';
-import type { IfcRecord } from './ifcRecord';
+import type { IfcClass } from '../schema/ifcClass';
+import type { IfcSchema, SchemaName } from '../schema/ifcSchema';
+import { getSchemaName } from '../schema/schemaName';
+import { Char } from './characterCodes';
+import type { FileProblem } from './fileProblems';
+import { IdenticalRecords } from './identicalRecords';
+import type { IdLookup } from './idLookup';
+import { IfcRecord } from './ifcRecord';
+import type { RecordIndex } from './recordIndex';
+import { NO_ADDRESS, type RecordStore } from './recordStore';
+import type { StepHeader } from './stepHeader';
+import { parseNumber } from './stepNumber';
+import { skipTrivia } from './stepTokens';
+
+/** A class that occurs in a file. */
+export interface FileClass {
+  ifcClass: IfcClass;
+  /** Records of exactly this class. */
+  count: number;
+}
+
+const coordinateBuffer = new Float64Array(3);
 
 /** An indexed STEP file whose records decode on demand. */
-export interface IfcModel {
+export class IfcModel {
   readonly schemaName: SchemaName;
-  readonly schema: IfcSchema;
-  readonly recordCount: number;
-  getRecord(id: number): IfcRecord | null;
-  getClass(id: number): IfcClass | null;
+  private readonly identicalRecords: IdenticalRecords;
+  private rowsByClass: Int32Array[] | null = null;
+
+  constructor(
+    readonly header: StepHeader,
+    readonly schema: IfcSchema,
+    readonly problems: FileProblem[],
+    /** By class index. */
+    readonly classes: FileClass[],
+    readonly index: RecordIndex,
+    private readonly lookup: IdLookup,
+    private readonly store: RecordStore,
+  ) {
+    this.schemaName = getSchemaName(header.schemaIdentifier);
+    this.identicalRecords = new IdenticalRecords(index, store);
+  }
+
+  get recordCount(): number {
+    return this.index.count;
+  }
+
+  /** Returns null for a missing record, and for one that `skipGeometry` left out of memory. */
+  getRecord(id: number): IfcRecord | null {
+    const row = this.findRowInMemory(id);
+    return row < 0 ? null : this.createRecord(row);
+  }
+
+  getClass(id: number): IfcClass | null {
+    const row = this.lookup.findIndex(id);
+    return row < 0 ? null : this.classes[this.index.classIndexes[row]].ifcClass;
+  }
+
+  /** Every class that has records in the file. */
+  listClassCounts(): FileClass[] {
+    return this.classes.filter(({ count }) => count > 0);
+  }
+
   /** Records of `className` and its subtypes, in file order. */
-  listRecords(className: string): IfcRecord[];
-  /** Writes the x, y and z (0 when absent) of a point or direction record; false when missing. */
-  readCoordinates(id: number, target: Float64Array | number[], targetOffset: number): boolean;
+  listRecords(className: string): IfcRecord[] {
+    const rows = this.listRows(className);
+    const records: IfcRecord[] = [];
+    for (let index = 0; index < rows.length; index++) records.push(this.createRecord(rows[index]));
+    return records;
+  }
+
+  /** The ids of `listRecords(className)`. */
+  listIds(className: string): number[] {
+    const rows = this.listRows(className);
+    const ids: number[] = [];
+    for (let index = 0; index < rows.length; index++) ids.push(this.index.ids[rows[index]]);
+    return ids;
+  }
+
+  /** Returns an id passed earlier whose record has the same class and bytes, or else `id`. */
+  findIdenticalId(id: number): number {
+    const row = this.findRowInMemory(id);
+    return row < 0 ? id : this.index.ids[this.identicalRecords.findIdenticalRow(row)];
+  }
+
+  /**
+   * Writes the x, y and z (0 when absent) of a point or direction record. Returns false when the
+   * record is missing or does not start with a list of valid numbers.
+   */
+  readCoordinates(id: number, target: Float64Array | number[], targetOffset: number): boolean {
+    const row = this.findRowInMemory(id);
+    if (row < 0) return false;
+    const address = this.index.addresses[row];
+    const bytes = this.store.getPage(address);
+    let position = skipTrivia(bytes, this.store.getPosition(address) + 1);
+    if (bytes[position] !== Char.OpenParenthesis) return false;
+    coordinateBuffer[1] = coordinateBuffer[2] = 0;
+    for (let axis = 0; axis < 3 && bytes[position] !== Char.CloseParenthesis; axis++) {
+      position = parseNumber(bytes, skipTrivia(bytes, position + 1), coordinateBuffer, axis);
+    }
+    target[targetOffset] = coordinateBuffer[0];
+    target[targetOffset + 1] = coordinateBuffer[1];
+    target[targetOffset + 2] = coordinateBuffer[2];
+    return !Number.isNaN(coordinateBuffer[0] + coordinateBuffer[1] + coordinateBuffer[2]);
+  }
+
+  private findRowInMemory(id: number): number {
+    const row = this.lookup.findIndex(id);
+    return row < 0 || this.index.addresses[row] === NO_ADDRESS ? -1 : row;
+  }
+
+  private listRows(className: string): Int32Array {
+    this.rowsByClass ??= this.groupRowsByClass();
+    const groups = this.rowsByClass.filter((_, classIndex) =>
+      this.classes[classIndex].ifcClass.isA(className),
+    );
+    if (groups.length === 1) return groups[0];
+    const rows = new Int32Array(groups.reduce((total, group) => total + group.length, 0));
+    let rowCount = 0;
+    for (const group of groups) {
+      rows.set(group, rowCount);
+      rowCount += group.length;
+    }
+    return rows.sort();
+  }
+
+  private createRecord(row: number): IfcRecord {
+    const { index, store } = this;
+    const address = index.addresses[row];
+    const { ifcClass } = this.classes[index.classIndexes[row]];
+    return new IfcRecord(
+      index.ids[row],
+      ifcClass,
+      store.getPage(address),
+      store.getPosition(address),
+      this,
+    );
+  }
+
+  /** Sorts the rows of the records in memory by class, with one counting pass. */
+  private groupRowsByClass(): Int32Array[] {
+    const { classIndexes, addresses, count } = this.index;
+    const starts = new Int32Array(this.classes.length + 1);
+    this.classes.forEach(
+      (fileClass, index) => (starts[index + 1] = starts[index] + fileClass.count),
+    );
+    const ends = starts.slice();
+    const rows = new Int32Array(count);
+    for (let row = 0; row < count; row++) {
+      if (addresses[row] !== NO_ADDRESS) rows[ends[classIndexes[row]]++] = row;
+    }
+    return this.classes.map((_, index) => rows.subarray(starts[index], ends[index]));
+  }
 }

@@ -1,0 +1,78 @@
+import { parseTypeUse, splitItems, type TypeUse } from './schemaTable';
+
+export interface IfcAttribute extends TypeUse {
+  readonly name: string;
+  /** True when this class redeclares the attribute as derived; STEP writes `*` for it. */
+  readonly isDerived: boolean;
+}
+
+export interface IfcInverseAttribute {
+  readonly name: string;
+  /** The class and the attribute that refer to the owner of the inverse attribute. */
+  readonly className: string;
+  readonly attributeName: string;
+}
+
+export class IfcClass {
+  /** Explicit attributes in STEP order, inherited ones first. */
+  readonly attributeNames: readonly string[];
+  private readonly ancestorNames: Set<string>;
+  private readonly attributeIndexes = new Map<string, number>();
+  private parsedAttributes: readonly IfcAttribute[] | null = null;
+
+  /** The cells are those of a `SchemaTable` row. */
+  constructor(
+    /** The schema's spelling, such as `IfcWallStandardCase`, or the file's for an unknown class. */
+    readonly name: string,
+    readonly supertype: IfcClass | null,
+    private readonly attributeCell = '',
+    private readonly derivedCell = '',
+    private readonly inverseCell = '',
+  ) {
+    const ownNames = splitItems(attributeCell).map((item) => item.slice(0, item.indexOf(':')));
+    this.attributeNames = supertype ? supertype.attributeNames.concat(ownNames) : ownNames;
+    this.ancestorNames = new Set(supertype?.ancestorNames).add(name);
+  }
+
+  /** True for `className` itself and for its subtypes. */
+  isA(className: string): boolean {
+    return this.ancestorNames.has(className);
+  }
+
+  /** Returns -1 when the class has no such attribute. */
+  getAttributeIndex(attributeName: string): number {
+    // Keyed by the caller's string, so that later lookups compare by identity.
+    let index = this.attributeIndexes.get(attributeName);
+    if (index === undefined) {
+      index = this.attributeNames.indexOf(attributeName);
+      this.attributeIndexes.set(attributeName, index);
+    }
+    return index;
+  }
+
+  /** In the order of `attributeNames`. */
+  get attributes(): readonly IfcAttribute[] {
+    this.parsedAttributes ??= this.parseAttributes();
+    return this.parsedAttributes;
+  }
+
+  listInverseAttributes(): IfcInverseAttribute[] {
+    const ownInverses = splitItems(this.inverseCell).map((item) => {
+      const [name, className, attributeName] = item.split(':');
+      return { name, className, attributeName };
+    });
+    return [...(this.supertype?.listInverseAttributes() ?? []), ...ownInverses];
+  }
+
+  private parseAttributes(): IfcAttribute[] {
+    const derivedNames = splitItems(this.derivedCell);
+    const inheritedAttributes = (this.supertype?.attributes ?? []).map((attribute) =>
+      derivedNames.includes(attribute.name) ? { ...attribute, isDerived: true } : attribute,
+    );
+    const ownAttributes = splitItems(this.attributeCell).map((item) => {
+      const [name, typeText] = item.split(':');
+      return { name, isDerived: false, ...parseTypeUse(typeText) };
+    });
+    return [...inheritedAttributes, ...ownAttributes];
+  }
+}

@@ -1,0 +1,95 @@
+import { getSchema } from '../schema/getSchema';
+import { IfcClass } from '../schema/ifcClass';
+import { addFileProblem, type FileProblem } from './fileProblems';
+import { IdLookup } from './idLookup';
+import { IfcModel, type FileClass } from './ifcModel';
+import { checkPlacementChains } from './placementChains';
+import { RecordIndex } from './recordIndex';
+import type { RecordScanner } from './recordScanner';
+import { NO_ADDRESS, RecordStore } from './recordStore';
+import { ReferenceTracker } from './referenceTracker';
+import type { ScanWindow } from './scanWindow';
+import type { StepHeader } from './stepHeader';
+import type { RecordSink, ScanSummary } from './stepScanner';
+import { resolveUnknownClasses } from './unknownClasses';
+
+/** Real files average 45 to 90 bytes, so the index seldom has to grow. */
+const ESTIMATED_BYTES_PER_RECORD = 40;
+const GEOMETRY_CLASS_NAMES = ['IfcRepresentationItem', 'IfcPresentationItem'];
+
+/** Collects the records that a `StepScanner` finds into an `IfcModel`. */
+export class ModelBuilder implements RecordSink {
+  private readonly classes: (FileClass & { isKept: boolean })[] = [];
+  private readonly index: RecordIndex;
+  private readonly store = new RecordStore();
+  private readonly references: ReferenceTracker;
+  private schemaIdentifier = '';
+
+  constructor(
+    fileSizeBytes: number,
+    private readonly skipGeometry: boolean,
+  ) {
+    this.index = new RecordIndex(Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD));
+    this.references = new ReferenceTracker(fileSizeBytes);
+  }
+
+  startRecords(header: StepHeader): void {
+    this.schemaIdentifier = header.schemaIdentifier;
+  }
+
+  addReference(id: number): void {
+    this.references.addReference(id);
+  }
+
+  addRecord(record: RecordScanner, window: ScanWindow, start: number, end: number): void {
+    const { id, classIndex } = record;
+    if (classIndex >= this.classes.length) this.addClasses(record.classNames.names);
+    const fileClass = this.classes[classIndex];
+    fileClass.count++;
+    const address = fileClass.isKept
+      ? this.store.addRange(window.bytes, record.parametersStart, end)
+      : NO_ADDRESS;
+    this.index.addRow(id, classIndex, window.fileOffset + start, address);
+    this.references.addDefinition(id);
+  }
+
+  releaseWindow(window: ScanWindow): void {
+    this.store.finishSegment(window.bytes);
+  }
+
+  buildModel({ header, problems }: ScanSummary): IfcModel {
+    const { classes, index, store } = this;
+    index.trim();
+    const lookup = this.buildLookup(problems);
+    for (const id of this.references.listMissingIds(lookup)) {
+      addFileProblem(problems, 'missingRecords', `#${id}`);
+    }
+    const schema = getSchema(this.schemaIdentifier);
+    const model = new IfcModel(header, schema, problems, classes, index, lookup, store);
+    resolveUnknownClasses(model);
+    checkPlacementChains(model);
+    return model;
+  }
+
+  private addClasses(allNames: string[]): void {
+    const schema = getSchema(this.schemaIdentifier);
+    for (const name of allNames.slice(this.classes.length)) {
+      const ifcClass = schema.findClass(name) ?? new IfcClass(name, null);
+      const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
+      this.classes.push({ ifcClass, count: 0, isKept: !(this.skipGeometry && isGeometry) });
+    }
+  }
+
+  /** Of several records with one id, only the last stays in the index. */
+  private buildLookup(problems: FileProblem[]): IdLookup {
+    const { index } = this;
+    const lookup = new IdLookup(index.ids, index.maxId);
+    if (lookup.replacedIndexes.length === 0) return lookup;
+    for (const row of lookup.replacedIndexes) {
+      addFileProblem(problems, 'duplicateIds', `#${index.ids[row]}`);
+      this.classes[index.classIndexes[row]].count--;
+    }
+    index.removeRows(lookup.replacedIndexes);
+    return new IdLookup(index.ids, index.maxId);
+  }
+}

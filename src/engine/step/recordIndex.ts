@@ -1,0 +1,75 @@
+import type { IdArray } from './idLookup';
+
+const MAX_UINT32 = 0xffffffff;
+
+function copyInto<Column extends IdArray | Uint16Array>(
+  target: Column,
+  source: ArrayLike<number>,
+): Column {
+  target.set(source);
+  return target;
+}
+
+/** One row for each record, in file order, as columns of typed arrays. */
+export class RecordIndex {
+  count = 0;
+  maxId = 0;
+  ids: IdArray;
+  classIndexes: Uint16Array;
+  /** The offset of the record's `#` in the file. */
+  fileOffsets: Uint32Array;
+  /** The `RecordStore` address of the record's parameters. */
+  addresses: Uint32Array;
+
+  constructor(capacity: number) {
+    this.ids = new Uint32Array(capacity);
+    this.classIndexes = new Uint16Array(capacity);
+    this.fileOffsets = new Uint32Array(capacity);
+    this.addresses = new Uint32Array(capacity);
+  }
+
+  addRow(id: number, classIndex: number, fileOffset: number, address: number): void {
+    if (this.count === this.addresses.length) this.grow();
+    if (id > this.maxId) {
+      if (id > MAX_UINT32 && this.maxId <= MAX_UINT32) this.ids = this.copyIds(id, this.ids.length);
+      this.maxId = id;
+    }
+    const row = this.count++;
+    this.ids[row] = id;
+    this.classIndexes[row] = classIndex;
+    this.fileOffsets[row] = fileOffset;
+    this.addresses[row] = address;
+  }
+
+  /** Shortens the columns to `count`. */
+  trim(): void {
+    this.ids = this.ids.subarray(0, this.count);
+    this.classIndexes = this.classIndexes.subarray(0, this.count);
+    this.fileOffsets = this.fileOffsets.subarray(0, this.count);
+    this.addresses = this.addresses.subarray(0, this.count);
+  }
+
+  removeRows(rows: number[]): void {
+    const sortedRows = Uint32Array.from(rows).sort();
+    for (const column of [this.ids, this.classIndexes, this.fileOffsets, this.addresses]) {
+      sortedRows.forEach((row, removedCount) => {
+        column.copyWithin(row - removedCount, row + 1, sortedRows[removedCount + 1] ?? this.count);
+      });
+    }
+    this.count -= rows.length;
+    this.trim();
+  }
+
+  private copyIds(maxId: number, capacity: number): IdArray {
+    const ids = maxId > MAX_UINT32 ? new Float64Array(capacity) : new Uint32Array(capacity);
+    return copyInto(ids, this.ids.subarray(0, this.count));
+  }
+
+  private grow(): void {
+    const capacity = 2 * this.count + 1;
+    this.ids = this.copyIds(this.maxId, capacity);
+    this.classIndexes = copyInto(new Uint16Array(capacity), this.classIndexes);
+    this.fileOffsets = copyInto(new Uint32Array(capacity), this.fileOffsets);
+    this.addresses = copyInto(new Uint32Array(capacity), this.addresses);
+  }
+}

@@ -1,0 +1,56 @@
+const enum Page {
+  Bits = 16,
+  Length = 1 << Bits,
+}
+
+/** Ranges this close are copied as one run, with the bytes between them. */
+const MAX_KEPT_GAP_LENGTH = 64;
+
+/** The address of a record that is not in memory. */
+export const NO_ADDRESS = 0;
+
+/**
+ * The bytes of the records that stay in memory, in one segment for each scanned window, so no
+ * allocation is as large as the file. A 32-bit address names a page and a position in it. A page is
+ * a view that runs on to the end of its segment, so a record never has to be joined.
+ */
+export class RecordStore {
+  private readonly pages: Uint8Array[] = [new Uint8Array(0)];
+  /** Bytes already moved to the front of the window, which become the next segment. */
+  private compactedLength = 0;
+  private runStart = 0;
+  private runEnd = 0;
+
+  /** Keeps `windowBytes[start..end)`, and returns the address that `start` will have. */
+  addRange(windowBytes: Uint8Array, start: number, end: number): number {
+    if (start - this.runEnd > MAX_KEPT_GAP_LENGTH) {
+      this.compactRun(windowBytes);
+      this.runStart = start;
+    }
+    this.runEnd = end;
+    return this.pages.length * Page.Length + this.compactedLength + (start - this.runStart);
+  }
+
+  /** Copies the ranges added since the last call out of the window. */
+  finishSegment(windowBytes: Uint8Array): void {
+    this.compactRun(windowBytes);
+    const segment = windowBytes.slice(0, this.compactedLength);
+    for (let start = 0; start < segment.length; start += Page.Length) {
+      this.pages.push(segment.subarray(start));
+    }
+    this.compactedLength = this.runStart = this.runEnd = 0;
+  }
+
+  getPage(address: number): Uint8Array {
+    return this.pages[address >>> Page.Bits];
+  }
+
+  getPosition(address: number): number {
+    return address & (Page.Length - 1);
+  }
+
+  private compactRun(windowBytes: Uint8Array): void {
+    windowBytes.copyWithin(this.compactedLength, this.runStart, this.runEnd);
+    this.compactedLength += this.runEnd - this.runStart;
+  }
+}

@@ -1,0 +1,178 @@
+import { isIfcSchemaIdentifier } from '../schema/schemaName';
+import { Char, createByteTable } from './characterCodes';
+import { addFileProblem, type FileProblem } from './fileProblems';
+import { RecordFlaw, RecordScanner } from './recordScanner';
+import { ScanWindow } from './scanWindow';
+import { StepCursor } from './stepCursor';
+import { createHeader, type StepHeader } from './stepHeader';
+import { decodeUtf8 } from './stepString';
+import { skipTrivia } from './stepTokens';
+import type { StepValue } from './stepValue';
+import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
+
+/** Receives what a `StepScanner` finds. Positions index `window.bytes`. */
+export interface RecordSink {
+  /** Called once, before the first record. */
+  startRecords(header: StepHeader): void;
+  /** May be called more than once for the same reference. */
+  addReference(id: number): void;
+  addRecord(record: RecordScanner, window: ScanWindow, start: number, end: number): void;
+  /** Called before the bytes of the records added so far are overwritten. */
+  releaseWindow(window: ScanWindow): void;
+}
+
+export interface ScanSummary {
+  header: StepHeader;
+  recordCount: number;
+  problems: FileProblem[];
+}
+
+export const DISCARDING_SINK: RecordSink = {
+  startRecords: () => undefined,
+  addReference: () => undefined,
+  addRecord: () => undefined,
+  releaseWindow: () => undefined,
+};
+
+/** Includes the bytes of a UTF-8 byte-order mark, which decoding drops. */
+const STATEMENT_KEYWORD_BYTES = createByteTable(/[-\w\xef\xbb\xbf]/);
+/** A token that ends this close to the end of the window may continue in the next chunk. */
+const LOOKAHEAD_LENGTH = 2;
+const INCOMPLETE = -1;
+
+/**
+ * Splits a STEP file (ISO 10303-21) into records, chunk by chunk. It holds one chunk and one
+ * unfinished record at a time, so with no sink it counts records in flat memory.
+ */
+export class StepScanner {
+  private readonly window = new ScanWindow();
+  private readonly record: RecordScanner;
+  private readonly headerEntries = new Map<string, StepValue[]>();
+  private readonly problems: FileProblem[] = [];
+  private header: StepHeader | null = null;
+  private recordCount = 0;
+  private hasSignature = false;
+  private recordCountAtSectionEnd = 0;
+  private recordCountAtLastDamage = -1;
+  private minimumScanLength = 0;
+
+  constructor(private readonly sink: RecordSink = DISCARDING_SINK) {
+    this.record = new RecordScanner(sink);
+  }
+
+  write(chunk: Uint8Array): void {
+    this.window.append(chunk);
+    if (this.window.length < this.minimumScanLength) return;
+    this.scanWindow(this.window.length - LOOKAHEAD_LENGTH);
+    // An unfinished record is scanned again from its start. Waiting until the window has doubled
+    // keeps the total time linear for a record that spans many chunks.
+    this.minimumScanLength = 2 * this.window.length;
+  }
+
+  finish(): ScanSummary {
+    this.scanWindow(this.window.length);
+    if (this.window.fileOffset === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.empty);
+    const header = this.header ?? this.finishHeader();
+    const { recordCount, problems } = this;
+    if (recordCount === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.noRecords);
+    if (this.isInDataSection()) addFileProblem(problems, 'cutShort', null);
+    return { header, recordCount, problems };
+  }
+
+  /** Consumes every statement that ends at or before `limit`. */
+  private scanWindow(limit: number): void {
+    const { bytes } = this.window;
+    let position = 0;
+    while (position < limit) {
+      const code = bytes[position];
+      if (code <= Char.Space || code === Char.Semicolon) {
+        position++;
+        continue;
+      }
+      const end =
+        code === Char.Hash
+          ? this.scanRecord(position, limit)
+          : this.scanOtherStatement(position, limit);
+      if (end === INCOMPLETE) break;
+      position = end;
+    }
+    this.sink.releaseWindow(this.window);
+    this.window.consume(position);
+  }
+
+  private scanRecord(start: number, limit: number): number {
+    const { record, window } = this;
+    this.header ??= this.finishHeader();
+    const end = record.scanRecord(window.bytes, start, window.length);
+    if (end > limit) return INCOMPLETE;
+    if (record.flaws !== RecordFlaw.None) this.reportFlaws(end);
+    if (record.flaws !== RecordFlaw.Malformed) {
+      this.recordCount++;
+      this.sink.addRecord(record, window, start, end);
+    }
+    return end;
+  }
+
+  private reportFlaws(end: number): void {
+    const { flaws, id, hasAssignment } = this.record;
+    if (flaws & RecordFlaw.InvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
+    if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
+    // A record that breaks off at the end of the file is reported as `cutShort` instead.
+    if (flaws === RecordFlaw.Malformed && end < this.window.length) {
+      this.reportDamage(hasAssignment ? `#${id}` : null);
+    }
+  }
+
+  /** Text with no record id counts once between two readable records. */
+  private reportDamage(recordLabel: string | null): void {
+    const isReported = this.recordCountAtLastDamage === this.recordCount;
+    if (recordLabel === null && (isReported || !this.isInDataSection())) return;
+    this.recordCountAtLastDamage = this.recordCount;
+    addFileProblem(this.problems, 'unreadableRecords', recordLabel);
+  }
+
+  private isInDataSection(): boolean {
+    return this.recordCount > this.recordCountAtSectionEnd;
+  }
+
+  /** Scans a comment, a section keyword, a header entry or stray text. */
+  private scanOtherStatement(start: number, limit: number): number {
+    const { bytes, length } = this.window;
+    let end = skipTrivia(bytes, start);
+    if (end > start) return end > limit ? INCOMPLETE : end;
+    while (STATEMENT_KEYWORD_BYTES[bytes[end]] === 1) end++;
+    const keyword = decodeUtf8(bytes, start, Math.max(end, start + 1)).toUpperCase();
+    end = end > start ? skipTrivia(bytes, end) : start + 1;
+
+    const parametersStart = end;
+    const isHeaderEntry =
+      this.hasSignature && this.header === null && bytes[end] === Char.OpenParenthesis;
+    if (isHeaderEntry) end = this.record.scanParameters(bytes, parametersStart, length);
+    if (end > limit) return INCOMPLETE;
+
+    if (isHeaderEntry && this.record.flaws !== RecordFlaw.Malformed) {
+      this.headerEntries.set(keyword, new StepCursor(bytes, parametersStart).readList());
+    } else if (keyword === 'ISO-10303-21') {
+      this.hasSignature = true;
+    } else if (!this.hasSignature && keyword !== '') {
+      throw createUnreadableModelError(UNREADABLE_CAUSES.notIfc);
+    } else if (keyword === 'ENDSEC' || keyword === 'END-ISO-10303-21') {
+      this.recordCountAtSectionEnd = this.recordCount;
+    } else if (end < length) {
+      this.reportDamage(null);
+    }
+    return end;
+  }
+
+  private finishHeader(): StepHeader {
+    if (!this.hasSignature) throw createUnreadableModelError(UNREADABLE_CAUSES.notIfc);
+    const header = createHeader(this.headerEntries);
+    const identifier = header.schemaIdentifier;
+    if (identifier === '') throw createUnreadableModelError(UNREADABLE_CAUSES.noSchema);
+    if (!isIfcSchemaIdentifier(identifier)) {
+      throw createUnreadableModelError(UNREADABLE_CAUSES.otherSchema(identifier));
+    }
+    this.sink.startRecords(header);
+    return header;
+  }
+}
