@@ -35,3 +35,48 @@ export function orientHoles(
   }
   return holes;
 }
+
+/** Drops the axis nearest to `normal`. A loop that winds about `normal` comes out counter-clockwise. */
+export function projectVertices(
+  positions: readonly number[],
+  vertices: readonly number[],
+  normal: Vector3,
+): number[] {
+  let axis = Math.abs(normal[0]) > Math.abs(normal[1]) ? 0 : 1;
+  if (Math.abs(normal[2]) > Math.abs(normal[axis])) axis = 2;
+  const uAxis = (axis + (normal[axis] > 0 ? 1 : 2)) % 3;
+  const vAxis = 3 - axis - uAxis;
+  const points: number[] = [];
+  for (let index = 0; index < vertices.length; index++) {
+    const offset = vertices[index] * 3;
+    points.push(positions[offset + uAxis], positions[offset + vAxis]);
+  }
+  return points;
+}
+
+/**
+ * Chains directed edges, given as pairs of vertex indices, into loops that pass no vertex twice.
+ * Edges that close no loop are left out.
+ */
+export function chainLoops(edges: readonly number[]): number[][] {
+  const endsByStart = new Map<number, number[]>();
+  for (let offset = 0; offset < edges.length; offset += 2) {
+    const ends = endsByStart.get(edges[offset]);
+    if (ends) ends.push(edges[offset + 1]);
+    else endsByStart.set(edges[offset], [edges[offset + 1]]);
+  }
+
+  const loops: number[][] = [];
+  const pathIndices = new Map<number, number>();
+  for (let offset = 0; offset < edges.length; offset += 2) {
+    let vertex: number | undefined = edges[offset];
+    if (!endsByStart.get(vertex)?.length) continue;
+    const path: number[] = [];
+    for (; vertex !== undefined; vertex = endsByStart.get(vertex)?.pop()) {
+      const pathIndex = pathIndices.get(vertex) ?? path.length;
+      if (pathIndex < path.length && path[pathIndex] === vertex) loops.push(path.splice(pathIndex));
+      pathIndices.set(vertex, path.push(vertex) - 1);
+    }
+  }
+  return loops;
+}

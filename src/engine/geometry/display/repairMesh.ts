@@ -1,0 +1,61 @@
+import type { Mesh } from '../forms/mesh';
+import { BORDER_EDGE, buildTopology, type Topology } from './topology';
+import { weldVertices } from './weldVertices';
+
+/** Welds `mesh` and winds neighbouring faces the same way, in place. Returns its topology. */
+export function repairMesh(mesh: Mesh, pointTolerance: number): Topology {
+  weldVertices(mesh, pointTolerance);
+  const topology = buildTopology(mesh, pointTolerance);
+  if (topology.borderCount === 0) return topology;
+  const conflicts = findWindingConflicts(mesh, topology);
+  if (conflicts.size === 0) return topology;
+  for (const face of listReversedFaces(mesh, topology, conflicts)) mesh.reverseFace(face);
+  return buildTopology(mesh, pointTolerance);
+}
+
+/** Pairs up border half-edges that run the same way along one edge. */
+function findWindingConflicts(mesh: Mesh, { twins, nextCorners }: Topology): Map<number, number> {
+  const { corners, vertexCount } = mesh;
+  const edgesByKey = new Map<number, number>();
+  const conflicts = new Map<number, number>();
+  for (let edge = 0; edge < corners.length; edge++) {
+    if (twins[edge] !== BORDER_EDGE) continue;
+    const key = corners[edge] * vertexCount + corners[nextCorners[edge]];
+    const other = edgesByKey.get(key);
+    if (other === undefined) edgesByKey.set(key, edge);
+    else conflicts.set(edge, other).set(other, edge);
+  }
+  return conflicts;
+}
+
+/** Flood-fills each connected surface. The winding that covers the smaller area is the wrong one. */
+function listReversedFaces(
+  mesh: Mesh,
+  topology: Topology,
+  conflicts: Map<number, number>,
+): number[] {
+  const { loopStarts, faceStarts, faceCount } = mesh;
+  const { twins, cornerFaces, faceNormals } = topology;
+  const windings = new Int8Array(faceCount);
+  const reversedFaces: number[] = [];
+  for (let seed = 0; seed < faceCount; seed++) {
+    if (windings[seed] !== 0) continue;
+    windings[seed] = 1;
+    const component = [seed];
+    let signedArea = 0;
+    for (const face of component) {
+      signedArea += windings[face] * faceNormals[face * 4 + 3];
+      const end = loopStarts[faceStarts[face + 1]];
+      for (let edge = loopStarts[faceStarts[face]]; edge < end; edge++) {
+        const hasTwin = twins[edge] >= 0;
+        const opposite = hasTwin ? twins[edge] : conflicts.get(edge);
+        if (opposite === undefined || windings[cornerFaces[opposite]] !== 0) continue;
+        windings[cornerFaces[opposite]] = hasTwin ? windings[face] : -windings[face];
+        component.push(cornerFaces[opposite]);
+      }
+    }
+    const wrongWinding = signedArea < 0 ? 1 : -1;
+    for (const face of component) if (windings[face] === wrongWinding) reversedFaces.push(face);
+  }
+  return reversedFaces;
+}

@@ -1,0 +1,113 @@
+import type { Mesh } from '../forms/mesh';
+import { createScratchArray } from './scratchArray';
+
+/** In `twins`: no face lies across this edge. */
+export const BORDER_EDGE = -1;
+/** In `twins`: both ends of this edge are the same vertex. */
+export const COLLAPSED_EDGE = -2;
+const END_OF_LIST = -1;
+
+/**
+ * Half-edge adjacency of a welded mesh. Half-edge `n` runs from corner `n` to the next corner.
+ * The arrays are borrowed, and valid until the next call of `buildTopology`.
+ */
+export interface Topology {
+  nextCorners: Int32Array;
+  cornerFaces: Int32Array;
+  /** The half-edge that runs the opposite way along the same edge. */
+  twins: Int32Array;
+  borderCount: number;
+  /** Four values a face: its unit normal (zero if it has no area), and its area. */
+  faceNormals: Float64Array;
+}
+
+const borrowNextCorners = createScratchArray(Int32Array);
+const borrowCornerFaces = createScratchArray(Int32Array);
+const borrowTwins = createScratchArray(Int32Array);
+const borrowFaceNormals = createScratchArray(Float64Array);
+const borrowListHeads = createScratchArray(Int32Array);
+const borrowListLinks = createScratchArray(Int32Array);
+
+export function buildTopology(mesh: Mesh, pointTolerance: number): Topology {
+  const cornerCount = mesh.corners.length;
+  const { faceCount } = mesh;
+  const topology: Topology = {
+    nextCorners: borrowNextCorners(cornerCount),
+    cornerFaces: borrowCornerFaces(cornerCount),
+    twins: borrowTwins(cornerCount),
+    borderCount: 0,
+    faceNormals: borrowFaceNormals(faceCount * 4),
+  };
+  const minArea = pointTolerance * pointTolerance;
+  for (let face = 0; face < faceCount; face++) describeFace(mesh, face, topology, minArea);
+  matchTwins(mesh, topology);
+  return topology;
+}
+
+/** Links the face's corners, and computes its normal by Newell's method. */
+function describeFace(mesh: Mesh, face: number, topology: Topology, minArea: number): void {
+  const { positions, corners, loopStarts, faceStarts } = mesh;
+  const { nextCorners, cornerFaces, faceNormals } = topology;
+  const origin = corners[loopStarts[faceStarts[face]]] * 3;
+  const doubleOriginX = 2 * positions[origin];
+  const doubleOriginY = 2 * positions[origin + 1];
+  const doubleOriginZ = 2 * positions[origin + 2];
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
+    const end = loopStarts[loop + 1];
+    for (let next = loopStarts[loop], corner = end - 1; next < end; corner = next++) {
+      nextCorners[corner] = next;
+      cornerFaces[corner] = face;
+      const a = corners[corner] * 3;
+      const b = corners[next] * 3;
+      const ax = positions[a];
+      const ay = positions[a + 1];
+      const az = positions[a + 2];
+      const bx = positions[b];
+      const by = positions[b + 1];
+      const bz = positions[b + 2];
+      x += (ay - by) * (az + bz - doubleOriginZ);
+      y += (az - bz) * (ax + bx - doubleOriginX);
+      z += (ax - bx) * (ay + by - doubleOriginY);
+    }
+  }
+  const length = Math.sqrt(x * x + y * y + z * z);
+  const scale = length > minArea ? 1 / length : 0;
+  faceNormals[face * 4] = x * scale;
+  faceNormals[face * 4 + 1] = y * scale;
+  faceNormals[face * 4 + 2] = z * scale;
+  faceNormals[face * 4 + 3] = length > minArea ? length / 2 : 0;
+}
+
+/** Each vertex lists the unmatched half-edges that start there. */
+function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): void {
+  const { nextCorners, twins } = topology;
+  const heads = borrowListHeads(vertexCount).fill(END_OF_LIST, 0, vertexCount);
+  const links = borrowListLinks(corners.length);
+  for (let edge = 0; edge < corners.length; edge++) {
+    const start = corners[edge];
+    const end = corners[nextCorners[edge]];
+    twins[edge] = start === end ? COLLAPSED_EDGE : BORDER_EDGE;
+    if (start === end) continue;
+
+    let previous = END_OF_LIST;
+    let twin = heads[end];
+    while (twin !== END_OF_LIST && corners[nextCorners[twin]] !== start) {
+      previous = twin;
+      twin = links[twin];
+    }
+    if (twin === END_OF_LIST) {
+      links[edge] = heads[start];
+      heads[start] = edge;
+      topology.borderCount++;
+    } else {
+      if (previous === END_OF_LIST) heads[end] = links[twin];
+      else links[previous] = links[twin];
+      twins[edge] = twin;
+      twins[twin] = edge;
+      topology.borderCount--;
+    }
+  }
+}
