@@ -14,3 +14,11 @@ export interface Databases {
   /** Parsed tables, which are rebuilt from the app's copy of a model when stale. */
   cache: SqlDatabase;
 }
+
+/** SQLite on the web has no write-ahead log. */
+export type JournalMode = 'WAL' | 'TRUNCATE';
+
+export async function getUserVersion(database: SqlDatabase): Promise<number> {
+  const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}

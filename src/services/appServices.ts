@@ -15,3 +15,6 @@ export interface AppServices {
   sharing: FileSharing;
   depthScanner: DepthScanner | null;
 }
+
+/** The services that release builds and development builds share. */
+export type PlatformServices = Omit<AppServices, 'depthScanner'>;

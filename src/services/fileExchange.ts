@@ -9,7 +9,7 @@ export interface ExternalFile {
 export type FileKind = 'model' | 'ids' | 'bcf';
 
 export const FILE_EXTENSIONS: Record<FileKind, readonly string[]> = {
-  model: ['.ifc', '.ifczip', '.ifcxml', '.zip', '.xml'],
+  model: ['.ifc', '.ifczip', '.ifcxml', '.ifcxmlzip', '.zip', '.xml'],
   ids: ['.ids'],
   bcf: ['.bcf', '.bcfzip'],
 };
@@ -30,6 +30,8 @@ export interface FilePicker {
 export interface IncomingFilesListener {
   onFiles(files: ExternalFile[]): void;
   onError(error: unknown): void;
+  /** Files are being dragged over the desktop window, or no longer are. */
+  onDragChange(isDragging: boolean): void;
 }
 
 /** Files sent by the system: "open in", the share sheet, a double click or a drop. */

@@ -1,4 +1,5 @@
 import type { ArchiveEntry } from '../engine/archive/archiveEntries';
+import type { StoredFile } from '../engine/worker/jobContext';
 import type { ExternalFile } from './fileExchange';
 
 export interface FileInfo {
@@ -16,6 +17,7 @@ export interface FileStorage {
   writeBase64(path: string, base64: string): Promise<void>;
   /** Null when no file exists at `path`. */
   getInfo(path: string): Promise<FileInfo | null>;
+  /** Replaces any file at `targetPath`. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
   removePath(path: string): Promise<void>;
@@ -23,6 +25,7 @@ export interface FileStorage {
   listDirectory(path: string): Promise<string[]>;
   /** The total size in bytes of all files below a directory; 0 when it is missing. */
   measureDirectory(path: string): Promise<number>;
+  getFreeBytes(): Promise<number>;
 }
 
 export interface ExtractOptions {
@@ -30,11 +33,12 @@ export interface ExtractOptions {
   onProgress(fraction: number): void;
 }
 
-export interface ArchiveExtractor {
-  listEntries(archivePath: string, signal: AbortSignal): Promise<ArchiveEntry[]>;
+export interface ArchiveExtractor<Entry extends ArchiveEntry = ArchiveEntry> {
+  listEntries(archive: StoredFile, signal: AbortSignal): Promise<Entry[]>;
+  /** `entry` is one that `listEntries` returned for `archive`. */
   extractEntry(
-    archivePath: string,
-    entry: ArchiveEntry,
+    archive: StoredFile,
+    entry: Entry,
     targetPath: string,
     options: ExtractOptions,
   ): Promise<void>;

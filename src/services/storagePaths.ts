@@ -5,6 +5,7 @@ export const SNAPSHOTS_DIRECTORY = 'snapshots';
 export const IDS_DIRECTORY = 'ids';
 export const CACHE_DIRECTORY = 'cache';
 export const MODEL_CACHES_DIRECTORY = `${CACHE_DIRECTORY}/models`;
+export const EXPORTS_DIRECTORY = `${CACHE_DIRECTORY}/exports`;
 export const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
 
 // 60 code points are at most 240 UTF-8 bytes, within the 255 that file systems allow.
@@ -19,8 +20,12 @@ function sanitizeFileName(name: string): string {
   return (stem.slice(0, MAX_STEM_LENGTH).join('') || 'file') + extension;
 }
 
+export function getModelDirectory(modelId: string): string {
+  return `${MODELS_DIRECTORY}/${modelId}`;
+}
+
 export function getModelCopyPath(modelId: string, fileName: string): string {
-  return `${MODELS_DIRECTORY}/${modelId}/${sanitizeFileName(fileName)}`;
+  return `${getModelDirectory(modelId)}/${sanitizeFileName(fileName)}`;
 }
 
 /** Removed when the model is parsed again or removed, and by Clear Cache. */
@@ -42,7 +47,7 @@ export function getMeshPath(modelId: string): string {
 
 /** Removed by Clear Cache. */
 export function getExportPath(fileName: string): string {
-  return `${CACHE_DIRECTORY}/exports/${sanitizeFileName(fileName)}`;
+  return `${EXPORTS_DIRECTORY}/${sanitizeFileName(fileName)}`;
 }
 
 /** Removed at the next launch. */

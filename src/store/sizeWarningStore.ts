@@ -17,6 +17,7 @@ export function confirmLargeModel(
   sizeBytes: number,
   signal: AbortSignal,
 ): Promise<boolean> {
+  if (signal.aborted) return Promise.resolve(false);
   return new Promise((resolve) => {
     const decline = (): void => respond(false);
     function respond(shouldContinue: boolean): void {

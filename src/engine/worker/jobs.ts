@@ -1,3 +1,4 @@
+import { archiveJobs } from '../archive/archiveJobs';
 import { bcfJobs } from '../bcf/bcfJobs';
 import { exportJobs } from '../export/exportJobs';
 import { geometryJobs } from '../geometry/geometryJobs';
@@ -8,6 +9,7 @@ import { stepJobs } from '../step/stepJobs';
 
 /** Each job is `(input, context: JobContext) => Promise<result>`, with JSON input and result. */
 export const jobs = {
+  ...archiveJobs,
   ...stepJobs,
   ...modelJobs,
   ...geometryJobs,

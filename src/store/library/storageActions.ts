@@ -1,11 +1,32 @@
-// PLACEHOLDER: the signatures are final.
+import { measureDatabase } from '../../database/cacheDatabase';
 import type { AppServices } from '../../services/appServices';
+import { CACHE_DIRECTORY, EXPORTS_DIRECTORY, MODELS_DIRECTORY } from '../../services/storagePaths';
+import { useLibraryStore } from '../libraryStore';
+import { findEntry, updateEntry } from './libraryEntries';
+import { deleteModelCache } from './modelCache';
+import { abortModelTasks } from './modelTasks';
 
 export interface StorageUsage {
   modelBytes: number;
   cacheBytes: number;
 }
-export async function clearCache(_services: AppServices): Promise<void> {}
-export async function measureStorage(_services: AppServices): Promise<StorageUsage> {
-  return { modelBytes: 0, cacheBytes: 0 };
+
+/** Deletes all that can be rebuilt. Ready models become pending, and parse when next opened. */
+export async function clearCache(services: AppServices): Promise<void> {
+  await services.files.removePath(EXPORTS_DIRECTORY);
+  for (const { id } of useLibraryStore.getState().models) {
+    if (findEntry(id)?.parseStatus !== 'ready') continue;
+    await abortModelTasks(id);
+    await updateEntry(services, id, { parseStatus: 'pending' });
+    await deleteModelCache(services, id);
+  }
+}
+
+export async function measureStorage({ files, databases }: AppServices): Promise<StorageUsage> {
+  const [modelBytes, cacheFileBytes, cacheRowBytes] = await Promise.all([
+    files.measureDirectory(MODELS_DIRECTORY),
+    files.measureDirectory(CACHE_DIRECTORY),
+    measureDatabase(databases.cache),
+  ]);
+  return { modelBytes, cacheBytes: cacheFileBytes + cacheRowBytes };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { getFileKind, type ExternalFile } from '../../services/fileExchange';
 import { useServices } from '../../services/servicesContext';
 import { addIncomingDocument, type DocumentKind } from '../incomingDocumentStore';
@@ -14,8 +14,9 @@ interface IncomingFileHandlers {
 }
 
 /** Imports the files that the system sends. Call it once, when navigation is ready. */
-export function useIncomingFiles(handlers: IncomingFileHandlers): void {
+export function useIncomingFiles(handlers: IncomingFileHandlers): { isDragging: boolean } {
   const services = useServices();
+  const [isDragging, setIsDragging] = useState(false);
 
   async function receiveFiles(files: ExternalFile[]): Promise<void> {
     const modelFiles: ExternalFile[] = [];
@@ -39,5 +40,9 @@ export function useIncomingFiles(handlers: IncomingFileHandlers): void {
     receiveFiles(files).catch(handlers.onError);
   });
 
-  useEffect(() => services.incomingFiles.subscribe({ onFiles, onError }), [services]);
+  useEffect(
+    () => services.incomingFiles.subscribe({ onFiles, onError, onDragChange: setIsDragging }),
+    [services],
+  );
+  return { isDragging };
 }

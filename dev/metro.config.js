@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+const { ASSET_EXTENSIONS } = require('../scripts/build/assetExtensions');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push(...ASSET_EXTENSIONS);
+
+module.exports = config;

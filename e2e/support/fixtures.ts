@@ -1,0 +1,35 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+interface AppFixtures {
+  /** Matches the console errors that a test provokes on purpose. Set it with `test.use`. */
+  expectedConsoleError: RegExp | null;
+  browserGuard: void;
+}
+
+/** Fails a test on a console error, an uncaught exception or a request to another origin. */
+export const test = baseTest.extend<AppFixtures>({
+  expectedConsoleError: [null, { option: true }],
+  browserGuard: [
+    async ({ context, baseURL, expectedConsoleError }, runTest) => {
+      const errors: string[] = [];
+      const foreignUrls: string[] = [];
+      context.on('console', (message) => {
+        if (message.type() === 'error') errors.push(message.text());
+      });
+      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+      context.on('request', (request) => {
+        const { origin, protocol } = new URL(request.url());
+        if (origin !== baseURL && /^(http|ws)/.test(protocol)) foreignUrls.push(request.url());
+      });
+      await runTest();
+      expect(
+        errors.filter((error) => !expectedConsoleError?.test(error)),
+        'console errors',
+      ).toEqual([]);
+      expect(foreignUrls, 'requests to another origin').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

@@ -1,0 +1,11 @@
+import { App } from './App';
+import { EngineWebViews } from './src/services/phone/engine/EngineWebViews';
+import { openPhoneServices } from './src/services/phone/phoneServices';
+import { startApp } from './src/startup/startApp';
+
+startApp({
+  App,
+  openServices: openPhoneServices,
+  ServiceViews: EngineWebViews,
+  depthScanner: null,
+});

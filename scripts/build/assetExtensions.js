@@ -1,0 +1,2 @@
+/** SQLite's WebAssembly module for the desktop, and the bundled samples. */
+exports.ASSET_EXTENSIONS = ['wasm', 'ifc', 'ids'];

@@ -1,0 +1,70 @@
+import { CACHE_SCHEMA } from './schemas';
+import { getUserVersion, type JournalMode, type SqlDatabase } from './sqlDatabase';
+
+const PAGE_SIZE_BYTES = 32 * 1024;
+const PAGE_CACHE_KIB = 64 * 1024;
+
+export async function hasCacheVersion(cache: SqlDatabase, cacheVersion: number): Promise<boolean> {
+  return (await getUserVersion(cache)) === cacheVersion;
+}
+
+/** Large pages need fewer writes for a bulk insert; auto_vacuum frees a removed model's space. */
+export async function createCacheTables(cache: SqlDatabase, cacheVersion: number): Promise<void> {
+  await cache.execAsync(`
+    PRAGMA page_size = ${PAGE_SIZE_BYTES};
+    PRAGMA auto_vacuum = FULL;
+    BEGIN;
+    ${CACHE_SCHEMA};
+    PRAGMA user_version = ${cacheVersion};
+    COMMIT;`);
+}
+
+/** The journal stays on disk, so that killing the app during an insert cannot corrupt the file. */
+export async function configureCacheDatabase(
+  cache: SqlDatabase,
+  journalMode: JournalMode,
+): Promise<void> {
+  await cache.execAsync(`
+    PRAGMA journal_mode = ${journalMode};
+    PRAGMA synchronous = NORMAL;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -${PAGE_CACHE_KIB};`);
+}
+
+async function listTableNames(cache: SqlDatabase): Promise<string[]> {
+  const rows = await cache.getAllAsync<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
+    [],
+  );
+  return rows.map((row) => row.name);
+}
+
+/** The models that have a row in any table. Each costs one index search, where DISTINCT scans. */
+export async function listCachedModelIds(cache: SqlDatabase): Promise<Set<string>> {
+  const selects = (await listTableNames(cache)).map(
+    (table) => `SELECT cached_id FROM (
+      WITH RECURSIVE cached (cached_id) AS (
+        SELECT min(model_id) FROM ${table}
+        UNION ALL
+        SELECT (SELECT min(model_id) FROM ${table} WHERE model_id > cached_id)
+        FROM cached WHERE cached_id IS NOT NULL
+      ) SELECT cached_id FROM cached WHERE cached_id IS NOT NULL)`,
+  );
+  const rows = await cache.getAllAsync<{ cached_id: number }>(selects.join(' UNION '), []);
+  return new Set(rows.map((row) => String(row.cached_id)));
+}
+
+export async function deleteCachedRows(cache: SqlDatabase, modelId: string): Promise<void> {
+  const statements = (await listTableNames(cache)).map(
+    (table) => `DELETE FROM ${table} WHERE model_id = ${Number(modelId)};`,
+  );
+  await cache.execAsync(statements.join('\n'));
+}
+
+export async function measureDatabase(database: SqlDatabase): Promise<number> {
+  const row = await database.getFirstAsync<{ sizeBytes: number }>(
+    'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
+    [],
+  );
+  return row?.sizeBytes ?? 0;
+}

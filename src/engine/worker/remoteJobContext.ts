@@ -1,0 +1,71 @@
+import type { JobContext } from './jobContext';
+import type { HostReply, WorkerRequest } from './protocol';
+
+/** Bounds the size of one message, which the phone relays as a base64 string. */
+export const MAX_TRANSFER_BYTES = 4 * 1024 * 1024;
+
+type SendRequest = (request: WorkerRequest<Uint8Array>) => Promise<HostReply<Uint8Array>>;
+
+/** Creates the context of one job, which performs all input and output through the host. */
+export function createRemoteJobContext(
+  sendRequest: SendRequest,
+  sendProgress: (fraction: number) => void,
+): JobContext {
+  const fileSizesByPath = new Map<string, number>();
+  let previousAppend = Promise.resolve();
+  let reportedPercent = -1;
+
+  async function readPiece(path: string, offset: number, length: number): Promise<Uint8Array> {
+    const reply = await sendRequest({ type: 'read', path, offset, length });
+    if (reply.type !== 'bytes') throw new Error(`A read received a "${reply.type}" reply.`);
+    return reply.payload;
+  }
+
+  async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+    if (length <= MAX_TRANSFER_BYTES) return readPiece(path, offset, length);
+    const bytes = new Uint8Array(length);
+    let byteCount = 0;
+    while (byteCount < length) {
+      const pieceLength = Math.min(MAX_TRANSFER_BYTES, length - byteCount);
+      const piece = await readPiece(path, offset + byteCount, pieceLength);
+      bytes.set(piece, byteCount);
+      byteCount += piece.length;
+      if (piece.length < pieceLength) break;
+    }
+    return bytes.subarray(0, byteCount);
+  }
+
+  async function appendPieces(path: string, bytes: Uint8Array): Promise<void> {
+    const offset = fileSizesByPath.get(path) ?? 0;
+    fileSizesByPath.set(path, offset + bytes.length);
+    let start = 0;
+    do {
+      // A copy, because `bytes` can be a view of a buffer that the job still uses.
+      const payload = bytes.slice(start, start + MAX_TRANSFER_BYTES);
+      await sendRequest({ type: 'write', path, offset: offset + start, payload });
+      start += MAX_TRANSFER_BYTES;
+    } while (start < bytes.length);
+    await sendRequest({ type: 'appended', path, offset, length: bytes.length });
+  }
+
+  return {
+    readRange,
+    appendToFile(path, bytes) {
+      previousAppend = previousAppend.then(() => appendPieces(path, bytes));
+      return previousAppend;
+    },
+    async sendRows(tableName, rowsJson) {
+      await sendRequest({ type: 'sendRows', tableName, payload: rowsJson });
+    },
+    async requestRows(sourceName) {
+      const reply = await sendRequest({ type: 'requestRows', sourceName });
+      return reply.type === 'rows' ? reply.payload : null;
+    },
+    reportProgress(fraction) {
+      const percent = Math.floor(fraction * 100);
+      if (percent === reportedPercent) return;
+      reportedPercent = percent;
+      sendProgress(fraction);
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { decodeBase64, encodeBase64 } from '../base64';
+import type { FileStorage } from '../fileStorage';
+import { allowMissing, getDirectoryHandle, getFile, getFileHandle, splitPath } from './opfsHandles';
+import { readRange, writeRange } from './opfsRanges';
+
+async function listHandles(path: string): Promise<FileSystemHandle[]> {
+  const directory = await allowMissing(getDirectoryHandle(path));
+  return directory ? Array.fromAsync(directory.values()) : [];
+}
+
+async function measureDirectory(path: string): Promise<number> {
+  let sizeBytes = 0;
+  for (const { kind, name } of await listHandles(path)) {
+    const childPath = `${path}/${name}`;
+    if (kind === 'directory') sizeBytes += await measureDirectory(childPath);
+    else sizeBytes += (await allowMissing(getFile(childPath)))?.size ?? 0;
+  }
+  return sizeBytes;
+}
+
+export const desktopFileStorage: FileStorage = {
+  readRange,
+  measureDirectory,
+
+  async copyIn(source, path) {
+    // `uri` is a blob URL, or the URL of an asset that the service worker holds.
+    const response = await fetch(source.uri);
+    if (!response.ok) throw new Error(`Reading ${source.uri} gave status ${response.status}.`);
+    const content = await response.blob();
+    const writable = await (await getFileHandle(path, { create: true })).createWritable();
+    await writable.write(content);
+    await writable.close();
+  },
+
+  async readBase64(path) {
+    return encodeBase64(new Uint8Array(await (await getFile(path)).arrayBuffer()));
+  },
+
+  writeBase64: (path, base64) => writeRange(path, 0, decodeBase64(base64)),
+
+  async getInfo(path) {
+    const file = await allowMissing(getFile(path));
+    return file && { sizeBytes: file.size, modifiedAt: file.lastModified };
+  },
+
+  async moveFile(sourcePath, targetPath) {
+    const { directoryPath, name } = splitPath(targetPath);
+    const directory = await getDirectoryHandle(directoryPath, { create: true });
+    await (await getFileHandle(sourcePath)).move(directory, name);
+  },
+
+  async removePath(path) {
+    const { directoryPath, name } = splitPath(path);
+    const directory = await allowMissing(getDirectoryHandle(directoryPath));
+    if (directory) await allowMissing(directory.removeEntry(name, { recursive: true }));
+  },
+
+  async listDirectory(path) {
+    return (await listHandles(path)).map((handle) => handle.name);
+  },
+
+  async getFreeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

@@ -1,0 +1,36 @@
+import engineBundle from '../../../generated/engine.json';
+import type { PlatformServices } from '../appServices';
+import { pickDocuments } from '../documentPicker';
+import { createScriptUrl, startBrowserWorker } from '../engine/browserWorker';
+import { createEngineHost } from '../engine/createEngineHost';
+import { createEngineArchiveExtractor } from '../engine/engineArchiveExtractor';
+import { FILE_EXTENSIONS } from '../fileExchange';
+import { openSqliteDatabases } from '../sqliteDatabases';
+import { desktopIncomingFiles, desktopSharing } from './desktopFileExchange';
+import { desktopFileStorage } from './desktopFileStorage';
+import { readRange, writeRange } from './opfsRanges';
+import { acquireWindowLock } from './windowLock';
+
+/** `onBlocked` is called when another window holds the storage, which this one then waits for. */
+export async function openDesktopServices(onBlocked: () => void): Promise<PlatformServices> {
+  await acquireWindowLock(onBlocked);
+  // Not awaited: Firefox asks the user first, and a refusal only allows eviction.
+  navigator.storage.persist().catch(console.error);
+
+  const scriptUrl = createScriptUrl(engineBundle.script);
+  const engine = createEngineHost<Uint8Array>({
+    startWorker: (listener) => startBrowserWorker(scriptUrl, listener),
+    readRange,
+    writeRange,
+    getFreeBytes: desktopFileStorage.getFreeBytes,
+  });
+  return {
+    files: desktopFileStorage,
+    archives: createEngineArchiveExtractor(engine),
+    engine,
+    databases: await openSqliteDatabases('TRUNCATE', engineBundle.cacheVersion),
+    filePicker: { pickFiles: (kind) => pickDocuments(kind, FILE_EXTENSIONS[kind]) },
+    incomingFiles: desktopIncomingFiles,
+    sharing: desktopSharing,
+  };
+}

@@ -1,0 +1,26 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import BlobUtil from 'react-native-blob-util';
+
+/** Copies of external files that wait to be copied in. expo-document-picker writes the second. */
+export const INCOMING_DIRECTORY = new Directory(Paths.cache, 'incoming');
+export const STAGING_DIRECTORIES = [
+  INCOMING_DIRECTORY,
+  new Directory(Paths.cache, 'DocumentPicker'),
+];
+
+/** blob-util and zip-archive take plain paths, where Expo's modules take URIs. */
+export function toAbsolutePath(path: string): string {
+  return `${BlobUtil.fs.dirs.DocumentDir}/${path}`;
+}
+
+export function convertUriToPath(uri: string): string {
+  return uri.startsWith('file:') ? decodeURIComponent(uri.replace(/^file:\/+/, '/')) : uri;
+}
+
+export function getDocumentFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+export function createParentDirectory(path: string): void {
+  getDocumentFile(path).parentDirectory.create({ intermediates: true, idempotent: true });
+}

@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../components/common/EmptyState';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { FONT_ASSETS } from '../theme/fontAssets';
+import { ThemeProvider } from '../theme/ThemeProvider';
+
+type StartupNoticeProps = ComponentProps<typeof EmptyState>;
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));
+
+function NoticeScreen(props: StartupNoticeProps): ReactElement {
+  const styles = useStyles();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  return (
+    <View role="main" style={styles.screen}>
+      {(areFontsLoaded || fontError) && <EmptyState {...props} />}
+    </View>
+  );
+}
+
+/** Fills the window while the app cannot mount. */
+export function StartupNotice(props: StartupNoticeProps): ReactElement {
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <ThemeProvider>
+      <NoticeScreen {...props} />
+    </ThemeProvider>
+  );
+}

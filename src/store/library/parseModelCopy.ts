@@ -1,0 +1,52 @@
+import { insertModelRows, saveModelSummary } from '../../database/model/modelDao';
+import { assertModelSize } from '../../engine/archive/modelSize';
+import { LARGE_MODEL_BYTES } from '../../engine/limits';
+import type { AppServices } from '../../services/appServices';
+import { JobCancelledError } from '../../services/engine/engineHost';
+import { getConvertedStepPath, getRecordIndexPath } from '../../services/storagePaths';
+import { setImportProgress } from '../progressStore';
+import { confirmLargeModel } from '../sizeWarningStore';
+import { notifyCacheReset } from './cacheEvents';
+import { findEntry, updateEntry } from './libraryEntries';
+import { deleteModelCache, saveCacheStamp } from './modelCache';
+import { getModelCopy } from './modelInputFiles';
+
+/** Rebuilds a model's cache from the app's copy. It is ready only once every row is committed. */
+export async function parseModelCopy(
+  services: AppServices,
+  modelId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const { cache } = services.databases;
+  const copy = await getModelCopy(services, modelId);
+  assertModelSize(copy.sizeBytes);
+  if (copy.sizeBytes > LARGE_MODEL_BYTES) {
+    const name = findEntry(modelId)?.name ?? '';
+    if (!(await confirmLargeModel(name, copy.sizeBytes, signal))) throw new JobCancelledError();
+  }
+
+  const onProgress = (fraction: number): void =>
+    setImportProgress(modelId, { phase: 'parsing', fraction });
+  onProgress(0);
+  await updateEntry(services, modelId, { parseStatus: 'parsing', sizeBytes: copy.sizeBytes });
+  await deleteModelCache(services, modelId);
+  const { summary } = await services.engine.runJob(
+    'openModel',
+    {
+      file: copy,
+      convertedPath: getConvertedStepPath(modelId),
+      indexPath: getRecordIndexPath(modelId),
+    },
+    {
+      signal,
+      needsFreshWorker: true,
+      onProgress,
+      onRows: (tableName, rowsJson) => insertModelRows(cache, modelId, tableName, rowsJson),
+    },
+  );
+  await saveModelSummary(cache, modelId, summary);
+  saveCacheStamp(modelId, copy);
+  const { schema, entityCount } = summary;
+  await updateEntry(services, modelId, { parseStatus: 'ready', schema, entityCount });
+  notifyCacheReset(modelId);
+}
