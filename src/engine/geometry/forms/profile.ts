@@ -4,6 +4,8 @@ export interface Ring {
   points: number[];
   /** For each vertex: true inside a curved run, false at a corner. */
   smoothFlags: boolean[];
+  /** For each vertex: the label that joins it to a vertex of the next cross-section. */
+  tags?: string[];
 }
 
 /** `outer` is counter-clockwise, and each of `holes` is clockwise. */

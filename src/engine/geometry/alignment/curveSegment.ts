@@ -1,0 +1,45 @@
+import type { IfcRecord } from '../../step/ifcRecord';
+import { requireNumber, requireRecord } from '../attributes';
+import { isParameterValue } from '../curves/curveAttributes';
+import { ArcLengthCurve, findParameterAtLength } from '../curves/math/arcLength';
+import { MovedCurve } from '../curves/math/movedCurve';
+import type { ParametricCurve } from '../curves/math/parametricCurve';
+import { Subcurve } from '../curves/math/subcurve';
+import { X_AXIS, getLength } from '../curves/math/vector';
+import { readCurve } from '../curves/readCurve';
+import { readSpiral } from '../curves/spiral';
+import { normalizeVector } from '../forms/vector';
+import type { GeometryContext } from '../geometryContext';
+import { readAnyAxisPlacement } from './axisPlacementLinear';
+import { createTangentFrame } from './math/alignment';
+
+const CONSTANT_SPEED_CLASSES = ['IfcLine', 'IfcCircle', 'IfcSpiral'];
+
+/** The part of the parent curve that the segment selects. A negative length runs backward. */
+export function trimParentCurve(segment: IfcRecord, context: GeometryContext): ParametricCurve {
+  const parentRecord = requireRecord(segment, 'ParentCurve');
+  const start = segment.getNumber('SegmentStart') ?? 0;
+  const length = requireNumber(segment, 'SegmentLength');
+  const isInParameters = isParameterValue(segment, 'SegmentLength');
+  const parent = parentRecord.isA('IfcSpiral')
+    ? readSpiral(parentRecord, context, Math.abs(length))
+    : readCurve(parentRecord, context);
+
+  if (CONSTANT_SPEED_CLASSES.some((className) => parentRecord.isA(className))) {
+    const speed = getLength(parent.getDerivative(0));
+    const from = isParameterValue(segment, 'SegmentStart') ? start : start / speed;
+    const span = isInParameters ? length : length / speed;
+    return new Subcurve(parent, from, from + span, Math.abs(span) * speed);
+  }
+  const toParameter = (measure: number): number =>
+    isInParameters ? measure : findParameterAtLength(parent, measure);
+  return new ArcLengthCurve(new Subcurve(parent, toParameter(start), toParameter(start + length)));
+}
+
+/** An IfcCurveSegment by arc length. It starts at its Placement, tangent to the X axis. */
+export function readCurveSegment(segment: IfcRecord, context: GeometryContext): ParametricCurve {
+  const curve = trimParentCurve(segment, context);
+  const tangent = normalizeVector(curve.getDerivative(0)) ?? X_AXIS;
+  const placement = readAnyAxisPlacement(requireRecord(segment, 'Placement'), context);
+  return new MovedCurve(curve, createTangentFrame(curve.getPoint(0), tangent, 0), placement);
+}

@@ -1,0 +1,52 @@
+import { transformDirection, transformPoint, type Transform } from '../../forms/transform';
+import type { Vector3 } from '../../forms/vector';
+import { countArcSegments } from './faceting';
+import { toLocalPoint } from './frame';
+import { FULL_TURN, divideInterval, wrapToPeriod } from './numeric';
+import { createSmoothVertices, type CurveVertex, type ParametricCurve } from './parametricCurve';
+
+/** An ellipse or a circle in the xy plane of `frame`. The parameter is an angle in any unit. */
+export class Ellipse implements ParametricCurve {
+  readonly start = 0;
+  readonly end: number;
+  readonly isPeriodic = true;
+
+  constructor(
+    private readonly frame: Transform,
+    private readonly xRadius: number,
+    private readonly yRadius: number,
+    private readonly chordError: number,
+    private readonly radiansPerUnit = 1,
+  ) {
+    this.end = FULL_TURN / radiansPerUnit;
+  }
+
+  getPoint(parameter: number): Vector3 {
+    const angle = parameter * this.radiansPerUnit;
+    return transformPoint(
+      [this.xRadius * Math.cos(angle), this.yRadius * Math.sin(angle), 0],
+      this.frame,
+    );
+  }
+
+  getDerivative(parameter: number): Vector3 {
+    const { frame, radiansPerUnit } = this;
+    const angle = parameter * radiansPerUnit;
+    const x = -this.xRadius * Math.sin(angle) * radiansPerUnit;
+    const y = this.yRadius * Math.cos(angle) * radiansPerUnit;
+    return transformDirection([x, y, 0], frame);
+  }
+
+  findParameter(point: Vector3): number {
+    const local = toLocalPoint(this.frame, point);
+    const angle = Math.atan2(local[1] * this.xRadius, local[0] * this.yRadius);
+    return wrapToPeriod(angle, FULL_TURN) / this.radiansPerUnit;
+  }
+
+  facet(start: number, end: number): CurveVertex[] {
+    // An ellipse is a flattened circle of its major radius, so its chord error is no larger.
+    const radius = Math.max(this.xRadius, this.yRadius);
+    const count = countArcSegments(radius, (end - start) * this.radiansPerUnit, this.chordError);
+    return createSmoothVertices(divideInterval(start, end, count), (angle) => this.getPoint(angle));
+  }
+}

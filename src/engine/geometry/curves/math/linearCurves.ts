@@ -1,0 +1,76 @@
+import type { Vector3 } from '../../forms/vector';
+import { clamp } from './numeric';
+import {
+  createSmoothVertices,
+  projectOntoChords,
+  type CurveVertex,
+  type ParametricCurve,
+} from './parametricCurve';
+import { addScaled, dot, interpolatePoints, subtract } from './vector';
+
+export class Line implements ParametricCurve {
+  readonly start = -Infinity;
+  readonly end = Infinity;
+  readonly isPeriodic = false;
+
+  constructor(
+    private readonly origin: Vector3,
+    private readonly velocity: Vector3,
+  ) {}
+
+  getPoint(parameter: number): Vector3 {
+    return addScaled(this.origin, this.velocity, parameter);
+  }
+
+  getDerivative(): Vector3 {
+    return this.velocity;
+  }
+
+  findParameter(point: Vector3): number {
+    return dot(subtract(point, this.origin), this.velocity) / dot(this.velocity, this.velocity);
+  }
+
+  facet(start: number, end: number): CurveVertex[] {
+    return createSmoothVertices([start, end], (parameter) => this.getPoint(parameter));
+  }
+}
+
+/** Vertex `i` of two or more `points` has parameter `i`. */
+export class Polyline implements ParametricCurve {
+  readonly start = 0;
+  readonly end: number;
+  readonly isPeriodic = false;
+
+  constructor(private readonly points: Vector3[]) {
+    this.end = points.length - 1;
+  }
+
+  getPoint(parameter: number): Vector3 {
+    const index = this.findSegment(parameter);
+    if (parameter === index || parameter === index + 1) return this.points[parameter];
+    return interpolatePoints(this.points[index], this.points[index + 1], parameter - index);
+  }
+
+  getDerivative(parameter: number): Vector3 {
+    const index = this.findSegment(parameter);
+    return subtract(this.points[index + 1], this.points[index]);
+  }
+
+  findParameter(point: Vector3): number {
+    return projectOntoChords(this.facet(this.start, this.end), point);
+  }
+
+  facet(start: number, end: number): CurveVertex[] {
+    const vertices = [{ parameter: start, point: this.getPoint(start), isSmooth: false }];
+    const limit = Math.min(end, this.end);
+    for (let index = Math.max(Math.floor(start) + 1, 1); index < limit; index++) {
+      vertices.push({ parameter: index, point: this.points[index], isSmooth: false });
+    }
+    vertices.push({ parameter: end, point: this.getPoint(end), isSmooth: false });
+    return vertices;
+  }
+
+  private findSegment(parameter: number): number {
+    return clamp(Math.ceil(parameter) - 1, 0, this.end - 1);
+  }
+}

@@ -1,0 +1,71 @@
+import { crossVectors, type Vector3 } from '../../forms/vector';
+
+export type Vector2 = [number, number];
+
+export const X_AXIS: Vector3 = [1, 0, 0];
+export const Y_AXIS: Vector3 = [0, 1, 0];
+export const Z_AXIS: Vector3 = [0, 0, 1];
+
+export function subtract(a: Vector3, b: Vector3): Vector3 {
+  return [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
+}
+
+export function scale(vector: Vector3, factor: number): Vector3 {
+  return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
+}
+
+/** `a + b * factor`. */
+export function addScaled(a: Vector3, b: Vector3, factor: number): Vector3 {
+  return [a[0] + b[0] * factor, a[1] + b[1] * factor, a[2] + b[2] * factor];
+}
+
+export function dot(a: Vector3, b: Vector3): number {
+  return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+}
+
+export function getLength(vector: Vector3): number {
+  return Math.sqrt(dot(vector, vector));
+}
+
+export function getDistance(a: Vector3, b: Vector3): number {
+  const x = a[0] - b[0];
+  const y = a[1] - b[1];
+  const z = a[2] - b[2];
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
+/** The zero vector stays zero. */
+export function normalize(vector: Vector3): Vector3 {
+  const length = getLength(vector);
+  return length > 0 ? scale(vector, 1 / length) : vector;
+}
+
+export function getDirection(from: Vector3, to: Vector3): Vector3 {
+  return normalize(subtract(to, from));
+}
+
+export function interpolatePoints(a: Vector3, b: Vector3, fraction: number): Vector3 {
+  return addScaled(a, subtract(b, a), fraction);
+}
+
+/** The component of `vector` that is perpendicular to `unitNormal`. */
+export function projectOntoPlane(vector: Vector3, unitNormal: Vector3): Vector3 {
+  return addScaled(vector, unitNormal, -dot(vector, unitNormal));
+}
+
+/** Rodrigues' rotation by `angle` radians, counter-clockwise about `unitAxis`. */
+export function rotateVector(vector: Vector3, unitAxis: Vector3, angle: number): Vector3 {
+  const turned = addScaled(vector, projectOntoPlane(vector, unitAxis), Math.cos(angle) - 1);
+  return addScaled(turned, crossVectors(unitAxis, vector), Math.sin(angle));
+}
+
+/** The fraction, from 0 to 1, of the position on a line segment that is nearest to `point`. */
+export function projectOntoSegment(point: Vector3, start: Vector3, end: Vector3): number {
+  const chord = subtract(end, start);
+  const fraction = dot(subtract(point, start), chord) / dot(chord, chord);
+  return fraction > 0 ? Math.min(fraction, 1) : 0;
+}
+
+export function getSegmentDistance(point: Vector3, start: Vector3, end: Vector3): number {
+  return getDistance(point, interpolatePoints(start, end, projectOntoSegment(point, start, end)));
+}

@@ -1,0 +1,26 @@
+import type { IfcRecord } from '../../step/ifcRecord';
+import { readDirection, requireNumber } from '../attributes';
+import { crossVectors, type Vector3 } from '../forms/vector';
+import type { GeometryContext } from '../geometryContext';
+import { Polyline } from './math/linearCurves';
+import { MappedCurve } from './math/mappedCurve';
+import type { ParametricCurve } from './math/parametricCurve';
+import { listStations, offsetStation } from './math/stations';
+import { Z_AXIS, addScaled, normalize } from './math/vector';
+import { requireCurve } from './readCurve';
+
+/** IfcOffsetCurve2D and IfcOffsetCurve3D: the offset is along RefDirection × tangent. */
+export function readOffsetCurve(record: IfcRecord, context: GeometryContext): ParametricCurve {
+  const basis = requireCurve(record, 'BasisCurve', context);
+  const distance = requireNumber(record, 'Distance');
+  const normal = readDirection(record, 'RefDirection', context) ?? Z_AXIS;
+  if (basis instanceof Polyline) {
+    const stations = listStations(basis, basis.start, basis.end, context.chordTolerance);
+    return new Polyline(stations.map((station) => offsetStation(station, normal, distance)));
+  }
+  const getPoint = (parameter: number): Vector3 => {
+    const side = normalize(crossVectors(normal, basis.getDerivative(parameter)));
+    return addScaled(basis.getPoint(parameter), side, distance);
+  };
+  return new MappedCurve(basis, getPoint, context.chordTolerance);
+}
