@@ -56,12 +56,16 @@ export class IfcClass {
     return this.parsedAttributes;
   }
 
-  listInverseAttributes(): IfcInverseAttribute[] {
-    const ownInverses = splitItems(this.inverseCell).map((item) => {
+  get ownInverseAttributes(): IfcInverseAttribute[] {
+    return splitItems(this.inverseCell).map((item) => {
       const [name, className, attributeName] = item.split(':');
       return { name, className, attributeName };
     });
-    return [...(this.supertype?.listInverseAttributes() ?? []), ...ownInverses];
+  }
+
+  /** Inherited ones first. */
+  listInverseAttributes(): IfcInverseAttribute[] {
+    return [...(this.supertype?.listInverseAttributes() ?? []), ...this.ownInverseAttributes];
   }
 
   private parseAttributes(): IfcAttribute[] {

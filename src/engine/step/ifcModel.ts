@@ -2,6 +2,7 @@ import type { IfcClass } from '../schema/ifcClass';
 import type { IfcSchema, SchemaName } from '../schema/ifcSchema';
 import { getSchemaName } from '../schema/schemaName';
 import { Char } from './characterCodes';
+import type { RecordLocation } from './fetchRecords';
 import type { FileProblem } from './fileProblems';
 import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
@@ -54,6 +55,19 @@ export class IfcModel {
   getClass(id: number): IfcClass | null {
     const row = this.lookup.findIndex(id);
     return row < 0 ? null : this.classes[this.index.classIndexes[row]].ifcClass;
+  }
+
+  locateRecord(id: number): RecordLocation | null {
+    const row = this.lookup.findIndex(id);
+    if (row < 0) return null;
+    const { index } = this;
+    const { ifcClass } = this.classes[index.classIndexes[row]];
+    return {
+      id,
+      ifcClass,
+      startOffset: index.fileOffsets[row],
+      endOffset: index.getEndOffset(row),
+    };
   }
 
   /** Every class that has records in the file. */

@@ -13,8 +13,6 @@ import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
 
-/** Real files average 45 to 90 bytes, so the index seldom has to grow. */
-const ESTIMATED_BYTES_PER_RECORD = 40;
 const GEOMETRY_CLASS_NAMES = ['IfcRepresentationItem', 'IfcPresentationItem'];
 
 /** Collects the records that a `StepScanner` finds into an `IfcModel`. */
@@ -29,7 +27,7 @@ export class ModelBuilder implements RecordSink {
     fileSizeBytes: number,
     private readonly skipGeometry: boolean,
   ) {
-    this.index = new RecordIndex(Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD));
+    this.index = new RecordIndex(fileSizeBytes);
     this.references = new ReferenceTracker(fileSizeBytes);
   }
 

@@ -1,6 +1,8 @@
 import type { IdArray } from './idLookup';
 
 const MAX_UINT32 = 0xffffffff;
+/** Real files average 45 to 90 bytes, so the index seldom has to grow. */
+const ESTIMATED_BYTES_PER_RECORD = 40;
 
 function copyInto<Column extends IdArray | Uint16Array>(
   target: Column,
@@ -21,7 +23,8 @@ export class RecordIndex {
   /** The `RecordStore` address of the record's parameters. */
   addresses: Uint32Array;
 
-  constructor(capacity: number) {
+  constructor(readonly fileSizeBytes: number) {
+    const capacity = Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD);
     this.ids = new Uint32Array(capacity);
     this.classIndexes = new Uint16Array(capacity);
     this.fileOffsets = new Uint32Array(capacity);
@@ -39,6 +42,11 @@ export class RecordIndex {
     this.classIndexes[row] = classIndex;
     this.fileOffsets[row] = fileOffset;
     this.addresses[row] = address;
+  }
+
+  /** A file offset at or after the end of the record. */
+  getEndOffset(row: number): number {
+    return row + 1 < this.count ? this.fileOffsets[row + 1] : this.fileSizeBytes;
   }
 
   /** Shortens the columns to `count`. */

@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export const stepJobs = {};
+import { listClassRecords, readRawRecord } from './index-file/recordJobs';
+
+export const stepJobs = { listClassRecords, readRawRecord };

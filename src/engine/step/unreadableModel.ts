@@ -11,6 +11,7 @@ export const UNREADABLE_CAUSES = {
   tooLarge: 'It is larger than 2 GB.',
   tooManyClasses: 'It holds thousands of classes that are not IFC.',
   otherSchema: (identifier: string): string => `Its schema is ${identifier}, which is not IFC.`,
+  otherXml: (rootName: string): string => `It is XML that starts with <${rootName}>, not ifcXML.`,
   tooDeep: (subject: string): string =>
     `Its ${subject} are nested more than ${MAX_NESTING_DEPTH} deep.`,
 };

@@ -1,0 +1,40 @@
+import { getLocalName, type XmlAttribute } from '../xmlTokenizer';
+
+/** The attributes that ISO 10303-28 and XML Schema add to an element. IFC's own start in capitals. */
+export interface ControlAttributes {
+  id: string | null;
+  referencedId: string | null;
+  typeName: string | null;
+  isNil: boolean;
+  /** The item's position in an aggregate, with one index for each dimension. */
+  position: string | null;
+  arraySize: string | null;
+  hasIfcAttributes: boolean;
+}
+
+export function readControlAttributes(attributes: XmlAttribute[]): ControlAttributes {
+  const controls: ControlAttributes = {
+    id: null,
+    referencedId: null,
+    typeName: null,
+    isNil: false,
+    position: null,
+    arraySize: null,
+    hasIfcAttributes: false,
+  };
+  for (const { name, value } of attributes) {
+    if (name[0] <= 'Z') {
+      controls.hasIfcAttributes = true;
+      continue;
+    }
+    const localName = getLocalName(name);
+    if (localName === 'id') controls.id = value;
+    else if (localName === 'pos') controls.position = value;
+    else if (localName === 'ref') controls.referencedId = value;
+    else if (localName === 'nil') controls.isNil = value === 'true' || value === '1';
+    else if (localName === 'type') controls.typeName = getLocalName(value);
+    else if (localName === 'href') controls.referencedId = value.replace(/^#/, '');
+    else if (localName === 'arraySize') controls.arraySize = value;
+  }
+  return controls;
+}

@@ -1,0 +1,87 @@
+/** Turns the text of ifcXML values into STEP literals. */
+import type { IfcSchema, PrimitiveType } from '../../schema/ifcSchema';
+
+export type ValueKind = PrimitiveType | 'ENUM' | 'SELECT' | 'RECORD';
+
+export interface ValueType {
+  kind: ValueKind;
+  aggregateDepth: number;
+}
+
+const NUMBER_PATTERN = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?$/;
+const STRING_ESCAPE_PATTERN = /['\\]|[^ -\uFFFF]/g;
+const LOGICAL_LITERALS = new Map([
+  ['true', '.T.'],
+  ['1', '.T.'],
+  ['false', '.F.'],
+  ['0', '.F.'],
+  ['unknown', '.U.'],
+]);
+/** The STEP reader reports this as a file problem. */
+const INVALID_NUMBER = 'NAN';
+export const UNSET = '$';
+
+export function resolveValueType(
+  schema: IfcSchema,
+  typeName: string,
+  aggregateDepth = 0,
+): ValueType {
+  const type = schema.findType(typeName);
+  if (type?.kind === 'defined') {
+    return resolveValueType(schema, type.baseTypeName, aggregateDepth + type.aggregateDepth);
+  }
+  if (type) return { kind: type.kind === 'enum' ? 'ENUM' : 'SELECT', aggregateDepth };
+  return {
+    kind: schema.findClass(typeName) ? 'RECORD' : (typeName as PrimitiveType),
+    aggregateDepth,
+  };
+}
+
+function escapeCharacter(character: string): string {
+  if (character >= ' ') return character + character;
+  return `\\X\\${character.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0')}`;
+}
+
+/** Keeps other scripts as UTF-8, so that the STEP reader still finds text that did not decode. */
+export function formatString(text: string): string {
+  return `'${text.replace(STRING_ESCAPE_PATTERN, escapeCharacter)}'`;
+}
+
+function formatSingleValue(text: string, kind: ValueKind): string {
+  if (kind === 'STRING') return formatString(text);
+  const token = text.trim();
+  if (token === '') return UNSET;
+  switch (kind) {
+    case 'REAL':
+    case 'NUMBER':
+    case 'INTEGER':
+      return NUMBER_PATTERN.test(token) ? token : INVALID_NUMBER;
+    case 'BOOLEAN':
+    case 'LOGICAL':
+      return LOGICAL_LITERALS.get(token.toLowerCase()) ?? UNSET;
+    case 'ENUM':
+      return /^\w+$/.test(token) ? `.${token.toUpperCase()}.` : UNSET;
+    case 'BINARY':
+      return /^[\da-f]+$/i.test(token) ? `"0${token.toUpperCase()}"` : UNSET;
+    case 'SELECT':
+      return formatString(text);
+    case 'RECORD':
+      return UNSET;
+  }
+}
+
+/** Returns one literal, or for an aggregate the comma-separated literals of its items. */
+export function formatText(text: string, { kind, aggregateDepth }: ValueType): string {
+  if (aggregateDepth === 0) return formatSingleValue(text, kind);
+  return (text.match(/\S+/g) ?? []).map((item) => formatSingleValue(item, kind)).join(',');
+}
+
+/** Splits the items of a list of lists, which ifcXML writes flat, into rows. */
+export function groupIntoRows(items: string[], rowLength: number): string {
+  const step = rowLength >= 1 ? rowLength : items.length;
+  const rows: string[] = [];
+  for (let start = 0; start < items.length; start += step) {
+    rows.push(`(${items.slice(start, start + step).join(',')})`);
+  }
+  return rows.join(',');
+}

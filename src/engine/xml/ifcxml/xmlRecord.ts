@@ -1,0 +1,46 @@
+import type { StepHeader } from '../../step/stepHeader';
+import type { ClassLayout } from './classLayout';
+import { groupIntoRows, UNSET } from './stepLiterals';
+
+export interface XmlRecord {
+  id: number;
+  /** True when the record has an XML id, so that other elements can refer to it. */
+  isShared: boolean;
+  layout: ClassLayout;
+  /** STEP text by attribute index: empty when unset, and an aggregate without its parentheses. */
+  values: string[];
+}
+
+/** Receives what an `IfcXmlReader` finds. */
+export interface XmlRecordSink {
+  /** Called once, before the first record. */
+  startRecords(header: StepHeader): void;
+  /** Returns the same record id for the same `xmlId`, and a new one for null. */
+  getRecordId(xmlId: string | null): number;
+  /** States that `attributeName` of record `id` refers to `targetId`, before or after `addRecord`. */
+  addBackReference(id: number, attributeName: string, targetId: number): void;
+  addRecord(record: XmlRecord): void;
+}
+
+/** The control points and weights of a B-spline surface have this many columns (ISO 10303-42). */
+function getSurfaceRowLength({ layout, values }: XmlRecord): number {
+  const getText = (name: string): string => values[layout.ifcClass.getAttributeIndex(name)] ?? '';
+  const multiplicities = getText('VMultiplicities').split(',').map(Number);
+  return multiplicities.reduce((sum, count) => sum + count) - Number(getText('VDegree')) - 1;
+}
+
+function formatAttribute(record: XmlRecord, index: number): string {
+  const { isDerived, fixedSize } = record.layout.ifcClass.attributes[index];
+  const { aggregateDepth } = record.layout.explicitMembers[index];
+  const value = record.values[index];
+  if (isDerived) return '*';
+  if (value === '') return UNSET;
+  if (aggregateDepth === 0) return value;
+  if (aggregateDepth === 1 || value.startsWith('(')) return `(${value})`;
+  return `(${groupIntoRows(value.split(','), fixedSize ?? getSurfaceRowLength(record))})`;
+}
+
+export function formatRecord(record: XmlRecord): string {
+  const parameters = record.values.map((_, index) => formatAttribute(record, index));
+  return `#${record.id}=${record.layout.stepName}(${parameters.join(',')});`;
+}
