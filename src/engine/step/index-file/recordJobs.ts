@@ -38,8 +38,8 @@ export async function listClassRecords(
   input: RecordJobInput & { className: string; offset: number; limit: number },
   context: JobContext,
 ): Promise<RecordListItem[]> {
-  const index = await IndexFile.open(input.indexFile.path, context);
-  const locations = await index.locateClassPage(input.className, input.offset, input.limit);
+  const indexFile = await IndexFile.open(input.indexFile.path, context);
+  const locations = await indexFile.locateClassPage(input.className, input.offset, input.limit);
   if (!locations[0]?.ifcClass.attributeNames.includes('Name')) {
     return locations.map(({ id }) => ({ id, name: null }));
   }
@@ -55,18 +55,22 @@ export async function readRawRecord(
   input: RecordJobInput & { id: number },
   context: JobContext,
 ): Promise<RawRecord | null> {
-  const index = await IndexFile.open(input.indexFile.path, context);
-  const [record] = await fetchRecords(await index.locateIds([input.id]), input.stepFile, context);
+  const indexFile = await IndexFile.open(input.indexFile.path, context);
+  const [record] = await fetchRecords(
+    await indexFile.locateIds([input.id]),
+    input.stepFile,
+    context,
+  );
   if (!record) return null;
   const values = record.getValues();
-  const targets = await index.locateIds(listReferenceIds(values));
+  const targets = await indexFile.locateIds(listReferenceIds(values));
   const classNames = new Map(targets.map(({ id, ifcClass }) => [id, ifcClass.name]));
   const { attributeNames } = record.ifcClass;
   const attributes = Array.from(
     { length: Math.max(attributeNames.length, values.length) },
     (_, index) => ({
       name: attributeNames[index] ?? String(index + 1),
-      value: toRawValue(values[index] ?? null, index.schema, classNames),
+      value: toRawValue(values[index] ?? null, indexFile.schema, classNames),
     }),
   );
   return { id: record.id, className: record.className, attributes };

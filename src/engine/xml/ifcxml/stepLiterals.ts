@@ -1,5 +1,6 @@
 /** Turns the text of ifcXML values into STEP literals. */
 import type { IfcSchema, PrimitiveType } from '../../schema/ifcSchema';
+import { formatStepString } from '../../writer/stepLiterals';
 
 export type ValueKind = PrimitiveType | 'ENUM' | 'SELECT' | 'RECORD';
 
@@ -9,7 +10,6 @@ export interface ValueType {
 }
 
 const NUMBER_PATTERN = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?$/;
-const STRING_ESCAPE_PATTERN = /['\\]|[^ -\uFFFF]/g;
 const LOGICAL_LITERALS = new Map([
   ['true', '.T.'],
   ['1', '.T.'],
@@ -37,14 +37,10 @@ export function resolveValueType(
   };
 }
 
-function escapeCharacter(character: string): string {
-  if (character >= ' ') return character + character;
-  return `\\X\\${character.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0')}`;
-}
-
-/** Keeps other scripts as UTF-8, so that the STEP reader still finds text that did not decode. */
+/** Leaves U+FFFD unescaped, so that the STEP reader reports the text that did not decode. */
 export function formatString(text: string): string {
-  return `'${text.replace(STRING_ESCAPE_PATTERN, escapeCharacter)}'`;
+  const literal = formatStepString(text);
+  return text.includes('\uFFFD') ? literal.replaceAll('\\X2\\FFFD\\X0\\', '\uFFFD') : literal;
 }
 
 function formatSingleValue(text: string, kind: ValueKind): string {
