@@ -31,7 +31,7 @@ CREATE TABLE IF NOT EXISTS entities (
   has_classification INTEGER NOT NULL,
   has_duplicate_guid INTEGER NOT NULL,
   is_empty_set INTEGER NOT NULL,       -- a property or quantity set with no member
-  search_text TEXT NOT NULL,           -- foldCase of name, GUID, Tag and LongName, one on each line
+  search_text TEXT NOT NULL,           -- foldCase of name, LongName, Tag and GUID, one on each line
   guid TEXT,
   name TEXT,
   long_name TEXT,

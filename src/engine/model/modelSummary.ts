@@ -1,4 +1,5 @@
 import type { SchemaName } from '../schema/ifcSchema';
+import type { FileProblemKind } from '../step/fileProblems';
 
 export interface ClassCount {
   /** The exact class, such as `IfcWallStandardCase`. */
@@ -15,16 +16,6 @@ export interface MaterialUsage {
   /** The number of elements that have the material. */
   usageCount: number;
 }
-
-export type FileProblemKind =
-  | 'cutShort'
-  | 'unreadableRecords'
-  | 'duplicateIds'
-  | 'unknownClasses'
-  | 'missingRecords'
-  | 'cycles'
-  | 'invalidNumbers'
-  | 'invalidText';
 
 export interface FileProblem {
   kind: FileProblemKind;

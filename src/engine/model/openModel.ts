@@ -1,6 +1,14 @@
-// PLACEHOLDER
+import { fetchRecord } from '../step/fetchRecords';
+import { writeRecordIndex } from '../step/index-file/writeRecordIndex';
+import { loadModel } from '../step/loadModel';
 import type { JobContext, StoredFile } from '../worker/jobContext';
+import { ensureStepFile } from '../xml/ensureStepFile';
+import { createSummary } from './createSummary';
+import { memoize } from './memoize';
 import type { ModelSummary } from './modelSummary';
+import { resolveModel } from './resolveModel';
+import { sendModelRows } from './rows/sendModelRows';
+import { readStoreyElevations } from './structure/storeyElevations';
 
 export interface OpenModelInput {
   /** STEP or ifcXML, already unpacked. */
@@ -17,6 +25,35 @@ export interface OpenModelResult {
   stepFile: StoredFile;
 }
 
-export function openModel(_input: OpenModelInput, _context: JobContext): Promise<OpenModelResult> {
-  return Promise.reject(new Error('Not implemented'));
+/** The progress at the end of each phase. Most of the last phase is the host inserting rows. */
+const PROGRESS = { converted: 0.4, indexed: 0.6, sent: 1 };
+
+/** Parses a model, writes its record index, and sends the rows of the parsed tables. */
+export async function openModel(
+  { file, convertedPath, indexPath }: OpenModelInput,
+  context: JobContext,
+): Promise<OpenModelResult> {
+  const createReporter =
+    (start: number, end: number) =>
+    (fraction: number): void =>
+      context.reportProgress(start + fraction * (end - start));
+
+  const onConversionProgress = createReporter(0, PROGRESS.converted);
+  const stepFile = await ensureStepFile(file, convertedPath, context, onConversionProgress);
+  const indexingStart = stepFile.path === file.path ? 0 : PROGRESS.converted;
+  const model = await loadModel(stepFile, context, {
+    skipGeometry: true,
+    onProgress: createReporter(indexingStart, PROGRESS.indexed),
+  });
+  await writeRecordIndex(model, indexPath, context);
+
+  const resolvedModel = resolveModel(model);
+  const elevationsByStorey = await readStoreyElevations(
+    model,
+    memoize((id) => fetchRecord(model, id, stepFile, context)),
+  );
+  const onRowProgress = createReporter(PROGRESS.indexed, PROGRESS.sent);
+  await sendModelRows(resolvedModel, elevationsByStorey, context, onRowProgress);
+  context.reportProgress(PROGRESS.sent);
+  return { summary: createSummary(resolvedModel), stepFile };
 }

@@ -6,6 +6,8 @@ export interface Unit {
   /** The SI value is `value * factor + offset`. Only temperatures have an offset. */
   factor: number;
   offset: number;
+  /** Set for the measures that the metric setting converts. */
+  measure: 'length' | 'area' | 'volume' | null;
 }
 
 interface UnitPower {
@@ -13,6 +15,11 @@ interface UnitPower {
   exponent: number;
 }
 
+const MEASURES: Record<string, Unit['measure'] | undefined> = {
+  LENGTHUNIT: 'length',
+  AREAUNIT: 'area',
+  VOLUMEUNIT: 'volume',
+};
 const ZERO_CELSIUS_IN_KELVIN = 273.15;
 const ZERO_FAHRENHEIT_IN_KELVIN = (459.67 * 5) / 9;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
@@ -30,17 +37,20 @@ export function readUnit(record: IfcRecord): Unit | null {
   if (record.isA('IfcNamedUnit')) return readNamedUnit(record, 0);
   // Currency is an enumeration in IFC2X3 and a label from IFC4.
   const currency = record.getString('Currency') ?? record.getEnum('Currency');
-  return currency ? { label: currency, factor: 1, offset: 0 } : null;
+  return currency ? { label: currency, factor: 1, offset: 0, measure: null } : null;
 }
 
 function readNamedUnit(record: IfcRecord, depth: number): Unit {
   if (record.isA('IfcSIUnit')) return readSiUnit(record);
   const name = record.getString('Name') ?? '';
   const factor = depth < MAX_DEFINITION_DEPTH ? readConversionFactor(record, depth) : null;
-  if (!factor || !Number.isFinite(factor)) return { label: name, factor: 1, offset: 0 };
-  const label = findSymbolByFactor(record.getEnum('UnitType') ?? '', factor) ?? name;
+  if (!factor || !Number.isFinite(factor))
+    return { label: name, factor: 1, offset: 0, measure: null };
+  const unitType = record.getEnum('UnitType') ?? '';
+  const label = findSymbolByFactor(unitType, factor) ?? name;
   // IFC2X3 has no ConversionOffset, and exporters disagree on its sign.
-  return { label, factor, offset: label === '°F' ? ZERO_FAHRENHEIT_IN_KELVIN : 0 };
+  const offset = label === '°F' ? ZERO_FAHRENHEIT_IN_KELVIN : 0;
+  return { label, factor, offset, measure: MEASURES[unitType] ?? null };
 }
 
 function readSiUnit(record: IfcRecord): Unit {
@@ -52,6 +62,7 @@ function readSiUnit(record: IfcRecord): Unit {
     label: prefixSymbol + (SI_SYMBOLS[name] ?? name),
     factor: Number(`1e${exponent}`),
     offset: name === 'DEGREE_CELSIUS' ? ZERO_CELSIUS_IN_KELVIN : 0,
+    measure: MEASURES[record.getEnum('UnitType') ?? ''] ?? null,
   };
 }
 
@@ -76,7 +87,7 @@ function readDerivedUnit(record: IfcRecord): Unit {
     powers.push({ label: unit.label, exponent });
   }
   const symbol = findSymbolByFactor(record.getEnum('UnitType') ?? '', factor);
-  return { label: symbol ?? formatQuotient(powers), factor, offset: 0 };
+  return { label: symbol ?? formatQuotient(powers), factor, offset: 0, measure: null };
 }
 
 function formatQuotient(powers: UnitPower[]): string {

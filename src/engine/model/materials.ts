@@ -1,0 +1,77 @@
+import type { IfcModel } from '../step/ifcModel';
+import type { IfcRecord } from '../step/ifcRecord';
+import { memoize } from './memoize';
+import { mapAllTargets, RELATIONSHIPS } from './relationships';
+
+export interface Material {
+  name: string;
+  /** A layer's thickness, in the model's length unit. */
+  thickness: number | null;
+}
+
+export interface MaterialAssignment {
+  materials: Material[];
+  isFromType: boolean;
+}
+
+const NO_MATERIALS: Material[] = [];
+
+/**
+ * The attributes that lead from a usage to its set, from a set to its members, and from a member to
+ * its material. A walk only moves on to later levels, so a malformed file cannot make it loop.
+ */
+const MEMBER_ATTRIBUTE_LEVELS = [
+  ['ForLayerSet', 'ForProfileSet', 'ForProfileEndSet'],
+  ['MaterialLayers', 'MaterialProfiles', 'MaterialConstituents', 'Materials'],
+  ['Material'],
+];
+
+/** Calls `visitDefinition` for an IfcMaterialSelect and each set, member and material under it. */
+export function forEachMaterialDefinition(
+  definition: IfcRecord,
+  visitDefinition: (definition: IfcRecord, owner: IfcRecord | null) => void,
+): void {
+  const visitLevel = (record: IfcRecord, owner: IfcRecord | null, firstLevel: number): void => {
+    visitDefinition(record, owner);
+    for (let level = firstLevel; level < MEMBER_ATTRIBUTE_LEVELS.length; level++) {
+      for (const attributeName of MEMBER_ATTRIBUTE_LEVELS[level]) {
+        for (const member of record.getRecords(attributeName)) {
+          visitLevel(member, record, level + 1);
+        }
+      }
+    }
+  };
+  visitLevel(definition, null, 0);
+}
+
+function readMaterials(definition: IfcRecord | null): Material[] {
+  const materials: Material[] = [];
+  if (!definition) return materials;
+  forEachMaterialDefinition(definition, (record, owner) => {
+    if (!record.isA('IfcMaterial')) return;
+    const thickness = owner?.getNumber('LayerThickness') ?? null;
+    materials.push({ name: record.getString('Name') ?? '', thickness });
+  });
+  return materials;
+}
+
+/** Creates a function that gives an object's materials, or else those of its type. */
+export function createMaterialResolver(
+  model: IfcModel,
+): (objectId: number, typeId: number | null) => MaterialAssignment {
+  const definitionIds = mapAllTargets(model, RELATIONSHIPS.material);
+  const getDefinitionMaterials = memoize((id: number) => readMaterials(model.getRecord(id)));
+
+  function listMaterials(objectId: number): Material[] {
+    const ids = definitionIds.get(objectId);
+    if (!ids) return NO_MATERIALS;
+    if (ids.length === 1) return getDefinitionMaterials(ids[0]);
+    return [...new Set(ids)].flatMap(getDefinitionMaterials);
+  }
+
+  return (objectId, typeId) => {
+    const materials = listMaterials(objectId);
+    if (materials.length > 0 || typeId === null) return { materials, isFromType: false };
+    return { materials: listMaterials(typeId), isFromType: true };
+  };
+}

@@ -1,0 +1,108 @@
+import { MAX_NESTING_DEPTH } from '../../limits';
+import type { IfcRecord } from '../../step/ifcRecord';
+import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
+import type { Property, PropertyKind } from './property';
+import type { ValueReader } from './valueReader';
+
+type ValuesReader = (record: IfcRecord, reader: ValueReader) => Property['values'];
+
+/** The attributes of IfcRoot, which come before those that a predefined set holds as properties. */
+const ROOT_ATTRIBUTE_COUNT = 4;
+
+function createAttributeReader(attributeName: string): ValuesReader {
+  return (record, reader) => reader.readValues(record, attributeName);
+}
+
+const readEnumeratedValues: ValuesReader = (record, reader) => {
+  const values = reader.readValues(record, 'EnumerationValues');
+  if (typeof values[0]?.value !== 'number') return values;
+  // The unit is declared on the enumeration, and applies to all of its values.
+  const enumeration = record.getRecord('EnumerationReference');
+  const unit = enumeration && reader.readValues(enumeration, 'EnumerationValues')[0]?.unit;
+  return unit ? values.map((value) => ({ ...value, unit })) : values;
+};
+
+const readBoundedValues: ValuesReader = (record, reader) =>
+  ['LowerBoundValue', 'UpperBoundValue', 'SetPointValue'].map(
+    (attributeName) => reader.readValues(record, attributeName)[0] ?? null,
+  );
+
+const readTableValues: ValuesReader = (record, reader) => {
+  const definedValues = reader.readValues(record, 'DefinedValues', 'DefinedUnit');
+  return reader
+    .readValues(record, 'DefiningValues', 'DefiningUnit')
+    .flatMap((definingValue, index) => [definingValue, definedValues[index] ?? null]);
+};
+
+const SIMPLE_PROPERTY_CLASSES = new Map<string, { kind: PropertyKind; read: ValuesReader }>([
+  ['IfcPropertySingleValue', { kind: 'single', read: createAttributeReader('NominalValue') }],
+  ['IfcPropertyListValue', { kind: 'list', read: createAttributeReader('ListValues') }],
+  ['IfcPropertyEnumeratedValue', { kind: 'enumerated', read: readEnumeratedValues }],
+  ['IfcPropertyBoundedValue', { kind: 'bounded', read: readBoundedValues }],
+  ['IfcPropertyTableValue', { kind: 'table', read: readTableValues }],
+  [
+    'IfcPropertyReferenceValue',
+    { kind: 'reference', read: createAttributeReader('PropertyReference') },
+  ],
+  ...['Length', 'Area', 'Volume', 'Count', 'Weight', 'Time', 'Number'].map(
+    (measure) =>
+      [
+        `IfcQuantity${measure}`,
+        { kind: 'quantity', read: createAttributeReader(`${measure}Value`) },
+      ] as const,
+  ),
+]);
+
+function readSimpleProperty(record: IfcRecord, reader: ValueReader): Property | null {
+  const propertyClass = SIMPLE_PROPERTY_CLASSES.get(record.className);
+  if (!propertyClass) return null;
+  return {
+    name: record.getString('Name') ?? '',
+    kind: propertyClass.kind,
+    isComplexMember: false,
+    values: propertyClass.read(record, reader),
+  };
+}
+
+function readComplexMembers(complex: IfcRecord, reader: ValueReader): Property[] {
+  const properties: Property[] = [];
+  const visitedIds = new Set<number>();
+
+  function addMembers(record: IfcRecord, outerNames: string[]): void {
+    if (outerNames.length >= MAX_NESTING_DEPTH) {
+      throw createUnreadableModelError(UNREADABLE_CAUSES.tooDeep('properties'));
+    }
+    visitedIds.add(record.id);
+    const names = [...outerNames, record.getString('Name') ?? ''];
+    const memberAttribute = record.isA('IfcProperty') ? 'HasProperties' : 'HasQuantities';
+    for (const member of record.getRecords(memberAttribute)) {
+      const property = readSimpleProperty(member, reader);
+      if (property) {
+        const name = [...names, property.name].join('.');
+        properties.push({ ...property, name, isComplexMember: true });
+      } else if (!visitedIds.has(member.id)) addMembers(member, names);
+    }
+  }
+
+  addMembers(complex, []);
+  return properties;
+}
+
+/** Reads an IfcProperty or IfcPhysicalQuantity. A complex one gives each of its members. */
+export function readProperties(record: IfcRecord, reader: ValueReader): Property[] {
+  const property = readSimpleProperty(record, reader);
+  return property ? [property] : readComplexMembers(record, reader);
+}
+
+/** Reads a set such as IfcDoorLiningProperties, whose properties are its attributes. */
+export function readAttributeProperties(record: IfcRecord, reader: ValueReader): Property[] {
+  return record.ifcClass.attributeNames
+    .slice(ROOT_ATTRIBUTE_COUNT)
+    .filter((name) => record.getValue(name) !== null && record.getReferenceId(name) === null)
+    .map((name) => ({
+      name,
+      kind: 'single',
+      isComplexMember: false,
+      values: reader.readValues(record, name),
+    }));
+}

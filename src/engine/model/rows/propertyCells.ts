@@ -1,0 +1,51 @@
+import { foldCase } from '../foldCase';
+import { formatScalar, formatSiValues, formatValues } from '../properties/formatValues';
+import type { Property, PropertyValue } from '../properties/property';
+import { convertToSi, type Unit } from '../units/readUnit';
+import type { PropertyValueType } from './modelTables';
+
+/** A property's value as the `properties` table stores it. */
+export interface PropertyCells {
+  valueType: PropertyValueType;
+  value: string | number | null;
+  siValue: string | number | null;
+  foldedValue: string | null;
+  unit: Unit | null;
+}
+
+const EMPTY_CELLS: PropertyCells = {
+  valueType: 'empty',
+  value: null,
+  siValue: null,
+  foldedValue: null,
+  unit: null,
+};
+
+function createScalarCells({ value, unit }: PropertyValue): PropertyCells {
+  if (typeof value === 'string') {
+    return { valueType: 'text', value, siValue: null, foldedValue: foldCase(value), unit };
+  }
+  const foldedValue = formatScalar(value);
+  return typeof value === 'number'
+    ? { valueType: 'number', value, siValue: convertToSi(value, unit), foldedValue, unit }
+    : { valueType: 'boolean', value: Number(value), siValue: null, foldedValue, unit: null };
+}
+
+function createListCells(property: Property, items: PropertyValue[]): PropertyCells {
+  const hasOneUnit = items.every(({ unit }) => unit?.label === items[0].unit?.label);
+  return {
+    valueType: 'list',
+    value: formatValues(property, !hasOneUnit),
+    siValue: formatSiValues(property),
+    foldedValue: foldCase(items.map(({ value }) => formatScalar(value)).join('\n')),
+    unit: hasOneUnit ? items[0].unit : null,
+  };
+}
+
+/** An enumeration or a list with one item is stored as that item, so that it keeps its type. */
+export function createPropertyCells(property: Property): PropertyCells {
+  const items = property.values.filter((item) => item !== null);
+  if (items.length === 0) return EMPTY_CELLS;
+  const isScalar = property.values.length === 1;
+  return isScalar ? createScalarCells(items[0]) : createListCells(property, items);
+}
