@@ -1,4 +1,4 @@
-import { viewerText } from '../../constants/text/viewerText';
+import { VIEWER_TEXT } from '../../constants/text/viewerText';
 import {
   deleteShapes,
   getGeometryCache,
@@ -65,7 +65,7 @@ async function buildMeshes(
     await services.files.removePath(meshPath);
     await deleteShapes(cache, modelId);
     throw error instanceof EngineOutOfMemoryError
-      ? new UserFacingError(viewerText.geometryTooLarge)
+      ? new UserFacingError(VIEWER_TEXT.geometryTooLarge)
       : error;
   }
 }

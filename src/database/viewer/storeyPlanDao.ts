@@ -1,0 +1,109 @@
+import type { Bounds } from '../../engine/mesh/meshChunk';
+import type { SqlDatabase } from '../sqlDatabase';
+
+export interface PlanStorey {
+  id: number;
+  name: string;
+  elevation: number | null;
+}
+
+export interface PlanRoom {
+  id: number;
+  name: string | null;
+  longName: string | null;
+  /** The declared net area, in `areaUnit` and in square metres. */
+  area: number | null;
+  areaUnit: string | null;
+  siArea: number | null;
+}
+
+export interface StoreyPlan {
+  storey: PlanStorey;
+  /** The storey's extent, from just under its floor up to the cut. */
+  bounds: Bounds;
+  rooms: PlanRoom[];
+}
+
+/** Metres above the floor: through doors and most windows, and over furniture. */
+const CUT_HEIGHT = 1.2;
+const DEPTH_UNDER_FLOOR = 0.5;
+
+/**
+ * A storey's Elevation is relative to its building, and exporters disagree about its datum. The
+ * floor is therefore where the first of these classes that the storey has typically starts.
+ */
+const FLOOR_STANDING_CLASSES = ['IfcSpace', 'IfcDoor', 'IfcWall', 'IfcColumn'];
+
+const STOREY_SHAPES = `
+  entities e INDEXED BY entities_by_storey
+  CROSS JOIN shapes s ON s.model_id = e.model_id AND s.id = e.id AND s.triangle_count > 0`;
+const IN_STOREY = 'e.model_id = ?1 AND e.storey_id = ?2 AND e.is_element = 1';
+
+/** The storeys that have shapes, lowest first. */
+export function listPlanStoreys(cache: SqlDatabase, modelId: string): Promise<PlanStorey[]> {
+  return cache.getAllAsync<PlanStorey>(
+    `SELECT id, coalesce(name, long_name, '#' || id) AS name, elevation FROM entities storey
+     WHERE model_id = ? AND is_spatial AND EXISTS (
+       SELECT 1 FROM ${STOREY_SHAPES}
+       WHERE e.storey_id = storey.id AND e.model_id = storey.model_id AND e.is_element = 1
+     )
+     ORDER BY elevation, sort_rank`,
+    [modelId],
+  );
+}
+
+async function findFloorLevel(
+  cache: SqlDatabase,
+  modelId: string,
+  storeyId: number,
+): Promise<number | null> {
+  const ofClass = `FROM ${STOREY_SHAPES} WHERE ${IN_STOREY} AND e.group_class = ?3`;
+  for (const className of FLOOR_STANDING_CLASSES) {
+    const lowerQuartile = await cache.getFirstAsync<{ level: number }>(
+      `SELECT s.min_z AS level ${ofClass}
+       ORDER BY s.min_z LIMIT 1 OFFSET (SELECT count(*) / 4 ${ofClass})`,
+      [modelId, storeyId, className],
+    );
+    if (lowerQuartile) return lowerQuartile.level;
+  }
+  return null;
+}
+
+function listRooms(cache: SqlDatabase, modelId: string, storeyId: number): Promise<PlanRoom[]> {
+  return cache.getAllAsync<PlanRoom>(
+    `SELECT e.id, e.name, e.long_name AS longName, q.area, q.area_unit AS areaUnit,
+       (SELECT si_value FROM properties_of_entity p
+        WHERE p.model_id = e.model_id AND p.entity_id = e.id
+          AND p.set_kind = 'quantity' AND p.name = q.area_name) AS siArea
+     FROM ${STOREY_SHAPES}
+     LEFT JOIN element_quantities q
+       ON q.model_id = e.model_id AND q.entity_id = e.id AND q.basis = 'net'
+     WHERE ${IN_STOREY} AND e.group_class = 'IfcSpace'`,
+    [modelId, storeyId],
+  );
+}
+
+/** A storey with nothing that stands on its floor, as in a services model, is shown uncut. */
+export async function getStoreyPlan(
+  cache: SqlDatabase,
+  modelId: string,
+  storey: PlanStorey,
+): Promise<StoreyPlan> {
+  const [[extent], floorLevel, rooms] = await Promise.all([
+    cache.getAllAsync<Record<'minX' | 'minY' | 'minZ' | 'maxX' | 'maxY' | 'maxZ', number>>(
+      `SELECT min(min_x) AS minX, min(min_y) AS minY, min(min_z) AS minZ,
+         max(max_x) AS maxX, max(max_y) AS maxY, max(max_z) AS maxZ
+       FROM ${STOREY_SHAPES} WHERE ${IN_STOREY}`,
+      [modelId, storey.id],
+    ),
+    findFloorLevel(cache, modelId, storey.id),
+    listRooms(cache, modelId, storey.id),
+  ]);
+  const bottom = (floorLevel ?? extent.minZ) - DEPTH_UNDER_FLOOR;
+  const top = floorLevel === null ? extent.maxZ : floorLevel + CUT_HEIGHT;
+  const bounds: Bounds = {
+    min: [extent.minX, extent.minY, bottom],
+    max: [extent.maxX, extent.maxY, top],
+  };
+  return { storey, bounds, rooms };
+}

@@ -1,0 +1,74 @@
+import type { EntitySet } from '../entity-set/entitySet';
+import type { SqlDatabase, SqlValue } from '../sqlDatabase';
+
+export interface ElementCaption {
+  name: string | null;
+  longName: string | null;
+  className: string;
+  storeyId: number | null;
+  storeyName: string | null;
+}
+
+/** One JSON array crosses from SQLite far faster than a row for each id. */
+async function listIds(cache: SqlDatabase, idQuery: string, params: SqlValue[]): Promise<number[]> {
+  const row = await cache.getFirstAsync<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM (${idQuery})`,
+    params,
+  );
+  return JSON.parse(row?.ids ?? '[]') as number[];
+}
+
+export function listSpaceIds(cache: SqlDatabase, modelId: string): Promise<number[]> {
+  return listIds(
+    cache,
+    'SELECT id FROM entities WHERE model_id = ? AND is_spatial AND is_element',
+    [modelId],
+  );
+}
+
+/**
+ * The set's entities with their parts, since a stair or a storey has no shape of its own. A space
+ * stands for itself alone, and a wall does not bring the doors that fill its openings.
+ */
+export function listIdsWithParts(
+  cache: SqlDatabase,
+  { modelId, idQuery, params }: EntitySet,
+): Promise<number[]> {
+  return listIds(
+    cache,
+    `WITH RECURSIVE shown (id) AS (
+       SELECT id FROM (${idQuery})
+       UNION
+       SELECT part.id FROM shown
+       CROSS JOIN entities whole ON whole.model_id = ? AND whole.id = shown.id
+       CROSS JOIN entities part INDEXED BY entities_by_parent
+         ON part.parent_id = whole.id AND part.model_id = whole.model_id
+       WHERE NOT (whole.is_element AND whole.is_spatial) AND part.is_element <> part.is_spatial
+     )
+     SELECT id FROM shown`,
+    [...params, modelId],
+  );
+}
+
+export function createEntitySetOfIds(modelId: string, ids: readonly number[]): EntitySet {
+  return {
+    modelId,
+    idQuery: 'SELECT value AS id FROM json_each(?)',
+    params: [JSON.stringify(ids)],
+  };
+}
+
+export function getElementCaption(
+  cache: SqlDatabase,
+  modelId: string,
+  entityId: number,
+): Promise<ElementCaption | null> {
+  return cache.getFirstAsync<ElementCaption>(
+    `SELECT e.name, e.long_name AS longName, e.class_name AS className, e.storey_id AS storeyId,
+       storey.name AS storeyName
+     FROM entities e
+     LEFT JOIN entities storey ON storey.model_id = e.model_id AND storey.id = e.storey_id
+     WHERE e.model_id = ? AND e.id = ?`,
+    [modelId, entityId],
+  );
+}

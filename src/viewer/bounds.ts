@@ -1,0 +1,22 @@
+import { Box3, Vector3 } from 'three';
+import type { Bounds } from '../engine/mesh/meshChunk';
+
+export function createBox(bounds: Bounds): Box3 {
+  return new Box3(new Vector3(...bounds.min), new Vector3(...bounds.max));
+}
+
+export function mergeBoxes(boxes: readonly Box3[]): Box3 {
+  return boxes.reduce((union, box) => union.union(box), new Box3());
+}
+
+export function listCorners({ min, max }: Box3): Vector3[] {
+  return [min.x, max.x].flatMap((x) =>
+    [min.y, max.y].flatMap((y) => [min.z, max.z].map((z) => new Vector3(x, y, z))),
+  );
+}
+
+/** The smallest and largest dot product of `direction` with a point of `box`. */
+export function getExtentAlong(box: Box3, direction: Vector3): { min: number; max: number } {
+  const offsets = listCorners(box).map((corner) => corner.dot(direction));
+  return { min: Math.min(...offsets), max: Math.max(...offsets) };
+}

@@ -1,0 +1,149 @@
+import { Box3, Vector3 } from 'three';
+import { CHUNK_PREFIX_BYTES, decodeChunk, readChunkByteLength } from '../../engine/mesh/chunkCodec';
+import { countChunkElements, readChunkElement } from '../../engine/mesh/chunkElement';
+import type { MeshChunk } from '../../engine/mesh/meshChunk';
+import { createBox, mergeBoxes } from '../bounds';
+import { createChunkObjects, type ChunkObject, type Layer } from './chunkObjects';
+import { extractElementGeometry, type ElementGeometry } from './elementGeometry';
+import { ElementStates, type StyleRule } from './elementStates';
+import type { GeometryBudget } from './geometryBudget';
+
+export interface SceneModelHost {
+  budget: GeometryBudget;
+  readRange(offset: number, length: number): Promise<Uint8Array>;
+  onChunkAdded(objects: ChunkObject[]): void;
+}
+
+interface LoadedChunk {
+  offset: number;
+  byteLength: number;
+  /** A copy of the chunk's element rows, the only array that is kept after the upload. */
+  elements: Float64Array;
+  shapeIndexByRow: number[];
+  objects: ChunkObject[];
+  /** The union of its elements' state flags, which lets a pass skip the chunk. */
+  stateFlags: number;
+}
+
+/** One model's mesh file in a scene. */
+export class SceneModel {
+  readonly bounds = new Box3();
+  readonly states = new ElementStates();
+  /** The bounds without strays. Null until the mesh file is complete. */
+  focusBounds: Box3 | null = null;
+
+  private readonly chunks: LoadedChunk[] = [];
+  private readonly shapeIndexById = new Map<number, number>();
+  private readonly idByShapeIndex: number[] = [];
+  private loadedBytes = 0;
+  private loading = Promise.resolve();
+  private lastRead: { source: LoadedChunk; chunk: Promise<MeshChunk> } | null = null;
+  private isDisposed = false;
+
+  constructor(
+    readonly modelId: string,
+    private readonly host: SceneModelHost,
+  ) {}
+
+  /** Loads the chunks in the first `byteLength` bytes of the file that are not loaded yet. */
+  loadChunks(byteLength: number): Promise<void> {
+    this.loading = this.loading.then(async () => {
+      while (this.loadedBytes < byteLength && !this.isDisposed) {
+        const prefix = await this.host.readRange(this.loadedBytes, CHUNK_PREFIX_BYTES);
+        const bytes = await this.host.readRange(this.loadedBytes, readChunkByteLength(prefix));
+        if (!this.isDisposed) this.addChunk(decodeChunk(bytes), bytes.length);
+      }
+    });
+    return this.loading;
+  }
+
+  applyRules(rules: readonly StyleRule[]): void {
+    const ownRules = rules.filter((rule) => rule.modelId === this.modelId);
+    this.states.applyRules(ownRules, this.shapeIndexById, this.idByShapeIndex.length);
+    for (const chunk of this.chunks) {
+      chunk.stateFlags = chunk.shapeIndexByRow.reduce(
+        (flags, shapeIndex) => flags | this.states.getFlags(shapeIndex),
+        0,
+      );
+    }
+  }
+
+  /** The objects of `layers` that hold an element with any of `stateFlags`. */
+  listObjects(layers: readonly Layer[], stateFlags: number): ChunkObject[] {
+    return this.chunks
+      .filter((chunk) => (chunk.stateFlags & stateFlags) !== 0)
+      .flatMap((chunk) => chunk.objects.filter(({ layer }) => layers.includes(layer)));
+  }
+
+  getEntityId(shapeIndex: number): number {
+    return this.idByShapeIndex[shapeIndex];
+  }
+
+  listEntityIds({ isVisible }: { isVisible: boolean }): number[] {
+    return this.idByShapeIndex.filter((_, index) => this.states.isVisible(index) === isVisible);
+  }
+
+  getElementBounds(ids: readonly number[]): Box3 {
+    const rows = this.findRows(ids);
+    return mergeBoxes(rows.map(([chunk, row]) => createBox(readChunkElement(chunk, row).bounds)));
+  }
+
+  /** Reads the element from the mesh file again, since its arrays were freed after the upload. */
+  async readElementGeometry(id: number): Promise<ElementGeometry> {
+    const parts: ElementGeometry[] = [];
+    for (const [source, rowIndex] of this.findRows([id])) {
+      if (this.lastRead?.source !== source) {
+        const chunk = this.host.readRange(source.offset, source.byteLength).then(decodeChunk);
+        this.lastRead = { source, chunk };
+      }
+      parts.push(extractElementGeometry(await this.lastRead.chunk, rowIndex));
+    }
+    return {
+      edges: parts.flatMap((part) => part.edges),
+      triangles: parts.flatMap((part) => part.triangles),
+    };
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    for (const chunk of this.chunks.splice(0)) {
+      chunk.objects.forEach(({ object }) => object.geometry.dispose());
+      this.host.budget.releaseBytes(chunk.byteLength);
+    }
+    this.states.texture.dispose();
+  }
+
+  private findRows(ids: readonly number[]): [chunk: LoadedChunk, rowIndex: number][] {
+    const shapeIndices = new Set(ids.map((id) => this.shapeIndexById.get(id)));
+    const rows: [LoadedChunk, number][] = [];
+    for (const chunk of this.chunks) {
+      chunk.shapeIndexByRow.forEach((shapeIndex, rowIndex) => {
+        if (shapeIndices.has(shapeIndex)) rows.push([chunk, rowIndex]);
+      });
+    }
+    return rows;
+  }
+
+  private addChunk(chunk: MeshChunk, byteLength: number): void {
+    this.host.budget.reserveBytes(byteLength);
+    const chunkBounds = new Box3();
+    const corner = new Vector3();
+    const shapeIndexByRow: number[] = [];
+    for (let rowIndex = 0; rowIndex < countChunkElements(chunk); rowIndex++) {
+      const { id, shapeIndex, bounds } = readChunkElement(chunk, rowIndex);
+      this.shapeIndexById.set(id, shapeIndex);
+      this.idByShapeIndex[shapeIndex] = id;
+      shapeIndexByRow.push(shapeIndex);
+      chunkBounds.expandByPoint(corner.fromArray(bounds.min));
+      chunkBounds.expandByPoint(corner.fromArray(bounds.max));
+    }
+
+    const objects = createChunkObjects(chunk, chunkBounds);
+    const elements = chunk.elements.slice();
+    const offset = this.loadedBytes;
+    this.chunks.push({ offset, byteLength, elements, shapeIndexByRow, objects, stateFlags: 0 });
+    this.loadedBytes += byteLength;
+    this.bounds.union(chunkBounds);
+    this.host.onChunkAdded(objects);
+  }
+}

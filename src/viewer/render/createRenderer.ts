@@ -1,0 +1,22 @@
+import { WebGLRenderer } from 'three';
+
+/** A WebGL 2 context from expo-gl, which shows a frame only after `endFrameEXP`. */
+export type SceneContext = WebGL2RenderingContext & { endFrameEXP(): void };
+
+/** A phone's context has no canvas. This is the part of one that three uses. */
+function createCanvasStub(gl: SceneContext): HTMLCanvasElement {
+  const stub: Partial<HTMLCanvasElement> = {
+    width: gl.drawingBufferWidth,
+    height: gl.drawingBufferHeight,
+    addEventListener: () => undefined,
+    removeEventListener: () => undefined,
+  };
+  return stub as HTMLCanvasElement;
+}
+
+export function createRenderer(gl: SceneContext): WebGLRenderer {
+  const renderer = new WebGLRenderer({ context: gl, canvas: gl.canvas ?? createCanvasStub(gl) });
+  renderer.autoClear = false;
+  renderer.sortObjects = false;
+  return renderer;
+}
