@@ -1,0 +1,62 @@
+import { foldCase } from '../../engine/model/foldCase';
+import type { EntitySet } from '../entity-set/entitySet';
+import type { SqlValue } from '../sqlDatabase';
+
+/** An SQL expression with positional `?` parameters. */
+export interface SqlCondition {
+  sql: string;
+  params: SqlValue[];
+}
+
+/** Shorter text, such as "wc", occurs in many GUIDs by chance. */
+const MIN_GUID_FRAGMENT_LENGTH = 4;
+
+export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): SqlCondition {
+  return {
+    sql: `(${conditions.map(({ sql }) => sql).join(` ${operator} `)})`,
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+/** The model's elements that meet all `conditions`, which are on columns of `entities`. */
+export function createElementSet(modelId: string, ...conditions: SqlCondition[]): EntitySet {
+  const isElement = { sql: 'model_id = ? AND is_element', params: [modelId] };
+  const { sql, params } = joinConditions('AND', [isElement, ...conditions]);
+  return { modelId, idQuery: `SELECT id FROM entities WHERE ${sql}`, params };
+}
+
+/** The elements of exactly `className`, without its subtypes. */
+export function createExactClassSet(modelId: string, className: string): EntitySet {
+  return createElementSet(modelId, { sql: 'class_name = ?', params: [className] });
+}
+
+/** A storey's id, 'none' for the elements that are in no storey, or 'all'. */
+export type StoreyFilter = number | 'none' | 'all';
+
+export function createStoreyCondition(storey: StoreyFilter): SqlCondition {
+  if (storey === 'all') return { sql: 'TRUE', params: [] };
+  return { sql: 'storey_id IS ?', params: [storey === 'none' ? null : storey] };
+}
+
+export interface Search {
+  text: string;
+  groupClass: string | null;
+  storey: StoreyFilter;
+}
+
+/** `instr` has no wildcards, so `%` and `_` are plain characters. */
+function createTextCondition(text: string): SqlCondition {
+  const params = [foldCase(text)];
+  if (text.length >= MIN_GUID_FRAGMENT_LENGTH) return { sql: 'instr(search_text, ?)', params };
+  // The GUID is the last line of search_text.
+  const sql = 'instr(search_text, ?) BETWEEN 1 AND length(search_text) - ifnull(length(guid), 0)';
+  return { sql, params };
+}
+
+export function createSearchSet(modelId: string, search: Search): EntitySet {
+  const text = search.text.trim();
+  const conditions = [createStoreyCondition(search.storey)];
+  if (search.groupClass) conditions.push({ sql: 'group_class = ?', params: [search.groupClass] });
+  if (text) conditions.push(createTextCondition(text));
+  return createElementSet(modelId, ...conditions);
+}

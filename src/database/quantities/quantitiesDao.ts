@@ -1,0 +1,106 @@
+import {
+  createStoreyCondition,
+  joinConditions,
+  type SqlCondition,
+  type StoreyFilter,
+} from '../entities/entitiesDao';
+import type { EntitySet } from '../entity-set/entitySet';
+import type { SqlDatabase } from '../sqlDatabase';
+import { getGeometryCache } from '../viewer/shapeDao';
+import {
+  mergeQuantityGroups,
+  type QuantityBasis,
+  type QuantityGroup,
+  type QuantityRow,
+} from './quantityRows';
+
+export interface QuantityFilter {
+  basis: QuantityBasis;
+  storey: StoreyFilter;
+}
+
+export const DEFAULT_QUANTITY_FILTER: QuantityFilter = { basis: 'net', storey: 'all' };
+
+/** Takes the basis as its parameter. */
+const ELEMENTS_WITH_QUANTITIES = `entities element
+  LEFT JOIN element_quantities quantity
+    ON quantity.model_id = element.model_id AND quantity.entity_id = element.id AND basis = ?`;
+
+/** NULL stands for no value, and an empty string for a value in a file that declares no unit. */
+const AREA_UNIT = `iif(quantity.area IS NULL, NULL, ifnull(area_unit, ''))`;
+const VOLUME_UNIT = `iif(quantity.volume IS NULL, NULL, ifnull(volume_unit, ''))`;
+
+/** An open shape has no volume, and one whose openings are uncut has too much. */
+const IS_MEASURABLE = 'is_closed AND problem IS NULL';
+
+const HAS_MEASURED_WHOLE = `EXISTS (
+  WITH RECURSIVE wholes (id) AS (
+    SELECT element.whole_id
+    UNION
+    SELECT whole.whole_id FROM wholes
+    CROSS JOIN entities whole ON whole.model_id = element.model_id AND whole.id = wholes.id)
+  SELECT 1 FROM wholes
+  CROSS JOIN shapes ON shapes.model_id = element.model_id AND shapes.id = wholes.id
+  WHERE ${IS_MEASURABLE})`;
+
+/** Measured volumes are null until the model's shapes are built. */
+export async function listQuantityRows(
+  cache: SqlDatabase,
+  modelId: string,
+  { basis, storey }: QuantityFilter,
+): Promise<QuantityRow[]> {
+  const storeyCondition = createStoreyCondition(storey);
+  // A build in progress has only some of its rows, whose sum would be too small.
+  const shapesModelId = (await getGeometryCache(cache, modelId)) ? modelId : null;
+  const groups = await cache.getAllAsync<QuantityGroup>(
+    `SELECT group_class AS type, count(*) AS count,
+       sum(quantity.area) FILTER (WHERE NOT is_area_in_whole) AS area,
+       ${AREA_UNIT} AS areaUnit, area_name AS areaName,
+       sum(quantity.volume) FILTER (WHERE NOT is_volume_in_whole) AS volume,
+       ${VOLUME_UNIT} AS volumeUnit, volume_name AS volumeName,
+       sum(shape.volume) AS measuredVolume, count(shape.volume) AS measuredCount
+     FROM ${ELEMENTS_WITH_QUANTITIES}
+     LEFT JOIN shapes shape ON shape.model_id = ? AND shape.id = element.id
+       AND ${IS_MEASURABLE} AND (element.whole_id IS NULL OR NOT ${HAS_MEASURED_WHOLE})
+     WHERE element.model_id = ? AND is_element AND ${storeyCondition.sql}
+     GROUP BY type, areaUnit, areaName, volumeUnit, volumeName`,
+    [basis, shapesModelId, modelId, ...storeyCondition.params],
+  );
+  return mergeQuantityGroups(groups);
+}
+
+function createQuantitySet(
+  modelId: string,
+  { basis, storey }: QuantityFilter,
+  ...conditions: SqlCondition[]
+): EntitySet {
+  const { sql, params } = joinConditions('AND', [
+    { sql: 'element.model_id = ? AND is_element', params: [modelId] },
+    createStoreyCondition(storey),
+    ...conditions,
+  ]);
+  return {
+    modelId,
+    idQuery: `SELECT element.id FROM ${ELEMENTS_WITH_QUANTITIES} WHERE ${sql}`,
+    params: [basis, ...params],
+  };
+}
+
+/** The elements that `row` counts. */
+export function createQuantityRowSet(
+  modelId: string,
+  filter: QuantityFilter,
+  row: QuantityRow,
+): EntitySet {
+  const classCondition = { sql: 'group_class = ?', params: [row.type] };
+  const unitConditions = row.unitPairs.map(({ areaUnit, volumeUnit }) => ({
+    sql: `${AREA_UNIT} IS ? AND ${VOLUME_UNIT} IS ?`,
+    params: [areaUnit, volumeUnit],
+  }));
+  return createQuantitySet(modelId, filter, classCondition, joinConditions('OR', unitConditions));
+}
+
+/** The elements with neither an area nor a volume. */
+export function createNoDataSet(modelId: string, filter: QuantityFilter): EntitySet {
+  return createQuantitySet(modelId, filter, { sql: 'quantity.entity_id IS NULL', params: [] });
+}
