@@ -40,12 +40,10 @@ export function isNotchTooWide([top, , notchWidth = 0]: readonly number[]): bool
 export const sketchSchema = z.object({
   roomName: z.string().trim().min(1, COMMON_TEXT.nameRequired),
   shape: z.enum(['rectangular', 'lShaped']),
-  wallLengths: z
-    .array(wallLengthSchema)
-    .refine((lengths) => !isNotchTooWide(lengths), {
-      path: [2],
-      error: ROOM_ERROR_TEXT.notShorterThanWall1,
-    }),
+  wallLengths: z.array(wallLengthSchema).refine((lengths) => !isNotchTooWide(lengths), {
+    path: [2],
+    error: ROOM_ERROR_TEXT.notShorterThanWall1,
+  }),
   height: heightSchema,
   wallThickness: wallThicknessSchema,
   openings: z.array(openingSchema),
