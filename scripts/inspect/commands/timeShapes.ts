@@ -1,4 +1,7 @@
-// PLACEHOLDER
-export function timeShapes(): Promise<object> {
-  return Promise.reject(new Error('Not implemented'));
+import { measureTask, type Measurement } from '../measureTask';
+import { runMeshJob } from '../meshJob';
+import { NodeJobContext } from '../nodeJobContext';
+
+export function timeShapes(filePath: string): Promise<Measurement> {
+  return measureTask(() => runMeshJob(filePath, new NodeJobContext()));
 }

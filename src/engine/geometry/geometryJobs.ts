@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export const geometryJobs = {};
+import { buildMeshes } from './buildMeshes';
+
+export const geometryJobs = { buildMeshes };

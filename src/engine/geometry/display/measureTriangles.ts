@@ -1,6 +1,5 @@
 import type { Bounds } from '../../mesh/meshChunk';
-import { createEmptyBounds, getCenter, includePositions } from '../forms/bounds';
-import { IDENTITY } from '../forms/transform';
+import { getCenter, measureBounds } from '../forms/bounds';
 
 export interface Measures {
   bounds: Bounds;
@@ -13,7 +12,7 @@ export function measureTriangles(
   positions: readonly number[],
   triangles: readonly number[],
 ): Measures {
-  const bounds = includePositions(createEmptyBounds(), positions, IDENTITY);
+  const bounds = measureBounds(positions);
   const center = getCenter(bounds);
   let doubleArea = 0;
   let sextupleVolume = 0;

@@ -1,5 +1,6 @@
+import { vec3 } from 'gl-matrix';
 import type { Bounds } from '../../mesh/meshChunk';
-import type { Transform } from './transform';
+import { IDENTITY, type Transform } from './transform';
 import type { Vector3 } from './vector';
 
 export function createEmptyBounds(): Bounds {
@@ -43,5 +44,18 @@ export function getCenter({ min, max }: Bounds): Vector3 {
 }
 
 export function getDiagonal({ min, max }: Bounds): number {
-  return Math.hypot(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
+  return Math.sqrt(vec3.squaredDistance(min, max));
+}
+
+export function measureBounds(positions: readonly number[], transform = IDENTITY): Bounds {
+  return includePositions(createEmptyBounds(), positions, transform);
+}
+
+export function uniteBounds(owners: readonly { bounds: Bounds }[]): Bounds {
+  if (owners.length === 1) return owners[0].bounds;
+  return owners.reduce((union, owner) => includeBounds(union, owner.bounds), createEmptyBounds());
+}
+
+export function areOverlapping(a: Bounds, b: Bounds): boolean {
+  return a.min.every((low, axis) => low <= b.max[axis] && b.min[axis] <= a.max[axis]);
 }

@@ -73,10 +73,34 @@ export function chainLoops(edges: readonly number[]): number[][] {
     if (!endsByStart.get(vertex)?.length) continue;
     const path: number[] = [];
     for (; vertex !== undefined; vertex = endsByStart.get(vertex)?.pop()) {
-      const pathIndex = pathIndices.get(vertex) ?? path.length;
+      const pathIndex: number = pathIndices.get(vertex) ?? path.length;
       if (pathIndex < path.length && path[pathIndex] === vertex) loops.push(path.splice(pathIndex));
       pathIndices.set(vertex, path.push(vertex) - 1);
     }
   }
   return loops;
+}
+
+/** Tests the middle of the first edge of `inner`, whose vertices may lie on `outer`. */
+export function containsLoop(
+  positions: readonly number[],
+  outer: readonly number[],
+  inner: readonly number[],
+  normal: Vector3,
+): boolean {
+  const edge = projectVertices(positions, inner.slice(0, 2), normal);
+  const x = (edge[0] + edge[2]) / 2;
+  const y = (edge[1] + edge[3]) / 2;
+  return containsPoint(projectVertices(positions, outer, normal), x, y);
+}
+
+/** The even-odd test for a polygon given as a flat list of x and y. */
+export function containsPoint(points: readonly number[], x: number, y: number): boolean {
+  let isInside = false;
+  for (let b = 0, a = points.length - 2; b < points.length; a = b, b += 2) {
+    if (points[a + 1] > y === points[b + 1] > y) continue;
+    const fraction = (y - points[a + 1]) / (points[b + 1] - points[a + 1]);
+    if (x < points[a] + fraction * (points[b] - points[a])) isInside = !isInside;
+  }
+  return isInside;
 }

@@ -9,15 +9,17 @@ export class Mesh {
   /** x, y and z of each vertex. Coincident vertices are welded later, so builders may repeat them. */
   positions: number[] = [];
   /** The vertex index of each corner of each loop. */
-  readonly corners: number[] = [];
+  corners: number[] = [];
   /** Loop `n` spans `corners` from `loopStarts[n]` to `loopStarts[n + 1]`. */
-  readonly loopStarts: number[] = [0];
+  loopStarts: number[] = [0];
   /** Face `n` spans the loops from `faceStarts[n]` to `faceStarts[n + 1]`. */
-  readonly faceStarts: number[] = [0];
+  faceStarts: number[] = [0];
   /** Packed colours by face index. A face without an entry takes its item's colour. */
   faceColors: (number | undefined)[] | null = null;
   /** True when every shallow angle between faces comes from faceting a curved surface. */
   isSmooth = false;
+  /** Why a cut or a face is missing, in the user's words. */
+  problem: string | null = null;
 
   get vertexCount(): number {
     return this.positions.length / 3;
@@ -58,6 +60,18 @@ export class Mesh {
     for (let face = firstFaceIndex; face < this.faceCount; face++) this.faceColors[face] = color;
   }
 
+  clone(): Mesh {
+    const copy = new Mesh();
+    copy.positions = this.positions.slice();
+    copy.corners = this.corners.slice();
+    copy.loopStarts = this.loopStarts.slice();
+    copy.faceStarts = this.faceStarts.slice();
+    copy.faceColors = this.faceColors?.slice() ?? null;
+    copy.isSmooth = this.isSmooth;
+    copy.problem = this.problem;
+    return copy;
+  }
+
   addMesh(other: Mesh): void {
     const { vertexCount, faceCount } = this;
     const cornerCount = this.corners.length;
@@ -70,6 +84,7 @@ export class Mesh {
       (this.faceColors ??= [])[faceCount + face] = color;
     });
     this.isSmooth ||= other.isSmooth;
+    this.problem ??= other.problem;
   }
 
   /** Transforms in place. Faces still point outward after a mirroring `transform`. */

@@ -18,6 +18,10 @@ export function createScaling(x: number, y: number, z: number): Transform {
   return createTransform([x, 0, 0], [0, y, 0], [0, 0, z], [0, 0, 0]);
 }
 
+export function createTranslation(offset: Vector3): Transform {
+  return createTransform([1, 0, 0], [0, 1, 0], [0, 0, 1], offset);
+}
+
 export const IDENTITY = createScaling(1, 1, 1);
 
 /** The transform that applies `inner` first and `outer` second. */
@@ -46,6 +50,17 @@ export function getDeterminant(m: Transform): number {
 
 export function isMirroring(transform: Transform): boolean {
   return getDeterminant(transform) < 0;
+}
+
+/** True when `m` keeps angles: it only moves, turns, mirrors and scales evenly. */
+export function isSimilarity(m: Transform): boolean {
+  const xScale = m[0] * m[0] + m[1] * m[1] + m[2] * m[2];
+  const yScale = m[4] * m[4] + m[5] * m[5] + m[6] * m[6];
+  const zScale = m[8] * m[8] + m[9] * m[9] + m[10] * m[10];
+  // Axes of a given total length span the most volume when they are equal and perpendicular.
+  const mean = (xScale + yScale + zScale) / 3;
+  const determinant = getDeterminant(m);
+  return determinant * determinant > mean * mean * mean * (1 - 1e-12);
 }
 
 /** Columns 0 to 2 are the X, Y and Z axes, and column 3 is the origin. */

@@ -11,10 +11,10 @@ export function crossVectors(a: Vector3, b: Vector3): Vector3 {
   return product;
 }
 
-/** Returns null when `vector` has no direction. */
-export function normalizeVector(vector: Vector3): Vector3 | null {
+/** Returns null when `vector` is too short to have a direction. */
+export function normalizeVector(vector: Vector3, minLength = MIN_DIRECTION_LENGTH): Vector3 | null {
   const length = Math.sqrt(vec3.squaredLength(vector));
-  if (!(length > MIN_DIRECTION_LENGTH)) return null;
+  if (!(length > minLength)) return null;
   return [vector[0] / length, vector[1] / length, vector[2] / length];
 }
 

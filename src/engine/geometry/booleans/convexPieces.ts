@@ -1,0 +1,60 @@
+import { computeLoopNormal } from '../forms/loop';
+import { getVertex, normalizeVector } from '../forms/vector';
+import { BEHIND, classifyEdges, createPlane, flipPlane, IN_FRONT, type Plane } from './plane';
+import type { Face, Polyhedron } from './polyhedron';
+import { subtractHalfSpace } from './subtractHalfSpace';
+
+/**
+ * Splits `solid` along its own faces until each piece is convex, and returns each piece's outward
+ * planes. Returns null when that takes more than `maxSplitCount` splits.
+ */
+export function listConvexPieces(solid: Polyhedron, maxSplitCount: number): Plane[][] | null {
+  const pieces: Plane[][] = [];
+  const pending = [solid];
+  let splitCount = 0;
+  for (let piece = pending.pop(); piece; piece = pending.pop()) {
+    const { boundingPlanes, splittingPlane } = classifyFacePlanes(piece);
+    if (splittingPlane) {
+      if (++splitCount > maxSplitCount) return null;
+      pending.push(subtractHalfSpace(piece, splittingPlane));
+      pending.push(subtractHalfSpace(piece, flipPlane(splittingPlane)));
+    } else if (boundingPlanes.length > 3) {
+      pieces.push(boundingPlanes);
+    }
+  }
+  return pieces;
+}
+
+interface FacePlanes {
+  boundingPlanes: Plane[];
+  /** The first face's plane that has vertices on both sides. */
+  splittingPlane: Plane | null;
+}
+
+function classifyFacePlanes({ positions, faces, tolerance }: Polyhedron): FacePlanes {
+  const allEdges: number[] = [];
+  for (const { edges } of faces) {
+    for (let offset = 0; offset < edges.length; offset++) allEdges.push(edges[offset]);
+  }
+  const boundingPlanes: Plane[] = [];
+  for (const face of faces) {
+    const plane = findFacePlane(positions, face, tolerance);
+    if (!plane) continue;
+    const sides = classifyEdges(plane, positions, allEdges, tolerance) & (BEHIND | IN_FRONT);
+    if (sides === BEHIND) boundingPlanes.push(plane);
+    else if (sides === IN_FRONT) boundingPlanes.push(flipPlane(plane));
+    else if (sides !== 0) return { boundingPlanes, splittingPlane: plane };
+  }
+  return { boundingPlanes, splittingPlane: null };
+}
+
+/** Returns null for a face too small to give a direction. */
+function findFacePlane(positions: number[], { edges }: Face, tolerance: number): Plane | null {
+  // Returning to one vertex after each edge makes a single loop of edges in any order.
+  const fan: number[] = [];
+  for (let offset = 2; offset < edges.length; offset += 2) {
+    fan.push(edges[0], edges[offset], edges[offset + 1]);
+  }
+  const normal = normalizeVector(computeLoopNormal(positions, fan), tolerance * tolerance);
+  return normal && createPlane(getVertex(positions, edges[0]), normal);
+}

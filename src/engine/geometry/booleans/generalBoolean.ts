@@ -1,0 +1,84 @@
+import type { Manifold, ManifoldToplevel, Vec2 } from 'manifold-3d';
+import { measureTriangles } from '../display/measureTriangles';
+import { repairMesh } from '../display/repairMesh';
+import { computeLoopNormal, projectVertices } from '../forms/loop';
+import { Mesh } from '../forms/mesh';
+import type { GeometryContext } from '../geometryContext';
+import { getBooleanKernel } from './booleanKernel';
+
+export type BooleanOperation = 'add' | 'subtract' | 'intersect';
+
+/** Runs manifold-3d. Returns null when it is unavailable, or an operand is not a closed solid. */
+export function computeGeneralBoolean(
+  operation: BooleanOperation,
+  first: Mesh,
+  second: Mesh,
+  context: GeometryContext,
+): Mesh | null {
+  const isWatertight = (mesh: Mesh): boolean =>
+    repairMesh(mesh, context.pointTolerance).borderCount === 0;
+  const kernel = isWatertight(first) && isWatertight(second) ? getBooleanKernel() : null;
+  if (!kernel) return null;
+
+  const solids: Manifold[] = [];
+  try {
+    solids.push(createManifold(kernel, first));
+    solids.push(createManifold(kernel, second));
+    solids.push(solids[0][operation](solids[1]));
+    const result = readManifold(solids[2]);
+    result.isSmooth = first.isSmooth || second.isSmooth;
+    result.problem = first.problem ?? second.problem;
+    return result;
+  } catch (error) {
+    if (error instanceof kernel.ManifoldError) return null;
+    throw error;
+  } finally {
+    for (const solid of solids) solid.delete();
+  }
+}
+
+function createManifold(kernel: ManifoldToplevel, mesh: Mesh): Manifold {
+  const triangles: number[] = [];
+  for (let face = 0; face < mesh.faceCount; face++) {
+    for (const vertex of triangulateExactly(kernel, mesh, face)) triangles.push(vertex);
+  }
+  if (measureTriangles(mesh.positions, triangles).volume < 0) triangles.reverse();
+  return new kernel.Manifold(
+    new kernel.Mesh64({
+      numProp: 3,
+      vertProperties: Float64Array.from(mesh.positions),
+      triVerts: Uint32Array.from(triangles),
+    }),
+  );
+}
+
+/** Unlike earcut, the kernel's triangulator keeps collinear vertices, so every edge keeps its twin. */
+function triangulateExactly(kernel: ManifoldToplevel, mesh: Mesh, face: number): number[] {
+  const { positions, corners, loopStarts, faceStarts } = mesh;
+  const loops: number[][] = [];
+  for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
+    const vertices = corners.slice(loopStarts[loop], loopStarts[loop + 1]);
+    const distinct = vertices.filter((vertex, index) => vertex !== vertices.at(index - 1));
+    if (distinct.length > 2) loops.push(distinct);
+  }
+  const vertices = loops.flat();
+  if (vertices.length <= 3) return vertices;
+
+  const normal = computeLoopNormal(positions, loops[0]);
+  const polygons = loops.map((loop) =>
+    loop.map((vertex) => projectVertices(positions, [vertex], normal) as Vec2),
+  );
+  return kernel
+    .triangulate(polygons)
+    .flatMap((triangle) => triangle.map((index) => vertices[index]));
+}
+
+function readManifold(solid: Manifold): Mesh {
+  const { vertProperties, triVerts } = solid.getMesh64();
+  const mesh = new Mesh();
+  mesh.positions = Array.from(vertProperties);
+  for (let index = 0; index < triVerts.length; index += 3) {
+    mesh.addTriangle(triVerts[index], triVerts[index + 1], triVerts[index + 2]);
+  }
+  return mesh;
+}

@@ -1,0 +1,56 @@
+import { vec3 } from 'gl-matrix';
+import type { Vector3 } from '../forms/vector';
+
+/** The points where `normal · point = offset`. As a half-space, it is all that lies behind it. */
+export interface Plane {
+  normal: Vector3;
+  offset: number;
+}
+
+export function createPlane(point: Vector3, normal: Vector3): Plane {
+  return { normal, offset: vec3.dot(normal, point) };
+}
+
+export function flipPlane({ normal, offset }: Plane): Plane {
+  return { normal: [-normal[0], -normal[1], -normal[2]], offset: -offset };
+}
+
+/** The signed distance of a vertex: positive in front of `plane`. */
+export function measureDistance(
+  plane: Plane,
+  positions: readonly number[],
+  vertex: number,
+): number {
+  const { normal } = plane;
+  const offset = vertex * 3;
+  return (
+    normal[0] * positions[offset] +
+    normal[1] * positions[offset + 1] +
+    normal[2] * positions[offset + 2] -
+    plane.offset
+  );
+}
+
+export const BEHIND = 1;
+export const ON_PLANE = 2;
+export const IN_FRONT = 4;
+
+/** The union of the flags above for the vertices of `edges`, which must form closed loops. */
+export function classifyEdges(
+  { normal, offset }: Plane,
+  positions: readonly number[],
+  edges: readonly number[],
+  tolerance: number,
+): number {
+  const x = normal[0];
+  const y = normal[1];
+  const z = normal[2];
+  let sides = 0;
+  for (let index = 0; index < edges.length; index += 2) {
+    const start = edges[index] * 3;
+    const distance =
+      x * positions[start] + y * positions[start + 1] + z * positions[start + 2] - offset;
+    sides |= distance > tolerance ? IN_FRONT : distance < -tolerance ? BEHIND : ON_PLANE;
+  }
+  return sides;
+}

@@ -1,0 +1,78 @@
+import type { Mesh } from '../forms/mesh';
+import type { GeometryContext } from '../geometryContext';
+import { SHAPE_PROBLEMS } from '../shapeError';
+import { listConvexPieces } from './convexPieces';
+import { computeGeneralBoolean } from './generalBoolean';
+import { flipPlane, type Plane } from './plane';
+import { convertToMesh, createPolyhedron, type Polyhedron } from './polyhedron';
+import { subtractConvex } from './subtractConvex';
+import { subtractHalfSpace } from './subtractHalfSpace';
+
+/** What lies both inside `solid` and behind `plane`. Null sets no bound. */
+export interface Cutter {
+  solid: Mesh | null;
+  plane: Plane | null;
+}
+
+interface PlaneCutLimits {
+  maxFaceCount: number;
+  maxSplitCount: number;
+}
+
+/** Within these limits, cutting by planes is quicker than the general kernel. */
+const PREFERRED_LIMITS: PlaneCutLimits = { maxFaceCount: 200, maxSplitCount: 40 };
+/** For operands that the general kernel refuses. The work grows with the square of the limits. */
+const FALLBACK_LIMITS: PlaneCutLimits = { maxFaceCount: 2000, maxSplitCount: 400 };
+
+export function subtractCutters(
+  host: Mesh,
+  cutters: readonly Cutter[],
+  context: GeometryContext,
+): Mesh {
+  let remainder = createPolyhedron(host, context);
+  let problem = host.problem;
+  const complexVolumes: Polyhedron[] = [];
+  for (const { solid, plane } of cutters) {
+    if (solid) {
+      const whole = createPolyhedron(solid, context);
+      const volume = plane ? subtractHalfSpace(whole, flipPlane(plane)) : whole;
+      const difference = subtractByPlanes(remainder, volume, PREFERRED_LIMITS);
+      if (difference) remainder = difference;
+      else complexVolumes.push(volume);
+      problem ??= solid.problem;
+    } else if (plane) {
+      remainder = subtractHalfSpace(remainder, plane);
+    }
+  }
+
+  let result = convertToMesh(remainder);
+  for (const volume of complexVolumes) {
+    const difference = subtractComplexVolume(result, volume, context);
+    if (difference) result = difference;
+    else problem ??= SHAPE_PROBLEMS.uncut;
+  }
+  result.isSmooth = host.isSmooth;
+  result.problem = problem;
+  return result;
+}
+
+function subtractComplexVolume(
+  host: Mesh,
+  volume: Polyhedron,
+  context: GeometryContext,
+): Mesh | null {
+  const difference = computeGeneralBoolean('subtract', host, convertToMesh(volume), context);
+  if (difference) return difference;
+  const remainder = subtractByPlanes(createPolyhedron(host, context), volume, FALLBACK_LIMITS);
+  return remainder && convertToMesh(remainder);
+}
+
+function subtractByPlanes(
+  host: Polyhedron,
+  volume: Polyhedron,
+  limits: PlaneCutLimits,
+): Polyhedron | null {
+  if (volume.faces.length > limits.maxFaceCount) return null;
+  const pieces = listConvexPieces(volume, limits.maxSplitCount);
+  return pieces && pieces.reduce(subtractConvex, host);
+}

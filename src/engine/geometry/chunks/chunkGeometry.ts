@@ -1,0 +1,156 @@
+import type { ChunkElement } from '../../mesh/chunkElement';
+import type { MeshChunk } from '../../mesh/meshChunk';
+import { isOpaque, type PackedColor } from '../colors/packedColor';
+import { FLAT_NORMAL, packNormal } from '../display/cornerNormals';
+import type { DisplayMesh } from '../display/displayMesh';
+import { invertTransform, isMirroring, type Transform } from '../forms/transform';
+import type { Vector3 } from '../forms/vector';
+import { GrowableArray } from './growableArray';
+
+/** The normal's fourth byte on a closed solid: 1 once normalized. */
+const CLOSED_FLAG = 127 << 24;
+
+/** A mesh with its final transform and colour. */
+export interface DrawnPart {
+  mesh: DisplayMesh;
+  transform: Transform;
+  color: PackedColor;
+}
+
+export type IndexRanges = Pick<ChunkElement, 'opaque' | 'transparent' | 'edges'>;
+
+type GeometryArrays = Omit<MeshChunk, 'origin' | 'elements' | 'shapeIndices' | 'instanceMatrices'>;
+
+/** The vertex and index arrays of one chunk. */
+export class ChunkGeometry {
+  private readonly positions = new GrowableArray(Float32Array);
+  private readonly normals = new GrowableArray(Int32Array);
+  private readonly colors = new GrowableArray(Int32Array);
+  private readonly opaqueIndices = new GrowableArray(Uint32Array);
+  private readonly transparentIndices = new GrowableArray(Uint32Array);
+  private readonly edgeIndices = new GrowableArray(Uint32Array);
+
+  get vertexCount(): number {
+    return this.normals.length;
+  }
+
+  /** `origin` is subtracted in doubles, before positions are narrowed to floats. */
+  appendParts(parts: readonly DrawnPart[], origin: Vector3): IndexRanges {
+    const { opaqueIndices, transparentIndices, edgeIndices } = this;
+    const opaqueStart = opaqueIndices.length;
+    const transparentStart = transparentIndices.length;
+    const edgeStart = edgeIndices.length;
+    for (let index = 0; index < parts.length; index++) {
+      const { mesh, transform, color } = parts[index];
+      const firstVertex = this.vertexCount;
+      this.appendPositions(mesh.positions, transform, origin);
+      this.appendNormals(mesh, transform);
+      this.appendColors(mesh, color);
+      this.appendTriangles(
+        mesh.triangles,
+        firstVertex,
+        isMirroring(transform) !== mesh.isInsideOut,
+      );
+      this.appendEdges(mesh.edges, firstVertex);
+    }
+    return {
+      opaque: { start: opaqueStart, count: opaqueIndices.length - opaqueStart },
+      transparent: { start: transparentStart, count: transparentIndices.length - transparentStart },
+      edges: { start: edgeStart, count: edgeIndices.length - edgeStart },
+    };
+  }
+
+  getArrays(): GeometryArrays {
+    const byteCount = this.vertexCount * 4;
+    return {
+      positions: this.positions.getView(),
+      normals: new Int8Array(this.normals.getView().buffer, 0, byteCount),
+      colors: new Uint8Array(this.colors.getView().buffer, 0, byteCount),
+      opaqueIndices: this.opaqueIndices.getView(),
+      transparentIndices: this.transparentIndices.getView(),
+      edgeIndices: this.edgeIndices.getView(),
+    };
+  }
+
+  private appendPositions(source: readonly number[], m: Transform, origin: Vector3): void {
+    const target = this.positions.reserveItems(source.length);
+    const shiftX = m[12] - origin[0];
+    const shiftY = m[13] - origin[1];
+    const shiftZ = m[14] - origin[2];
+    let length = this.positions.length;
+    for (let offset = 0; offset < source.length; offset += 3) {
+      const x = source[offset];
+      const y = source[offset + 1];
+      const z = source[offset + 2];
+      target[length++] = m[0] * x + m[4] * y + m[8] * z + shiftX;
+      target[length++] = m[1] * x + m[5] * y + m[9] * z + shiftY;
+      target[length++] = m[2] * x + m[6] * y + m[10] * z + shiftZ;
+    }
+    this.positions.length = length;
+  }
+
+  private appendNormals({ normals, isClosed }: DisplayMesh, transform: Transform): void {
+    const target = this.normals.reserveItems(normals.length);
+    const start = this.normals.length;
+    const flag = isClosed ? CLOSED_FLAG : 0;
+    let inverse: Transform | null = null;
+    for (let vertex = 0; vertex < normals.length; vertex++) {
+      let normal = normals[vertex];
+      if (normal !== FLAT_NORMAL) {
+        inverse ??= invertTransform(transform) ?? transform;
+        normal = transformNormal(normal, inverse);
+      }
+      target[start + vertex] = normal | flag;
+    }
+    this.normals.length += normals.length;
+  }
+
+  private appendColors({ colors, normals }: DisplayMesh, color: PackedColor): void {
+    const target = this.colors.reserveItems(normals.length);
+    const start = this.colors.length;
+    this.colors.length += normals.length;
+    target.fill(color, start, this.colors.length);
+    colors?.forEach((faceColor, vertex) => (target[start + vertex] = faceColor ?? color));
+  }
+
+  private appendTriangles(
+    triangles: readonly number[],
+    firstVertex: number,
+    isReversed: boolean,
+  ): void {
+    const colors = this.colors.reserveItems(0);
+    const opaque = this.opaqueIndices.reserveItems(triangles.length);
+    const transparent = this.transparentIndices.reserveItems(triangles.length);
+    const second = isReversed ? 2 : 1;
+    for (let index = 0; index < triangles.length; index += 3) {
+      const vertex = firstVertex + triangles[index];
+      const list = isOpaque(colors[vertex]) ? this.opaqueIndices : this.transparentIndices;
+      const target = list === this.opaqueIndices ? opaque : transparent;
+      const { length } = list;
+      target[length] = vertex;
+      target[length + 1] = firstVertex + triangles[index + second];
+      target[length + 2] = firstVertex + triangles[index + 3 - second];
+      list.length = length + 3;
+    }
+  }
+
+  private appendEdges(edges: readonly number[], firstVertex: number): void {
+    const target = this.edgeIndices.reserveItems(edges.length);
+    const start = this.edgeIndices.length;
+    for (let index = 0; index < edges.length; index++)
+      target[start + index] = firstVertex + edges[index];
+    this.edgeIndices.length += edges.length;
+  }
+}
+
+/** Multiplies a packed normal by the transpose of `inverse`, which is right under uneven scale too. */
+function transformNormal(normal: number, inverse: Transform): number {
+  const x = (normal << 24) >> 24;
+  const y = (normal << 16) >> 24;
+  const z = (normal << 8) >> 24;
+  return packNormal(
+    inverse[0] * x + inverse[1] * y + inverse[2] * z,
+    inverse[4] * x + inverse[5] * y + inverse[6] * z,
+    inverse[8] * x + inverse[9] * y + inverse[10] * z,
+  );
+}
