@@ -18,7 +18,7 @@ export type RootStackParams = {
   Library: undefined;
   Settings: undefined;
   ModelTabs: ModelParams & Partial<NavigatorScreenParams<ModelTabParams>>;
-  ElementList: { title: string; entitySet: EntitySet };
+  ElementList: { title: string; entitySet: EntitySet; storeyId?: number };
   ElementDetail: ModelParams & { entityId: number };
   RecordList: ModelParams & { className: string };
   RecordDetail: ModelParams & { recordId: number };
@@ -44,3 +44,7 @@ export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScr
   RootStackParams,
   Name
 >;
+
+export function getRouteModelId({ params }: { params?: object }): string | null {
+  return (params as Partial<ModelParams> | undefined)?.modelId ?? null;
+}

@@ -32,3 +32,10 @@ export function getPluralClassLabel(className: string): string {
   if (label.endsWith('is')) return `${label.slice(0, -2)}es`;
   return /(s|x|ch|sh)$/.test(label) ? `${label}es` : `${label}s`;
 }
+
+export function compareByClassLabel(
+  first: { className: string },
+  second: { className: string },
+): number {
+  return getClassLabel(first.className).localeCompare(getClassLabel(second.className));
+}

@@ -8,3 +8,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', onError: showErrorNotice },
   },
 });
+
+/** Drops the results that no screen shows, and reads the others again. */
+export function discardQueryResults(): void {
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.invalidateQueries();
+}

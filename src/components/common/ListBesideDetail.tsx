@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -8,22 +8,30 @@ import { EmptyState } from './EmptyState';
 
 interface ListBesideDetailProps {
   list: ReactNode;
-  /** Shown only in the wide layout. In the narrow one, the caller navigates to it. */
+  /** Shown only when the layout is split. Otherwise the caller navigates to it. */
   detail: ReactNode;
   emptyDetailMessage?: string;
+  /** By default, the wide layout is split. */
+  isSplit?: boolean;
+  listPaneStyle?: StyleProp<ViewStyle>;
 }
 
 export function ListBesideDetail({
   list,
   detail,
   emptyDetailMessage = COMMON_TEXT.selectForDetail,
+  isSplit,
+  listPaneStyle,
 }: ListBesideDetailProps): ReactElement {
   const styles = useStyles();
   const { isWide } = useLayout();
+  const hasDetailPane = isSplit ?? isWide;
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.listPane : layoutStyles.fill}>{list}</View>
-      {isWide && (
+      <View style={hasDetailPane ? [styles.listPane, listPaneStyle] : layoutStyles.fill}>
+        {list}
+      </View>
+      {hasDetailPane && (
         <View style={layoutStyles.fill}>
           {detail || <EmptyState icon="gesture-tap" message={emptyDetailMessage} />}
         </View>

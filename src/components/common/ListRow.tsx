@@ -20,6 +20,7 @@ interface ListRowProps {
   onPress?: () => void;
   isSelected?: boolean;
   maxLineCount?: number;
+  maxSubtitleLineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,13 +34,19 @@ export function ListRow({
   onPress,
   isSelected,
   maxLineCount = 2,
+  maxSubtitleLineCount,
   style,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
       {icon && <Icon name={icon} size={22} />}
-      <RowText title={title} subtitle={subtitle} maxLineCount={maxLineCount} />
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        maxLineCount={maxLineCount}
+        maxSubtitleLineCount={maxSubtitleLineCount}
+      />
       {value !== undefined && (
         <AppText variant="label" color="primary">
           {value}

@@ -7,17 +7,23 @@ interface RowTextProps {
   title: string;
   subtitle?: string | null;
   maxLineCount?: number;
+  maxSubtitleLineCount?: number;
 }
 
 /** A row's title over its second line, filling the width that the row's other parts leave. */
-export function RowText({ title, subtitle, maxLineCount }: RowTextProps): ReactElement {
+export function RowText({
+  title,
+  subtitle,
+  maxLineCount,
+  maxSubtitleLineCount = maxLineCount,
+}: RowTextProps): ReactElement {
   return (
     <View style={layoutStyles.fill}>
       <AppText variant="row" numberOfLines={maxLineCount}>
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
           {subtitle}
         </AppText>
       ) : null}

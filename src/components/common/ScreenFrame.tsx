@@ -11,7 +11,7 @@ import { useScreenInsets } from './useScreenInsets';
 
 interface ScreenFrameProps {
   title: string;
-  /** Inside a model's tabs, it defaults to the model's name. */
+  /** On a route with a `modelId`, it defaults to the model's name. */
   subtitle?: string | null;
   logo?: ReactNode;
   actions?: ReactNode;

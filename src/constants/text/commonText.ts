@@ -18,4 +18,11 @@ export const COMMON_TEXT = {
   unexpectedError: 'Something went wrong.',
   screenError: 'This screen ran into a problem. Your models are safe.',
   goBack: 'Go Back',
+  modelNotLoaded: 'This model is not loaded.',
+  reopenModel: 'Open it again from the Library.',
+  showIn3d: 'Show in 3D',
+  true: 'True',
+  false: 'False',
+  noValue: '—',
+  unnamed: (classLabel: string, id: number): string => `Unnamed ${classLabel} #${id}`,
 } as const;

@@ -9,4 +9,9 @@ export interface EntitySet {
   /** A SELECT with one column, `id`, and positional `?` parameters. */
   idQuery: string;
   params: SqlValue[];
+  /**
+   * The same SELECT with `group_class` and `sort_rank` beside `id`, where an index covers all three.
+   * The element list then reads no table row to group and order the set.
+   */
+  coveringQuery?: string;
 }

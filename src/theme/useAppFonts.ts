@@ -4,12 +4,23 @@ import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { FONT_FAMILY } from './fonts';
 
-export const FONT_ASSETS = {
+const FONT_ASSETS = {
   [FONT_FAMILY.regular]: Montserrat_400Regular,
   [FONT_FAMILY.medium]: Montserrat_500Medium,
   [FONT_FAMILY.semiBold]: Montserrat_600SemiBold,
   [FONT_FAMILY.bold]: Montserrat_700Bold,
   MaterialDesignIcons,
 };
+
+/** Returns true once loading has ended. After a failure the app runs on the system's font. */
+export function useAppFonts(): boolean {
+  const [areLoaded, error] = useFonts(FONT_ASSETS);
+  useEffect(() => {
+    if (error) console.error('Failed to load the bundled fonts.', error);
+  }, [error]);
+  return areLoaded || error !== null;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+
+export interface PaneFrameProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Gives one pane of a wide layout the title and actions that `ScreenFrame` gives a screen. */
+export function PaneFrame({ title, subtitle, actions, children }: PaneFrameProps): ReactElement {
+  return (
+    <View style={layoutStyles.fill}>
+      <View style={styles.header}>
+        <View style={layoutStyles.fill}>
+          <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+  },
+});

@@ -1,0 +1,86 @@
+import { foldCase } from '../../engine/model/foldCase';
+import type { SqlDatabase } from '../sqlDatabase';
+import type { EntitySet } from './entitySet';
+
+export interface EntityGroup {
+  /** With `…StandardCase` and `…ElementedCase` folded into their supertype. */
+  className: string;
+  /** In natural name order. */
+  ids: number[];
+}
+
+export interface EntityRow {
+  id: number;
+  className: string;
+  name: string | null;
+  longName: string | null;
+  typeName: string | null;
+  storeyName: string | null;
+  childCount: number;
+}
+
+export async function countEntitySet(
+  cache: SqlDatabase,
+  { idQuery, params }: EntitySet,
+): Promise<number> {
+  const row = await cache.getFirstAsync<{ count: number }>(
+    `SELECT count(DISTINCT id) AS count FROM (${idQuery})`,
+    params,
+  );
+  return row?.count ?? 0;
+}
+
+/** Groups and orders a whole set in one query. It returns ids only; `listEntityRows` reads a page. */
+export async function listEntityGroups(
+  cache: SqlDatabase,
+  { modelId, idQuery, params, coveringQuery }: EntitySet,
+): Promise<EntityGroup[]> {
+  const members =
+    coveringQuery ??
+    `SELECT id, group_class, sort_rank FROM entities WHERE id IN (${idQuery}) AND model_id = ?`;
+  const rows = await cache.getAllAsync<{ className: string; idsJson: string }>(
+    `SELECT group_class AS className, json_group_array(id ORDER BY sort_rank) AS idsJson
+     FROM (${members})
+     GROUP BY group_class`,
+    coveringQuery ? params : [...params, modelId],
+  );
+  return rows.map(({ className, idsJson }) => ({
+    className,
+    ids: JSON.parse(idsJson) as number[],
+  }));
+}
+
+/** Returns the rows in the order of `ids`. */
+export function listEntityRows(
+  cache: SqlDatabase,
+  modelId: string,
+  ids: number[],
+): Promise<EntityRow[]> {
+  return cache.getAllAsync<EntityRow>(
+    `SELECT e.id, e.class_name AS className, e.name, e.long_name AS longName,
+       e.type_name AS typeName, storey.name AS storeyName, e.child_count AS childCount
+     FROM json_each(?) item
+     CROSS JOIN entities e ON e.model_id = ? AND e.id = item.value
+     LEFT JOIN entities storey ON storey.model_id = e.model_id AND storey.id = e.storey_id
+     ORDER BY item.key`,
+    [JSON.stringify(ids), modelId],
+  );
+}
+
+/** Narrows a set to the entities whose name, GUID, Tag or LongName contains `searchText`. */
+export function filterEntitySet(
+  entitySet: EntitySet,
+  searchText: string,
+  groupClass: string | null,
+): EntitySet {
+  const searchTerm = foldCase(searchText.trim());
+  if (searchTerm === '' && groupClass === null) return entitySet;
+  const { modelId, idQuery, params } = entitySet;
+  return {
+    modelId,
+    idQuery: `SELECT id FROM entities
+      WHERE id IN (${idQuery}) AND model_id = ?
+        AND instr(search_text, ?) > 0 AND group_class = coalesce(?, group_class)`,
+    params: [...params, modelId, searchTerm, groupClass],
+  };
+}

@@ -1,0 +1,74 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListBesideDetail } from '../../components/common/ListBesideDetail';
+import { QueryState } from '../../components/common/QueryState';
+import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
+import type { EntitySet } from '../../database/entity-set/entitySet';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useLayout } from '../../theme/useLayout';
+import { ElementDetailView } from '../element-detail/ElementDetailView';
+import { useElementOrder } from './elementListQueries';
+import { GroupedElements } from './GroupedElements';
+
+interface ElementListProps {
+  entitySet: EntitySet;
+  emptyMessage?: string;
+  /** Stays above the rows, in the loading, empty and error states too. */
+  header?: ReactNode;
+  hasStoreyNames?: boolean;
+  /** Whether an element opens beside the list. By default it does in the wide layout. */
+  hasDetailPane?: boolean;
+}
+
+export function ElementList({
+  entitySet,
+  emptyMessage = ELEMENT_LIST_TEXT.empty,
+  header,
+  hasStoreyNames = true,
+  hasDetailPane,
+}: ElementListProps): ReactElement {
+  const { modelId } = entitySet;
+  const navigation = useRootNavigation();
+  const { isWide } = useLayout();
+  const isSplit = hasDetailPane ?? isWide;
+  const orderQuery = useElementOrder(entitySet);
+  const [pressedId, setPressedId] = useState<number | null>(null);
+  const isPressedListed = pressedId !== null && orderQuery.data?.ids.includes(pressedId);
+  const selectedId = isSplit && isPressedListed ? pressedId : null;
+
+  const openElement = useCallback(
+    (entityId: number) => {
+      if (isSplit) setPressedId(entityId);
+      else navigation.push('ElementDetail', { modelId, entityId });
+    },
+    [isSplit, navigation, modelId],
+  );
+
+  return (
+    <ListBesideDetail
+      isSplit={isSplit}
+      emptyDetailMessage={ELEMENT_LIST_TEXT.selectElement}
+      detail={selectedId !== null && <ElementDetailView modelId={modelId} entityId={selectedId} />}
+      list={
+        <>
+          {header}
+          <QueryState query={orderQuery}>
+            {(order) =>
+              order.ids.length === 0 ? (
+                <EmptyState icon="cube-off-outline" message={emptyMessage} />
+              ) : (
+                <GroupedElements
+                  key={order.key}
+                  order={order}
+                  hasStoreyNames={hasStoreyNames}
+                  selectedId={selectedId}
+                  onSelect={openElement}
+                />
+              )
+            }
+          </QueryState>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, VirtualizedList, type ListRenderItemInfo } from 'react-native';
+import { GroupHeader } from '../../components/common/GroupHeader';
+import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
+import { getClassIcon } from '../../utils/classIcons';
+import { getPluralClassLabel } from '../../utils/classLabels';
+import { useToggledSet } from '../../utils/useToggledSet';
+import type { ElementOrder } from './elementListQueries';
+import { BASE_ITEM_HEIGHTS } from './elementListStyles';
+import { ElementRow } from './ElementRow';
+import { ListLayout, type ListItem } from './listLayout';
+
+interface GroupedElementsProps {
+  order: ElementOrder;
+  hasStoreyNames: boolean;
+  selectedId: number | null;
+  onSelect: (entityId: number) => void;
+}
+
+/**
+ * Rows of one known height let VirtualizedList open and seek in constant time. FlashList would
+ * build a layout object for each of 100,000 rows first.
+ */
+export function GroupedElements({
+  order,
+  hasStoreyNames,
+  selectedId,
+  onSelect,
+}: GroupedElementsProps): ReactElement {
+  const { fontScale, height: windowHeight } = useWindowDimensions();
+  const headerHeight = Math.ceil(BASE_ITEM_HEIGHTS.header * Math.max(fontScale, 1));
+  const rowHeight = Math.ceil(BASE_ITEM_HEIGHTS.row * Math.max(fontScale, 1));
+  const [collapsedClassNames, toggleClassName] = useToggledSet<string>();
+  const listRef = useRef<VirtualizedList<ListItem>>(null);
+  const scrollOffsetRef = useRef(0);
+  const layout = useMemo(
+    () =>
+      new ListLayout(order.groups, collapsedClassNames, { header: headerHeight, row: rowHeight }),
+    [order, collapsedClassNames, headerHeight, rowHeight],
+  );
+
+  function toggleGroup(className: string, headerIndex: number): void {
+    // A header that is stuck to the top stays in view when the rows under it go.
+    const { offset } = layout.getItemLayout(headerIndex);
+    if (offset < scrollOffsetRef.current)
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    toggleClassName(className);
+  }
+
+  function renderItem({
+    item: { group, elementIndex },
+    index,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
+    return elementIndex === null ? (
+      <GroupHeader
+        title={getPluralClassLabel(group.className)}
+        subtitle={group.className}
+        icon={getClassIcon(group.className)}
+        count={group.elementCount}
+        isExpanded={!collapsedClassNames.has(group.className)}
+        onToggle={() => toggleGroup(group.className, index)}
+        style={{ height: headerHeight }}
+      />
+    ) : (
+      <ElementRow
+        order={order}
+        elementIndex={elementIndex}
+        height={rowHeight}
+        hasStoreyName={hasStoreyNames}
+        isSelected={order.ids[elementIndex] === selectedId}
+        onSelect={onSelect}
+      />
+    );
+  }
+
+  return (
+    <VirtualizedList<ListItem>
+      ref={listRef}
+      role="group"
+      aria-label={ELEMENT_LIST_TEXT.listLabel}
+      data={layout}
+      getItemCount={() => layout.itemCount}
+      getItem={(_, index) => layout.getItem(index)}
+      getItemLayout={(_, index) => layout.getItemLayout(index)}
+      keyExtractor={({ group, elementIndex }) => String(elementIndex ?? group.className)}
+      renderItem={renderItem}
+      stickyHeaderIndices={layout.headerIndices}
+      initialNumToRender={Math.ceil(windowHeight / rowHeight)}
+      maxToRenderPerBatch={16}
+      updateCellsBatchingPeriod={16}
+      windowSize={9}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

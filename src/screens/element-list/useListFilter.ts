@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+import type { EntitySet } from '../../database/entity-set/entitySet';
+import { filterEntitySet } from '../../database/entity-set/entitySetDao';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useElementOrder } from './elementListQueries';
+import type { ListGroup } from './listLayout';
+
+export interface ListFilter {
+  searchText: string;
+  setSearchText: (text: string) => void;
+  className: string | null;
+  setClassName: (className: string | null) => void;
+  /** The groups of the unfiltered set. */
+  groups: ListGroup[];
+  filteredSet: EntitySet;
+  /** Undefined until the first load ends. */
+  matchCount: number | undefined;
+}
+
+export function useListFilter(entitySet: EntitySet): ListFilter {
+  const [searchText, setSearchText] = useState('');
+  const [className, setClassName] = useState<string | null>(null);
+  const debouncedText = useDebouncedValue(searchText);
+  const filteredSet = useMemo(
+    () => filterEntitySet(entitySet, debouncedText, className),
+    [entitySet, debouncedText, className],
+  );
+  const groups = useElementOrder(entitySet).data?.groups ?? [];
+  const matchCount = useElementOrder(filteredSet).data?.ids.length;
+  return { searchText, setSearchText, className, setClassName, groups, filteredSet, matchCount };
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { COMMON_TEXT } from '../../constants/text/commonText';
+import { LIBRARY_TEXT } from '../../constants/text/libraryText';
+import type { ModelFile } from '../../database/library/modelFile';
+import { useServices } from '../../services/servicesContext';
+import { cancelImport } from '../../store/library/libraryActions';
+import { useImportProgress } from '../../store/progressStore';
+import { showErrorNotice, showNotice } from '../../utils/showNotice';
+import { useLibraryStyles } from './libraryStyles';
+import { ModelFacts } from './ModelFacts';
+import { SwipeToRemove } from './SwipeToRemove';
+import { useModelRemoval } from './useModelRemoval';
+
+interface ModelCardProps {
+  model: ModelFile;
+  onOpen: () => void;
+}
+
+const IFC_MIME_TYPE = 'application/x-step';
+
+export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
+  const { id, name, source, localPath } = model;
+  const styles = useLibraryStyles();
+  const { sharing } = useServices();
+  const progress = useImportProgress(id);
+  const { warning, requestRemoval, confirmRemoval, cancelRemoval } = useModelRemoval(model);
+
+  async function shareModel(path: string): Promise<void> {
+    const outcome = await sharing.shareFile(path, IFC_MIME_TYPE);
+    if (outcome === 'unavailable') showNotice('warn', LIBRARY_TEXT.sharingUnavailable);
+  }
+
+  return (
+    <>
+      <SwipeToRemove onRemove={requestRemoval}>
+        <Card
+          title={name}
+          onPress={progress ? undefined : onOpen}
+          style={styles.stretch}
+          actions={
+            <>
+              {source === 'scanned' && localPath !== null && (
+                <IconButton
+                  icon="export-variant"
+                  label={LIBRARY_TEXT.shareModel(name)}
+                  onPress={() => shareModel(localPath).catch(showErrorNotice)}
+                />
+              )}
+              <IconButton
+                icon="trash-can-outline"
+                label={LIBRARY_TEXT.removeModel(name)}
+                onPress={requestRemoval}
+              />
+            </>
+          }
+          footer={
+            progress && (
+              <ProgressBar
+                label={LIBRARY_TEXT.phases[progress.phase]}
+                fraction={progress.fraction}
+                onCancel={() => cancelImport(id).catch(showErrorNotice)}
+              />
+            )
+          }
+        >
+          <ModelFacts model={model} isImporting={progress !== undefined} />
+        </Card>
+      </SwipeToRemove>
+      {warning !== null && (
+        <ConfirmDialog
+          title={LIBRARY_TEXT.removeTitle}
+          message={warning}
+          confirmLabel={COMMON_TEXT.remove}
+          isDestructive
+          onConfirm={confirmRemoval}
+          onCancel={cancelRemoval}
+        />
+      )}
+    </>
+  );
+}
