@@ -1,5 +1,6 @@
 import { COMMON_TEXT } from '../constants/text/commonText';
 import { getClassLabel } from './classLabels';
+import { listDistinctTexts } from './listDistinctTexts';
 
 interface NamedEntity {
   id: number;
@@ -10,6 +11,6 @@ interface NamedEntity {
 
 /** Joins Name and LongName, since a space's Name is usually only its number. */
 export function formatEntityName({ id, className, name, longName }: NamedEntity): string {
-  const names = new Set([name?.trim(), longName?.trim()].filter(Boolean));
-  return [...names].join(' · ') || COMMON_TEXT.unnamed(getClassLabel(className), id);
+  const names = listDistinctTexts([name, longName]);
+  return names.join(' · ') || COMMON_TEXT.unnamed(getClassLabel(className), id);
 }
