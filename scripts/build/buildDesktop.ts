@@ -1,14 +1,11 @@
 /** Builds the installable desktop app into dist/. */
-import { execSync } from 'node:child_process';
 import { generateSW } from 'workbox-build';
+import { runExpo } from './runExpo';
 
 const OUTPUT_DIRECTORY = 'dist';
 
 async function main(): Promise<void> {
-  execSync(`npx expo export --platform web --output-dir ${OUTPUT_DIRECTORY}`, {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1' },
-  });
+  runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
   const { count, size, warnings } = await generateSW({
     globDirectory: OUTPUT_DIRECTORY,
     globPatterns: ['**/*'],

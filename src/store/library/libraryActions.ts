@@ -41,7 +41,8 @@ export async function addGeneratedModel(
 /** Parses the model unless its cache is current. Resolves to whether it is ready. */
 export async function openModel(services: AppServices, modelId: string): Promise<boolean> {
   const model = findEntry(modelId);
-  if (!model) return false;
+  // Without a copy, the entry is still being copied or keeps the cause of its failed copy.
+  if (!model?.localPath) return false;
   if (!(await hasCurrentCache(services, model))) {
     await (findRunningImport(modelId) ?? runImport(services, model));
   }
