@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { NAVIGATION_TEXT } from '../constants/text/navigationText';
 import { useIncomingDocumentStore, type DocumentKind } from '../store/incomingDocumentStore';
 import { showNotice } from '../utils/showNotice';
@@ -42,4 +42,12 @@ export function showIncomingDocument(kind: DocumentKind, fileName: string): void
   } else {
     navigationRef.navigate(DOCUMENT_ROUTES[kind], { modelId }, { pop: true });
   }
+}
+
+/** Removes every screen between the Library and the current one. */
+export function closeModelScreens(): void {
+  navigationRef.dispatch((state) => {
+    const routes = state.routes.filter((_, index) => index === 0 || index === state.index);
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
 }
