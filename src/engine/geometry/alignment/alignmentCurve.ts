@@ -32,9 +32,15 @@ function readVerticalSegment(segment: IfcRecord): DistanceSpan {
 /** The IfcAlignmentCurve of IFC4X1, IFC4X2 and the first IFC4X3 release candidate. */
 export function readAlignmentCurve(record: IfcRecord, context: GeometryContext): ParametricCurve {
   const { chordTolerance } = context;
-  const pieces = requireRecords(requireRecord(record, 'Horizontal'), 'Segments').map((segment) =>
+  const horizontal = requireRecord(record, 'Horizontal');
+  const pieces = requireRecords(horizontal, 'Segments').map((segment) =>
     readBoundedCurve(requireRecord(segment, 'CurveGeometry'), context),
   );
   const heights = record.getRecord('Vertical')?.getRecords('Segments').map(readVerticalSegment);
-  return elevateCurve(new PiecewiseCurve(pieces, chordTolerance), heights ?? [], chordTolerance);
+  const plan = new PiecewiseCurve(
+    pieces,
+    chordTolerance,
+    horizontal.getNumber('StartDistAlong') ?? 0,
+  );
+  return elevateCurve(plan, heights ?? [], chordTolerance);
 }

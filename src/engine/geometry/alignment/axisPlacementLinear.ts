@@ -1,11 +1,11 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireRecord } from '../attributes';
-import { getColumn, transformPoint, type Transform } from '../forms/transform';
+import { getColumn, type Transform } from '../forms/transform';
 import { deriveXAxis } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { createFrame, readAxisPlacement } from '../placement/axisPlacement';
 import { readDistanceExpression } from './distanceExpression';
-import { getAlignmentFrame } from './math/alignment';
+import { getLinearPositionFrame } from './math/alignment';
 import { readAlignment } from './readAlignment';
 
 /**
@@ -15,12 +15,11 @@ import { readAlignment } from './readAlignment';
 function readAxisPlacementLinear(placement: IfcRecord, context: GeometryContext): Transform {
   const location = requireRecord(placement, 'Location');
   const alignment = readAlignment(requireRecord(location, 'BasisCurve'), context);
-  const { distance, offset } = readDistanceExpression(location, alignment);
-  const frame = getAlignmentFrame(alignment, distance);
+  const frame = getLinearPositionFrame(alignment, readDistanceExpression(location, alignment));
   const xAxis = readDirection(placement, 'RefDirection', context) ?? getColumn(frame, 0);
   const zAxis =
     readDirection(placement, 'Axis', context) ?? deriveXAxis(xAxis, getColumn(frame, 2));
-  return createFrame(transformPoint(offset, frame), zAxis, xAxis);
+  return createFrame(getColumn(frame, 3), zAxis, xAxis);
 }
 
 export function readAnyAxisPlacement(placement: IfcRecord, context: GeometryContext): Transform {

@@ -4,9 +4,8 @@ import { FULL_TURN, getFraction } from '../curves/math/numeric';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { Spiral } from '../curves/math/spiral';
 import { Subcurve } from '../curves/math/subcurve';
-import { Z_AXIS } from '../curves/math/vector';
+import { createTranslation } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
-import { createFrame } from '../placement/axisPlacement';
 
 function integrateLinearLaw(t: number): number {
   return t ** 2 / 2;
@@ -42,6 +41,6 @@ export function readCurveSegment2D(segment: IfcRecord, context: GeometryContext)
     startHeading +
     startCurvature * distance +
     transitionTurn * integrateLaw(getFraction(distance, 0, length));
-  const frame = createFrame(requirePoint(segment, 'StartPoint', context), Z_AXIS, null);
+  const frame = createTranslation(requirePoint(segment, 'StartPoint', context));
   return new Subcurve(new Spiral(frame, getHeading, context.chordTolerance), 0, length);
 }

@@ -1,14 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireNumber } from '../attributes';
 import { isParameterValue } from '../curves/curveAttributes';
-import type { Vector3 } from '../forms/vector';
-import type { Alignment } from './math/alignment';
-
-export interface LinearPosition {
-  distance: number;
-  /** Longitudinal, lateral (to the left) and vertical, as in the alignment's frame. */
-  offset: Vector3;
-}
+import type { Alignment, LinearPosition } from './math/alignment';
 
 /** An IfcPointByDistanceExpression, or IFC4X1's IfcDistanceExpression. */
 export function readDistanceExpression(

@@ -1,12 +1,12 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireNumber } from '../attributes';
-import { crossVectors, type Vector3 } from '../forms/vector';
+import type { Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { Polyline } from './math/linearCurves';
 import { MappedCurve } from './math/mappedCurve';
-import type { ParametricCurve } from './math/parametricCurve';
+import { getOffsetPoint, type ParametricCurve } from './math/parametricCurve';
 import { listStations, offsetStation } from './math/stations';
-import { Z_AXIS, addScaled, normalize } from './math/vector';
+import { Z_AXIS } from './math/vector';
 import { requireCurve } from './readCurve';
 
 /** IfcOffsetCurve2D and IfcOffsetCurve3D: the offset is along RefDirection × tangent. */
@@ -18,9 +18,7 @@ export function readOffsetCurve(record: IfcRecord, context: GeometryContext): Pa
     const stations = listStations(basis, basis.start, basis.end, context.chordTolerance);
     return new Polyline(stations.map((station) => offsetStation(station, normal, distance)));
   }
-  const getPoint = (parameter: number): Vector3 => {
-    const side = normalize(crossVectors(normal, basis.getDerivative(parameter)));
-    return addScaled(basis.getPoint(parameter), side, distance);
-  };
+  const getPoint = (parameter: number): Vector3 =>
+    getOffsetPoint(basis, parameter, normal, distance);
   return new MappedCurve(basis, getPoint, context.chordTolerance);
 }

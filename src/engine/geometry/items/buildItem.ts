@@ -1,6 +1,7 @@
 import { MAX_NESTING_DEPTH } from '../../limits';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { findClassEntry } from '../classTable';
+import { curvedItemBuilders } from '../curvedItemBuilders';
 import type { Mesh } from '../forms/mesh';
 import type { GeometryContext, ItemBuilder } from '../geometryContext';
 import { createUnsupportedError, SHAPE_PROBLEMS, ShapeError } from '../shapeError';
@@ -21,6 +22,7 @@ const ITEM_BUILDERS: Record<string, ItemBuilder> = {
   IfcFacetedBrepWithVoids: buildFacetedBrepWithVoids,
   IfcPolygonalFaceSet: buildPolygonalFaceSet,
   IfcTriangulatedFaceSet: buildTriangulatedFaceSet,
+  ...curvedItemBuilders,
 };
 
 /** A CSG tree that shares its subtrees can stand for more operands than could ever be built. */

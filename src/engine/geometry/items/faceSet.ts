@@ -1,5 +1,6 @@
 import { vec3 } from 'gl-matrix';
 import type { IfcRecord } from '../../step/ifcRecord';
+import { buildAdvancedFaces } from '../advanced-brep/advancedFaces';
 import { findItemColor } from '../colors/itemColors';
 import { computeLoopNormal, orientHoles } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
@@ -24,6 +25,7 @@ export function buildFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh
       mesh.colorFacesFrom(mesh.faceCount - 1, findItemColor(faceIds[index], context));
     }
   }
+  if (advancedFaces.length > 0) mesh.addMesh(buildAdvancedFaces(advancedFaces, context));
   return mesh;
 }
 
@@ -59,7 +61,7 @@ function readPolyLoops(
 }
 
 /** The largest loop is the outer one: exporters omit IfcFaceOuterBound, or put it on a hole. */
-function addPolygon(mesh: Mesh, loops: number[][]): void {
+export function addPolygon(mesh: Mesh, loops: number[][]): void {
   if (loops.length === 1) return mesh.addFace(loops[0]);
   const sizes = loops.map((loop) => vec3.squaredLength(computeLoopNormal(mesh.positions, loop)));
   const outerIndex = sizes.reduce((best, size, index) => (size > sizes[best] ? index : best), 0);

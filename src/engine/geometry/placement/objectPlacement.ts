@@ -1,5 +1,7 @@
 import { MAX_NESTING_DEPTH } from '../../limits';
 import type { IfcRecord } from '../../step/ifcRecord';
+import { resolveGridPlacement } from '../alignment/gridPlacement';
+import { resolveLinearPlacement } from '../alignment/linearPlacement';
 import { IDENTITY, multiplyTransforms, type Transform } from '../forms/transform';
 import { memoizeByRecord, type GeometryContext } from '../geometryContext';
 import { SHAPE_PROBLEMS, ShapeError } from '../shapeError';
@@ -16,6 +18,9 @@ export function resolveObjectPlacement(
   if (nestingDepth >= MAX_NESTING_DEPTH) throw new ShapeError(SHAPE_PROBLEMS.nestedPlacement);
   nestingDepth++;
   try {
+    if (placement.className === 'IfcGridPlacement') return resolveGridPlacement(placement, context);
+    if (placement.className === 'IfcLinearPlacement')
+      return resolveLinearPlacement(placement, context);
     return resolveLocalPlacement(placement, context);
   } finally {
     nestingDepth--;

@@ -5,13 +5,12 @@ import type { Profile, Ring } from '../forms/profile';
 import type { GeometryContext } from '../geometryContext';
 import { createInvalidAttributeError } from '../shapeError';
 import {
+  MIN_LOOP_VERTICES,
   createAreaProfile,
   createClosedRing,
   createOpenProfile,
   createOpenRing,
 } from './math/rings';
-
-const MIN_RING_VERTICES = 3;
 
 export function buildClosedRing(curve: IfcRecord, context: GeometryContext): Ring {
   return createClosedRing(readBoundedCurve(curve, context), context);
@@ -25,12 +24,12 @@ export function buildBoundedArea(
   context: GeometryContext,
 ): Profile {
   const outer = buildClosedRing(requireRecord(record, outerName), context);
-  if (outer.smoothFlags.length < MIN_RING_VERTICES)
+  if (outer.smoothFlags.length < MIN_LOOP_VERTICES)
     throw createInvalidAttributeError(record, outerName);
   const holes = record
     .getRecords(innerName)
     .map((curve) => buildClosedRing(curve, context))
-    .filter((hole) => hole.smoothFlags.length >= MIN_RING_VERTICES);
+    .filter((hole) => hole.smoothFlags.length >= MIN_LOOP_VERTICES);
   return createAreaProfile(outer, holes);
 }
 

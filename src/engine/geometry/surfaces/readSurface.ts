@@ -25,12 +25,15 @@ const surfaceReaders: Record<string, SurfaceReader> = {
   IfcToroidalSurface: readToroidalSurface,
 };
 
-/** The exact, untrimmed form of the IfcSurface that the attribute references. */
+/** The exact, untrimmed form of any IfcSurface. */
+export function readSurface(record: IfcRecord, context: GeometryContext): ParametricSurface {
+  return requireClassEntry(surfaceReaders, record)(record, context);
+}
+
 export function requireSurface(
   record: IfcRecord,
   attributeName: string,
   context: GeometryContext,
 ): ParametricSurface {
-  const surface = requireRecord(record, attributeName);
-  return requireClassEntry(surfaceReaders, surface)(surface, context);
+  return readSurface(requireRecord(record, attributeName), context);
 }

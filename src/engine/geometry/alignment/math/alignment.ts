@@ -2,7 +2,12 @@ import { MappedCurve } from '../../curves/math/mappedCurve';
 import { findInterval } from '../../curves/math/numeric';
 import type { ParametricCurve } from '../../curves/math/parametricCurve';
 import { X_AXIS, Z_AXIS, addScaled, rotateVector } from '../../curves/math/vector';
-import { createTransform, type Transform } from '../../forms/transform';
+import {
+  createTransform,
+  createTranslation,
+  multiplyTransforms,
+  type Transform,
+} from '../../forms/transform';
 import { crossVectors, deriveXAxis, normalizeVector, type Vector3 } from '../../forms/vector';
 
 /** Long enough that map coordinates lose no precision in a finite difference. */
@@ -16,6 +21,12 @@ export interface Alignment {
   toDistance(parameter: number): number;
   /** The rotation about the tangent in radians; positive when the left side is raised. */
   getCantAngle(distance: number): number;
+}
+
+export interface LinearPosition {
+  distance: number;
+  /** Longitudinal, lateral (to the left) and vertical, as in the alignment's frame. */
+  offset: Vector3;
 }
 
 /** One law of a function of distance. It holds until the next span starts. */
@@ -77,4 +88,11 @@ export function getAlignmentFrame(alignment: Alignment, distance: number): Trans
   const { curve } = alignment;
   const tangent = normalizeVector(curve.getDerivative(distance)) ?? X_AXIS;
   return createTangentFrame(curve.getPoint(distance), tangent, alignment.getCantAngle(distance));
+}
+
+export function getLinearPositionFrame(alignment: Alignment, position: LinearPosition): Transform {
+  return multiplyTransforms(
+    getAlignmentFrame(alignment, position.distance),
+    createTranslation(position.offset),
+  );
 }

@@ -32,7 +32,7 @@ export function findParameterAtLength(curve: ParametricCurve, length: number): n
 export class ArcLengthCurve implements ParametricCurve {
   readonly start = 0;
   readonly end: number;
-  readonly isPeriodic = false;
+  readonly isPeriodic: boolean;
   private readonly parameters: number[];
   private readonly distances = [0];
 
@@ -44,6 +44,7 @@ export class ArcLengthCurve implements ParametricCurve {
       this.distances.push(total);
     }
     this.end = total;
+    this.isPeriodic = basis.isPeriodic;
   }
 
   getPoint(distance: number): Vector3 {

@@ -54,11 +54,15 @@ export function findInterval(bounds: readonly number[], value: number): number {
   return low;
 }
 
-/** Piecewise-linear lookup over ascending `inputs`, extrapolated past both ends. */
-export function interpolateTable(inputs: number[], outputs: number[], input: number): number {
-  const index = findInterval(inputs, input);
-  const fraction = getFraction(input, inputs[index], inputs[index + 1]);
-  return interpolate(outputs[index], outputs[index + 1], fraction);
+/** The smallest and the largest of `values`. */
+export function getRange(values: number[]): [number, number] {
+  let min = Infinity;
+  let max = -Infinity;
+  for (const value of values) {
+    min = Math.min(min, value);
+    max = Math.max(max, value);
+  }
+  return [min, max];
 }
 
 /** The first index below `count` at which `getCost` is smallest. */

@@ -1,6 +1,6 @@
-import type { Vector3 } from '../../forms/vector';
+import { crossVectors, type Vector3 } from '../../forms/vector';
 import { findMinimumIndex, interpolate } from './numeric';
-import { getSegmentDistance, projectOntoSegment } from './vector';
+import { addScaled, getSegmentDistance, normalize, projectOntoSegment } from './vector';
 
 export interface CurveVertex {
   parameter: number;
@@ -53,4 +53,15 @@ export function projectOntoChords(vertices: CurveVertex[], point: Vector3): numb
 /** The vertices of the whole of a bounded `curve`. */
 export function facetCurve(curve: ParametricCurve): CurveVertex[] {
   return curve.facet(curve.start, curve.end);
+}
+
+/** The point at `distance` from the curve, along `normal` × tangent. */
+export function getOffsetPoint(
+  curve: ParametricCurve,
+  parameter: number,
+  normal: Vector3,
+  distance: number,
+): Vector3 {
+  const side = normalize(crossVectors(normal, curve.getDerivative(parameter)));
+  return addScaled(curve.getPoint(parameter), side, distance);
 }

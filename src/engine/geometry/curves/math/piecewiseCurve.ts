@@ -8,16 +8,17 @@ const MIN_TANGENT_COSINE = Math.cos(2 * RADIANS_PER_DEGREE);
 
 /** One or more bounded curves end to end. The parameter accumulates their parametric lengths. */
 export class PiecewiseCurve implements ParametricCurve {
-  readonly start = 0;
   readonly end: number;
   readonly isPeriodic = false;
-  private readonly bounds = [0];
+  private readonly bounds: number[];
 
   constructor(
     private readonly pieces: ParametricCurve[],
     private readonly chordError: number,
+    readonly start = 0,
   ) {
-    let total = 0;
+    this.bounds = [start];
+    let total = start;
     for (const piece of pieces) {
       total += piece.end - piece.start;
       this.bounds.push(total);

@@ -69,3 +69,15 @@ export function projectOntoSegment(point: Vector3, start: Vector3, end: Vector3)
 export function getSegmentDistance(point: Vector3, start: Vector3, end: Vector3): number {
   return getDistance(point, interpolatePoints(start, end, projectOntoSegment(point, start, end)));
 }
+
+/** The angle from `from` to `to`, counter-clockwise about `unitAxis`, which is normal to both. */
+export function getSignedAngle(from: Vector3, to: Vector3, unitAxis: Vector3): number {
+  return Math.atan2(dot(crossVectors(from, to), unitAxis), dot(from, to));
+}
+
+/** A closed loop without the points that the next one repeats. */
+export function removeRepeatedPoints(loop: Vector3[], tolerance: number): Vector3[] {
+  return loop.filter(
+    (point, index) => getDistance(point, loop[(index + 1) % loop.length]) > tolerance,
+  );
+}

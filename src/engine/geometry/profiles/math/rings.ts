@@ -6,6 +6,8 @@ import type { Profile, Region, Ring } from '../../forms/profile';
 import { IDENTITY, type Transform } from '../../forms/transform';
 import type { Vector3 } from '../../forms/vector';
 
+export const MIN_LOOP_VERTICES = 3;
+
 export interface Tolerances {
   readonly chordTolerance: number;
   readonly pointTolerance: number;

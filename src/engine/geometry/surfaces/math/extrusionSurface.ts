@@ -8,6 +8,7 @@ const STRAIGHT_AXIS: SurfaceAxis = {
   end: Infinity,
   isClosed: false,
   isPeriodic: false,
+  canCollapse: false,
   sample: (start, end) => [start, end],
 };
 

@@ -7,10 +7,6 @@ import type { Vector3 } from '../../forms/vector';
 /** Grid lines nearer than this fraction of a range to its ends are dropped. */
 const GRID_MARGIN = 1e-4;
 
-/** 0 for u, and 1 for v. */
-export type AxisIndex = 0 | 1;
-export const AXIS_INDICES: AxisIndex[] = [0, 1];
-
 /** One parametric direction of a surface. */
 export interface SurfaceAxis {
   readonly start: number;
@@ -19,6 +15,8 @@ export interface SurfaceAxis {
   readonly isClosed: boolean;
   /** True when parameters outside the range need no wrapping. */
   readonly isPeriodic: boolean;
+  /** True when a line along this axis may shrink to a single point: a pole. */
+  readonly canCollapse: boolean;
   /** Ascending parameters from `start` to `end` that facet the surface by chord error. */
   sample(start: number, end: number): number[];
 }
@@ -37,6 +35,7 @@ export function createCurveAxis(curve: ParametricCurve, chordError: number): Sur
     end: curve.end,
     isClosed: isClosedCurve(curve, chordError),
     isPeriodic: curve.isPeriodic,
+    canCollapse: false,
     sample: (start, end) => curve.facet(start, end).map((vertex) => vertex.parameter),
   };
 }

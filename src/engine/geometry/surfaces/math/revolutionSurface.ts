@@ -8,16 +8,16 @@ import {
 import { facetCurve, isBounded, type ParametricCurve } from '../../curves/math/parametricCurve';
 import {
   addScaled,
-  dot,
   getDistance,
   getLength,
+  getSignedAngle,
   projectOntoPlane,
   rotateVector,
   subtract,
   type Vector2,
 } from '../../curves/math/vector';
 import { getColumn, type Transform } from '../../forms/transform';
-import { crossVectors, type Vector3 } from '../../forms/vector';
+import type { Vector3 } from '../../forms/vector';
 import { createCurveAxis, type ParametricSurface, type SurfaceAxis } from './parametricSurface';
 
 export interface RotationAxis {
@@ -61,12 +61,13 @@ export function createRevolutionSurface(
     vertices.map((vertex) => vertex.point),
     axis,
   );
-  const meridianNormal = crossVectors(axis.direction, meridian);
+
   const angularAxis: SurfaceAxis = {
     start: 0,
     end: FULL_TURN / radiansPerUnit,
     isClosed: true,
     isPeriodic: true,
+    canCollapse: true,
     sample: (start, end) =>
       divideInterval(
         start,
@@ -89,8 +90,7 @@ export function createRevolutionSurface(
     axes: [angularAxis, createCurveAxis(curve, chordError)],
     getPoint: (u, v) => rotatePoint(curve.getPoint(v), axis, u * radiansPerUnit),
     findParameters: (point) => {
-      const radial = getRadial(point, axis);
-      const angle = Math.atan2(dot(radial, meridianNormal), dot(radial, meridian));
+      const angle = getSignedAngle(meridian, getRadial(point, axis), axis.direction);
       const nearSide = projectAtAngle(point, angle);
       if (nearSide.error < chordError) return nearSide.parameters;
       // A curve that crosses the axis also sweeps from the opposite side.

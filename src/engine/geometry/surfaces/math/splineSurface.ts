@@ -1,4 +1,4 @@
-import { sampleAdaptively } from '../../curves/math/faceting';
+import { areCoincident, sampleAdaptively } from '../../curves/math/faceting';
 import { clamp, divideInterval } from '../../curves/math/numeric';
 import type { SplineBasis } from '../../curves/math/splineBasis';
 import {
@@ -37,6 +37,13 @@ function createSplineAxis(
     end: basis.end,
     isClosed: isoCurves.every((curve) => isClosedCurve(curve, chordError)),
     isPeriodic: false,
+    canCollapse: isoCurves.some((curve) =>
+      areCoincident(
+        curve.getPoint(basis.start),
+        curve.getPoint((basis.start + basis.end) / 2),
+        chordError,
+      ),
+    ),
     sample: (start, end) => sampleAdaptively(probes, basis.listBreakpoints(start, end), chordError),
   };
 }

@@ -1,0 +1,73 @@
+import { interpolate, unwrapNear } from '../../curves/math/numeric';
+import type { Mesh } from '../../forms/mesh';
+import type { Vector3 } from '../../forms/vector';
+import { MIN_LOOP_VERTICES } from '../../profiles/math/rings';
+import { isWinding, projectLoop, type ProjectedLoop } from './loopProjection';
+import { getPeriod, type ParametricSurface } from './parametricSurface';
+import { cutAlongSeam } from './seamCut';
+import { createNaturalLoop, shiftVertex } from './surfaceLoops';
+import {
+  addSurfacePatch,
+  getParameterArea,
+  getParameterRange,
+  type SurfaceVertex,
+} from './surfacePatch';
+
+/** A loop through a pole cannot go round the surface, so if it seems to, its sense flag is wrong. */
+function projectBoundary(
+  surface: ParametricSurface,
+  points: Vector3[],
+  faceSide: number,
+  chordError: number,
+): ProjectedLoop {
+  const loop = projectLoop(surface, points, faceSide, chordError);
+  const passesPole = loop.vertices.length > points.length;
+  return passesPole && isWinding(loop) ? projectLoop(surface, points, -faceSide, chordError) : loop;
+}
+
+/** Shifts `hole` by whole periods to the copy of the surface that `outline` lies on. */
+function alignHole(
+  surface: ParametricSurface,
+  hole: SurfaceVertex[],
+  outline: SurfaceVertex[],
+): SurfaceVertex[] {
+  return surface.axes.reduce((vertices, axis, axisIndex) => {
+    if (!axis.isClosed) return vertices;
+    const holeCentre = interpolate(...getParameterRange(hole, axisIndex), 0.5);
+    const outlineCentre = interpolate(...getParameterRange(outline, axisIndex), 0.5);
+    const shift = unwrapNear(holeCentre, outlineCentre, getPeriod(axis)) - holeCentre;
+    return vertices.map((vertex) => shiftVertex(vertex, axisIndex, shift));
+  }, hole);
+}
+
+export interface FaceBoundary {
+  /** Closed loops of points on the surface, in any order, without a repeated first point. */
+  loops: Vector3[][];
+  /** True when the face's normal is the surface's. */
+  isSameSense: boolean;
+  /** True when every loop is a hole in the whole surface. */
+  hasNaturalOutline: boolean;
+}
+
+/** Adds the part of `surface` that `boundary` encloses. */
+export function addTrimmedFace(
+  mesh: Mesh,
+  surface: ParametricSurface,
+  boundary: FaceBoundary,
+  chordError: number,
+): void {
+  const faceSide = boundary.isSameSense ? 1 : -1;
+  const projectedLoops = boundary.loops
+    .map((points) => projectBoundary(surface, points, faceSide, chordError))
+    .filter((loop) => loop.vertices.length >= MIN_LOOP_VERTICES);
+  const rims = projectedLoops.filter(isWinding);
+  const loops = projectedLoops.filter((loop) => !isWinding(loop)).map((loop) => loop.vertices);
+  loops.sort((a, b) => Math.abs(getParameterArea(b)) - Math.abs(getParameterArea(a)));
+  if (rims.length > 0) loops.unshift(cutAlongSeam(surface, rims, loops, faceSide));
+  else if (boundary.hasNaturalOutline) loops.unshift(createNaturalLoop(surface));
+  const [outline, ...holes] = loops;
+  addSurfacePatch(mesh, surface, [
+    outline,
+    ...holes.map((hole) => alignHole(surface, hole, outline)),
+  ]);
+}
