@@ -1,40 +1,52 @@
+import { KEYWORD_CODES } from './characterCodes';
 import { decodeUtf8 } from './stepString';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
 
 /** The largest IFC schema has under 900 classes. */
 export const MAX_CLASS_COUNT = 4096;
-const SLOT_MASK = 2 * MAX_CLASS_COUNT - 1;
+
+export const enum Hash {
+  /** The 32-bit FNV prime. */
+  Multiplier = 0x01000193,
+  SlotMask = 0x1fff,
+}
 
 /**
- * Numbers the class names of a file without creating a string for each record. Names are identified
- * by their 32-bit hash and length; a test proves that no two IFC classes share them.
+ * Numbers the class names of a file without creating a string for each record. A name is identified
+ * by the 32-bit hash of its upper-case bytes; a test proves that no two IFC classes share one.
  */
 export class ClassNameTable {
   /** The first spelling of each name, by class index. */
   readonly names: string[] = [];
-  private readonly hashes = new Int32Array(MAX_CLASS_COUNT);
-  /** Class index + 1, or 0 for an empty slot. */
-  private readonly slots = new Uint16Array(SLOT_MASK + 1);
+  private readonly slotHashes = new Int32Array(Hash.SlotMask + 1);
+  private readonly slotClassIndexes = new Int16Array(Hash.SlotMask + 1).fill(-1);
 
-  getClassIndex(nameHash: number, bytes: Uint8Array, start: number, end: number): number {
-    const hash = nameHash ^ (end - start);
-    let slot = hash & SLOT_MASK;
-    for (; this.slots[slot] !== 0; slot = (slot + 1) & SLOT_MASK) {
-      const classIndex = this.slots[slot] - 1;
-      if (this.hashes[classIndex] === hash) return classIndex;
-    }
-    return this.addName(decodeUtf8(bytes, start, end), hash, slot);
+  /** Returns -1 for a name that `addName` has not yet seen. */
+  findClassIndex(hash: number): number {
+    return this.slotClassIndexes[this.findSlot(hash)];
   }
 
-  private addName(name: string, hash: number, slot: number): number {
-    const classIndex = this.names.length;
-    if (classIndex === MAX_CLASS_COUNT) {
+  /** Returns the class index of the name in `bytes[start..end)`, new or not. */
+  addName(bytes: Uint8Array, start: number, end: number): number {
+    let hash = 0;
+    for (let position = start; position < end; position++) {
+      hash = Math.imul(hash ^ KEYWORD_CODES[bytes[position]], Hash.Multiplier);
+    }
+    const slot = this.findSlot(hash);
+    if (this.slotClassIndexes[slot] >= 0) return this.slotClassIndexes[slot];
+    if (this.names.length === MAX_CLASS_COUNT) {
       throw createUnreadableModelError(UNREADABLE_CAUSES.tooManyClasses);
     }
-    // An instance of several classes at once (ISO 10303-21, 12.2.5.3) has no leading name.
-    this.names.push(name === '' ? 'COMPLEX_INSTANCE' : name);
-    this.hashes[classIndex] = hash;
-    this.slots[slot] = classIndex + 1;
-    return classIndex;
+    this.slotHashes[slot] = hash;
+    this.slotClassIndexes[slot] = this.names.length;
+    // An instance of several classes at once, `#1=(A()B());`, has no leading name.
+    return this.names.push(decodeUtf8(bytes, start, end) || 'COMPLEX_INSTANCE') - 1;
+  }
+
+  private findSlot(hash: number): number {
+    let slot = hash & Hash.SlotMask;
+    do slot = (slot + 1) & Hash.SlotMask;
+    while (this.slotClassIndexes[slot] >= 0 && this.slotHashes[slot] !== hash);
+    return slot;
   }
 }

@@ -4,7 +4,6 @@ import type { IfcModel } from './ifcModel';
 import { IfcRecord } from './ifcRecord';
 import { RecordFlaw, RecordScanner } from './recordScanner';
 import { ScanWindow } from './scanWindow';
-import { DISCARDING_SINK } from './stepScanner';
 
 export interface RecordLocation {
   id: number;
@@ -34,7 +33,7 @@ export async function fetchRecords(
   { path }: StoredFile,
   context: JobContext,
 ): Promise<IfcRecord[]> {
-  const scanner = new RecordScanner(DISCARDING_SINK);
+  const scanner = new RecordScanner();
   const fetchGroup = async (group: RecordLocation[]): Promise<IfcRecord[]> => {
     const rangeStart = group[0].startOffset;
     const rangeLength = group[group.length - 1].endOffset - rangeStart;

@@ -1,9 +1,9 @@
 import { Char } from './characterCodes';
+import { Hash } from './classNameTable';
 import type { RecordIndex } from './recordIndex';
 import type { RecordStore } from './recordStore';
 import { skipValue } from './stepTokens';
 
-const FNV_PRIME = 0x01000193;
 /** Keeps hashes small enough for every JavaScript engine to store them unboxed. */
 const HASH_MASK = 0x3fffffff;
 
@@ -30,7 +30,7 @@ export class IdenticalRecords {
     const end = findParametersEnd(bytes, start);
     let hash = classIndexes[row];
     for (let position = start; position < end; position++) {
-      hash = Math.imul(hash ^ bytes[position], FNV_PRIME);
+      hash = Math.imul(hash ^ bytes[position], Hash.Multiplier);
     }
 
     const earlierRow = this.rowsByHash.get(hash & HASH_MASK);

@@ -111,11 +111,12 @@ export class IfcModel {
     coordinateBuffer[1] = coordinateBuffer[2] = 0;
     for (let axis = 0; axis < 3 && bytes[position] !== Char.CloseParenthesis; axis++) {
       position = parseNumber(bytes, skipTrivia(bytes, position + 1), coordinateBuffer, axis);
+      if (Number.isNaN(coordinateBuffer[axis])) return false;
     }
     target[targetOffset] = coordinateBuffer[0];
     target[targetOffset + 1] = coordinateBuffer[1];
     target[targetOffset + 2] = coordinateBuffer[2];
-    return !Number.isNaN(coordinateBuffer[0] + coordinateBuffer[1] + coordinateBuffer[2]);
+    return true;
   }
 
   private findRowInMemory(id: number): number {

@@ -4,8 +4,8 @@ import { addFileProblem, type FileProblem } from './fileProblems';
 import { IdLookup } from './idLookup';
 import { IfcModel, type FileClass } from './ifcModel';
 import { checkPlacementChains } from './placementChains';
+import type { RecordBatch } from './recordBatch';
 import { RecordIndex } from './recordIndex';
-import type { RecordScanner } from './recordScanner';
 import { NO_ADDRESS, RecordStore } from './recordStore';
 import { ReferenceTracker } from './referenceTracker';
 import type { ScanWindow } from './scanWindow';
@@ -35,20 +35,12 @@ export class ModelBuilder implements RecordSink {
     this.schemaIdentifier = header.schemaIdentifier;
   }
 
-  addReference(id: number): void {
-    this.references.addReference(id);
-  }
-
-  addRecord(record: RecordScanner, window: ScanWindow, start: number, end: number): void {
-    const { id, classIndex } = record;
-    if (classIndex >= this.classes.length) this.addClasses(record.classNames.names);
-    const fileClass = this.classes[classIndex];
-    fileClass.count++;
-    const address = fileClass.isKept
-      ? this.store.addRange(window.bytes, record.parametersStart, end)
-      : NO_ADDRESS;
-    this.index.addRow(id, classIndex, window.fileOffset + start, address);
-    this.references.addDefinition(id);
+  addBatch(batch: RecordBatch, window: ScanWindow, classNames: string[]): void {
+    if (classNames.length > this.classes.length) this.addClasses(classNames);
+    const firstRow = this.index.count;
+    this.index.addBatch(batch, window.fileOffset);
+    this.references.addBatch(batch);
+    this.storeRecords(batch, window.bytes, firstRow);
   }
 
   releaseWindow(window: ScanWindow): void {
@@ -67,6 +59,22 @@ export class ModelBuilder implements RecordSink {
     resolveUnknownClasses(model);
     checkPlacementChains(model);
     return model;
+  }
+
+  private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): void {
+    const { classes, store } = this;
+    const { addresses } = this.index;
+    for (let row = 0; row < batch.recordCount; row++) {
+      const fileClass = classes[batch.classIndexes[row]];
+      fileClass.count++;
+      if (fileClass.isKept) {
+        addresses[firstRow + row] = store.addRange(
+          bytes,
+          batch.parameterStarts[row],
+          batch.ends[row],
+        );
+      }
+    }
   }
 
   private addClasses(allNames: string[]): void {

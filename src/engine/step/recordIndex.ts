@@ -1,4 +1,5 @@
 import type { IdArray } from './idLookup';
+import type { RecordBatch } from './recordBatch';
 
 const MAX_UINT32 = 0xffffffff;
 /** Real files average 45 to 90 bytes, so the index seldom has to grow. */
@@ -31,17 +32,22 @@ export class RecordIndex {
     this.addresses = new Uint32Array(capacity);
   }
 
-  addRow(id: number, classIndex: number, fileOffset: number, address: number): void {
-    if (this.count === this.addresses.length) this.grow();
-    if (id > this.maxId) {
-      if (id > MAX_UINT32 && this.maxId <= MAX_UINT32) this.ids = this.copyIds(id, this.ids.length);
-      this.maxId = id;
+  /** `windowOffset` is the file offset that the batch's positions count from. */
+  addBatch({ recordCount, ids, classIndexes, starts }: RecordBatch, windowOffset: number): void {
+    const firstRow = this.count;
+    if (firstRow + recordCount > this.addresses.length) this.grow(2 * (firstRow + recordCount));
+    const { fileOffsets } = this;
+    let { maxId } = this;
+    for (let row = 0; row < recordCount; row++) {
+      fileOffsets[firstRow + row] = windowOffset + starts[row];
+      if (ids[row] > maxId) maxId = ids[row];
     }
-    const row = this.count++;
-    this.ids[row] = id;
-    this.classIndexes[row] = classIndex;
-    this.fileOffsets[row] = fileOffset;
-    this.addresses[row] = address;
+    if (maxId > MAX_UINT32 && this.maxId <= MAX_UINT32)
+      this.ids = this.copyIds(maxId, this.ids.length);
+    this.ids.set(ids.subarray(0, recordCount), firstRow);
+    this.classIndexes.set(classIndexes.subarray(0, recordCount), firstRow);
+    this.maxId = maxId;
+    this.count += recordCount;
   }
 
   /** A file offset at or after the end of the record. */
@@ -73,8 +79,7 @@ export class RecordIndex {
     return copyInto(ids, this.ids.subarray(0, this.count));
   }
 
-  private grow(): void {
-    const capacity = 2 * this.count + 1;
+  private grow(capacity: number): void {
     this.ids = this.copyIds(this.maxId, capacity);
     this.classIndexes = copyInto(new Uint16Array(capacity), this.classIndexes);
     this.fileOffsets = copyInto(new Uint32Array(capacity), this.fileOffsets);

@@ -1,10 +1,12 @@
 import { MAX_NESTING_DEPTH } from '../limits';
-import { Char, createByteTable, isDigit, KEYWORD_CODES } from './characterCodes';
-import { ClassNameTable } from './classNameTable';
+import { Char, createByteTable, isDigit } from './characterCodes';
+import { StepCursor } from './stepCursor';
+import { parseNumber } from './stepNumber';
 import { decodeUtf8, isValidStringContent } from './stepString';
 import {
   findPlainStringEnd,
   findStringEnd,
+  isDelimiter,
   isRecordStart,
   skipKeyword,
   skipTrivia,
@@ -18,104 +20,58 @@ export const enum RecordFlaw {
   InvalidText = 4,
 }
 
-/** Bytes that need no check: those of plain numbers, unset values and separators. */
-const UNCHECKED_BYTES = createByteTable(/[-+.,$*\d \t\r\n]/);
-const FNV_PRIME = 0x01000193;
+const SINGLE_BYTE_TOKENS = createByteTable(/[,$*]/);
+const numberBuffer = new Float64Array(1);
 
 /**
- * Finds the extent, references and flaws of one record without decoding it. `bytes` must hold null
- * bytes from `end` on, which stop every inner loop.
+ * Finds the extent, references and flaws of any one record. `bytes` must hold null bytes from `end`
+ * on, which stop every inner loop.
  */
 export class RecordScanner {
-  readonly classNames = new ClassNameTable();
-  id = 0;
-  /** False when the text did not get as far as `#id=`. */
-  hasAssignment = false;
-  classIndex = 0;
+  /** Null when the text did not get as far as `#id=`. */
+  id: number | null = null;
+  nameStart = 0;
+  nameEnd = 0;
   parametersStart = 0;
   /** A bit mask of `RecordFlaw`. */
   flaws: number = RecordFlaw.None;
 
-  constructor(private readonly references: { addReference(id: number): void }) {}
+  constructor(private readonly onReference?: (id: number) => void) {}
 
   /** Scans from the `#` at `start`. Returns the position after the record, or where it broke off. */
   scanRecord(bytes: Uint8Array, start: number, end: number): number {
-    this.flaws = RecordFlaw.Malformed;
-    this.hasAssignment = false;
-    let position = start + 1;
-    let id = 0;
-    for (
-      let code = bytes[position];
-      code >= Char.Zero && code <= Char.Nine;
-      code = bytes[++position]
-    ) {
-      id = id * 10 + (code - Char.Zero);
-    }
+    const cursor = new StepCursor(bytes, start);
+    const id = cursor.readReferenceId();
+    this.id = null;
+    if (id === null || id > Number.MAX_SAFE_INTEGER) return this.rejectRecord(start + 1);
+    const equalsPosition = skipTrivia(bytes, cursor.position);
+    if (bytes[equalsPosition] !== Char.Equals) return this.rejectRecord(equalsPosition);
     this.id = id;
-    if (position === start + 1 || id > Number.MAX_SAFE_INTEGER) return position;
-    if (bytes[position] !== Char.Equals) {
-      position = skipTrivia(bytes, position);
-      if (bytes[position] !== Char.Equals) return position;
-    }
-    this.hasAssignment = true;
-    if (bytes[++position] === Char.Space) position++;
-    if (KEYWORD_CODES[bytes[position]] === 0) position = skipTrivia(bytes, position);
-
-    const nameStart = position;
-    let hash = 0;
-    for (
-      let code = KEYWORD_CODES[bytes[position]];
-      code !== 0;
-      code = KEYWORD_CODES[bytes[++position]]
-    ) {
-      hash = Math.imul(hash ^ code, FNV_PRIME);
-    }
-    const nameEnd = position;
-    if (bytes[position] !== Char.OpenParenthesis) {
-      position = skipTrivia(bytes, position);
-      if (bytes[position] !== Char.OpenParenthesis) return position;
-    }
-    this.classIndex = this.classNames.getClassIndex(hash, bytes, nameStart, nameEnd);
-    this.parametersStart = position;
-    return this.scanParameters(bytes, position, end);
+    this.nameStart = skipTrivia(bytes, equalsPosition + 1);
+    this.nameEnd = skipKeyword(bytes, this.nameStart);
+    this.parametersStart = skipTrivia(bytes, this.nameEnd);
+    return this.scanParameters(bytes, this.parametersStart, end);
   }
 
   /** Scans from the `(` at `start`. Returns the position after its `)`, or where it broke off. */
   scanParameters(bytes: Uint8Array, start: number, end: number): number {
+    if (bytes[start] !== Char.OpenParenthesis) return this.rejectRecord(start);
     this.flaws = RecordFlaw.None;
     let position = start + 1;
-    let depth = 1;
-    for (;;) {
-      let code = bytes[position];
-      while (UNCHECKED_BYTES[code] === 1) code = bytes[++position];
-      if (code === Char.Hash) {
-        const referenceStart = position;
-        let id = 0;
-        for (
-          code = bytes[++position];
-          code >= Char.Zero && code <= Char.Nine;
-          code = bytes[++position]
-        ) {
-          id = id * 10 + (code - Char.Zero);
-        }
-        if (code !== Char.Comma && code !== Char.CloseParenthesis) {
-          if (skipTrivia(bytes, position) >= end) return this.rejectRecord(end);
-          if (isRecordStart(bytes, referenceStart)) return this.rejectRecord(referenceStart);
-        }
-        if (position > referenceStart + 1) this.references.addReference(id);
-      } else if (code === Char.CloseParenthesis) {
+    for (let depth = 1; depth > 0 && this.flaws !== RecordFlaw.Malformed;) {
+      position = skipTrivia(bytes, position);
+      if (bytes[position] === Char.CloseParenthesis) {
+        depth--;
         position++;
-        if (--depth === 0) return position;
-      } else if (code === Char.OpenParenthesis) {
-        position++;
-        if (depth++ > MAX_NESTING_DEPTH) {
-          throw createUnreadableModelError(UNREADABLE_CAUSES.tooDeep('lists'));
-        }
-      } else {
+      } else if (bytes[position] !== Char.OpenParenthesis) {
         position = this.scanToken(bytes, position, end);
-        if (this.flaws === RecordFlaw.Malformed) return position;
+      } else if (depth++ <= MAX_NESTING_DEPTH) {
+        position++;
+      } else {
+        throw createUnreadableModelError(UNREADABLE_CAUSES.tooDeep('lists'));
       }
     }
+    return position;
   }
 
   private rejectRecord(position: number): number {
@@ -125,41 +81,40 @@ export class RecordScanner {
 
   private scanToken(bytes: Uint8Array, start: number, end: number): number {
     const code = bytes[start];
-    if (code === Char.Apostrophe) {
-      const plainEnd = findPlainStringEnd(bytes, start);
-      return plainEnd >= 0 ? plainEnd + 1 : this.scanSpecialString(bytes, start, end);
-    }
-    if (KEYWORD_CODES[code] !== 0) return this.scanWord(bytes, start);
+    if (SINGLE_BYTE_TOKENS[code] === 1) return start + 1;
     if (code === Char.Semicolon || code === Char.Null) return this.rejectRecord(start);
-    if (code === Char.DoubleQuote) return skipKeyword(bytes, start + 1);
-    const triviaEnd = skipTrivia(bytes, start);
-    if (triviaEnd > start) return triviaEnd;
-    this.flaws |= RecordFlaw.InvalidNumber;
-    return start + 1;
+    if (code === Char.Hash) return this.scanReference(bytes, start);
+    if (code === Char.Apostrophe) return this.scanString(bytes, start, end);
+    if (code === Char.DoubleQuote || (code === Char.Dot && !isDigit(bytes[start + 1]))) {
+      const contentEnd = skipKeyword(bytes, start + 1);
+      return bytes[contentEnd] === code ? contentEnd + 1 : contentEnd;
+    }
+    const wordEnd = skipKeyword(bytes, start);
+    const isTypeName =
+      wordEnd > start && bytes[skipTrivia(bytes, wordEnd)] === Char.OpenParenthesis;
+    if (isTypeName) return wordEnd;
+    const numberEnd = parseNumber(bytes, start, numberBuffer, 0);
+    if (Number.isNaN(numberBuffer[0])) this.flaws |= RecordFlaw.InvalidNumber;
+    return Math.max(numberEnd, wordEnd, start + 1);
   }
 
-  private scanSpecialString(bytes: Uint8Array, start: number, end: number): number {
+  private scanReference(bytes: Uint8Array, start: number): number {
+    const cursor = new StepCursor(bytes, start);
+    const id = cursor.readReferenceId();
+    if (id === null) return start + 1;
+    if (isDelimiter(bytes[skipTrivia(bytes, cursor.position)])) this.onReference?.(id);
+    else if (isRecordStart(bytes, start)) return this.rejectRecord(start);
+    return cursor.position;
+  }
+
+  private scanString(bytes: Uint8Array, start: number, end: number): number {
+    const plainEnd = findPlainStringEnd(bytes, start);
+    if (plainEnd >= 0) return plainEnd + 1;
     const stringEnd = findStringEnd(bytes, start, end);
     if (bytes[stringEnd] !== Char.Apostrophe) return this.rejectRecord(stringEnd);
     if (!isValidStringContent(decodeUtf8(bytes, start + 1, stringEnd))) {
       this.flaws |= RecordFlaw.InvalidText;
     }
     return stringEnd + 1;
-  }
-
-  /** A word is an enumeration item, a type name or an exponent. Any other is `NaN` or its like. */
-  private scanWord(bytes: Uint8Array, start: number): number {
-    const wordEnd = skipKeyword(bytes, start);
-    const isAfterDot = bytes[start - 1] === Char.Dot;
-    let isValid: boolean;
-    if (isDigit(bytes[isAfterDot ? start - 2 : start - 1])) {
-      const hasSign = bytes[start + 1] === Char.Minus || bytes[start + 1] === Char.Plus;
-      isValid =
-        KEYWORD_CODES[bytes[start]] === Char.UpperE && isDigit(bytes[start + (hasSign ? 2 : 1)]);
-    } else {
-      isValid = isAfterDot || bytes[skipTrivia(bytes, wordEnd)] === Char.OpenParenthesis;
-    }
-    if (!isValid) this.flaws |= RecordFlaw.InvalidNumber;
-    return wordEnd;
   }
 }

@@ -1,48 +1,55 @@
 import type { IdLookup } from './idLookup';
+import type { RecordBatch } from './recordBatch';
 
 /** The operating system commits only the pages of a bit set that are written. */
-const BIT_SET_ID_LIMIT = 1 << 27;
+const MAX_BIT_COUNT = 1 << 27;
+
+/** Sets the bit of each id. Returns false when an id is too large for `bits`. */
+function setBits(bits: Int32Array, ids: Float64Array, count: number): boolean {
+  const bitCount = bits.length * 32;
+  let areAllSet = true;
+  for (let index = 0; index < count; index++) {
+    const id = ids[index];
+    if (id < bitCount) bits[id >> 5] |= 1 << id;
+    else areAllSet = false;
+  }
+  return areAllSet;
+}
 
 /** Finds the ids that a file refers to and never defines, without keeping the records. */
 export class ReferenceTracker {
   private readonly referencedBits: Int32Array;
   private readonly definedBits: Int32Array;
-  private readonly idLimit: number;
-  private readonly largeReferencedIds: number[] = [];
-  /** Every referenced id below `idLimit` is at most this. */
-  private referencedIdBound = 0;
+  private readonly largeIdBatches: Float64Array[] = [];
 
   constructor(fileSizeBytes: number) {
-    this.idLimit = Math.min(fileSizeBytes, BIT_SET_ID_LIMIT);
-    this.referencedBits = new Int32Array((this.idLimit >> 5) + 1);
-    this.definedBits = new Int32Array(this.referencedBits.length);
+    const wordCount = Math.ceil(Math.min(fileSizeBytes / 4, MAX_BIT_COUNT) / 32);
+    this.referencedBits = new Int32Array(wordCount);
+    this.definedBits = new Int32Array(wordCount);
   }
 
-  addReference(id: number): void {
-    if (id < this.idLimit) {
-      this.referencedBits[id >> 5] |= 1 << id;
-      this.referencedIdBound |= id;
-    } else {
-      this.largeReferencedIds.push(id);
-    }
-  }
-
-  addDefinition(id: number): void {
-    if (id < this.idLimit) this.definedBits[id >> 5] |= 1 << id;
+  addBatch({ ids, recordCount, referencedIds, referenceCount }: RecordBatch): void {
+    setBits(this.definedBits, ids, recordCount);
+    if (setBits(this.referencedBits, referencedIds, referenceCount)) return;
+    const bitCount = this.referencedBits.length * 32;
+    this.largeIdBatches.push(
+      referencedIds.subarray(0, referenceCount).filter((id) => id >= bitCount),
+    );
   }
 
   /** In ascending order. */
   listMissingIds(lookup: IdLookup): number[] {
     const { referencedBits, definedBits } = this;
     const missingIds: number[] = [];
-    const wordCount = Math.min((this.referencedIdBound >> 5) + 1, referencedBits.length);
-    for (let wordIndex = 0; wordIndex < wordCount; wordIndex++) {
+    for (let wordIndex = 0; wordIndex < referencedBits.length; wordIndex++) {
       let word = referencedBits[wordIndex] & ~definedBits[wordIndex];
       for (let id = wordIndex * 32; word !== 0; word >>>= 1, id++) {
         if (word & 1) missingIds.push(id);
       }
     }
-    const largeIds = this.largeReferencedIds.filter((id) => lookup.findIndex(id) < 0);
+    const largeIds = this.largeIdBatches.flatMap((ids) => [
+      ...ids.filter((id) => lookup.findIndex(id) < 0),
+    ]);
     for (const id of Float64Array.from(largeIds).sort()) {
       if (id !== missingIds[missingIds.length - 1]) missingIds.push(id);
     }

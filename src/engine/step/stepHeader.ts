@@ -1,4 +1,6 @@
+import { isIfcSchemaIdentifier } from '../schema/schemaName';
 import type { StepValue } from './stepValue';
+import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
 
 /** The header section of ISO 10303-21, clause 8. An unset or blank field is null. */
 export interface StepHeader {
@@ -9,7 +11,7 @@ export interface StepHeader {
   organizations: string[];
   preprocessorVersion: string | null;
   originatingSystem: string | null;
-  /** As written, such as `IFC4X3_ADD2`; empty when the header names none. */
+  /** As written, such as `IFC4X3_ADD2`. */
   schemaIdentifier: string;
 }
 
@@ -18,8 +20,13 @@ function listTexts(value: StepValue | undefined): string[] {
   return typeof value === 'string' && value.trim() !== '' ? [value.trim()] : [];
 }
 
-/** `entries` maps each upper-case header keyword to its parameters. */
+/** `entries` maps each upper-case header keyword to its parameters. Refuses other schemas. */
 export function createHeader(entries: ReadonlyMap<string, StepValue[]>): StepHeader {
+  const [schemaIdentifier] = listTexts(entries.get('FILE_SCHEMA'));
+  if (!schemaIdentifier) throw createUnreadableModelError(UNREADABLE_CAUSES.noSchema);
+  if (!isIfcSchemaIdentifier(schemaIdentifier)) {
+    throw createUnreadableModelError(UNREADABLE_CAUSES.otherSchema(schemaIdentifier));
+  }
   const [fileName, timestamp, authors, organizations, preprocessorVersion, originatingSystem] =
     entries.get('FILE_NAME') ?? [];
   return {
@@ -30,6 +37,6 @@ export function createHeader(entries: ReadonlyMap<string, StepValue[]>): StepHea
     organizations: listTexts(organizations),
     preprocessorVersion: listTexts(preprocessorVersion)[0] ?? null,
     originatingSystem: listTexts(originatingSystem)[0] ?? null,
-    schemaIdentifier: listTexts(entries.get('FILE_SCHEMA'))[0] ?? '',
+    schemaIdentifier,
   };
 }

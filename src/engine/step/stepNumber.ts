@@ -1,6 +1,6 @@
 import { Char, isDigit, KEYWORD_CODES } from './characterCodes';
 import { decodeUtf8 } from './stepString';
-import { isDelimiter, skipTrivia, skipValue } from './stepTokens';
+import { isDelimiter, skipTrivia } from './stepTokens';
 
 /** 10^22 is the largest power of ten that a double holds exactly. */
 const MAX_EXACT_EXPONENT = 22;
@@ -55,7 +55,7 @@ function divideLongMantissa(
 
 /**
  * Writes the number at `start` to `target[targetIndex]`, rounded exactly as `Number()` would, or NaN
- * when the value is no number. Returns the position of the `,` or `)` after it.
+ * when the value is no number. For a valid number, returns the position of the `,` or `)` after it.
  */
 export function parseNumber(
   bytes: Uint8Array,
@@ -103,10 +103,8 @@ export function parseNumber(
     isValid &&= magnitude !== Infinity;
   }
 
-  if (!isDelimiter(bytes[position])) {
-    isValid &&= isDelimiter(bytes[skipTrivia(bytes, position)]);
-    position = skipValue(bytes, position);
-  }
+  position = skipTrivia(bytes, position);
+  isValid &&= isDelimiter(bytes[position]);
   if (isValid) target[targetIndex] = isNegative ? -magnitude : magnitude;
   else target[targetIndex] = NaN;
   return position;

@@ -1,6 +1,8 @@
-import { isIfcSchemaIdentifier } from '../schema/schemaName';
 import { Char, createByteTable } from './characterCodes';
+import { ClassNameTable } from './classNameTable';
 import { addFileProblem, type FileProblem } from './fileProblems';
+import { scanOrdinaryRecords } from './ordinaryRecords';
+import { RecordBatch } from './recordBatch';
 import { RecordFlaw, RecordScanner } from './recordScanner';
 import { ScanWindow } from './scanWindow';
 import { StepCursor } from './stepCursor';
@@ -10,13 +12,12 @@ import { skipTrivia } from './stepTokens';
 import type { StepValue } from './stepValue';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
 
-/** Receives what a `StepScanner` finds. Positions index `window.bytes`. */
+/** Receives what a `StepScanner` finds. */
 export interface RecordSink {
   /** Called once, before the first record. */
   startRecords(header: StepHeader): void;
-  /** May be called more than once for the same reference. */
-  addReference(id: number): void;
-  addRecord(record: RecordScanner, window: ScanWindow, start: number, end: number): void;
+  /** `classNames` is indexed by the batch's class indexes. */
+  addBatch(batch: RecordBatch, window: ScanWindow, classNames: string[]): void;
   /** Called before the bytes of the records added so far are overwritten. */
   releaseWindow(window: ScanWindow): void;
 }
@@ -26,13 +27,6 @@ export interface ScanSummary {
   recordCount: number;
   problems: FileProblem[];
 }
-
-export const DISCARDING_SINK: RecordSink = {
-  startRecords: () => undefined,
-  addReference: () => undefined,
-  addRecord: () => undefined,
-  releaseWindow: () => undefined,
-};
 
 /** Includes the bytes of a UTF-8 byte-order mark, which decoding drops. */
 const STATEMENT_KEYWORD_BYTES = createByteTable(/[-\w\xef\xbb\xbf]/);
@@ -46,19 +40,19 @@ const INCOMPLETE = -1;
  */
 export class StepScanner {
   private readonly window = new ScanWindow();
-  private readonly record: RecordScanner;
+  private readonly record = new RecordScanner((id) => this.addReference(id));
+  private readonly batch = new RecordBatch();
+  private readonly classNames = new ClassNameTable();
   private readonly headerEntries = new Map<string, StepValue[]>();
   private readonly problems: FileProblem[] = [];
   private header: StepHeader | null = null;
-  private recordCount = 0;
+  private flushedRecordCount = 0;
   private hasSignature = false;
   private recordCountAtSectionEnd = 0;
   private recordCountAtLastDamage = -1;
   private minimumScanLength = 0;
 
-  constructor(private readonly sink: RecordSink = DISCARDING_SINK) {
-    this.record = new RecordScanner(sink);
-  }
+  constructor(private readonly sink?: RecordSink) {}
 
   write(chunk: Uint8Array): void {
     this.window.append(chunk);
@@ -96,31 +90,49 @@ export class StepScanner {
       if (end === INCOMPLETE) break;
       position = end;
     }
-    this.sink.releaseWindow(this.window);
+    this.flushBatch();
+    this.sink?.releaseWindow(this.window);
     this.window.consume(position);
   }
 
   private scanRecord(start: number, limit: number): number {
-    const { record, window } = this;
+    const { batch, classNames, record } = this;
+    const { bytes, length } = this.window;
     this.header ??= this.finishHeader();
-    const end = record.scanRecord(window.bytes, start, window.length);
+    if (batch.isFull()) this.flushBatch();
+    const ordinaryEnd = scanOrdinaryRecords(bytes, start, classNames, batch);
+    if (ordinaryEnd > start) return ordinaryEnd;
+
+    const end = record.scanRecord(bytes, start, length);
     if (end > limit) return INCOMPLETE;
-    if (record.flaws !== RecordFlaw.None) this.reportFlaws(end);
-    if (record.flaws !== RecordFlaw.Malformed) {
-      this.recordCount++;
-      this.sink.addRecord(record, window, start, end);
+    const { flaws, id } = record;
+    if (id === null || flaws === RecordFlaw.Malformed) {
+      // A record that breaks off at the end of the file is reported as `cutShort` instead.
+      if (end < length) this.reportDamage(id === null ? null : `#${id}`);
+      return end;
     }
+    if (flaws & RecordFlaw.InvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
+    if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
+    const classIndex = classNames.addName(bytes, record.nameStart, record.nameEnd);
+    batch.addRecord(id, classIndex, start, record.parametersStart, end);
     return end;
   }
 
-  private reportFlaws(end: number): void {
-    const { flaws, id, hasAssignment } = this.record;
-    if (flaws & RecordFlaw.InvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
-    if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
-    // A record that breaks off at the end of the file is reported as `cutShort` instead.
-    if (flaws === RecordFlaw.Malformed && end < this.window.length) {
-      this.reportDamage(hasAssignment ? `#${id}` : null);
-    }
+  private addReference(id: number): void {
+    const { batch } = this;
+    if (batch.isFull()) this.flushBatch();
+    batch.referencedIds[batch.referenceCount++] = id;
+  }
+
+  private flushBatch(): void {
+    const { batch } = this;
+    this.sink?.addBatch(batch, this.window, this.classNames.names);
+    this.flushedRecordCount += batch.recordCount;
+    batch.recordCount = batch.referenceCount = 0;
+  }
+
+  private get recordCount(): number {
+    return this.flushedRecordCount + this.batch.recordCount;
   }
 
   /** Text with no record id counts once between two readable records. */
@@ -167,12 +179,7 @@ export class StepScanner {
   private finishHeader(): StepHeader {
     if (!this.hasSignature) throw createUnreadableModelError(UNREADABLE_CAUSES.notIfc);
     const header = createHeader(this.headerEntries);
-    const identifier = header.schemaIdentifier;
-    if (identifier === '') throw createUnreadableModelError(UNREADABLE_CAUSES.noSchema);
-    if (!isIfcSchemaIdentifier(identifier)) {
-      throw createUnreadableModelError(UNREADABLE_CAUSES.otherSchema(identifier));
-    }
-    this.sink.startRecords(header);
+    this.sink?.startRecords(header);
     return header;
   }
 }
