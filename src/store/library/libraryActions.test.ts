@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { listModelFiles } from '../../database/library/libraryDao';
 import { UNREADABLE_CAUSES, UNREADABLE_MODEL_MESSAGE } from '../../engine/step/unreadableModel';
+import { createWallsText } from '../../engine/testing/wallsText';
 import { getSnapshotPath } from '../../services/storagePaths';
 import type { TestServices } from '../../services/testing/testServices';
 import { useLibraryStore } from '../libraryStore';
@@ -15,7 +16,6 @@ import {
 } from './libraryActions';
 import { clearCache, measureStorage } from './storageActions';
 import {
-  createWallsText,
   getModels,
   importContent,
   launchApp,

@@ -3,11 +3,11 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { STORAGE_TEXT } from '../../constants/text/storageText';
 import { deleteModelFile } from '../../database/library/libraryDao';
 import { insertShapeRows } from '../../database/viewer/shapeDao';
+import { createWallsText } from '../../engine/testing/wallsText';
 import { getMeshPath } from '../../services/storagePaths';
 import type { DiskSnapshot, TestServices } from '../../services/testing/testServices';
 import { openModel } from './libraryActions';
 import {
-  createWallsText,
   getModels,
   importContent,
   launchApp,

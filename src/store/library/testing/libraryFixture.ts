@@ -1,6 +1,5 @@
 import { vi } from 'vitest';
 import { listCachedModelIds } from '../../../database/cacheDatabase';
-import { createStepText } from '../../../engine/testing/stepFixtures';
 import {
   createTestServices,
   type DiskSnapshot,
@@ -9,14 +8,6 @@ import {
 import { useLibraryStore } from '../../libraryStore';
 import { importModels } from '../libraryActions';
 import { recoverLibrary } from '../recoverLibrary';
-
-export function createWallsText(wallCount: number) {
-  const walls = Array.from({ length: wallCount }, (_, index) => {
-    const guid = String(index).padStart(22, '0');
-    return `#${index + 1}=IFCWALL('${guid}',$,'Wall ${index}',$,$,$,$,$,$);`;
-  });
-  return createStepText(walls);
-}
 
 export async function launchApp(snapshot?: DiskSnapshot) {
   const services = await createTestServices(snapshot);

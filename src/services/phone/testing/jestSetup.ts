@@ -1,0 +1,23 @@
+/**
+ * Replaces the native modules with stand-ins that follow each library's source. The file libraries
+ * share a temporary directory, SQLite is sql.js, and the web view runs the real bundles.
+ */
+import { afterAll, jest } from '@jest/globals';
+import { deleteDeviceFiles } from './device';
+
+jest.mock('expo-file-system', () => jest.requireActual('./standInFileSystem'));
+jest.mock('expo-linking', () => jest.requireActual('./standInLinking'));
+jest.mock('expo-sharing', () => jest.requireActual('./standInSharing'));
+jest.mock('expo-sqlite', () => jest.requireActual('./standInSqlite'));
+jest.mock('react-native-blob-util', () => jest.requireActual('./standInBlobUtil'));
+jest.mock('react-native-mmkv', () =>
+  jest.requireActual('../../../store/library/testing/standInMmkv'),
+);
+jest.mock('react-native-webview', () => jest.requireActual('./standInWebView'));
+jest.mock('react-native-zip-archive', () => jest.requireActual('./standInZipArchive'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+afterAll(deleteDeviceFiles);
