@@ -1,11 +1,10 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { FONT_ASSETS } from '../theme/fontAssets';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { useAppFonts } from '../theme/useAppFonts';
 
 type StartupNoticeProps = ComponentProps<typeof EmptyState>;
 
@@ -15,10 +14,10 @@ const useStyles = createThemedStyles((colors) => ({
 
 function NoticeScreen(props: StartupNoticeProps): ReactElement {
   const styles = useStyles();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const areFontsLoaded = useAppFonts();
   return (
     <View role="main" style={styles.screen}>
-      {(areFontsLoaded || fontError) && <EmptyState {...props} />}
+      {areFontsLoaded && <EmptyState {...props} />}
     </View>
   );
 }

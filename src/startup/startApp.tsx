@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 import { create } from 'zustand';
 import { STARTUP_TEXT } from '../constants/text/startupText';
@@ -58,6 +59,7 @@ export function startApp({ App, openServices, depthScanner, ServiceViews }: Star
     );
   }
 
+  preventAutoHideAsync().catch(console.error);
   prepareServices().catch((error: unknown) => useStartupStore.setState({ phase: 'failed', error }));
   registerRootComponent(Root);
 }

@@ -1,3 +1,4 @@
+import { isOutOfMemoryError } from '../outOfMemory';
 import { UserFacingError } from '../userFacingError';
 import type { JobContext } from './jobContext';
 import type {
@@ -11,15 +12,12 @@ import { createRemoteJobContext } from './remoteJobContext';
 
 export type JobTable = Record<string, (input: never, context: JobContext) => Promise<unknown>>;
 
-// V8, JavaScriptCore and Emscripten have no common error class for a failed allocation.
-const OUT_OF_MEMORY_PATTERN = /allocation failed|out of memory|cannot enlarge memory|\bOOM\b/i;
-
 function serializeError(error: unknown): SerializedError {
   if (error instanceof UserFacingError) {
     return { kind: 'userFacing', message: error.message, detail: error.detail };
   }
   const message = error instanceof Error ? error.message : String(error);
-  const kind = OUT_OF_MEMORY_PATTERN.test(message) ? 'outOfMemory' : 'internal';
+  const kind = isOutOfMemoryError(error) ? 'outOfMemory' : 'internal';
   return { kind, message, detail: null };
 }
 

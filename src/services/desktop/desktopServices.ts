@@ -8,6 +8,7 @@ import { FILE_EXTENSIONS } from '../fileExchange';
 import { openSqliteDatabases } from '../sqliteDatabases';
 import { desktopIncomingFiles, desktopSharing } from './desktopFileExchange';
 import { desktopFileStorage } from './desktopFileStorage';
+import { listenForShortcuts } from './keyboardShortcuts';
 import { readRange, writeRange } from './opfsRanges';
 import { acquireWindowLock } from './windowLock';
 
@@ -16,6 +17,7 @@ export async function openDesktopServices(onBlocked: () => void): Promise<Platfo
   await acquireWindowLock(onBlocked);
   // Not awaited: Firefox asks the user first, and a refusal only allows eviction.
   navigator.storage.persist().catch(console.error);
+  listenForShortcuts();
 
   const scriptUrl = createScriptUrl(engineBundle.script);
   const engine = createEngineHost<Uint8Array>({
