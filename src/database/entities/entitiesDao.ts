@@ -1,6 +1,6 @@
 import { foldCase } from '../../engine/model/foldCase';
 import type { EntitySet } from '../entity-set/entitySet';
-import type { SqlValue } from '../sqlDatabase';
+import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
 /** An SQL expression with positional `?` parameters. */
 export interface SqlCondition {
@@ -22,12 +22,16 @@ export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[
 export function createElementSet(modelId: string, ...conditions: SqlCondition[]): EntitySet {
   const isElement = { sql: 'model_id = ? AND is_element', params: [modelId] };
   const { sql, params } = joinConditions('AND', [isElement, ...conditions]);
-  return { modelId, idQuery: `SELECT id FROM entities WHERE ${sql}`, params };
+  return {
+    modelId,
+    idQuery: `SELECT id FROM entities WHERE ${sql}`,
+    coveringQuery: `SELECT id, group_class, sort_rank FROM entities WHERE ${sql}`,
+    params,
+  };
 }
 
-/** The elements of exactly `className`, without its subtypes. */
-export function createExactClassSet(modelId: string, className: string): EntitySet {
-  return createElementSet(modelId, { sql: 'class_name = ?', params: [className] });
+export function createEmptySet(modelId: string): EntitySet {
+  return createElementSet(modelId, { sql: 'FALSE', params: [] });
 }
 
 /** A storey's id, 'none' for the elements that are in no storey, or 'all'. */
@@ -38,14 +42,30 @@ export function createStoreyCondition(storey: StoreyFilter): SqlCondition {
   return { sql: 'storey_id IS ?', params: [storey === 'none' ? null : storey] };
 }
 
+export interface Storey {
+  id: number;
+  className: string;
+  name: string | null;
+}
+
+/** Lowest first. */
+export function listStoreys(cache: SqlDatabase, modelId: string): Promise<Storey[]> {
+  return cache.getAllAsync(
+    `SELECT id, class_name AS className, name FROM entities
+     WHERE model_id = ? AND is_spatial AND class_name = 'IfcBuildingStorey'
+     ORDER BY elevation, sort_rank`,
+    [modelId],
+  );
+}
+
 export interface Search {
   text: string;
   groupClass: string | null;
   storey: StoreyFilter;
 }
 
-/** `instr` has no wildcards, so `%` and `_` are plain characters. */
-function createTextCondition(text: string): SqlCondition {
+/** Matches a name, Tag, LongName or GUID. `instr` has no wildcards, unlike LIKE. */
+export function createTextCondition(text: string): SqlCondition {
   const params = [foldCase(text)];
   if (text.length >= MIN_GUID_FRAGMENT_LENGTH) return { sql: 'instr(search_text, ?)', params };
   // The GUID is the last line of search_text.

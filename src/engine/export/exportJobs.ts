@@ -1,2 +1,5 @@
-// PLACEHOLDER
-export const exportJobs = {};
+import { exportElements } from './exportElements';
+import { exportTable } from './exportTable';
+import { exportReport } from './report/exportReport';
+
+export const exportJobs = { exportElements, exportTable, exportReport };

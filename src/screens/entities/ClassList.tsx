@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/common/EmptyState';
+import { GroupHeader } from '../../components/common/GroupHeader';
+import { ListRow } from '../../components/common/ListRow';
+import { ENTITIES_TEXT } from '../../constants/text/entitiesText';
+import type { ClassCount } from '../../engine/model/modelSummary';
+import { getClassIcon } from '../../utils/classIcons';
+import { getPluralClassLabel } from '../../utils/classLabels';
+import { formatCount } from '../../utils/formatNumber';
+
+interface ClassListProps {
+  classCounts: ClassCount[];
+  selectedName?: string;
+  onSelect: (classCount: ClassCount) => void;
+}
+
+type ClassListItem = ClassCount | { title: string; typeCount: number };
+
+function createSection(title: string, classCounts: ClassCount[]): ClassListItem[] {
+  return classCounts.length > 0 ? [{ title, typeCount: classCounts.length }, ...classCounts] : [];
+}
+
+export function ClassList({ classCounts, selectedName, onSelect }: ClassListProps): ReactElement {
+  const elementClasses = classCounts.filter(({ isElement }) => isElement);
+  const otherClasses = classCounts.filter(({ isElement }) => !isElement);
+  return (
+    <FlashList
+      data={[
+        ...createSection(ENTITIES_TEXT.elements, elementClasses),
+        ...createSection(ENTITIES_TEXT.otherRecords, otherClasses),
+      ]}
+      keyExtractor={(item) => ('title' in item ? item.title : item.name)}
+      getItemType={(item) => ('title' in item ? 'header' : 'class')}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={<EmptyState icon="file-hidden" message={ENTITIES_TEXT.noRecords} />}
+      renderItem={({ item }) =>
+        'title' in item ? (
+          <GroupHeader title={item.title} subtitle={ENTITIES_TEXT.typeCount(item.typeCount)} />
+        ) : (
+          <ListRow
+            title={getPluralClassLabel(item.name)}
+            subtitle={item.name}
+            icon={item.isElement ? getClassIcon(item.name) : undefined}
+            value={formatCount(item.count)}
+            isSelected={item.name === selectedName}
+            onPress={() => onSelect(item)}
+          />
+        )
+      }
+    />
+  );
+}

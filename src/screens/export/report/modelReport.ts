@@ -1,0 +1,19 @@
+import { REPORT_TEXT } from '../../../constants/text/reportText';
+import { buildAuditSection } from './auditSection';
+import { buildFileProblemsSection, buildOverviewSection } from './overviewSection';
+import { buildPictureSection } from './pictureSection';
+import { buildQuantitiesSection } from './quantitiesSection';
+import type { ReportOutline } from './reportExport';
+
+export function createModelReportOutline(includesPicture: boolean): ReportOutline {
+  return {
+    documentType: REPORT_TEXT.documentType,
+    sectionBuilders: [
+      ...(includesPicture ? [buildPictureSection] : []),
+      buildOverviewSection,
+      buildQuantitiesSection,
+      buildAuditSection,
+      buildFileProblemsSection,
+    ],
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { useQuantitiesStyles } from './quantitiesStyles';
+import type { QuantityLine } from './quantityTable';
+
+export function ShareBar({ share }: Pick<QuantityLine, 'share'>): ReactElement | null {
+  const styles = useQuantitiesStyles();
+  if (!share) return null;
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <View style={styles.barTrack}>
+        <View style={[styles.bar, { width: `${share.percent}%` }]} />
+      </View>
+      <AppText variant="caption" color="textSecondary" style={styles.barLabel}>
+        {share.text}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../theme/metrics';
+
+const TABLE_MAX_WIDTH = 1120;
+const BAR_HEIGHT = 8;
+
+export const useQuantitiesStyles = createThemedStyles((colors) => ({
+  content: { maxWidth: TABLE_MAX_WIDTH },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.md },
+  control: { flexGrow: 1, flexBasis: 150 },
+
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figure: { flexGrow: 1, flexBasis: 120, minWidth: 120 },
+
+  table: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: RADIUS.lg,
+  },
+  tableRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  headerRow: { alignItems: 'flex-end', backgroundColor: colors.card },
+  bodyRow: { borderTopWidth: 1, borderTopColor: colors.line },
+  typeCell: { flex: 5 },
+  countCell: { flex: 2 },
+  figureCell: { flex: 4 },
+  shareCell: { flex: 4, marginLeft: SPACING.md },
+  numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+
+  barTrack: {
+    flex: 1,
+    minWidth: 40,
+    overflow: 'hidden',
+    borderRadius: BAR_HEIGHT / 2,
+    backgroundColor: colors.quiet,
+  },
+  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, backgroundColor: colors.primary },
+  barLabel: { minWidth: 38, textAlign: 'right' },
+}));

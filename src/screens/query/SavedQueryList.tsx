@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
+import { QueryState } from '../../components/common/QueryState';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { QUERY_TEXT } from '../../constants/text/queryText';
+import {
+  deleteSavedQuery,
+  renameSavedQuery,
+  type SavedQuery,
+} from '../../database/query/savedQueryDao';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { describeQuery } from './describeQuery';
+import { QueryNameDialog } from './QueryNameDialog';
+import { useChangeSavedQueries, useSavedQueries } from './useSavedQueries';
+
+interface SavedQueryListProps {
+  onRun: (query: SavedQuery) => void;
+}
+
+function SavedQueryCard({
+  query,
+  onRun,
+}: SavedQueryListProps & { query: SavedQuery }): ReactElement {
+  const changeSavedQueries = useChangeSavedQueries();
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const closeDialog = (): void => setDialog(null);
+  const description = describeQuery(query.rows);
+  return (
+    <>
+      <Card
+        title={query.name}
+        subtitle={description === query.name ? null : description}
+        onPress={() => onRun(query)}
+        actions={
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={QUERY_TEXT.renameQuery(query.name)}
+              onPress={() => setDialog('rename')}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              label={QUERY_TEXT.deleteQuery(query.name)}
+              onPress={() => setDialog('delete')}
+            />
+          </>
+        }
+      />
+      {dialog === 'rename' && (
+        <QueryNameDialog
+          title={QUERY_TEXT.renameTitle}
+          initialName={query.name}
+          queryId={query.id}
+          onSubmit={(name) =>
+            changeSavedQueries((user) => renameSavedQuery(user, query.id, name), closeDialog)
+          }
+          onCancel={closeDialog}
+        />
+      )}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          title={QUERY_TEXT.deleteTitle}
+          message={QUERY_TEXT.deleteMessage(query.name)}
+          confirmLabel={QUERY_TEXT.delete}
+          isDestructive
+          onConfirm={() =>
+            changeSavedQueries((user) => deleteSavedQuery(user, query.id), closeDialog)
+          }
+          onCancel={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
+export function SavedQueryList({ onRun }: SavedQueryListProps): ReactElement {
+  return (
+    <View style={layoutStyles.column}>
+      <SectionHeading title={QUERY_TEXT.savedQueries} />
+      <QueryState query={useSavedQueries()}>
+        {(queries) =>
+          queries.length === 0 ? (
+            <AppText color="textSecondary">{QUERY_TEXT.noSavedQueries}</AppText>
+          ) : (
+            queries.map((query) => <SavedQueryCard key={query.id} query={query} onRun={onRun} />)
+          )
+        }
+      </QueryState>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListBesideDetail } from '../../components/common/ListBesideDetail';
+import { ListRow } from '../../components/common/ListRow';
+import type { PaneFrameProps } from '../../components/common/PaneFrame';
+import { QueryState } from '../../components/common/QueryState';
+import { RECORDS_TEXT } from '../../constants/text/recordsText';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useModelSummary } from '../../store/useModelSummary';
+import { getPluralClassLabel } from '../../utils/classLabels';
+import { RecordView } from './RecordView';
+import { useClassRecords } from './useRecords';
+
+interface RecordListProps {
+  modelId: string;
+  className: string;
+  /** `ScreenFrame` for a whole screen, or `PaneFrame` for a part of one. */
+  Frame: ComponentType<PaneFrameProps>;
+  hasDetailPane: boolean;
+}
+
+export function RecordList({
+  modelId,
+  className,
+  Frame,
+  hasDetailPane,
+}: RecordListProps): ReactElement {
+  const navigation = useRootNavigation();
+  const classCounts = useModelSummary(modelId).data?.classCounts;
+  const recordCount = classCounts?.find(({ name }) => name === className)?.count ?? 0;
+  const recordsQuery = useClassRecords(modelId, className);
+  const [selectedId, setSelectedId] = useState<number | null>(null);
+
+  const openRecord = (recordId: number): void => {
+    if (hasDetailPane) setSelectedId(recordId);
+    else navigation.push('RecordDetail', { modelId, recordId });
+  };
+
+  return (
+    <Frame
+      title={getPluralClassLabel(className)}
+      subtitle={RECORDS_TEXT.listSubtitle(className, recordCount)}
+    >
+      <ListBesideDetail
+        isSplit={hasDetailPane}
+        emptyDetailMessage={RECORDS_TEXT.selectRecord}
+        detail={selectedId !== null && <RecordView modelId={modelId} recordId={selectedId} />}
+        list={
+          <QueryState query={recordsQuery}>
+            {(records) => (
+              <FlashList
+                data={records}
+                extraData={selectedId}
+                keyExtractor={({ id }) => String(id)}
+                onEndReachedThreshold={2}
+                onEndReached={() => void recordsQuery.fetchNextPage({ cancelRefetch: false })}
+                ListEmptyComponent={
+                  <EmptyState icon="file-hidden" message={RECORDS_TEXT.noRecords} />
+                }
+                renderItem={({ item: { id, name } }) => (
+                  <ListRow
+                    title={name?.trim() || `#${id}`}
+                    subtitle={name?.trim() && `#${id}`}
+                    isSelected={hasDetailPane && id === selectedId}
+                    onPress={() => openRecord(id)}
+                  />
+                )}
+              />
+            )}
+          </QueryState>
+        }
+      />
+    </Frame>
+  );
+}
