@@ -51,14 +51,14 @@ export class IfcSchema {
 
   /** Finds a defined type, an enumeration or a select. Case-insensitive. */
   findType(typeName: string): IfcType | null {
-    const key = typeName.toUpperCase();
-    const cachedType = this.types.get(key);
+    const cachedType = this.types.get(typeName);
     if (cachedType) return cachedType;
+    const key = typeName.toUpperCase();
     this.typeRows ??= indexRows(this.table.types);
     const row = this.typeRows.get(key);
     if (row === undefined) return this.fallback?.findType(key) ?? null;
-    const type = this.parseType(row);
-    this.types.set(key, type);
+    const type = this.types.get(key) ?? this.parseType(row);
+    this.types.set(key, type).set(type.name, type);
     return type;
   }
 

@@ -1,3 +1,6 @@
+import { Char } from '../step/characterCodes';
+import { ScanWindow } from '../step/scanWindow';
+import { decodeUtf8, MAX_CODE_POINT } from '../step/stepString';
 import { XmlSyntaxError } from './xmlSyntaxError';
 
 const PREDEFINED_ENTITIES = new Map([
@@ -7,19 +10,27 @@ const PREDEFINED_ENTITIES = new Map([
   ['&quot;', '"'],
   ['&apos;', "'"],
 ]);
-const MAX_CODE_POINT = 0x10ffff;
 
 /** The decoded text that a tokenizer has not yet consumed, with its line numbers. */
 export class XmlSource {
   text = '';
-  private readonly decoder = new TextDecoder();
+  private readonly window = new ScanWindow();
   private line = 1;
   /** The position in `text` up to which `line` has counted line breaks. */
   private countedPosition = 0;
 
-  /** `chunk` is null at the end of the input. */
-  append(chunk: Uint8Array | null): void {
-    this.text += chunk ? this.decoder.decode(chunk, { stream: true }) : this.decoder.decode();
+  /** Decodes up to the chunk's last `<`, so that no character is split. */
+  append(chunk: Uint8Array): void {
+    const chunkStart = this.window.length;
+    const lastTagStart = chunk.lastIndexOf(Char.LessThan);
+    this.window.append(chunk);
+    if (lastTagStart >= 0) this.decodeWindow(chunkStart + lastTagStart);
+  }
+
+  decodeWindow(byteCount = this.window.length): void {
+    // Joined, because concatenation gives a rope, which is slower to index.
+    this.text = [this.text, decodeUtf8(this.window.bytes, 0, byteCount)].join('');
+    this.window.consume(byteCount);
   }
 
   consume(length: number): void {

@@ -72,7 +72,7 @@ export class XmlTokenizer {
 
   /** Reads the rest of the input. Returns false when it ends before the root element does. */
   flush(): boolean {
-    this.source.append(null);
+    this.source.decodeWindow();
     this.readTokens();
     return this.hasRoot && this.openNames.length === 0;
   }

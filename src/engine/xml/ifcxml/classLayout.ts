@@ -37,18 +37,17 @@ export class ClassLayouts {
 
   /** Returns null when `name` names no class, known or unknown. */
   findLayout(name: string): ClassLayout | null {
-    const key = name.toUpperCase();
-    const cachedLayout = this.layouts.get(key);
+    const cachedLayout = this.layouts.get(name);
     if (cachedLayout) return cachedLayout;
-    if (!/^IFC\w+$/.test(key) || key === 'IFCXML' || this.schema.findType(key)) return null;
+    if (!/^ifc(?!xml$)\w+$/i.test(name) || this.schema.findType(name)) return null;
     if (this.layouts.size === MAX_CLASS_COUNT) {
       throw createUnreadableModelError(UNREADABLE_CAUSES.tooManyClasses);
     }
     // An unknown class keeps the attributes by which the STEP reader recognises an element.
     const ifcClass =
-      this.schema.findClass(key) ?? new IfcClass(name, this.schema.findClass('IfcElement'));
+      this.schema.findClass(name) ?? new IfcClass(name, this.schema.findClass('IfcElement'));
     const layout = this.createLayout(ifcClass);
-    this.layouts.set(key, layout);
+    this.layouts.set(name, layout);
     return layout;
   }
 

@@ -10,6 +10,9 @@ export interface ValueType {
 }
 
 const NUMBER_PATTERN = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?$/;
+/** `1,250` may be 1.25 or 1250. */
+const AMBIGUOUS_COMMA_PATTERN = /^[-+]?[1-9]\d{0,2},\d{3}$/;
+const PLAIN_TEXT_PATTERN = /^[ -&(-[\]-~]*$/;
 const LOGICAL_LITERALS = new Map([
   ['true', '.T.'],
   ['1', '.T.'],
@@ -26,21 +29,28 @@ export function resolveValueType(
   typeName: string,
   aggregateDepth = 0,
 ): ValueType {
+  if (!typeName.startsWith('Ifc')) return { kind: typeName as PrimitiveType, aggregateDepth };
   const type = schema.findType(typeName);
   if (type?.kind === 'defined') {
     return resolveValueType(schema, type.baseTypeName, aggregateDepth + type.aggregateDepth);
   }
   if (type) return { kind: type.kind === 'enum' ? 'ENUM' : 'SELECT', aggregateDepth };
-  return {
-    kind: schema.findClass(typeName) ? 'RECORD' : (typeName as PrimitiveType),
-    aggregateDepth,
-  };
+  return { kind: 'RECORD', aggregateDepth };
 }
 
 /** Leaves U+FFFD unescaped, so that the STEP reader reports the text that did not decode. */
 export function formatString(text: string): string {
-  const literal = formatStepString(text);
-  return text.includes('\uFFFD') ? literal.replaceAll('\\X2\\FFFD\\X0\\', '\uFFFD') : literal;
+  if (PLAIN_TEXT_PATTERN.test(text)) return `'${text}'`;
+  return formatStepString(text).replaceAll('\\X2\\FFFD\\X0\\', '\uFFFD');
+}
+
+/** Some exporters print numbers with the decimal comma of their locale. */
+function formatNumber(token: string): string {
+  if (NUMBER_PATTERN.test(token)) return token;
+  const literal = token.replace(',', '.');
+  return NUMBER_PATTERN.test(literal) && !AMBIGUOUS_COMMA_PATTERN.test(token)
+    ? literal
+    : INVALID_NUMBER;
 }
 
 function formatSingleValue(text: string, kind: ValueKind): string {
@@ -51,7 +61,7 @@ function formatSingleValue(text: string, kind: ValueKind): string {
     case 'REAL':
     case 'NUMBER':
     case 'INTEGER':
-      return NUMBER_PATTERN.test(token) ? token : INVALID_NUMBER;
+      return formatNumber(token);
     case 'BOOLEAN':
     case 'LOGICAL':
       return LOGICAL_LITERALS.get(token.toLowerCase()) ?? UNSET;
