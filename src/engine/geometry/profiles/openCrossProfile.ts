@@ -14,7 +14,7 @@ function readTags(record: IfcRecord, vertexCount: number): string[] | undefined 
 
 /** Each slope is an angle from the profile's X axis, which points left, toward its Y axis. */
 export function buildOpenCrossProfile(record: IfcRecord, context: GeometryContext): Profile {
-  const widths = record.getNumbers('Widths');
+  const widths = record.getNumbers('Widths').map(Math.abs);
   const slopes = record.getNumbers('Slopes');
   if (widths.length === 0 || slopes.length !== widths.length)
     throw createInvalidAttributeError(record, 'Widths');

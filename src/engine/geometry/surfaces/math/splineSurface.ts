@@ -9,42 +9,54 @@ import {
   type HomogeneousPoint,
 } from '../../curves/math/splineCurve';
 import { isClosedCurve } from '../../curves/math/trimCurve';
+import type { Vector3 } from '../../forms/vector';
 import type { ParametricSurface, SurfaceAxis } from './parametricSurface';
 import { createPointInverter, type SurfaceDerivatives } from './pointInversion';
+import { refineForTwist } from './twist';
 
 /** Bounds on the number of intervals between the isoparametric curves that set the facets. */
 const MIN_PROBE_INTERVALS = 2;
-const MAX_PROBE_INTERVALS = 8;
+const MAX_PROBE_INTERVALS = 6;
 
-/** `rows[i]` holds the control points across the axis at its control point `i`. */
-function createSplineAxis(
+/** Curves along `basis`. `rows[i]` holds the control points across it at its control point `i`. */
+function listIsoCurves(
   basis: SplineBasis,
   crossBasis: SplineBasis,
   rows: HomogeneousPoint[][],
   chordError: number,
-): SurfaceAxis {
+): SplineCurve[] {
   const intervalCount = clamp(rows[0].length - 1, MIN_PROBE_INTERVALS, MAX_PROBE_INTERVALS);
-  const isoCurves = divideInterval(crossBasis.start, crossBasis.end, intervalCount).map(
-    (parameter) => {
-      const firstIndex = crossBasis.evaluate(parameter);
-      const controlPoints = rows.map((row) => blendPoints(row, firstIndex, crossBasis.values));
-      return new SplineCurve(basis, controlPoints, chordError);
-    },
-  );
+  return divideInterval(crossBasis.start, crossBasis.end, intervalCount).map((parameter) => {
+    const firstIndex = crossBasis.evaluate(parameter);
+    const controlPoints = rows.map((row) => blendPoints(row, firstIndex, crossBasis.values));
+    return new SplineCurve(basis, controlPoints, chordError);
+  });
+}
+
+function sampleIsoCurves(
+  basis: SplineBasis,
+  isoCurves: SplineCurve[],
+  chordError: number,
+): number[] {
   const probes = isoCurves.map((curve) => (parameter: number) => curve.getPoint(parameter));
+  return sampleAdaptively(probes, basis.listBreakpoints(basis.start, basis.end), chordError);
+}
+
+function createSplineAxis(
+  isoCurves: SplineCurve[],
+  lines: number[],
+  chordError: number,
+): SurfaceAxis {
+  const { start, end } = isoCurves[0];
+  const isCollapsed = (curve: SplineCurve): boolean =>
+    areCoincident(curve.getPoint(start), curve.getPoint((start + end) / 2), chordError);
   return {
-    start: basis.start,
-    end: basis.end,
+    start,
+    end,
     isClosed: isoCurves.every((curve) => isClosedCurve(curve, chordError)),
     isPeriodic: false,
-    canCollapse: isoCurves.some((curve) =>
-      areCoincident(
-        curve.getPoint(basis.start),
-        curve.getPoint((basis.start + basis.end) / 2),
-        chordError,
-      ),
-    ),
-    sample: (start, end) => sampleAdaptively(probes, basis.listBreakpoints(start, end), chordError),
+    canCollapse: isoCurves.some(isCollapsed),
+    sample: (from, to) => [from, ...lines.filter((line) => line > from && line < to), to],
   };
 }
 
@@ -55,11 +67,6 @@ export function createSplineSurface(
   rows: HomogeneousPoint[][],
   chordError: number,
 ): ParametricSurface {
-  const columns = rows[0].map((_, columnIndex) => rows.map((row) => row[columnIndex]));
-  const axes: ParametricSurface['axes'] = [
-    createSplineAxis(uBasis, vBasis, rows, chordError),
-    createSplineAxis(vBasis, uBasis, columns, chordError),
-  ];
   const differentiate = (u: number, v: number): SurfaceDerivatives => {
     const firstRow = uBasis.evaluate(u);
     const firstColumn = vBasis.evaluate(v);
@@ -76,9 +83,20 @@ export function createSplineSurface(
       alongV: toCartesianDerivative(point, blendPoints(rowDerivatives, 0, uBasis.values)),
     };
   };
-  return {
-    axes,
-    getPoint: (u, v) => differentiate(u, v).point,
-    findParameters: createPointInverter(axes, differentiate, chordError),
-  };
+  const getPoint = (u: number, v: number): Vector3 => differentiate(u, v).point;
+
+  const columns = rows[0].map((_, columnIndex) => rows.map((row) => row[columnIndex]));
+  const uCurves = listIsoCurves(uBasis, vBasis, rows, chordError);
+  const vCurves = listIsoCurves(vBasis, uBasis, columns, chordError);
+  const [uLines, vLines] = refineForTwist(
+    getPoint,
+    sampleIsoCurves(uBasis, uCurves, chordError),
+    sampleIsoCurves(vBasis, vCurves, chordError),
+    chordError,
+  );
+  const axes: ParametricSurface['axes'] = [
+    createSplineAxis(uCurves, uLines, chordError),
+    createSplineAxis(vCurves, vLines, chordError),
+  ];
+  return { axes, getPoint, findParameters: createPointInverter(axes, differentiate, chordError) };
 }

@@ -1,7 +1,8 @@
-import { dot, interpolatePoints, normalize, subtract } from '../../curves/math/vector';
+import { interpolatePoints } from '../../curves/math/vector';
 import type { Mesh } from '../../forms/mesh';
-import { crossVectors, getVertex, type Vector3 } from '../../forms/vector';
+import { getVertex, type Vector3 } from '../../forms/vector';
 import type { Tolerances } from '../../profiles/math/rings';
+import { measureTwist } from '../../surfaces/math/twist';
 
 export function addPoint(mesh: Mesh, point: Vector3): number {
   return mesh.addVertex(point[0], point[1], point[2]);
@@ -16,8 +17,7 @@ export function addSkewQuad(mesh: Mesh, [a, b, c, d]: number[], tolerances: Tole
   const pointB = getVertex(mesh.positions, b);
   const pointC = getVertex(mesh.positions, c);
   const pointD = getVertex(mesh.positions, d);
-  const normal = normalize(crossVectors(subtract(pointC, pointA), subtract(pointD, pointB)));
-  const twist = Math.abs(dot(subtract(pointB, pointA), normal));
+  const twist = measureTwist(pointA, pointB, pointC, pointD);
   if (twist <= tolerances.pointTolerance) {
     mesh.addQuad(a, b, c, d);
   } else if (twist <= tolerances.chordTolerance) {
