@@ -3,7 +3,7 @@ import type { JobContext, StoredFile } from '../worker/jobContext';
 import type { IfcModel } from './ifcModel';
 import { IfcRecord } from './ifcRecord';
 import { RecordFlaw, RecordScanner } from './recordScanner';
-import { ScanWindow } from './scanWindow';
+import { ByteWindow } from './byteWindow';
 
 export interface RecordLocation {
   id: number;
@@ -37,7 +37,7 @@ export async function fetchRecords(
   const fetchGroup = async (group: RecordLocation[]): Promise<IfcRecord[]> => {
     const rangeStart = group[0].startOffset;
     const rangeLength = group[group.length - 1].endOffset - rangeStart;
-    const window = new ScanWindow();
+    const window = new ByteWindow();
     window.append(await context.readRange(path, rangeStart, rangeLength));
     const { bytes, length } = window;
     return group.map(({ id, ifcClass, startOffset }) => {

@@ -8,7 +8,7 @@ import type { RecordBatch } from './recordBatch';
 import { RecordIndex } from './recordIndex';
 import { NO_ADDRESS, RecordStore } from './recordStore';
 import { ReferenceTracker } from './referenceTracker';
-import type { ScanWindow } from './scanWindow';
+import type { ByteWindow } from './byteWindow';
 import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
@@ -35,7 +35,7 @@ export class ModelBuilder implements RecordSink {
     this.schemaIdentifier = header.schemaIdentifier;
   }
 
-  addBatch(batch: RecordBatch, window: ScanWindow, classNames: string[]): void {
+  addBatch(batch: RecordBatch, window: ByteWindow, classNames: string[]): void {
     if (classNames.length > this.classes.length) this.addClasses(classNames);
     const firstRow = this.index.count;
     this.index.addBatch(batch, window.fileOffset);
@@ -43,7 +43,7 @@ export class ModelBuilder implements RecordSink {
     this.storeRecords(batch, window.bytes, firstRow);
   }
 
-  releaseWindow(window: ScanWindow): void {
+  releaseWindow(window: ByteWindow): void {
     this.store.finishSegment(window.bytes);
   }
 

@@ -4,7 +4,7 @@ import { addFileProblem, type FileProblem } from './fileProblems';
 import { scanOrdinaryRecords } from './ordinaryRecords';
 import { RecordBatch } from './recordBatch';
 import { RecordFlaw, RecordScanner } from './recordScanner';
-import { ScanWindow } from './scanWindow';
+import { ByteWindow } from './byteWindow';
 import { StepCursor } from './stepCursor';
 import { createHeader, type StepHeader } from './stepHeader';
 import { decodeUtf8 } from './stepString';
@@ -17,9 +17,9 @@ export interface RecordSink {
   /** Called once, before the first record. */
   startRecords(header: StepHeader): void;
   /** `classNames` is indexed by the batch's class indexes. */
-  addBatch(batch: RecordBatch, window: ScanWindow, classNames: string[]): void;
+  addBatch(batch: RecordBatch, window: ByteWindow, classNames: string[]): void;
   /** Called before the bytes of the records added so far are overwritten. */
-  releaseWindow(window: ScanWindow): void;
+  releaseWindow(window: ByteWindow): void;
 }
 
 export interface ScanSummary {
@@ -39,7 +39,7 @@ const INCOMPLETE = -1;
  * unfinished record at a time, so with no sink it counts records in flat memory.
  */
 export class StepScanner {
-  private readonly window = new ScanWindow();
+  private readonly window = new ByteWindow();
   private readonly record = new RecordScanner((id) => this.addReference(id));
   private readonly batch = new RecordBatch();
   private readonly classNames = new ClassNameTable();

@@ -1,5 +1,5 @@
 import { Char } from '../step/characterCodes';
-import { ScanWindow } from '../step/scanWindow';
+import { ByteWindow } from '../step/byteWindow';
 import { decodeUtf8, MAX_CODE_POINT } from '../step/stepString';
 import { XmlSyntaxError } from './xmlSyntaxError';
 
@@ -14,17 +14,20 @@ const PREDEFINED_ENTITIES = new Map([
 /** The decoded text that a tokenizer has not yet consumed, with its line numbers. */
 export class XmlSource {
   text = '';
-  private readonly window = new ScanWindow();
+  private readonly window = new ByteWindow();
   private line = 1;
   /** The position in `text` up to which `line` has counted line breaks. */
   private countedPosition = 0;
 
-  /** Decodes up to the chunk's last `<`, so that no character is split. */
-  append(chunk: Uint8Array): void {
+  /** Decodes up to the chunk's last `<`, so that no character is split. True when `text` grew. */
+  append(chunk: Uint8Array): boolean {
     const chunkStart = this.window.length;
     const lastTagStart = chunk.lastIndexOf(Char.LessThan);
     this.window.append(chunk);
-    if (lastTagStart >= 0) this.decodeWindow(chunkStart + lastTagStart);
+    // An unfinished token is read again. Waiting until it has doubled keeps the total time linear.
+    if (lastTagStart < 0 || this.window.length < this.text.length) return false;
+    this.decodeWindow(chunkStart + lastTagStart);
+    return true;
   }
 
   decodeWindow(byteCount = this.window.length): void {

@@ -1,16 +1,15 @@
 import { MAX_NESTING_DEPTH } from '../limits';
-import { Char, createByteTable } from '../step/characterCodes';
+import { Char } from '../step/characterCodes';
+import { XmlNames, type XmlName } from './xmlNames';
 import { XmlSource } from './xmlSource';
 
 export interface XmlAttribute {
-  /** As written, with its prefix. */
-  name: string;
+  name: XmlName;
   value: string;
 }
 
 export interface XmlHandler {
-  /** `name` is as written, with its prefix. */
-  openElement(name: string, attributes: XmlAttribute[]): void;
+  openElement(name: XmlName, attributes: XmlAttribute[]): void;
   closeElement(): void;
   /** False when the open element's text is of no use, which saves decoding it. */
   acceptsText(): boolean;
@@ -18,22 +17,9 @@ export interface XmlHandler {
 }
 
 const INCOMPLETE = -1;
-const ASCII_NAME_CHARACTERS = createByteTable(/[-\w:.]/);
-const MAX_ASCII_CODE = 0x7f;
+/** Strings of this length stay in the processor's cache and are cheap to collect. */
+const SLICE_LENGTH = 32_768;
 const CDATA_START = '<![CDATA[';
-
-export function getLocalName(qualifiedName: string): string {
-  return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-}
-
-function skipName(text: string, start: number): number {
-  let position = start;
-  for (; position < text.length; position++) {
-    const code = text.charCodeAt(position);
-    if (code <= MAX_ASCII_CODE && ASCII_NAME_CHARACTERS[code] === 0) break;
-  }
-  return position;
-}
 
 function skipWhitespace(text: string, start: number): number {
   let position = start;
@@ -53,10 +39,10 @@ function normalizeLineEnds(text: string): string {
 /** Reads UTF-8 XML chunk by chunk, and throws `XmlSyntaxError` where it is not well-formed. */
 export class XmlTokenizer {
   private readonly source = new XmlSource();
+  private readonly names = new XmlNames();
   private readonly openNames: string[] = [];
   private hasRoot = false;
   private tokenStart = 0;
-  private minimumScanLength = 0;
 
   constructor(private readonly handler: XmlHandler) {}
 
@@ -66,8 +52,9 @@ export class XmlTokenizer {
   }
 
   write(chunk: Uint8Array): void {
-    this.source.append(chunk);
-    if (this.source.text.length >= this.minimumScanLength) this.readTokens();
+    for (let start = 0; start < chunk.length; start += SLICE_LENGTH) {
+      if (this.source.append(chunk.subarray(start, start + SLICE_LENGTH))) this.readTokens();
+    }
   }
 
   /** Reads the rest of the input. Returns false when it ends before the root element does. */
@@ -102,8 +89,6 @@ export class XmlTokenizer {
     }
     this.source.consume(this.tokenStart);
     this.tokenStart = 0;
-    // Keeps the total time linear for a token that spans many chunks.
-    this.minimumScanLength = 2 * this.source.text.length;
   }
 
   private readText(text: string, end: number): void {
@@ -148,25 +133,32 @@ export class XmlTokenizer {
   }
 
   private readEndTag(text: string, start: number): number {
-    const end = text.indexOf('>', start);
-    if (end < 0) return INCOMPLETE;
-    const expectedName = this.openNames.pop();
-    if (text.slice(start + 2, end).trimEnd() !== expectedName) {
-      const tag = `</${text.slice(start + 2, skipName(text, start + 2))}>`;
+    const expectedName = this.openNames[this.openNames.length - 1] ?? '';
+    const nameEnd = start + 2 + expectedName.length;
+    const end = skipWhitespace(text, nameEnd);
+    const isMatch =
+      end < text.length &&
+      text.charCodeAt(end) === Char.GreaterThan &&
+      text.endsWith(expectedName, nameEnd);
+    if (!isMatch || expectedName === '') {
+      if (!text.includes('>', start)) return INCOMPLETE;
+      const tag = `</${this.names.readName(text, start + 2).qualified}>`;
       this.fail(
         expectedName
           ? `${tag} doesn't properly close <${expectedName}>.`
           : `${tag} closes no element.`,
       );
     }
+    this.openNames.pop();
     this.handler.closeElement();
     return end + 1;
   }
 
   private readStartTag(text: string, start: number): number {
-    let position = skipName(text, start + 1);
-    if (position === start + 1) this.fail('A < must start a tag, or be written as &lt;.');
-    const name = text.slice(start + 1, position);
+    const xmlName = this.names.readName(text, start + 1);
+    const name = xmlName.qualified;
+    if (name === '') this.fail('A < must start a tag, or be written as &lt;.');
+    let position = start + 1 + name.length;
     const attributes: XmlAttribute[] = [];
     for (;;) {
       position = skipWhitespace(text, position);
@@ -185,7 +177,7 @@ export class XmlTokenizer {
     if (depth === MAX_NESTING_DEPTH)
       this.fail(`Elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
     this.hasRoot = true;
-    this.handler.openElement(name, attributes);
+    this.handler.openElement(xmlName, attributes);
     if (isEmpty) this.handler.closeElement();
     else this.openNames.push(name);
     return position + 1;
@@ -197,10 +189,10 @@ export class XmlTokenizer {
     elementName: string,
     attributes: XmlAttribute[],
   ): number {
-    const nameEnd = skipName(text, start);
-    if (nameEnd === start) this.fail(`<${elementName}> doesn't end with >.`);
-    const name = text.slice(start, nameEnd);
-    const equalsPosition = skipWhitespace(text, nameEnd);
+    const xmlName = this.names.readName(text, start);
+    const name = xmlName.qualified;
+    if (name === '') this.fail(`<${elementName}> doesn't end with >.`);
+    const equalsPosition = skipWhitespace(text, start + name.length);
     const quotePosition = skipWhitespace(text, equalsPosition + 1);
     if (quotePosition >= text.length) return INCOMPLETE;
     const quote = text[quotePosition];
@@ -216,7 +208,7 @@ export class XmlTokenizer {
       // XML 1.0, 3.3.3: literal white space in an attribute reads as a space.
       value = this.source.decodeReferences(value.replace(/\r\n|[\t\n\r]/g, ' '), quotePosition);
     }
-    attributes.push({ name, value });
+    attributes.push({ name: xmlName, value });
     return valueEnd + 1;
   }
 }

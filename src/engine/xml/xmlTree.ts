@@ -1,5 +1,6 @@
+import type { XmlName } from './xmlNames';
 import { XmlSyntaxError } from './xmlSyntaxError';
-import { getLocalName, XmlTokenizer, type XmlAttribute, type XmlHandler } from './xmlTokenizer';
+import { XmlTokenizer, type XmlAttribute, type XmlHandler } from './xmlTokenizer';
 
 export interface XmlElement {
   /** Without its prefix. */
@@ -27,19 +28,25 @@ class TreeBuilder implements XmlHandler {
     return this.roots[0];
   }
 
-  openElement(qualifiedName: string, attributeList: XmlAttribute[]): void {
+  openElement({ qualified, local }: XmlName, attributeList: XmlAttribute[]): void {
     const line = this.tokenizer.getLine();
     const attributes: XmlElement['attributes'] = Object.create(null);
     for (const { name, value } of attributeList) {
-      if (name in attributes)
-        throw new XmlSyntaxError(line, `The attribute ${name} is given twice.`);
-      attributes[name] = value;
+      if (name.qualified in attributes)
+        throw new XmlSyntaxError(line, `The attribute ${name.qualified} is given twice.`);
+      attributes[name.qualified] = value;
     }
-    const name = getLocalName(qualifiedName);
-    const element: XmlElement = { name, namespace: null, attributes, children: [], text: '', line };
+    const element: XmlElement = {
+      name: local,
+      namespace: null,
+      attributes,
+      children: [],
+      text: '',
+      line,
+    };
     (this.openElements[0]?.children ?? this.roots).push(element);
     this.openElements.unshift(element);
-    element.namespace = this.findNamespace(qualifiedName);
+    element.namespace = this.findNamespace(qualified);
   }
 
   closeElement(): void {

@@ -19,11 +19,19 @@ export interface ClassLayout {
   stepName: string;
   explicitMembers: Member[];
   membersByName: Map<string, Member>;
+  /** The values of a new record, to be copied. */
+  unsetValues: string[];
   /** The attributes that an inverse attribute of another record can supply. */
   inverseTargetIndexes: number[];
 }
 
+interface WrappedType extends ValueType {
+  stepName: string;
+}
+
+/** Resolves the element names of an ifcXML file against its schema, once for each name. */
 export class ClassLayouts {
+  private readonly wrappedTypes = new Map<string, WrappedType>();
   private readonly layouts = new Map<string, ClassLayout>();
   /** `Class.Attribute` for the target of every inverse attribute in the schema. */
   private readonly inverseTargets: Set<string>;
@@ -39,7 +47,7 @@ export class ClassLayouts {
   findLayout(name: string): ClassLayout | null {
     const cachedLayout = this.layouts.get(name);
     if (cachedLayout) return cachedLayout;
-    if (!/^ifc(?!xml$)\w+$/i.test(name) || this.schema.findType(name)) return null;
+    if (this.findWrappedType(name) || !/^ifc(?!xml$)\w+$/i.test(name)) return null;
     if (this.layouts.size === MAX_CLASS_COUNT) {
       throw createUnreadableModelError(UNREADABLE_CAUSES.tooManyClasses);
     }
@@ -49,6 +57,17 @@ export class ClassLayouts {
     const layout = this.createLayout(ifcClass);
     this.layouts.set(name, layout);
     return layout;
+  }
+
+  /** Finds the type of an element such as `IfcLabel-wrapper`. */
+  findWrappedType(name: string): WrappedType | null {
+    const cachedType = this.wrappedTypes.get(name);
+    if (cachedType) return cachedType;
+    const typeName = this.schema.findType(name.replace('-wrapper', ''))?.name;
+    if (!typeName) return null;
+    const type = { ...resolveValueType(this.schema, typeName), stepName: typeName.toUpperCase() };
+    this.wrappedTypes.set(name, type);
+    return type;
   }
 
   private createLayout(ifcClass: IfcClass): ClassLayout {
@@ -85,7 +104,15 @@ export class ClassLayouts {
     const stepName = this.schema.findClass(ifcClass.name)
       ? ifcClass.name.toUpperCase()
       : ifcClass.name;
-    return { ifcClass, stepName, explicitMembers, membersByName, inverseTargetIndexes };
+    const unsetValues = explicitMembers.map(() => '');
+    return {
+      ifcClass,
+      stepName,
+      unsetValues,
+      explicitMembers,
+      membersByName,
+      inverseTargetIndexes,
+    };
   }
 
   private isInverseTarget(ifcClass: IfcClass | null, attributeName: string): boolean {

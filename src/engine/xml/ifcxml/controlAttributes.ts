@@ -1,4 +1,4 @@
-import { getLocalName, type XmlAttribute } from '../xmlTokenizer';
+import type { XmlAttribute } from '../xmlTokenizer';
 
 /** The attributes that ISO 10303-28 and XML Schema add to an element. IFC's own start in capitals. */
 export interface ControlAttributes {
@@ -23,16 +23,16 @@ export function readControlAttributes(attributes: XmlAttribute[]): ControlAttrib
     hasIfcAttributes: false,
   };
   for (const { name, value } of attributes) {
-    if (name[0] <= 'Z') {
+    const localName = name.local;
+    if (localName[0] <= 'Z') {
       controls.hasIfcAttributes = true;
       continue;
     }
-    const localName = getLocalName(name);
     if (localName === 'id') controls.id = value;
     else if (localName === 'pos') controls.position = value;
     else if (localName === 'ref') controls.referencedId = value;
     else if (localName === 'nil') controls.isNil = value === 'true' || value === '1';
-    else if (localName === 'type') controls.typeName = getLocalName(value);
+    else if (localName === 'type') controls.typeName = value.slice(value.indexOf(':') + 1);
     else if (localName === 'href') controls.referencedId = value.replace(/^#/, '');
     else if (localName === 'arraySize') controls.arraySize = value;
   }

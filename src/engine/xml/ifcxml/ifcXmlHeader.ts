@@ -9,7 +9,9 @@ const PREFERRED_ATTRIBUTE_NAMES = ['schema_name', 'xmlns'];
 
 /** Finds the schema that the namespaces or other attributes of an outer element name. */
 export function findSchemaIdentifier(attributes: XmlAttribute[]): string | null {
-  const preferred = attributes.filter(({ name }) => PREFERRED_ATTRIBUTE_NAMES.includes(name));
+  const preferred = attributes.filter(({ name }) =>
+    PREFERRED_ATTRIBUTE_NAMES.includes(name.qualified),
+  );
   for (const { value } of [...preferred, ...attributes]) {
     const [, major, minor, candidate] = SCHEMA_PATTERN.exec(value) ?? [];
     if (major) return `IFC${major}${minor ? `X${minor}` : ''}${candidate ? `_${candidate}` : ''}`;

@@ -1,8 +1,9 @@
 import { getSchema } from '../../schema/getSchema';
 import type { StepHeader } from '../../step/stepHeader';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
+import type { XmlName } from '../xmlNames';
 import { XmlSyntaxError } from '../xmlSyntaxError';
-import { getLocalName, XmlTokenizer, type XmlAttribute, type XmlHandler } from '../xmlTokenizer';
+import { XmlTokenizer, type XmlAttribute, type XmlHandler } from '../xmlTokenizer';
 import { ClassLayouts } from './classLayout';
 import { createXmlHeader, findSchemaIdentifier } from './ifcXmlHeader';
 import { ContainerFrame, type Frame } from './recordFrames';
@@ -49,9 +50,8 @@ export class IfcXmlReader implements XmlHandler {
     return { header: this.body.header, isComplete };
   }
 
-  openElement(qualifiedName: string, attributes: XmlAttribute[]): void {
+  openElement({ local: name }: XmlName, attributes: XmlAttribute[]): void {
     const { frames } = this;
-    const name = getLocalName(qualifiedName);
     frames.push(
       frames.length > 0
         ? frames[frames.length - 1].openChild(name, attributes)

@@ -50,10 +50,10 @@ class RecordFrame implements Frame {
     xmlId: string | null,
     attributes: XmlAttribute[],
   ) {
-    const values = layout.explicitMembers.map(() => '');
+    const values = layout.unsetValues.slice();
     this.record = { id: context.sink.getRecordId(xmlId), isShared: xmlId !== null, layout, values };
     for (const { name, value } of attributes) {
-      const member = layout.membersByName.get(name);
+      const member = layout.membersByName.get(name.local);
       if (member && member.index >= 0) values[member.index] = formatText(value, member);
     }
   }
@@ -123,14 +123,13 @@ abstract class ValueFrame implements Frame {
 
   private openWrapper(name: string, controls: ControlAttributes): Frame {
     const { context, type } = this;
-    const { schema } = context.layouts;
     // Only the member of a select carries its type name in STEP.
-    const selectedType =
-      type.kind === 'SELECT' ? schema.findType(name.replace('-wrapper', '')) : null;
-    const itemType = selectedType
-      ? resolveValueType(schema, selectedType.name)
-      : { kind: type.kind, aggregateDepth: name.startsWith('Seq-') ? 1 : 0 };
-    return new WrapperFrame(context, itemType, controls, this, selectedType?.name ?? null);
+    const selectedType = type.kind === 'SELECT' ? context.layouts.findWrappedType(name) : null;
+    const itemType = selectedType ?? {
+      kind: type.kind,
+      aggregateDepth: name.startsWith('Seq-') ? 1 : 0,
+    };
+    return new WrapperFrame(context, itemType, controls, this, selectedType?.stepName ?? null);
   }
 }
 
@@ -150,7 +149,7 @@ class WrapperFrame extends ValueFrame {
     let literal = this.formatContent();
     if (literal === '') return;
     if (this.type.aggregateDepth > 0) literal = `(${literal})`;
-    if (this.typeName !== null) literal = `${this.typeName.toUpperCase()}(${literal})`;
+    if (this.typeName !== null) literal = `${this.typeName}(${literal})`;
     this.parent.addItem(literal, this.controls.position);
   }
 }
@@ -174,7 +173,7 @@ class MemberFrame extends ValueFrame {
 
   override openChild(name: string, attributes: XmlAttribute[]): Frame {
     // No IFC attribute starts with "Ifc", so any other child belongs to a record written in place.
-    if (!this.inlineFrame && this.member.kind === 'RECORD' && !/^ifc/i.test(name))
+    if (!this.inlineFrame && this.member.kind === 'RECORD' && !name.startsWith('Ifc'))
       this.openInline([]);
     return this.inlineFrame
       ? this.inlineFrame.openChild(name, attributes)

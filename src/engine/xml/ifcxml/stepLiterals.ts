@@ -12,6 +12,8 @@ export interface ValueType {
 const NUMBER_PATTERN = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?$/;
 /** `1,250` may be 1.25 or 1250. */
 const AMBIGUOUS_COMMA_PATTERN = /^[-+]?[1-9]\d{0,2},\d{3}$/;
+/** The usual form of a point or a direction. */
+const PLAIN_NUMBERS_PATTERN = /^-?\d[\d.]*(?: -?\d[\d.]*){0,3}$/;
 const PLAIN_TEXT_PATTERN = /^[ -&(-[\]-~]*$/;
 const LOGICAL_LITERALS = new Map([
   ['true', '.T.'],
@@ -79,6 +81,9 @@ function formatSingleValue(text: string, kind: ValueKind): string {
 /** Returns one literal, or for an aggregate the comma-separated literals of its items. */
 export function formatText(text: string, { kind, aggregateDepth }: ValueType): string {
   if (aggregateDepth === 0) return formatSingleValue(text, kind);
+  if ((kind === 'REAL' || kind === 'INTEGER') && PLAIN_NUMBERS_PATTERN.test(text)) {
+    return text.replaceAll(' ', ',');
+  }
   return (text.match(/\S+/g) ?? []).map((item) => formatSingleValue(item, kind)).join(',');
 }
 

@@ -1,14 +1,18 @@
+import { ByteWindow } from '../../step/byteWindow';
 import type { StepHeader } from '../../step/stepHeader';
 import type { ClassLayout } from './classLayout';
 import { formatHeaderLines } from './ifcXmlHeader';
 import { formatRecord, type XmlRecord, type XmlRecordSink } from './xmlRecord';
 
+/** Text is encoded soon, so that its many small strings die before a garbage collection. */
+const MAX_PENDING_LENGTH = 16_384;
 /** STEP literals hold no line break. */
 const VALUE_SEPARATOR = '\n';
 
 /** Writes the records of an ifcXML file as STEP text, numbered in order of first mention. */
 export class StepTextSink implements XmlRecordSink {
-  private lines: string[] = [];
+  private pendingText = '';
+  private readonly output = new ByteWindow();
   private lastId = 0;
   private readonly idsByXmlId = new Map<string, number>();
   private readonly backReferences = new Map<
@@ -20,7 +24,7 @@ export class StepTextSink implements XmlRecordSink {
     [];
 
   startRecords(header: StepHeader): void {
-    this.lines.push(...formatHeaderLines(header));
+    this.pendingText += `${formatHeaderLines(header).join('\n')}\n`;
   }
 
   getRecordId(xmlId: string | null): number {
@@ -54,19 +58,26 @@ export class StepTextSink implements XmlRecordSink {
     for (const { id, layout, joinedValues } of this.deferredRecords) {
       this.writeRecord({ id, isShared: true, layout, values: joinedValues.split(VALUE_SEPARATOR) });
     }
-    if (isComplete) this.lines.push('ENDSEC;', 'END-ISO-10303-21;');
+    if (isComplete) this.pendingText += 'ENDSEC;\nEND-ISO-10303-21;\n';
   }
 
   /** Returns the text written since the last call. */
   takeBytes(): Uint8Array {
-    const text = [...this.lines, ''].join('\n');
-    this.lines = [];
-    return new TextEncoder().encode(text);
+    this.encodePendingText();
+    const bytes = this.output.bytes.slice(0, this.output.length);
+    this.output.consume(bytes.length);
+    return bytes;
+  }
+
+  private encodePendingText(): void {
+    this.output.append(new TextEncoder().encode(this.pendingText));
+    this.pendingText = '';
   }
 
   private writeRecord(record: XmlRecord): void {
     if (this.backReferences.has(record.id)) this.applyBackReferences(record);
-    this.lines.push(formatRecord(record));
+    this.pendingText += formatRecord(record);
+    if (this.pendingText.length > MAX_PENDING_LENGTH) this.encodePendingText();
   }
 
   private applyBackReferences({ id, layout, values }: XmlRecord): void {

@@ -41,6 +41,9 @@ function formatAttribute(record: XmlRecord, index: number): string {
 }
 
 export function formatRecord(record: XmlRecord): string {
-  const parameters = record.values.map((_, index) => formatAttribute(record, index));
-  return `#${record.id}=${record.layout.stepName}(${parameters.join(',')});`;
+  let text = `#${record.id}=${record.layout.stepName}(`;
+  for (let index = 0; index < record.values.length; index++) {
+    text += index === 0 ? formatAttribute(record, index) : `,${formatAttribute(record, index)}`;
+  }
+  return `${text});\n`;
 }

@@ -1,8 +1,8 @@
 /** Null bytes after the content, so that scanning loops and lookahead need no bounds check. */
 export const PADDING_LENGTH = 8;
 
-/** The part of a file that has arrived and is not yet consumed, in one reused buffer. */
-export class ScanWindow {
+/** The part of a stream that has arrived and is not yet consumed, in one reused buffer. */
+export class ByteWindow {
   bytes = new Uint8Array(PADDING_LENGTH);
   length = 0;
   /** The file offset of `bytes[0]`. */
