@@ -34,16 +34,16 @@ export function convertToSi(value: number, unit: Unit | null): number {
 /** Reads any member of the IfcUnit select; null for a record of another class. */
 export function readUnit(record: IfcRecord): Unit | null {
   if (record.isA('IfcDerivedUnit')) return readDerivedUnit(record);
-  if (record.isA('IfcNamedUnit')) return readNamedUnit(record, 0);
+  if (record.isA('IfcNamedUnit')) return readNamedUnit(record);
   // Currency is an enumeration in IFC2X3 and a label from IFC4.
   const currency = record.getString('Currency') ?? record.getEnum('Currency');
   return currency ? { label: currency, factor: 1, offset: 0, measure: null } : null;
 }
 
-function readNamedUnit(record: IfcRecord, depth: number): Unit {
+function readNamedUnit(record: IfcRecord): Unit {
   if (record.isA('IfcSIUnit')) return readSiUnit(record);
   const name = record.getString('Name') ?? '';
-  const factor = depth < MAX_DEFINITION_DEPTH ? readConversionFactor(record, depth) : null;
+  const factor = readConversionFactor(record, 0);
   if (!factor || !Number.isFinite(factor))
     return { label: name, factor: 1, offset: 0, measure: null };
   const unitType = record.getEnum('UnitType') ?? '';
@@ -66,13 +66,15 @@ function readSiUnit(record: IfcRecord): Unit {
   };
 }
 
-function readConversionFactor(record: IfcRecord, depth: number): number | null {
+/** NaN when the definition does not lead to an SI unit. */
+function readConversionFactor(record: IfcRecord, depth: number): number {
+  if (record.isA('IfcSIUnit')) return readSiUnit(record).factor;
+  if (depth > MAX_DEFINITION_DEPTH) return NaN;
   const measure = record.getRecord('ConversionFactor');
-  if (!measure) return record.getNumber('ConversionFactor');
-  const value = measure.getNumber('ValueComponent');
+  if (!measure) return record.getNumber('ConversionFactor') ?? NaN;
+  const value = measure.getNumber('ValueComponent') ?? NaN;
   const baseUnit = measure.getRecord('UnitComponent');
-  if (value === null || !baseUnit) return value;
-  return value * readNamedUnit(baseUnit, depth + 1).factor;
+  return baseUnit ? value * readConversionFactor(baseUnit, depth + 1) : value;
 }
 
 function readDerivedUnit(record: IfcRecord): Unit {
@@ -81,7 +83,7 @@ function readDerivedUnit(record: IfcRecord): Unit {
   for (const element of record.getRecords('Elements')) {
     const unitRecord = element.getRecord('Unit');
     if (!unitRecord) continue;
-    const unit = readNamedUnit(unitRecord, 0);
+    const unit = readNamedUnit(unitRecord);
     const exponent = element.getNumber('Exponent') ?? 1;
     factor *= unit.factor ** exponent;
     powers.push({ label: unit.label, exponent });
