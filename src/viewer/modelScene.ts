@@ -9,6 +9,7 @@ import {
   type ViewSize,
 } from './camera/cameraState';
 import type { ViewCamera } from './camera/viewCamera';
+import type { ElementGeometry } from './model/elementGeometry';
 import type { StyleRule } from './model/elementStates';
 import { sharedGeometryBudget } from './model/geometryBudget';
 import { SceneModel } from './model/sceneModel';
@@ -116,10 +117,20 @@ export class ModelScene {
     return this.renderer.picker.pickElement(this.getFrame(), pointer);
   }
 
+  async pickGeometry(
+    pointer: ScreenPoint,
+  ): Promise<(PickResult & { geometry: ElementGeometry }) | null> {
+    const pick = this.pickElement(pointer);
+    const model = pick && this.models.get(pick.modelId);
+    return pick && model
+      ? { ...pick, geometry: await model.readElementGeometry(pick.entityId) }
+      : null;
+  }
+
   /** Moves the camera to show `bounds`, after applying `changes`. Empty bounds are ignored. */
   frameBounds(bounds: Box3, changes: Partial<CameraState> = {}): void {
     if (bounds.isEmpty()) return;
-    const camera = { ...this.camera.getState(), ...changes };
+    const camera = { ...this.camera.getDestination(), ...changes };
     this.camera.animateTo(frameBox(camera, this.renderer.size, bounds, this.insets));
   }
 

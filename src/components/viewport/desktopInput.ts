@@ -63,9 +63,9 @@ export function addDesktopListeners(
     target.hasPanModifier = event.shiftKey || event.button !== 0;
   };
   const reportHover = (event: PointerEvent): void => {
-    const isHovering = event.type === 'pointermove' && event.buttons === 0;
-    target.input.onHover?.(isHovering ? getPointer(event) : null);
+    if (event.buttons === 0) target.input.onHover?.(getPointer(event));
   };
+  const endHover = (): void => target.input.onHover?.(null);
   const runKey = (event: KeyboardEvent): void => {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
     if (handleKey(event, scene, target)) event.preventDefault();
@@ -74,7 +74,7 @@ export function addDesktopListeners(
   element.addEventListener('wheel', zoomByWheel, options);
   element.addEventListener('pointerdown', recordModifier, options);
   element.addEventListener('pointermove', reportHover, options);
-  element.addEventListener('pointerleave', reportHover, options);
+  element.addEventListener('pointerleave', endHover, options);
   element.addEventListener('keydown', runKey, options);
   return () => controller.abort();
 }

@@ -28,9 +28,10 @@ export const VIEWER_TEXT = {
     zoom: 'Zoom',
     hide: 'Hide',
     isolate: 'Isolate',
-    unnamed: 'Unnamed',
+    clear: 'Clear Selection',
   },
   effects: {
+    hiddenLayers: 'Hidden layers',
     formatClear: (label: string): string => `Clear ${label}`,
     formatPlan: (storey: string): string => `Plan: ${storey}`,
     formatColor: (grouping: string): string => `Colour: ${grouping}`,
@@ -56,13 +57,14 @@ export const VIEWER_TEXT = {
       right: 'Right',
     },
     xray: 'X-ray',
-    orthogonal: 'Parallel',
+    perspective: 'Perspective',
   },
   layers: {
     hint: 'Choose what is shown.',
     modelsHint: 'Add models from your Library.',
     lists: { storey: 'Storeys', type: 'Types', models: 'Models' },
     openModel: 'The open model',
+    noOtherModels: 'Open more files in the Library to see them together here.',
     modelUnavailable: 'This model could not be opened.',
   },
   groups: {
@@ -77,7 +79,6 @@ export const VIEWER_TEXT = {
       material: 'No material',
       property: 'No value',
     },
-    booleans: { true: 'True', false: 'False' },
   },
   plan: {
     hint: 'Drag to move. Tap a room to select it.',
@@ -102,6 +103,7 @@ export const VIEWER_TEXT = {
     parts: { distance: 'Distance', horizontal: 'Horizontal', vertical: 'Vertical' },
     snaps: { corner: 'Corner', edge: 'Edge', face: 'Face' },
     noValue: '–',
+    magnifier: 'Magnifier',
     formatPoint: (index: number, snap: string): string => `Point ${index + 1}: ${snap}`,
   },
   color: {

@@ -7,9 +7,10 @@ export interface GeometryCache {
 }
 
 export interface ShapeProblem {
+  modelId: string;
   id: number;
   name: string | null;
-  className: string | null;
+  className: string;
   /** 0 for a missing shape. */
   triangleCount: number;
   problem: string;
@@ -60,13 +61,17 @@ export async function getGeometryCache(
 }
 
 /** Missing shapes come before uncut ones. */
-export function listShapeProblems(cache: SqlDatabase, modelId: string): Promise<ShapeProblem[]> {
+export function listShapeProblems(
+  cache: SqlDatabase,
+  modelIds: readonly string[],
+): Promise<ShapeProblem[]> {
   return cache.getAllAsync<ShapeProblem>(
-    `SELECT s.id, e.name, e.class_name AS className, s.triangle_count AS triangleCount, s.problem
+    `SELECT CAST(s.model_id AS TEXT) AS modelId, s.id, e.name, s.problem,
+       coalesce(e.class_name, 'IfcProduct') AS className, s.triangle_count AS triangleCount
      FROM shapes s
      LEFT JOIN entities e ON e.model_id = s.model_id AND e.id = s.id
-     WHERE s.model_id = ? AND s.problem IS NOT NULL
+     WHERE s.model_id IN (SELECT value FROM json_each(?)) AND s.problem IS NOT NULL
      ORDER BY s.triangle_count > 0, e.sort_rank`,
-    [modelId],
+    [JSON.stringify(modelIds.map(Number))],
   );
 }

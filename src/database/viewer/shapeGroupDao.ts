@@ -6,6 +6,7 @@ export type Grouping =
 
 /** The drawn elements of one model that share a value. */
 export interface ShapeGroup {
+  modelId: string;
   /** A class name, a storey's or a material's name, or a property's value. Null for none. */
   value: string | number | boolean | null;
   unit: string | null;
@@ -16,7 +17,7 @@ export interface ShapeGroup {
   ids: number[];
 }
 
-interface ShapeGroupRow extends Omit<ShapeGroup, 'ids'> {
+interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
   valueType: string | null;
   ids: string;
 }
@@ -64,21 +65,22 @@ export async function listShapeGroups(
   );
   return rows.map(({ valueType, value, ids, ...group }) => ({
     ...group,
+    modelId,
     value: valueType === 'boolean' ? value === 1 : value,
     ids: JSON.parse(ids) as number[],
   }));
 }
 
-/** The properties that some element of the models has, each with the number of its uses. */
-export function listColorProperties(
+/** The names of the properties that some element of the models has. */
+export async function listColorProperties(
   cache: SqlDatabase,
   modelIds: readonly string[],
-): Promise<{ name: string; useCount: number }[]> {
-  return cache.getAllAsync(
-    `SELECT min(name) AS name, sum(element_count) AS useCount
-     FROM property_names
+): Promise<string[]> {
+  const rows = await cache.getAllAsync<{ name: string }>(
+    `SELECT min(name) AS name FROM property_names
      WHERE model_id IN (SELECT value FROM json_each(?)) AND element_count > 0
      GROUP BY folded_name ORDER BY folded_name`,
     [JSON.stringify(modelIds.map(Number))],
   );
+  return rows.map(({ name }) => name);
 }

@@ -2,10 +2,11 @@ import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
 export interface ElementCaption {
+  id: number;
   name: string | null;
   longName: string | null;
   className: string;
-  storeyId: number | null;
+
   storeyName: string | null;
 }
 
@@ -64,7 +65,7 @@ export function getElementCaption(
   entityId: number,
 ): Promise<ElementCaption | null> {
   return cache.getFirstAsync<ElementCaption>(
-    `SELECT e.name, e.long_name AS longName, e.class_name AS className, e.storey_id AS storeyId,
+    `SELECT e.id, e.name, e.long_name AS longName, e.class_name AS className,
        storey.name AS storeyName
      FROM entities e
      LEFT JOIN entities storey ON storey.model_id = e.model_id AND storey.id = e.storey_id

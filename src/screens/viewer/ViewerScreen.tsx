@@ -1,4 +1,35 @@
-// PLACEHOLDER
-export function ViewerScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { Viewport } from '../../components/viewport/Viewport';
+import { VIEWER_TEXT } from '../../constants/text/viewerText';
+import { useModelId } from '../../navigation/useModelId';
+import { useViewerAppearance } from './useViewerAppearance';
+import { useViewerInput } from './useViewerInput';
+import { useViewerScreen } from './useViewerScreen';
+import { ViewerActions } from './ViewerActions';
+import { ViewerContext } from './viewerContext';
+import { ViewerControls } from './ViewerControls';
+
+function ModelViewer({ modelId }: { modelId: string }): ReactElement {
+  const { store, viewport, viewer } = useViewerScreen(modelId);
+  const appearance = useViewerAppearance(store, viewport.modelIds);
+  const input = useViewerInput(store, viewer);
+  const isReady = viewport.loadState.status === 'ready';
+  // The controls stay while a further model loads.
+  const hasControls = viewer !== null && (isReady || viewport.modelIds.length > 1);
+
+  return (
+    <ViewerContext value={viewer}>
+      <ScreenFrame title={VIEWER_TEXT.title} actions={hasControls && <ViewerActions />}>
+        <Viewport viewport={viewport} {...appearance} {...input}>
+          {hasControls && <ViewerControls hasEffectChips={isReady} />}
+        </Viewport>
+      </ScreenFrame>
+    </ViewerContext>
+  );
+}
+
+export function ViewerScreen(): ReactElement {
+  const modelId = useModelId();
+  return <ModelViewer key={modelId} modelId={modelId} />;
 }

@@ -28,6 +28,12 @@ export class CameraControls {
     this.moveCamera((camera, size) => panCamera(camera, size, offset));
   }
 
+  /** An animated pan, which adds to any animation that is running. */
+  slideBy(offset: ScreenPoint): void {
+    const { camera, renderer } = this.scene;
+    camera.animateTo(panCamera(camera.getDestination(), renderer.size, offset));
+  }
+
   zoomAt(pointer: ScreenPoint, factor: number): void {
     if (!Number.isFinite(factor) || factor <= 0) return;
     this.moveCamera((camera, size) => zoomCamera(camera, size, pointer, factor));

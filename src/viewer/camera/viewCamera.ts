@@ -5,7 +5,8 @@ import { INITIAL_CAMERA, type CameraState } from './cameraState';
 /** The current camera. It outlives a GL context, and scenes that share one move together. */
 export class ViewCamera {
   private state = INITIAL_CAMERA;
-  private hasMoved = false;
+  /** Where the latest move ends. Null before the first. */
+  private destination: CameraState | null = null;
   private animationFrame: number | null = null;
   private readonly listeners = new Set<() => void>();
 
@@ -18,18 +19,22 @@ export class ViewCamera {
     return () => this.listeners.delete(listener);
   };
 
+  getDestination(): CameraState {
+    return this.destination ?? this.state;
+  }
+
   /** Follows the starting view while shapes stream in. It has no effect after the first move. */
   setStartingState(state: CameraState): void {
-    if (!this.hasMoved) this.publishState(state);
+    if (!this.destination) this.publishState(state);
   }
 
   moveTo(state: CameraState): void {
-    this.startMove();
+    this.startMove(state);
     this.publishState(state);
   }
 
   animateTo(state: CameraState): void {
-    this.startMove();
+    this.startMove(state);
     const from = this.state;
     const startTime = Date.now();
     const advanceFrame = (): void => {
@@ -42,8 +47,8 @@ export class ViewCamera {
     advanceFrame();
   }
 
-  private startMove(): void {
-    this.hasMoved = true;
+  private startMove(destination: CameraState): void {
+    this.destination = destination;
     if (this.animationFrame !== null) cancelAnimationFrame(this.animationFrame);
     this.animationFrame = null;
   }

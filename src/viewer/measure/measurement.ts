@@ -1,7 +1,4 @@
 import type { Vector3 } from 'three';
-import type { ScreenPoint } from '../camera/cameraState';
-import type { ModelScene } from '../modelScene';
-import { listSnapTargets, snapPoint, type SnappedPoint } from './snapping';
 
 /** In metres. */
 export interface Measurement {
@@ -18,14 +15,9 @@ export function measureBetween(start: Vector3, end: Vector3): Measurement {
   };
 }
 
-/** Snaps against the element under the pointer alone. Null over the background. */
-export async function findSnappedPoint(
-  scene: ModelScene,
-  pointer: ScreenPoint,
-): Promise<SnappedPoint | null> {
-  const frame = scene.getFrame();
-  const pick = scene.pickElement(pointer);
-  const geometry = pick && (await scene.getModel(pick.modelId)?.readElementGeometry(pick.entityId));
-  if (!pick || !geometry) return null;
-  return snapPoint(frame, listSnapTargets(geometry, frame.clippingPlanes), pointer, pick.point);
+/** Under the higher point, at the level of the lower. Null for a level or a plumb line. */
+export function findRightAngleCorner(start: Vector3, end: Vector3): Vector3 | null {
+  const { horizontal, vertical } = measureBetween(start, end);
+  const [lower, higher] = start.z < end.z ? [start, end] : [end, start];
+  return Math.min(horizontal, vertical) < 0.001 ? null : higher.clone().setZ(lower.z);
 }

@@ -57,3 +57,14 @@ export function findLabelAnchor(triangles: readonly Triangle[]): LabelAnchor | n
   });
   return candidates.sort((a, b) => b.width * b.depth - a.width * a.depth)[0] ?? null;
 }
+
+/** A closed room covers its plan twice: once with its floor, and once with its ceiling. */
+export function measureFloorArea(triangles: readonly Triangle[]): number {
+  const normal = new Vector3();
+  return (
+    triangles.reduce(
+      (sum, triangle) => sum + triangle.getArea() * Math.abs(triangle.getNormal(normal).z),
+      0,
+    ) / 2
+  );
+}

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/common/IconButton';
+import { saveScenePicture } from '../../components/viewport/savePicture';
+import { VIEWER_TEXT } from '../../constants/text/viewerText';
+import { useServices } from '../../services/servicesContext';
+import { getExportPath } from '../../services/storagePaths';
+import { useModelFile } from '../../store/libraryStore';
+import { showNotice } from '../../utils/showNotice';
+import { resetView } from './viewerCommands';
+import { useViewer } from './viewerContext';
+
+/** The actions in the 3D screen's header. */
+export function ViewerActions(): ReactElement {
+  const viewer = useViewer();
+  const { files, sharing } = useServices();
+  const modelName = useModelFile(viewer.modelId)?.name ?? VIEWER_TEXT.title;
+
+  const sharePicture = useMutation({
+    mutationFn: async () => {
+      const path = getExportPath(`${modelName.replace(/\.\w+$/, '')}.png`);
+      await saveScenePicture(files, viewer.scene, path);
+      const outcome = await sharing.shareFile(path, 'image/png');
+      if (outcome === 'unavailable') showNotice('warn', VIEWER_TEXT.sharingUnavailable);
+    },
+  });
+
+  return (
+    <>
+      <IconButton
+        icon="home-outline"
+        label={VIEWER_TEXT.resetView}
+        onPress={() => resetView(viewer)}
+      />
+      <IconButton
+        icon="camera-outline"
+        label={VIEWER_TEXT.sharePicture}
+        isDisabled={sharePicture.isPending}
+        onPress={() => sharePicture.mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useViewportStyles } from '../../components/viewport/viewportStyles';
+import type { ToolName } from '../../store/viewer/viewerStore';
+import { useLayout } from '../../theme/useLayout';
+import { ColorPanel } from './color/ColorPanel';
+import { EffectChips } from './EffectChips';
+import { LayersPanel } from './layers/LayersPanel';
+import { MeasureOverlay } from './measure/MeasureOverlay';
+import { MeasurePanel } from './measure/MeasurePanel';
+import { PlanPanel } from './plan/PlanPanel';
+import { RoomLabels } from './plan/RoomLabels';
+import { SectionHandles } from './section/SectionHandles';
+import { SectionPanel } from './section/SectionPanel';
+import { SelectionSheet } from './selection/SelectionSheet';
+import { SelectionSidePanel } from './selection/SelectionSidePanel';
+import { ToolBar } from './ToolBar';
+import { useViewerState } from './viewerContext';
+import { useViewerStyles } from './viewerStyles';
+import { ViewsPanel } from './views/ViewsPanel';
+
+const TOOL_PANELS: Record<ToolName, ComponentType> = {
+  views: ViewsPanel,
+  layers: LayersPanel,
+  plan: PlanPanel,
+  section: SectionPanel,
+  measure: MeasurePanel,
+  color: ColorPanel,
+};
+
+/** Everything that floats over the model. Memoized, since a dragged section renders its parent. */
+export const ViewerControls = memo(function ViewerControls({
+  hasEffectChips,
+}: {
+  hasEffectChips: boolean;
+}): ReactElement {
+  const styles = useViewerStyles();
+  const { floating } = useViewportStyles();
+  const { isWide } = useLayout();
+  const activeTool = useViewerState((state) => state.activeTool);
+  const plan = useViewerState((state) => state.plan);
+  const selection = useViewerState((state) => state.selection);
+  const ActivePanel = activeTool && TOOL_PANELS[activeTool];
+  const SelectionView = isWide ? SelectionSidePanel : SelectionSheet;
+
+  return (
+    <>
+      {plan && <RoomLabels plan={plan} />}
+      {activeTool === 'section' && <SectionHandles />}
+      {activeTool === 'measure' && <MeasureOverlay />}
+      <View style={styles.controls}>
+        <View style={styles.chips}>{hasEffectChips && <EffectChips />}</View>
+        <View
+          style={[
+            floating,
+            styles.dock,
+            isWide && styles.wideDock,
+            !isWide && !!selection?.entityId && styles.hidden,
+          ]}
+        >
+          {ActivePanel && <ActivePanel />}
+          <ToolBar />
+        </View>
+      </View>
+      {selection?.entityId ? (
+        <SelectionView modelId={selection.modelId} entityId={selection.entityId} />
+      ) : null}
+    </>
+  );
+});

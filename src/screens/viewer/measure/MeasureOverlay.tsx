@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Vector3 } from 'three';
+import { useCameraState } from '../../../components/viewport/useViewCamera';
+import { useViewportStyles } from '../../../components/viewport/viewportStyles';
+import { VIEWER_TEXT } from '../../../constants/text/viewerText';
+import { projectPoint, type ScreenPoint } from '../../../viewer/camera/cameraState';
+import { findRightAngleCorner, measureBetween } from '../../../viewer/measure/measurement';
+import { DragHandle } from '../DragHandle';
+import { useViewer, useViewerState } from '../viewerContext';
+import { Magnifier } from './Magnifier';
+import { dragMeasurePoint } from './measureCommands';
+import { MeasureLine, MeasureMarker, MeasureTag } from './MeasureMarks';
+import { useLengthFormat } from './useLengthFormat';
+import { useMeasurePoints } from './useMeasurePoints';
+
+const TEXT = VIEWER_TEXT.measure;
+/** The tag of a shorter line sits above it, clear of its markers. */
+const MIN_TAGGED_LINE_PIXELS = 120;
+const TAG_OFFSET = 24;
+
+interface DimensionProps {
+  start: Vector3;
+  end: Vector3;
+  project: (point: Vector3) => ScreenPoint | null;
+}
+
+function findTagPosition(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
+  const isShort = Math.hypot(b.x - a.x, b.y - a.y) < MIN_TAGGED_LINE_PIXELS;
+  return { x: (a.x + b.x) / 2, y: isShort ? Math.min(a.y, b.y) - TAG_OFFSET : (a.y + b.y) / 2 };
+}
+
+function Dimension({ start, end, project }: DimensionProps): ReactElement {
+  const formatLength = useLengthFormat();
+  const isMagnifying = useViewerState((state) => state.measureProbe?.isPressed);
+  const [a, b] = [project(start), project(end)];
+  const corner = findRightAngleCorner(start, end);
+  return (
+    <>
+      {corner && <MeasureLine start={a} end={project(corner)} isPart />}
+      {corner && <MeasureLine start={b} end={project(corner)} isPart />}
+      <MeasureLine start={a} end={b} />
+      {a && b && !isMagnifying && (
+        <MeasureTag
+          position={findTagPosition(a, b)}
+          text={formatLength(measureBetween(start, end).distance)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MeasureOverlay(): ReactElement {
+  const { passiveOverlay } = useViewportStyles();
+  const viewer = useViewer();
+  const camera = useCameraState(viewer.scene.camera);
+  const committedPoints = useViewerState((state) => state.measurePoints);
+  const probe = useViewerState((state) => state.measureProbe);
+  const points = useMeasurePoints();
+  const project = (point: Vector3): ScreenPoint | null => projectPoint(camera, viewer.size, point);
+
+  return (
+    <>
+      <View style={passiveOverlay}>
+        {points.length === 2 && (
+          <Dimension start={points[0].point} end={points[1].point} project={project} />
+        )}
+        {points.map(({ kind, point }, index) => (
+          <MeasureMarker key={index} kind={kind} position={project(point)} />
+        ))}
+        {probe?.isPressed && (
+          <Magnifier
+            pointer={probe.pointer}
+            snapKind={probe.snap?.kind}
+            snapPosition={probe.snap && project(probe.snap.point)}
+          />
+        )}
+      </View>
+      {committedPoints.map(({ kind, point }, index) => {
+        const position = project(point);
+        return (
+          position && (
+            <DragHandle
+              key={index}
+              label={TEXT.formatPoint(index, TEXT.snaps[kind])}
+              position={position}
+              onDrag={(drag) => dragMeasurePoint(viewer, index, drag.position, drag.phase)}
+            />
+          )
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { VIEWER_TEXT } from '../../../constants/text/viewerText';
+import { useModelFile } from '../../../store/libraryStore';
+import { SPACING } from '../../../theme/metrics';
+import { ElementDetailView } from '../../element-detail/ElementDetailView';
+import { clearSelection } from '../viewerCommands';
+import { useViewer } from '../viewerContext';
+import { DOCK_WIDTH, SIDE_PANEL_WIDTH } from '../viewerLayout';
+import { SelectionActions, type SelectedEntity } from './SelectionActions';
+import { useSelectionStyles } from './selectionStyles';
+
+const TEXT = VIEWER_TEXT.selection;
+
+/** It lies over the view and does not resize it, so the model stays still for a double click. */
+export function SelectionSidePanel(entity: SelectedEntity): ReactElement {
+  const styles = useSelectionStyles();
+  const viewer = useViewer();
+  const modelName = useModelFile(entity.modelId)?.name;
+  const width = Math.min(SIDE_PANEL_WIDTH, viewer.size.width - DOCK_WIDTH - 2 * SPACING.sm);
+  return (
+    <View role="region" aria-label={TEXT.label} style={[styles.sidePanel, { width }]}>
+      <View style={[styles.actions, styles.ruled]}>
+        <SelectionActions {...entity} />
+        <IconButton icon="close" label={TEXT.clear} onPress={() => clearSelection(viewer)} />
+      </View>
+      {viewer.modelIds.length > 1 && (
+        <AppText variant="captionLabel" color="primary" numberOfLines={1} style={styles.modelName}>
+          {modelName}
+        </AppText>
+      )}
+      <ElementDetailView {...entity} />
+    </View>
+  );
+}
