@@ -10,7 +10,8 @@ import { ViewerActions } from './ViewerActions';
 import { ViewerContext } from './viewerContext';
 import { ViewerControls } from './ViewerControls';
 
-function ModelViewer({ modelId }: { modelId: string }): ReactElement {
+export function ViewerScreen(): ReactElement {
+  const modelId = useModelId();
   const { store, viewport, viewer } = useViewerScreen(modelId);
   const appearance = useViewerAppearance(store, viewport.modelIds);
   const input = useViewerInput(store, viewer);
@@ -27,9 +28,4 @@ function ModelViewer({ modelId }: { modelId: string }): ReactElement {
       </ScreenFrame>
     </ViewerContext>
   );
-}
-
-export function ViewerScreen(): ReactElement {
-  const modelId = useModelId();
-  return <ModelViewer key={modelId} modelId={modelId} />;
 }
