@@ -45,7 +45,7 @@ function addAdvancedFace(
       isSameSense: face.getBoolean('SameSense') ?? true,
       hasNaturalOutline,
     };
-    addTrimmedFace(mesh, readSurface(surface, context), boundary, context.chordTolerance);
+    addTrimmedFace(mesh, surface, boundary, context.chordTolerance);
   } else if (loops.length > 0) {
     addPolygon(
       mesh,

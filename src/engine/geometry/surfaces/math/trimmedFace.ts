@@ -1,9 +1,11 @@
-import { interpolate, unwrapNear } from '../../curves/math/numeric';
+import { getRange, interpolate, unwrapNear } from '../../curves/math/numeric';
+import { isBounded } from '../../curves/math/parametricCurve';
+import { getDistance } from '../../curves/math/vector';
 import type { Mesh } from '../../forms/mesh';
 import type { Vector3 } from '../../forms/vector';
 import { MIN_LOOP_VERTICES } from '../../profiles/math/rings';
 import { isWinding, projectLoop, type ProjectedLoop } from './loopProjection';
-import { getPeriod, type ParametricSurface } from './parametricSurface';
+import { getPeriod, getSurfacePoint, type ParametricSurface } from './parametricSurface';
 import { cutAlongSeam } from './seamCut';
 import { createNaturalLoop, shiftVertex } from './surfaceLoops';
 import {
@@ -12,6 +14,9 @@ import {
   getParameterRange,
   type SurfaceVertex,
 } from './surfacePatch';
+
+/** A boundary point this far from its surface, as a fraction of the loop's size, is corrupt. */
+const MAX_RELATIVE_DEVIATION = 0.1;
 
 /** A loop through a pole cannot go round the surface, so if it seems to, its sense flag is wrong. */
 function projectBoundary(
@@ -40,6 +45,16 @@ function alignHole(
   }, hole);
 }
 
+/** A finite patch has an outline of its own, which replaces a loop that does not lie on it. */
+function isOffPatch(surface: ParametricSurface, { vertices }: ProjectedLoop): boolean {
+  if (surface.axes.some((axis) => axis.isPeriodic || !isBounded(axis))) return false;
+  const [, size] = getRange(vertices.map((vertex) => getDistance(vertex.point, vertices[0].point)));
+  return vertices.some(
+    ({ point, parameters }) =>
+      getDistance(point, getSurfacePoint(surface, ...parameters)) > size * MAX_RELATIVE_DEVIATION,
+  );
+}
+
 export interface FaceBoundary {
   /** Closed loops of points on the surface, in any order, without a repeated first point. */
   loops: Vector3[][];
@@ -60,6 +75,10 @@ export function addTrimmedFace(
   const projectedLoops = boundary.loops
     .map((points) => projectBoundary(surface, points, faceSide, chordError))
     .filter((loop) => loop.vertices.length >= MIN_LOOP_VERTICES);
+  if (projectedLoops.length === 1 && isOffPatch(surface, projectedLoops[0])) {
+    addSurfacePatch(mesh, surface, [createNaturalLoop(surface)]);
+    return;
+  }
   const rims = projectedLoops.filter(isWinding);
   const loops = projectedLoops.filter((loop) => !isWinding(loop)).map((loop) => loop.vertices);
   loops.sort((a, b) => Math.abs(getParameterArea(b)) - Math.abs(getParameterArea(a)));
