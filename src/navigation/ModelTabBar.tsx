@@ -30,21 +30,27 @@ export function ModelTabBar({ state, navigation, insets }: BottomTabBarProps): R
     ? [styles.rail, { paddingTop: insets.top + SPACING.xs }]
     : [styles.bar, { paddingRight: insets.right }];
   return (
-    <View
-      role="tablist"
-      aria-label={NAVIGATION_TEXT.tabsLabel}
-      style={[styles.tabs, shapeStyle, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}
-    >
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          name={route.name as TabName}
-          index={index}
-          isSelected={state.index === index}
-          isInRail={isWide}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
+    <View role="navigation" style={isWide && styles.railLandmark}>
+      <View
+        role="tablist"
+        aria-label={NAVIGATION_TEXT.tabsLabel}
+        style={[
+          styles.tabs,
+          shapeStyle,
+          { paddingLeft: insets.left, paddingBottom: insets.bottom },
+        ]}
+      >
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as TabName}
+            index={index}
+            isSelected={state.index === index}
+            isInRail={isWide}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -95,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 2,
     borderRadius: RADIUS.lg,
   },
+  railLandmark: { flexDirection: 'row' },
   railTab: { width: 80, height: 72, flexShrink: 1, marginHorizontal: SPACING.xs },
   indicator: {
     width: 56,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FaultKind } from '../database/audit/auditResult';
 import type { EntitySet } from '../database/entity-set/entitySet';
 
 interface ModelParams {
@@ -25,7 +26,7 @@ export type RootStackParams = {
   Query: ModelParams;
   Quantities: ModelParams;
   Audit: ModelParams;
-  AuditFaults: ModelParams & { check: string };
+  AuditFaults: ModelParams & { check: FaultKind };
   Export: ModelParams & { title?: string; entitySet?: EntitySet };
   Compare: { modelAId?: string };
   Comparison: { comparisonId: string };

@@ -24,7 +24,7 @@ const CLASS_ICONS: readonly [RegExp, IconName][] = [
   [/^IfcStair/, 'stairs'],
   [/^IfcRamp/, 'slope-uphill'],
   [/^Ifc(Column|Pile)/, 'pillar'],
-  [/^Ifc(Beam|Member)/, 'minus-thick'],
+  [/^Ifc(Beam|Member)/, 'cursor-text'],
   [/^IfcFooting/, 'align-vertical-bottom'],
   [/Reinforc|Tendon/, 'grid'],
   [/Fastener|Accessory/, 'screw-machine-flat-top'],

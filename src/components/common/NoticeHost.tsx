@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -35,11 +35,14 @@ function Notice({
   text1,
   text2,
   isVisible,
+  hide,
 }: ToastConfigParams<unknown> & { tone: Tone }): ReactElement {
   const { colors } = useTheme();
   const { fill, onFill, icon } = TONES[tone];
   return (
-    <View
+    <Pressable
+      onPress={() => hide()}
+      tabIndex={-1}
       role="status"
       aria-hidden={!isVisible}
       style={[styles.notice, { backgroundColor: colors[fill] }]}
@@ -55,7 +58,7 @@ function Notice({
           </AppText>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { foldCase } from '../../engine/model/foldCase';
+import { createTextCondition } from '../entities/entitiesDao';
 import type { SqlDatabase } from '../sqlDatabase';
 import type { EntitySet } from './entitySet';
 
@@ -12,6 +12,7 @@ export interface EntityGroup {
 export interface EntityRow {
   id: number;
   className: string;
+  guid: string | null;
   name: string | null;
   longName: string | null;
   typeName: string | null;
@@ -57,7 +58,7 @@ export function listEntityRows(
   ids: number[],
 ): Promise<EntityRow[]> {
   return cache.getAllAsync<EntityRow>(
-    `SELECT e.id, e.class_name AS className, e.name, e.long_name AS longName,
+    `SELECT e.id, e.class_name AS className, e.guid, e.name, e.long_name AS longName,
        e.type_name AS typeName, storey.name AS storeyName, e.child_count AS childCount
      FROM json_each(?) item
      CROSS JOIN entities e ON e.model_id = ? AND e.id = item.value
@@ -73,14 +74,15 @@ export function filterEntitySet(
   searchText: string,
   groupClass: string | null,
 ): EntitySet {
-  const searchTerm = foldCase(searchText.trim());
+  const searchTerm = searchText.trim();
   if (searchTerm === '' && groupClass === null) return entitySet;
   const { modelId, idQuery, params } = entitySet;
+  const textCondition = searchTerm ? createTextCondition(searchTerm) : { sql: 'TRUE', params: [] };
   return {
     modelId,
     idQuery: `SELECT id FROM entities
       WHERE id IN (${idQuery}) AND model_id = ?
-        AND instr(search_text, ?) > 0 AND group_class = coalesce(?, group_class)`,
-    params: [...params, modelId, searchTerm, groupClass],
+        AND ${textCondition.sql} AND group_class = coalesce(?, group_class)`,
+    params: [...params, modelId, ...textCondition.params, groupClass],
   };
 }

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { ELEMENT_DETAIL_TEXT as TEXT } from '../../constants/text/elementDetailText';
 import { createPartSet } from '../../database/element-detail/elementDetailDao';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { layoutStyles } from '../../theme/layoutStyles';
 import { showErrorNotice, showNotice } from '../../utils/showNotice';
 import type { DetailLine, DetailLink } from './detailSection';
 import { useElementDetailStyles } from './elementDetailStyles';
@@ -15,6 +16,7 @@ import { useElementDetailStyles } from './elementDetailStyles';
 interface DetailLineRowProps {
   modelId: string;
   line: DetailLine;
+  hasColumns: boolean;
 }
 
 async function copyValue({ label, value }: DetailLine): Promise<void> {
@@ -26,6 +28,7 @@ async function copyValue({ label, value }: DetailLine): Promise<void> {
 export const DetailLineRow = memo(function DetailLineRow({
   modelId,
   line,
+  hasColumns,
 }: DetailLineRowProps): ReactElement {
   const styles = useElementDetailStyles();
   const navigation = useRootNavigation();
@@ -53,18 +56,22 @@ export const DetailLineRow = memo(function DetailLineRow({
       style={styles.line}
     >
       <View style={styles.lineText}>
-        <AppText variant="caption" color="textSecondary" style={styles.lineLabel}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={hasColumns ? styles.labelColumn : styles.lineLabel}
+        >
           {label}
         </AppText>
         <AppText
           variant={link ? 'label' : 'row'}
           color={link ? 'primary' : 'text'}
-          style={styles.lineValue}
+          style={hasColumns ? layoutStyles.fill : styles.lineValue}
         >
           {value}
         </AppText>
+        {isFromType && <Badge label={TEXT.fromType} />}
       </View>
-      {isFromType && <Badge label={TEXT.type} />}
       {link ? (
         <Icon name="chevron-right" size={20} />
       ) : (

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
 import { ELEMENT_DETAIL_TEXT } from '../../constants/text/elementDetailText';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { useLayout } from '../../theme/useLayout';
 import { DetailLineRow } from './DetailLineRow';
 import type { DetailLine, DetailSection } from './detailSection';
 import { useElementDetailStyles } from './elementDetailStyles';
@@ -17,6 +18,7 @@ interface DetailSectionsProps {
 
 export function DetailSections({ modelId, sections, header }: DetailSectionsProps): ReactElement {
   const styles = useElementDetailStyles();
+  const { hasThreePanes } = useLayout();
   return (
     <SectionList<DetailLine, DetailSection>
       role="region"
@@ -29,7 +31,9 @@ export function DetailSections({ modelId, sections, header }: DetailSectionsProp
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState icon="text-search" message={ELEMENT_DETAIL_TEXT.noMatches} />}
-      renderItem={({ item }) => <DetailLineRow modelId={modelId} line={item} />}
+      renderItem={({ item }) => (
+        <DetailLineRow modelId={modelId} line={item} hasColumns={hasThreePanes} />
+      )}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <Icon name={section.icon} size={20} />

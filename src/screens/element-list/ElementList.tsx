@@ -8,6 +8,7 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useLayout } from '../../theme/useLayout';
 import { ElementDetailView } from '../element-detail/ElementDetailView';
 import { useElementOrder } from './elementListQueries';
+import type { RowSubtitleKind } from './formatRowSubtitle';
 import { GroupedElements } from './GroupedElements';
 
 interface ElementListProps {
@@ -15,7 +16,7 @@ interface ElementListProps {
   emptyMessage?: string;
   /** Stays above the rows, in the loading, empty and error states too. */
   header?: ReactNode;
-  hasStoreyNames?: boolean;
+  subtitleKind?: RowSubtitleKind;
   /** Whether an element opens beside the list. By default it does in the wide layout. */
   hasDetailPane?: boolean;
 }
@@ -24,7 +25,7 @@ export function ElementList({
   entitySet,
   emptyMessage = ELEMENT_LIST_TEXT.empty,
   header,
-  hasStoreyNames = true,
+  subtitleKind = 'storeyAndType',
   hasDetailPane,
 }: ElementListProps): ReactElement {
   const { modelId } = entitySet;
@@ -60,7 +61,7 @@ export function ElementList({
                 <GroupedElements
                   key={order.key}
                   order={order}
-                  hasStoreyNames={hasStoreyNames}
+                  subtitleKind={subtitleKind}
                   selectedId={selectedId}
                   onSelect={openElement}
                 />

@@ -1,36 +1,25 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../components/common/ListRow';
-import type { EntityRow } from '../../database/entity-set/entitySetDao';
 import { formatEntityName } from '../../utils/formatEntityName';
 import { useElementRow, type ElementOrder } from './elementListQueries';
 import { useElementListStyles } from './elementListStyles';
+import { formatRowSubtitle, type RowSubtitleKind } from './formatRowSubtitle';
 
 interface ElementRowProps {
   order: ElementOrder;
   elementIndex: number;
   height: number;
-  hasStoreyName: boolean;
+  subtitleKind: RowSubtitleKind;
   isSelected: boolean;
   onSelect: (entityId: number) => void;
-}
-
-function describeRow(
-  { name, typeName, className, storeyName }: EntityRow,
-  hasStoreyName: boolean,
-): string {
-  // Revit repeats the type's name in the element's name.
-  const isTypeNameInformative = typeName && !name?.includes(typeName);
-  return [hasStoreyName && storeyName, isTypeNameInformative ? typeName : className]
-    .filter(Boolean)
-    .join(' · ');
 }
 
 export const ElementRow = memo(function ElementRow({
   order,
   elementIndex,
   height,
-  hasStoreyName,
+  subtitleKind,
   isSelected,
   onSelect,
 }: ElementRowProps): ReactElement {
@@ -47,7 +36,7 @@ export const ElementRow = memo(function ElementRow({
   return (
     <ListRow
       title={formatEntityName(row)}
-      subtitle={describeRow(row, hasStoreyName)}
+      subtitle={formatRowSubtitle(row, subtitleKind)}
       isSelected={isSelected}
       onPress={() => onSelect(row.id)}
       maxSubtitleLineCount={1}

@@ -41,7 +41,7 @@ export function FilteredElementList({
         entitySet={filteredSet}
         header={!isSetEmpty && <ListFilterBar filter={filter} />}
         emptyMessage={isSetEmpty ? ELEMENT_LIST_TEXT.empty : ELEMENT_LIST_TEXT.noMatches}
-        hasStoreyNames={storeyId === undefined}
+        subtitleKind={storeyId === undefined ? 'storeyAndType' : 'type'}
         hasDetailPane={isSetEmpty ? false : hasDetailPane}
       />
     </Frame>

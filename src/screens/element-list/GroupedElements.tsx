@@ -8,11 +8,12 @@ import { useToggledSet } from '../../utils/useToggledSet';
 import type { ElementOrder } from './elementListQueries';
 import { BASE_ITEM_HEIGHTS } from './elementListStyles';
 import { ElementRow } from './ElementRow';
+import type { RowSubtitleKind } from './formatRowSubtitle';
 import { ListLayout, type ListItem } from './listLayout';
 
 interface GroupedElementsProps {
   order: ElementOrder;
-  hasStoreyNames: boolean;
+  subtitleKind: RowSubtitleKind;
   selectedId: number | null;
   onSelect: (entityId: number) => void;
 }
@@ -23,7 +24,7 @@ interface GroupedElementsProps {
  */
 export function GroupedElements({
   order,
-  hasStoreyNames,
+  subtitleKind,
   selectedId,
   onSelect,
 }: GroupedElementsProps): ReactElement {
@@ -66,7 +67,7 @@ export function GroupedElements({
         order={order}
         elementIndex={elementIndex}
         height={rowHeight}
-        hasStoreyName={hasStoreyNames}
+        subtitleKind={subtitleKind}
         isSelected={order.ids[elementIndex] === selectedId}
         onSelect={onSelect}
       />

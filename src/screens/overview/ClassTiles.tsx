@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CountTiles } from '../../components/common/CountTiles';
+import { COUNTED_CLASSES } from '../../constants/countedClasses';
 import { createClassSet } from '../../database/overview/overviewDao';
 import { countRecords, listClassCounts } from '../../engine/model/modelSummary';
 import { getPluralClassLabel } from '../../utils/classLabels';
 import type { OverviewPartProps } from './overviewPartProps';
 
-const TILE_CLASSES = ['IfcWall', 'IfcDoor', 'IfcWindow', 'IfcSlab', 'IfcSpace'];
-
 export function ClassTiles({ modelId, summary: { classCounts } }: OverviewPartProps): ReactElement {
   const navigation = useNavigation();
-  const tiles = TILE_CLASSES.map((className) => {
+  const tiles = COUNTED_CLASSES.map((className) => {
     const label = getPluralClassLabel(className);
     const subtypeNames = listClassCounts(classCounts, className).map(({ name }) => name);
     const entitySet = createClassSet(modelId, subtypeNames);

@@ -14,14 +14,11 @@ import type { OverviewPartProps } from './overviewPartProps';
 export function ProjectCard({ modelId, summary }: OverviewPartProps): ReactElement {
   const { project, header, schema, lengthUnit, classCounts } = summary;
   const modelFile = useModelFile(modelId);
-  const [title = TEXT.unnamedProject, subtitle] = listDistinctTexts([
-    project?.name,
-    project?.longName,
-  ]);
+  const projectName = listDistinctTexts([project?.name, project?.longName]).join(' · ');
   const author = listDistinctTexts([header.author, header.organization]).join(', ');
   const storeyCount = countRecords(classCounts, 'IfcBuildingStorey');
   return (
-    <Card title={title} subtitle={subtitle}>
+    <Card title={projectName || TEXT.unnamedProject} subtitle={project?.description}>
       <LabelValue
         label={TEXT.schema}
         value={schema === 'OTHER' ? TEXT.otherSchema(header.schemaIdentifier) : schema}

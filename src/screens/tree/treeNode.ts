@@ -10,7 +10,7 @@ export interface TreeNode {
   key: string;
   title: string;
   subtitle?: string;
-  icon: IconName;
+  icon?: IconName;
   elementCount?: number;
   storey?: { id: number; elevation: number | null };
   /** What a tap opens. A tap on a node without a target expands or collapses it. */

@@ -37,8 +37,6 @@ function createEntityNode(source: TreeSource, entity: EntityRow | SpatialNode): 
   return {
     key: String(entity.id),
     title: formatEntityName(entity),
-    subtitle: getClassLabel(entity.className),
-    icon: getClassIcon(entity.className),
     target: { route: 'ElementDetail', params: { modelId: source.modelId, entityId: entity.id } },
     loadChildren: entity.childCount > 0 ? () => loadChildNodes(source, entity.id) : undefined,
   };
@@ -47,7 +45,11 @@ function createEntityNode(source: TreeSource, entity: EntityRow | SpatialNode): 
 /** A storey, or the lowest part of a facility, opens as the list of all its elements. */
 async function loadSpatialNode(source: TreeSource, spatialNode: SpatialNode): Promise<TreeNode> {
   const { id, className, elevation, spatialChildCount } = spatialNode;
-  const node = createEntityNode(source, spatialNode);
+  const node = {
+    ...createEntityNode(source, spatialNode),
+    subtitle: getClassLabel(className),
+    icon: getClassIcon(className),
+  };
   const isStorey = className === 'IfcBuildingStorey';
   if (!isStorey && (spatialChildCount > 0 || className === 'IfcProject')) {
     return { ...node, isInitiallyExpanded: true };
