@@ -34,15 +34,15 @@ function writeModule(name: string, content: object): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const [engineScript, rangeWorkerScript, hostPageScript] = await Promise.all([
+  const [engineScript, fileWorkerScript, hostPageScript] = await Promise.all([
     bundleScript('src/engine/worker/workerMain.ts'),
-    bundleScript('src/services/desktop/rangeWorkerMain.ts'),
+    bundleScript('src/services/desktop/fileWorkerMain.ts'),
     bundleScript('src/services/phone/engine/hostPageMain.ts'),
   ]);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const cacheVersion = computeCacheVersion(engineScript);
   await writeModule('engine', { script: engineScript, cacheVersion });
-  await writeModule('rangeWorker', { script: rangeWorkerScript });
+  await writeModule('fileWorker', { script: fileWorkerScript });
   await writeModule('hostPage', { script: hostPageScript });
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 export interface ImportProgress {
-  phase: 'waiting' | 'copying' | 'unpacking' | 'converting' | 'parsing';
+  phase: 'waiting' | 'copying' | 'unpacking' | 'parsing';
   /** The completed share of the current phase, between 0 and 1. */
   fraction: number;
 }

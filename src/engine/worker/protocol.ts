@@ -9,11 +9,24 @@ export interface SerializedError {
   detail: string | null;
 }
 
+/** A range of a file that a job has just written. */
+export interface FileAppend {
+  path: string;
+  offset: number;
+  length: number;
+}
+
 export type WorkerRequest<Bytes> =
   | { type: 'read'; path: string; offset: number; length: number }
   /** Offset 0 creates or truncates the file. Any other offset is the file's current end. */
-  | { type: 'write'; path: string; offset: number; payload: Bytes }
-  | { type: 'appended'; path: string; offset: number; length: number }
+  | {
+      type: 'write';
+      path: string;
+      offset: number;
+      payload: Bytes;
+      /** Set on the last of the writes into which one append is split. */
+      completedAppend: FileAppend | null;
+    }
   | { type: 'sendRows'; tableName: string; payload: string }
   | { type: 'requestRows'; sourceName: string };
 

@@ -38,14 +38,15 @@ export function createRemoteJobContext(
   async function appendPieces(path: string, bytes: Uint8Array): Promise<void> {
     const offset = fileSizesByPath.get(path) ?? 0;
     fileSizesByPath.set(path, offset + bytes.length);
-    let start = 0;
-    do {
+    const pieceCount = Math.max(1, Math.ceil(bytes.length / MAX_TRANSFER_BYTES));
+    for (let index = 0; index < pieceCount; index++) {
+      const start = index * MAX_TRANSFER_BYTES;
       // A copy, because `bytes` can be a view of a buffer that the job still uses.
       const payload = bytes.slice(start, start + MAX_TRANSFER_BYTES);
-      await sendRequest({ type: 'write', path, offset: offset + start, payload });
-      start += MAX_TRANSFER_BYTES;
-    } while (start < bytes.length);
-    await sendRequest({ type: 'appended', path, offset, length: bytes.length });
+      const isLast = index === pieceCount - 1;
+      const completedAppend = isLast ? { path, offset, length: bytes.length } : null;
+      await sendRequest({ type: 'write', path, offset: offset + start, payload, completedAppend });
+    }
   }
 
   return {

@@ -1,5 +1,5 @@
 import type { ExternalFile, FileSharing, IncomingFiles } from '../fileExchange';
-import { getFile } from './opfsHandles';
+import { getFile } from './fileWorker';
 
 /** The URL refers to the file on disk, so keeping it holds none of its bytes in memory. */
 function toExternalFile(file: File): ExternalFile {

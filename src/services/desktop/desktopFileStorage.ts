@@ -1,7 +1,7 @@
 import { decodeBase64, encodeBase64 } from '../base64';
 import type { FileStorage } from '../fileStorage';
-import { allowMissing, getDirectoryHandle, getFile, getFileHandle, splitPath } from './opfsHandles';
-import { readRange, writeRange } from './opfsRanges';
+import { fileWorker, getFile } from './fileWorker';
+import { allowMissing, getDirectoryHandle, getFileHandle } from './opfsHandles';
 
 async function listHandles(path: string): Promise<FileSystemHandle[]> {
   const directory = await allowMissing(getDirectoryHandle(path));
@@ -13,13 +13,15 @@ async function measureDirectory(path: string): Promise<number> {
   for (const { kind, name } of await listHandles(path)) {
     const childPath = `${path}/${name}`;
     if (kind === 'directory') sizeBytes += await measureDirectory(childPath);
-    else sizeBytes += (await allowMissing(getFile(childPath)))?.size ?? 0;
+    else sizeBytes += (await fileWorker.findFile(childPath))?.size ?? 0;
   }
   return sizeBytes;
 }
 
 export const desktopFileStorage: FileStorage = {
-  readRange,
+  readRange: fileWorker.readRange,
+  moveFile: fileWorker.moveFile,
+  removePath: fileWorker.removePath,
   measureDirectory,
 
   async copyIn(source, path) {
@@ -27,6 +29,7 @@ export const desktopFileStorage: FileStorage = {
     const response = await fetch(source.uri);
     if (!response.ok) throw new Error(`Reading ${source.uri} gave status ${response.status}.`);
     const content = await response.blob();
+    await fileWorker.removePath(path);
     const writable = await (await getFileHandle(path, { create: true })).createWritable();
     await writable.write(content);
     await writable.close();
@@ -36,23 +39,11 @@ export const desktopFileStorage: FileStorage = {
     return encodeBase64(new Uint8Array(await (await getFile(path)).arrayBuffer()));
   },
 
-  writeBase64: (path, base64) => writeRange(path, 0, decodeBase64(base64)),
+  writeBase64: (path, base64) => fileWorker.writeRange(path, 0, decodeBase64(base64)),
 
   async getInfo(path) {
-    const file = await allowMissing(getFile(path));
+    const file = await fileWorker.findFile(path);
     return file && { sizeBytes: file.size, modifiedAt: file.lastModified };
-  },
-
-  async moveFile(sourcePath, targetPath) {
-    const { directoryPath, name } = splitPath(targetPath);
-    const directory = await getDirectoryHandle(directoryPath, { create: true });
-    await (await getFileHandle(sourcePath)).move(directory, name);
-  },
-
-  async removePath(path) {
-    const { directoryPath, name } = splitPath(path);
-    const directory = await allowMissing(getDirectoryHandle(directoryPath));
-    if (directory) await allowMissing(directory.removeEntry(name, { recursive: true }));
   },
 
   async listDirectory(path) {

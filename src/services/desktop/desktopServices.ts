@@ -8,8 +8,8 @@ import { FILE_EXTENSIONS } from '../fileExchange';
 import { openSqliteDatabases } from '../sqliteDatabases';
 import { desktopIncomingFiles, desktopSharing } from './desktopFileExchange';
 import { desktopFileStorage } from './desktopFileStorage';
+import { fileWorker } from './fileWorker';
 import { listenForShortcuts } from './keyboardShortcuts';
-import { readRange, writeRange } from './opfsRanges';
 import { acquireWindowLock } from './windowLock';
 
 /** `onBlocked` is called when another window holds the storage, which this one then waits for. */
@@ -22,8 +22,8 @@ export async function openDesktopServices(onBlocked: () => void): Promise<Platfo
   const scriptUrl = createScriptUrl(engineBundle.script);
   const engine = createEngineHost<Uint8Array>({
     startWorker: (listener) => startBrowserWorker(scriptUrl, listener),
-    readRange,
-    writeRange,
+    readRange: fileWorker.readRange,
+    writeRange: fileWorker.writeRange,
     getFreeBytes: desktopFileStorage.getFreeBytes,
   });
   return {

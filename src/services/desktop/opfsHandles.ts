@@ -25,10 +25,6 @@ export async function getFileHandle(
   return directory.getFileHandle(name, options);
 }
 
-export async function getFile(path: string): Promise<File> {
-  return (await getFileHandle(path)).getFile();
-}
-
 /** Resolves to null when `operation` fails because its file or directory does not exist. */
 export async function allowMissing<Result>(operation: Promise<Result>): Promise<Result | null> {
   try {

@@ -1,11 +1,5 @@
 import type { JobInput, JobName, JobResult } from '../../engine/worker/jobs';
-
-/** A range of a file that a job has just written. */
-export interface FileAppend {
-  path: string;
-  offset: number;
-  length: number;
-}
+import type { FileAppend } from '../../engine/worker/protocol';
 
 /** The job waits for each promise that a callback returns, and fails if that promise rejects. */
 export interface JobOptions {

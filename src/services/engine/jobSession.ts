@@ -70,12 +70,8 @@ export class JobSession<Bytes> {
       }
       case 'write':
         await platform.writeRange(request.path, request.offset, request.payload);
+        if (request.completedAppend) await options.onAppend?.(request.completedAppend);
         return { type: 'empty' };
-      case 'appended': {
-        const { path, offset, length } = request;
-        await options.onAppend?.({ path, offset, length });
-        return { type: 'empty' };
-      }
       case 'sendRows':
         await rowQueue.enqueue(async () => options.onRows?.(request.tableName, request.payload));
         return { type: 'empty' };
