@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { installGlMonitor } from './glMonitor';
 
 interface AppFixtures {
   /** Matches the console errors that a test provokes on purpose. Set it with `test.use`. */
@@ -21,6 +22,7 @@ export const test = baseTest.extend<AppFixtures>({
         const { origin, protocol } = new URL(request.url());
         if (origin !== baseURL && /^(http|ws)/.test(protocol)) foreignUrls.push(request.url());
       });
+      await installGlMonitor(context);
       await runTest();
       expect(
         errors.filter((error) => !expectedConsoleError?.test(error)),
