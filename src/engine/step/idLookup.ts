@@ -10,7 +10,7 @@ const GOLDEN_RATIO_HASH = 0x9e3779b1;
 export class IdLookup {
   /** The indexes of records that a later record with the same id replaces. */
   readonly replacedIndexes: number[] = [];
-  /** Record index + 1, or 0 for an empty slot. */
+  /** A record index, or -1 for an empty slot. */
   private readonly slots: Int32Array;
   private readonly isDirect: boolean;
   private readonly hashShift: number;
@@ -22,22 +22,22 @@ export class IdLookup {
     this.isDirect =
       maxId < Math.max(ids.length * MAX_DIRECT_SLOTS_PER_RECORD, MIN_DIRECT_SLOT_LIMIT);
     this.hashShift = Math.clz32(Math.ceil(ids.length * 1.5));
-    this.slots = new Int32Array(this.isDirect ? maxId + 1 : 2 ** (32 - this.hashShift));
+    this.slots = new Int32Array(this.isDirect ? maxId + 1 : 2 ** (32 - this.hashShift)).fill(-1);
     this.insertIds();
   }
 
   /** Returns -1 when no record has `id`. */
   findIndex(id: number): number {
     const slot = this.isDirect ? id : this.findHashSlot(id);
-    return slot >= 0 && slot < this.slots.length ? this.slots[slot] - 1 : -1;
+    return slot >= 0 && slot < this.slots.length ? this.slots[slot] : -1;
   }
 
   private insertIds(): void {
     const { ids, slots, isDirect } = this;
     for (let index = 0; index < ids.length; index++) {
       const slot = isDirect ? ids[index] : this.findHashSlot(ids[index]);
-      if (slots[slot] !== 0) this.replacedIndexes.push(slots[slot] - 1);
-      slots[slot] = index + 1;
+      if (slots[slot] >= 0) this.replacedIndexes.push(slots[slot]);
+      slots[slot] = index;
     }
   }
 
@@ -45,7 +45,7 @@ export class IdLookup {
     const { ids, slots } = this;
     const highBits = Math.imul(id / 2 ** 32, GOLDEN_RATIO_HASH);
     let slot = Math.imul(id ^ highBits, GOLDEN_RATIO_HASH) >>> this.hashShift;
-    while (slots[slot] !== 0 && ids[slots[slot] - 1] !== id) slot = (slot + 1) & (slots.length - 1);
+    while (slots[slot] >= 0 && ids[slots[slot]] !== id) slot = (slot + 1) & (slots.length - 1);
     return slot;
   }
 }

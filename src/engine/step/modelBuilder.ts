@@ -6,9 +6,8 @@ import { IfcModel, type FileClass } from './ifcModel';
 import { checkPlacementChains } from './placementChains';
 import type { RecordBatch } from './recordBatch';
 import { RecordIndex } from './recordIndex';
-import { NO_ADDRESS, RecordStore } from './recordStore';
+import { RecordStore } from './recordStore';
 import { ReferenceTracker } from './referenceTracker';
-import type { ByteWindow } from './byteWindow';
 import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
@@ -35,16 +34,16 @@ export class ModelBuilder implements RecordSink {
     this.schemaIdentifier = header.schemaIdentifier;
   }
 
-  addBatch(batch: RecordBatch, window: ByteWindow, classNames: string[]): void {
+  addBatch(batch: RecordBatch, windowBytes: Uint8Array, classNames: string[]): void {
     if (classNames.length > this.classes.length) this.addClasses(classNames);
     const firstRow = this.index.count;
-    this.index.addBatch(batch, window.fileOffset);
-    this.references.addBatch(batch);
-    this.storeRecords(batch, window.bytes, firstRow);
+    const maxId = this.references.addBatch(batch);
+    this.index.addBatch(batch, maxId);
+    this.storeRecords(batch, windowBytes, firstRow);
   }
 
-  releaseWindow(window: ByteWindow): void {
-    this.store.finishSegment(window.bytes);
+  releaseWindow(windowBytes: Uint8Array): void {
+    this.store.finishSegment(windowBytes);
   }
 
   buildModel({ header, problems }: ScanSummary): IfcModel {

@@ -1,18 +1,94 @@
-import { Char, KEYWORD_CODES } from './characterCodes';
+/**
+ * The fast path of indexing. A model is opened once, by cold code. So these functions are small, and
+ * every record runs nearly every line: they are optimised early and never deoptimised.
+ */
+import { Char, createByteTable, KEYWORD_CODES } from './characterCodes';
 import { Hash, type ClassNameTable } from './classNameTable';
 import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton';
 import type { RecordBatch } from './recordBatch';
 
-/** Any id of this many digits is an exact double. */
-const MAX_ID_DIGITS = 15;
+const NOT_ORDINARY = -1;
+const SEPARATOR_BYTES = createByteTable(/[; \t\r\n]/);
+
+/** Writes the digits at `start` to `target[targetIndex]`, and returns the position after them. */
+function readId(
+  bytes: Uint8Array,
+  start: number,
+  target: Float64Array,
+  targetIndex: number,
+): number {
+  let position = start;
+  let id = 0;
+  for (let code = bytes[position]; code >= Char.Zero && code <= Char.Nine; code = bytes[position]) {
+    id = id * 10 + (code - Char.Zero);
+    position++;
+  }
+  target[targetIndex] = id;
+  return position > start && id <= Number.MAX_SAFE_INTEGER ? position : NOT_ORDINARY;
+}
+
+function skipSpaces(bytes: Uint8Array, start: number): number {
+  let position = start - 1;
+  do position++;
+  while (bytes[position] === Char.Space);
+  return position;
+}
+
+/** Reads `#id=NAME` into the batch's next row, and returns the position of the `(` after it. */
+function readHeading(
+  bytes: Uint8Array,
+  start: number,
+  classNames: ClassNameTable,
+  batch: RecordBatch,
+): number {
+  const idEnd = readId(bytes, start + 1, batch.ids, batch.recordCount);
+  if (idEnd === NOT_ORDINARY) return NOT_ORDINARY;
+  const equalsPosition = skipSpaces(bytes, idEnd);
+  if (bytes[equalsPosition] !== Char.Equals) return NOT_ORDINARY;
+
+  const codes = KEYWORD_CODES;
+  const nameStart = skipSpaces(bytes, equalsPosition + 1);
+  let nameEnd = nameStart;
+  let hash = 0;
+  for (let code = codes[bytes[nameEnd]]; code !== 0; code = codes[bytes[++nameEnd]]) {
+    hash = Math.imul(hash ^ code, Hash.Multiplier);
+  }
+  const parametersStart = skipSpaces(bytes, nameEnd);
+  if (bytes[parametersStart] !== Char.OpenParenthesis) return NOT_ORDINARY;
+
+  const classIndex = classNames.findClassIndex(hash);
+  batch.classIndexes[batch.recordCount] =
+    classIndex < 0 ? classNames.addName(bytes, nameStart, nameEnd) : classIndex;
+  return parametersStart;
+}
+
+/** Adds the references after the `(` at `start` to `batch`, and returns the position after its `)`. */
+function readParameters(bytes: Uint8Array, start: number, batch: RecordBatch): number {
+  const transitions = TRANSITIONS;
+  const { referencedIds } = batch;
+  let { referenceCount } = batch;
+  let position = start + 1;
+  let state: number = State.Start;
+  for (;;) {
+    let nextState: number;
+    // While the state repeats, the processor need not wait for one lookup to start the next.
+    do nextState = transitions[state | bytes[position++]];
+    while (nextState === state);
+    state = nextState;
+    if (state >= State.Start) continue;
+    if (state < State.Reference || referenceCount === referencedIds.length) break;
+    position = readId(bytes, position, referencedIds, referenceCount++);
+    if (position === NOT_ORDINARY) break;
+    state = STATES_AFTER_REFERENCE[state - State.Reference];
+  }
+  if (state !== State.Accepted) return NOT_ORDINARY;
+  batch.referenceCount = referenceCount;
+  return position;
+}
 
 /**
- * The fast path of indexing. Adds the flawless, ordinary records from `start` on to `batch`, and
- * returns the position of the first statement that it leaves to `RecordScanner`. `bytes` must end in
- * null bytes.
- *
- * A model is opened once, by cold code. This function is therefore one loop in which every record
- * runs nearly every line, so it is optimised after a few hundred records and never deoptimised.
+ * Adds the flawless, ordinary records from `start` on to `batch` until it is full. Returns the
+ * position of the first statement that it did not add. `bytes` must end in null bytes.
  */
 export function scanOrdinaryRecords(
   bytes: Uint8Array,
@@ -20,58 +96,15 @@ export function scanOrdinaryRecords(
   classNames: ClassNameTable,
   batch: RecordBatch,
 ): number {
-  const { referencedIds } = batch;
-  const transitions = TRANSITIONS;
-  const keywordCodes = KEYWORD_CODES;
   let position = start;
-  for (;;) {
-    let code = bytes[position];
-    while (code !== Char.Null && (code <= Char.Space || code === Char.Semicolon))
-      code = bytes[++position];
-    const recordStart = position;
-    if (code !== Char.Hash || batch.recordCount === batch.ids.length) return recordStart;
-
-    let id = 0;
-    for (
-      code = bytes[++position];
-      code >= Char.Zero && code <= Char.Nine;
-      code = bytes[++position]
-    ) {
-      id = id * 10 + (code - Char.Zero);
-    }
-    const digitCount = position - recordStart - 1;
-    position--;
-    do code = bytes[++position];
-    while (code === Char.Space);
-    if (code !== Char.Equals || digitCount === 0 || digitCount > MAX_ID_DIGITS) return recordStart;
-    do code = bytes[++position];
-    while (code === Char.Space);
-
-    let hash = 0;
-    for (code = keywordCodes[code]; code !== 0; code = keywordCodes[bytes[++position]]) {
-      hash = Math.imul(hash ^ code, Hash.Multiplier);
-    }
-    const classIndex = classNames.findClassIndex(hash);
-    const parametersStart = position++;
-    if (classIndex < 0 || bytes[parametersStart] !== Char.OpenParenthesis) return recordStart;
-
-    let { referenceCount } = batch;
-    let state: number = State.Start;
-    for (;;) {
-      do state = transitions[state | bytes[position++]];
-      while (state >= State.Start);
-      if (state < State.Reference) break;
-      code = bytes[position];
-      if (code < Char.Zero || referenceCount === referencedIds.length) return recordStart;
-      let referencedId = 0;
-      for (; code >= Char.Zero && code <= Char.Nine; code = bytes[++position]) {
-        referencedId = referencedId * 10 + (code - Char.Zero);
-      }
-      referencedIds[referenceCount++] = referencedId;
-      state = STATES_AFTER_REFERENCE[state - State.Reference];
-    }
-    if (state === State.Rejected) return recordStart;
-    batch.referenceCount = referenceCount;
-    batch.addRecord(id, classIndex, recordStart, parametersStart, position);
+  while (bytes[position] === Char.Hash && !batch.isFull()) {
+    const parametersStart = readHeading(bytes, position, classNames, batch);
+    if (parametersStart === NOT_ORDINARY) break;
+    const end = readParameters(bytes, parametersStart, batch);
+    if (end === NOT_ORDINARY) break;
+    batch.finishRecord(position, parametersStart, end);
+    position = end;
+    while (SEPARATOR_BYTES[bytes[position]] === 1) position++;
   }
+  return position;
 }

@@ -59,7 +59,8 @@ const RULES_BY_TOKEN: Record<string, Rule[]> = {
   exponent: [[DIGITS, 'afterValue'], ...END_RULES],
   enumStart: [[LETTERS, 'enum']],
   enum: [[WORD, 'enum'], ['.', 'afterValue']],
-  typeName: [[WORD, 'typeName'], ['(', 'openList']],
+  typeName: [[WORD, 'typeName'], [WHITESPACE, 'afterTypeName'], ['(', 'openList']],
+  afterTypeName: [[WHITESPACE, 'afterTypeName'], ['(', 'openList']],
   string: STRING_RULES,
   stringAfterS: [...STRING_RULES, ['\\', 'stringAfterShift']],
   // After `\S\`, an apostrophe may be a character of the text.

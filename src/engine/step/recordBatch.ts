@@ -1,13 +1,15 @@
-const RECORD_CAPACITY = 512;
-const REFERENCE_CAPACITY = 8192;
+const RECORD_CAPACITY = 1024;
+const REFERENCE_CAPACITY = 65_536;
 
 /** The records and references that a scanner has found, as columns. Positions index its window. */
 export class RecordBatch {
+  /** The file offset of position 0. */
+  windowOffset = 0;
   recordCount = 0;
   readonly ids = new Float64Array(RECORD_CAPACITY);
   readonly classIndexes = new Uint16Array(RECORD_CAPACITY);
-  /** The position of the `#`. */
-  readonly starts = new Int32Array(RECORD_CAPACITY);
+  /** The file offset of the `#`. */
+  readonly fileOffsets = new Uint32Array(RECORD_CAPACITY);
   /** The position of the opening parenthesis. */
   readonly parameterStarts = new Int32Array(RECORD_CAPACITY);
   /** The position after the closing parenthesis. */
@@ -20,17 +22,10 @@ export class RecordBatch {
     return this.recordCount === RECORD_CAPACITY || this.referenceCount === REFERENCE_CAPACITY;
   }
 
-  addRecord(
-    id: number,
-    classIndex: number,
-    start: number,
-    parametersStart: number,
-    end: number,
-  ): void {
+  /** Completes the row at `recordCount`, whose id and class index the caller has written. */
+  finishRecord(start: number, parametersStart: number, end: number): void {
     const row = this.recordCount++;
-    this.ids[row] = id;
-    this.classIndexes[row] = classIndex;
-    this.starts[row] = start;
+    this.fileOffsets[row] = this.windowOffset + start;
     this.parameterStarts[row] = parametersStart;
     this.ends[row] = end;
   }

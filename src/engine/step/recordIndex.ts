@@ -32,21 +32,16 @@ export class RecordIndex {
     this.addresses = new Uint32Array(capacity);
   }
 
-  /** `windowOffset` is the file offset that the batch's positions count from. */
-  addBatch({ recordCount, ids, classIndexes, starts }: RecordBatch, windowOffset: number): void {
+  addBatch({ recordCount, ids, classIndexes, fileOffsets }: RecordBatch, maxId: number): void {
     const firstRow = this.count;
     if (firstRow + recordCount > this.addresses.length) this.grow(2 * (firstRow + recordCount));
-    const { fileOffsets } = this;
-    let { maxId } = this;
-    for (let row = 0; row < recordCount; row++) {
-      fileOffsets[firstRow + row] = windowOffset + starts[row];
-      if (ids[row] > maxId) maxId = ids[row];
-    }
-    if (maxId > MAX_UINT32 && this.maxId <= MAX_UINT32)
+    if (maxId > MAX_UINT32 && this.maxId <= MAX_UINT32) {
       this.ids = this.copyIds(maxId, this.ids.length);
+    }
     this.ids.set(ids.subarray(0, recordCount), firstRow);
     this.classIndexes.set(classIndexes.subarray(0, recordCount), firstRow);
-    this.maxId = maxId;
+    this.fileOffsets.set(fileOffsets.subarray(0, recordCount), firstRow);
+    this.maxId = Math.max(this.maxId, maxId);
     this.count += recordCount;
   }
 

@@ -4,7 +4,7 @@ const enum Page {
 }
 
 /** Ranges this close are copied as one run, with the bytes between them. */
-const MAX_KEPT_GAP_LENGTH = 64;
+const MAX_KEPT_GAP_LENGTH = 256;
 
 /** The address of a record that is not in memory. */
 export const NO_ADDRESS = 0;

@@ -4,16 +4,16 @@ import type { RecordBatch } from './recordBatch';
 /** The operating system commits only the pages of a bit set that are written. */
 const MAX_BIT_COUNT = 1 << 27;
 
-/** Sets the bit of each id. Returns false when an id is too large for `bits`. */
-function setBits(bits: Int32Array, ids: Float64Array, count: number): boolean {
+/** Sets the bit of each id that `bits` has room for. Returns the largest id. */
+function setBits(bits: Int32Array, ids: Float64Array, count: number): number {
   const bitCount = bits.length * 32;
-  let areAllSet = true;
+  let maxId = 0;
   for (let index = 0; index < count; index++) {
     const id = ids[index];
     if (id < bitCount) bits[id >> 5] |= 1 << id;
-    else areAllSet = false;
+    if (id > maxId) maxId = id;
   }
-  return areAllSet;
+  return maxId;
 }
 
 /** Finds the ids that a file refers to and never defines, without keeping the records. */
@@ -28,13 +28,14 @@ export class ReferenceTracker {
     this.definedBits = new Int32Array(wordCount);
   }
 
-  addBatch({ ids, recordCount, referencedIds, referenceCount }: RecordBatch): void {
-    setBits(this.definedBits, ids, recordCount);
-    if (setBits(this.referencedBits, referencedIds, referenceCount)) return;
+  /** Returns the largest id that the batch defines. */
+  addBatch({ ids, recordCount, referencedIds, referenceCount }: RecordBatch): number {
     const bitCount = this.referencedBits.length * 32;
-    this.largeIdBatches.push(
-      referencedIds.subarray(0, referenceCount).filter((id) => id >= bitCount),
-    );
+    if (setBits(this.referencedBits, referencedIds, referenceCount) >= bitCount) {
+      const largeIds = referencedIds.subarray(0, referenceCount).filter((id) => id >= bitCount);
+      this.largeIdBatches.push(largeIds);
+    }
+    return setBits(this.definedBits, ids, recordCount);
   }
 
   /** In ascending order. */

@@ -17,9 +17,9 @@ export interface RecordSink {
   /** Called once, before the first record. */
   startRecords(header: StepHeader): void;
   /** `classNames` is indexed by the batch's class indexes. */
-  addBatch(batch: RecordBatch, window: ByteWindow, classNames: string[]): void;
+  addBatch(batch: RecordBatch, windowBytes: Uint8Array, classNames: string[]): void;
   /** Called before the bytes of the records added so far are overwritten. */
-  releaseWindow(window: ByteWindow): void;
+  releaseWindow(windowBytes: Uint8Array): void;
 }
 
 export interface ScanSummary {
@@ -57,7 +57,11 @@ export class StepScanner {
   write(chunk: Uint8Array): void {
     this.window.append(chunk);
     if (this.window.length < this.minimumScanLength) return;
-    this.scanWindow(this.window.length - LOOKAHEAD_LENGTH);
+    const { bytes, length } = this.window;
+    // Stopping at the last semicolon spares the slow path the record that the chunk cuts.
+    const lastSemicolon = bytes.lastIndexOf(Char.Semicolon, length);
+    const limit = lastSemicolon < 0 && !this.hasSignature ? length : lastSemicolon;
+    this.scanWindow(Math.min(limit, length - LOOKAHEAD_LENGTH));
     // An unfinished record is scanned again from its start. Waiting until the window has doubled
     // keeps the total time linear for a record that spans many chunks.
     this.minimumScanLength = 2 * this.window.length;
@@ -91,8 +95,9 @@ export class StepScanner {
       position = end;
     }
     this.flushBatch();
-    this.sink?.releaseWindow(this.window);
+    this.sink?.releaseWindow(bytes);
     this.window.consume(position);
+    this.batch.windowOffset = this.window.fileOffset;
   }
 
   private scanRecord(start: number, limit: number): number {
@@ -105,7 +110,7 @@ export class StepScanner {
 
     const end = record.scanRecord(bytes, start, length);
     if (end > limit) return INCOMPLETE;
-    const { flaws, id } = record;
+    const { flaws, id, nameStart, nameEnd, parametersStart } = record;
     if (id === null || flaws === RecordFlaw.Malformed) {
       // A record that breaks off at the end of the file is reported as `cutShort` instead.
       if (end < length) this.reportDamage(id === null ? null : `#${id}`);
@@ -113,8 +118,9 @@ export class StepScanner {
     }
     if (flaws & RecordFlaw.InvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
     if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
-    const classIndex = classNames.addName(bytes, record.nameStart, record.nameEnd);
-    batch.addRecord(id, classIndex, start, record.parametersStart, end);
+    batch.ids[batch.recordCount] = id;
+    batch.classIndexes[batch.recordCount] = classNames.addName(bytes, nameStart, nameEnd);
+    batch.finishRecord(start, parametersStart, end);
     return end;
   }
 
@@ -126,7 +132,7 @@ export class StepScanner {
 
   private flushBatch(): void {
     const { batch } = this;
-    this.sink?.addBatch(batch, this.window, this.classNames.names);
+    this.sink?.addBatch(batch, this.window.bytes, this.classNames.names);
     this.flushedRecordCount += batch.recordCount;
     batch.recordCount = batch.referenceCount = 0;
   }
