@@ -6,24 +6,9 @@ import { addPolygon } from '../items/faceSet';
 import { MIN_LOOP_VERTICES } from '../profiles/math/rings';
 import type { ParametricSurface } from '../surfaces/math/parametricSurface';
 import { addTrimmedFace } from '../surfaces/math/trimmedFace';
-import { readSurface } from '../surfaces/readSurface';
 import { addPoint } from '../sweeps/math/skewQuad';
+import { prepareFaceSurface } from './faceSurface';
 import { ShellEdges } from './shellEdges';
-
-/** Reads a curved surface and fits its edges to it. Returns null for a planar face. */
-function prepareSurface(
-  face: IfcRecord,
-  edges: ShellEdges,
-  context: GeometryContext,
-): ParametricSurface | null {
-  const record = face.getRecord('FaceSurface');
-  if (!record || record.className === 'IfcPlane') return null;
-  const surface = readSurface(record, context);
-  if (record.isA('IfcBSplineSurface')) {
-    for (const bound of face.getRecords('Bounds')) edges.divideStraightEdges(bound, surface);
-  }
-  return surface;
-}
 
 function addAdvancedFace(
   mesh: Mesh,
@@ -58,7 +43,7 @@ function addAdvancedFace(
 export function buildAdvancedFaces(faces: IfcRecord[], context: GeometryContext): Mesh {
   const mesh = new Mesh();
   const edges = new ShellEdges(context);
-  const surfaces = faces.map((face) => prepareSurface(face, edges, context));
+  const surfaces = faces.map((face) => prepareFaceSurface(face, edges, context));
   faces.forEach((face, index) => {
     const firstFaceIndex = mesh.faceCount;
     addAdvancedFace(mesh, face, surfaces[index], edges, context);

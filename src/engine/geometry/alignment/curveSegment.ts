@@ -17,10 +17,13 @@ const CONSTANT_SPEED_CLASSES = ['IfcLine', 'IfcCircle', 'IfcSpiral'];
 
 /** The part of the parent curve that the segment selects. A negative length runs backward. */
 export function trimParentCurve(segment: IfcRecord, context: GeometryContext): ParametricCurve {
-  const parentRecord = requireRecord(segment, 'ParentCurve');
-  const start = segment.getNumber('SegmentStart') ?? 0;
-  const length = requireNumber(segment, 'SegmentLength');
-  const isInParameters = isParameterValue(segment, 'SegmentLength');
+  // IFC4X3_RC2 has no SegmentStart, so its length and its curve each come one attribute earlier.
+  const draftParent = segment.getRecord('SegmentLength');
+  const lengthName = draftParent ? 'SegmentStart' : 'SegmentLength';
+  const parentRecord = draftParent ?? requireRecord(segment, 'ParentCurve');
+  const start = draftParent ? 0 : (segment.getNumber('SegmentStart') ?? 0);
+  const length = requireNumber(segment, lengthName);
+  const isInParameters = isParameterValue(segment, lengthName);
   const parent = parentRecord.isA('IfcSpiral')
     ? readSpiral(parentRecord, context, Math.abs(length))
     : readCurve(parentRecord, context);

@@ -1,3 +1,4 @@
+import { MAX_NESTING_DEPTH } from '../../limits';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readAlignmentCurve } from '../alignment/alignmentCurve';
 import { readCurveSegment } from '../alignment/curveSegment';
@@ -7,7 +8,7 @@ import { readOffsetCurveByDistances } from '../alignment/offsetCurveByDistances'
 import { readSegmentedReferenceCurve } from '../alignment/segmentedReferenceCurve';
 import { requireRecord } from '../attributes';
 import type { GeometryContext } from '../geometryContext';
-import { createInvalidAttributeError } from '../shapeError';
+import { SHAPE_PROBLEMS, ShapeError, createInvalidAttributeError } from '../shapeError';
 import { readBSplineCurve } from './bSplineCurve';
 import { requireClassEntry } from './classTable';
 import { readCompositeCurve } from './compositeCurve';
@@ -15,6 +16,7 @@ import { readCircle, readEllipse } from './conic';
 import { readIndexedPolyCurve } from './indexedPolyCurve';
 import { readLine, readPolyline } from './line';
 import { isBounded, type ParametricCurve } from './math/parametricCurve';
+import { checkPartCount } from './math/sizeLimit';
 import { readOffsetCurve } from './offsetCurve';
 import { readPolynomialCurve } from './polynomialCurve';
 import { readSpiral } from './spiral';
@@ -46,9 +48,23 @@ const curveReaders: Record<string, CurveReader> = {
   IfcTrimmedCurve: readTrimmedCurve,
 };
 
+/** Composite curves that share their parts can stand for more segments than could be read. */
+const MAX_NESTED_CURVE_COUNT = 100_000;
+
+let nestingDepth = 0;
+let nestedCurveCount = 0;
+
 /** The exact form of any IfcCurve. */
 export function readCurve(record: IfcRecord, context: GeometryContext): ParametricCurve {
-  return requireClassEntry(curveReaders, record)(record, context);
+  if (nestingDepth >= MAX_NESTING_DEPTH) throw new ShapeError(SHAPE_PROBLEMS.nestedShape);
+  nestedCurveCount = nestingDepth === 0 ? 0 : nestedCurveCount + 1;
+  checkPartCount(nestedCurveCount, MAX_NESTED_CURVE_COUNT);
+  nestingDepth++;
+  try {
+    return requireClassEntry(curveReaders, record)(record, context);
+  } finally {
+    nestingDepth--;
+  }
 }
 
 export function requireCurve(

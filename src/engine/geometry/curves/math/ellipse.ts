@@ -2,8 +2,12 @@ import { transformDirection, transformPoint, type Transform } from '../../forms/
 import type { Vector3 } from '../../forms/vector';
 import { countArcSegments } from './faceting';
 import { toLocalPoint } from './frame';
-import { FULL_TURN, divideInterval, wrapToPeriod } from './numeric';
+import { FULL_TURN, RADIANS_PER_DEGREE, divideInterval, wrapToPeriod } from './numeric';
 import { createSmoothVertices, type CurveVertex, type ParametricCurve } from './parametricCurve';
+
+/** The bulge of a short arc can be much of a thin profile's area. Three chords keep 8/9 of it. */
+const MIN_BULGING_SEGMENTS = 3;
+const MIN_BULGING_ANGLE = 5 * RADIANS_PER_DEGREE;
 
 /** An ellipse or a circle in the xy plane of `frame`. The parameter is an angle in any unit. */
 export class Ellipse implements ParametricCurve {
@@ -46,7 +50,9 @@ export class Ellipse implements ParametricCurve {
   facet(start: number, end: number): CurveVertex[] {
     // An ellipse is a flattened circle of its major radius, so its chord error is no larger.
     const radius = Math.max(this.xRadius, this.yRadius);
-    const count = countArcSegments(radius, (end - start) * this.radiansPerUnit, this.chordError);
+    const sweep = (end - start) * this.radiansPerUnit;
+    const minCount = sweep > MIN_BULGING_ANGLE ? MIN_BULGING_SEGMENTS : 1;
+    const count = Math.max(countArcSegments(radius, sweep, this.chordError), minCount);
     return createSmoothVertices(divideInterval(start, end, count), (angle) => this.getPoint(angle));
   }
 }

@@ -1,4 +1,4 @@
-import { crossVectors, type Vector3 } from '../../forms/vector';
+import { crossVectors, normalizeVector, type Vector3 } from '../../forms/vector';
 
 export type Vector2 = [number, number];
 
@@ -36,8 +36,7 @@ export function getDistance(a: Vector3, b: Vector3): number {
 
 /** The zero vector stays zero. */
 export function normalize(vector: Vector3): Vector3 {
-  const length = getLength(vector);
-  return length > 0 ? scale(vector, 1 / length) : vector;
+  return normalizeVector(vector) ?? vector;
 }
 
 export function getDirection(from: Vector3, to: Vector3): Vector3 {

@@ -3,6 +3,9 @@ import { addScaled, dot, subtract } from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';
 import { createCurveAxis, type ParametricSurface, type SurfaceAxis } from './parametricSurface';
 
+const MAX_ITERATIONS = 20;
+const CONVERGED_FRACTION = 0.01;
+
 const STRAIGHT_AXIS: SurfaceAxis = {
   start: -Infinity,
   end: Infinity,
@@ -21,12 +24,22 @@ export function createExtrusionSurface(
 ): ParametricSurface {
   const planePoint = curve.getPoint(isBounded(curve) ? curve.start : 0);
   const normalSpeed = dot(velocity, curveNormal);
+  const findHeight = (point: Vector3, base: Vector3): number =>
+    dot(subtract(point, base), curveNormal) / normalSpeed;
   return {
     axes: [createCurveAxis(curve, chordError), STRAIGHT_AXIS],
     getPoint: (u, v) => addScaled(curve.getPoint(u), velocity, v),
     findParameters: (point) => {
-      const v = dot(subtract(point, planePoint), curveNormal) / normalSpeed;
-      return [curve.findParameter(addScaled(point, velocity, -v)), v];
+      let u = 0;
+      let v = findHeight(point, planePoint);
+      // One pass is exact for a plane curve. Some exporters write a 3D curve, which needs more.
+      for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
+        u = curve.findParameter(addScaled(point, velocity, -v));
+        const correction = findHeight(point, curve.getPoint(u)) - v;
+        v += correction;
+        if (Math.abs(correction * normalSpeed) < chordError * CONVERGED_FRACTION) break;
+      }
+      return [u, v];
     },
   };
 }

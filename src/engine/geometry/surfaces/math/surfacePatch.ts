@@ -1,10 +1,12 @@
 import { clamp, findInterval, getFraction, getRange, interpolate } from '../../curves/math/numeric';
+import { checkPartCount } from '../../curves/math/sizeLimit';
 import { getSegmentDistance, type Vector2 } from '../../curves/math/vector';
 import type { Mesh } from '../../forms/mesh';
 import type { Vector3 } from '../../forms/vector';
 import { getSignedArea } from '../../profiles/math/rings';
 import { addPoint } from '../../sweeps/math/skewQuad';
 import { getSurfacePoint, listGridLines, type ParametricSurface } from './parametricSurface';
+import { triangulateStrip } from './strip';
 import { Triangulation } from './triangulation';
 
 /** Shrinks a straight direction, so that triangles run along it and not across the curvature. */
@@ -13,6 +15,7 @@ const STRAIGHT_AXIS_SCALE = 0.2;
 const MIN_BOUNDARY_CLEARANCE = 0.3;
 /** In grid cells. Ear clipping drops collinear vertices, which are not collinear in space. */
 const PERTURBATION = 1e-6;
+const EDGES_PER_NODE = 6;
 
 /** A position on a surface. A boundary vertex keeps the point that it shares with its neighbour. */
 export interface SurfaceVertex {
@@ -33,7 +36,9 @@ export function getParameterRange(loop: SurfaceVertex[], axisIndex: number): [nu
 
 /** Positive when the loop winds about the surface normal. */
 export function getParameterArea(loop: SurfaceVertex[]): number {
-  return getSignedArea(loop.flatMap((vertex) => vertex.parameters));
+  const points: number[] = [];
+  for (const { parameters } of loop) points.push(parameters[0], parameters[1]);
+  return getSignedArea(points);
 }
 
 /** The position of `parameter` among the grid lines, on a scale where each facet is 1 wide. */
@@ -80,6 +85,7 @@ export function addSurfacePatch(
   const [uLines, vLines] = surface.axes.map((axis, index) =>
     listGridLines(axis, ...getParameterRange(loops[0], index)),
   );
+  checkPartCount(uLines.length * vLines.length * EDGES_PER_NODE);
   const gridLoops = loops.map((loop) =>
     loop.map(({ parameters }): Vector3 => [
       toGridCoordinate(uLines, parameters[0]),
@@ -100,14 +106,18 @@ export function addSurfacePatch(
     }
   }
 
-  const triangulation = new Triangulation(
-    gridPoints.map(perturbPoint),
-    loopStarts.slice(1),
-    boundaryCount,
-  );
-  const indices = vertices.map((vertex) => addPoint(mesh, vertex.point));
   const isReversed = getParameterArea(loops[0]) < 0;
-  for (const triangle of triangulation.listTriangles()) {
+  const isRuled = loops.length === 1 && Math.min(uLines.length, vLines.length) === 2;
+  const curvedAxisIndex = vLines.length > 2 ? 1 : 0;
+  const triangles =
+    (isRuled ? triangulateStrip(gridPoints, curvedAxisIndex, isReversed ? -1 : 1) : null) ??
+    new Triangulation(
+      gridPoints.map(perturbPoint),
+      loopStarts.slice(1),
+      boundaryCount,
+    ).listTriangles();
+  const indices = vertices.map((vertex) => addPoint(mesh, vertex.point));
+  for (const triangle of triangles) {
     if (isReversed) triangle.reverse();
     mesh.addTriangle(indices[triangle[0]], indices[triangle[1]], indices[triangle[2]]);
   }

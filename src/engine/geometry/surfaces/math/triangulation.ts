@@ -4,9 +4,10 @@ import type { Vector2 } from '../../curves/math/vector';
 /** A smaller in-circle determinant is rounding, for coordinates in grid cells. */
 const IN_CIRCLE_TOLERANCE = 1e-11;
 
-type Triangle = [number, number, number];
+export type Triangle = [number, number, number];
 
-function getOrientation(a: Vector2, b: Vector2, c: Vector2): number {
+/** Twice the area of a triangle in the XY plane; positive when counter-clockwise. */
+export function getOrientation(a: number[], b: number[], c: number[]): number {
   return (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 }
 
@@ -42,7 +43,9 @@ export class Triangulation {
   ) {
     const indices = earcut(points.slice(0, boundaryCount).flat(), holeStarts);
     for (let offset = 0; offset < indices.length; offset += 3) {
-      this.addTriangle(indices[offset], indices[offset + 1], indices[offset + 2]);
+      const [a, b, c] = indices.slice(offset, offset + 3);
+      this.addTriangle(a, b, c);
+      this.pendingEdges.push(a, b, b, c, c, a);
     }
     this.flipPendingEdges();
     for (let vertex = boundaryCount; vertex < points.length; vertex++) this.insertVertex(vertex);
@@ -69,7 +72,6 @@ export class Triangulation {
       .set(this.lastEdge, c)
       .set(this.getEdgeKey(b, c), a)
       .set(this.getEdgeKey(c, a), b);
-    this.pendingEdges.push(a, b, b, c, c, a);
   }
 
   private flipPendingEdges(): void {
@@ -91,6 +93,7 @@ export class Triangulation {
       apexByEdge.delete(this.getEdgeKey(b, a));
       this.addTriangle(a, d, c);
       this.addTriangle(d, b, c);
+      pendingEdges.push(a, d, d, b, b, c, c, a);
       flipBudget--;
     }
     pendingEdges.length = 0;
@@ -124,9 +127,11 @@ export class Triangulation {
 
   private insertVertex(vertex: number): void {
     const triangle = this.findTriangle(this.points[vertex]);
-    triangle?.forEach((start, corner) =>
-      this.addTriangle(start, triangle[(corner + 1) % 3], vertex),
-    );
+    triangle?.forEach((start, corner) => {
+      const end = triangle[(corner + 1) % 3];
+      this.addTriangle(start, end, vertex);
+      this.pendingEdges.push(start, end);
+    });
     this.flipPendingEdges();
   }
 }

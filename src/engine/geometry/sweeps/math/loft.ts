@@ -1,3 +1,4 @@
+import { checkPartCount } from '../../curves/math/sizeLimit';
 import { dot, getDistance, subtract } from '../../curves/math/vector';
 import { Mesh } from '../../forms/mesh';
 import type { Profile } from '../../forms/profile';
@@ -76,13 +77,15 @@ export function buildLoft(spans: Section[][], tolerances: Tolerances): Mesh {
   const sections = spans.flat();
   const first = sections[0];
   const last = sections[sections.length - 1];
+  const endRings = [...listRings(first.profile), ...listRings(last.profile)];
+  const endVertexCount = endRings.reduce((sum, ring) => sum + ring.smoothFlags.length, 0);
+  checkPartCount((sections.length * endVertexCount) / 2);
   if (!first.profile.isOpen && !areSameSection(first, last, tolerances.pointTolerance)) {
     addSectionFaces(mesh, first);
     mesh.reverseFaces();
     addSectionFaces(mesh, last);
   }
   for (const span of spans) addSideFaces(mesh, span, tolerances);
-  const endRings = [...listRings(first.profile), ...listRings(last.profile)];
   mesh.isSmooth ||= endRings.some((ring) => ring.smoothFlags.includes(true));
   return isMovingBackward(first, sections[1]) ? mesh.reverseFaces() : mesh;
 }
