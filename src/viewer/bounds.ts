@@ -20,3 +20,9 @@ export function getExtentAlong(box: Box3, direction: Vector3): { min: number; ma
   const offsets = listCorners(box).map((corner) => corner.dot(direction));
   return { min: Math.min(...offsets), max: Math.max(...offsets) };
 }
+
+/** Two models of one project are within a few of their own sizes of each other. */
+export function areFarApart(a: Box3, b: Box3): boolean {
+  const totalSize = a.min.distanceTo(a.max) + b.min.distanceTo(b.max);
+  return a.min.distanceTo(b.min) > 5 * totalSize;
+}

@@ -1,7 +1,7 @@
 import type { Box3 } from 'three';
 import type { Bounds } from '../engine/mesh/meshChunk';
-import { createBox, mergeBoxes } from './bounds';
-import { frameBox, NO_INSETS } from './camera/cameraMoves';
+import { areFarApart, createBox, mergeBoxes } from './bounds';
+import { frameBoxes, NO_INSETS } from './camera/framing';
 import {
   INITIAL_CAMERA,
   type CameraState,
@@ -26,6 +26,8 @@ export interface SceneAppearance {
   clippingPlanes?: readonly ClippingPlane[];
   /** The plane that is being edited, which is drawn as a rectangle. */
   guidePlane?: ClippingPlane | null;
+  /** Lightens the models' own colours, so that a plan's cut faces stand out. */
+  isFaded?: boolean;
 }
 
 /** The readable part of a model's mesh file, which grows while the file is being built. */
@@ -98,12 +100,22 @@ export class ModelScene {
       colors,
       clippingPlanes: clippingPlanes.slice(0, MAX_CLIPPING_PLANES),
       guidePlane,
+      isFaded: this.appearance.isFaded ?? false,
     };
   }
 
-  /** The bounds of all models, without strays. */
+  /** The form of all models, without strays and without a model that is far from the first. */
+  getOutline(): Box3[] {
+    const outlines = [...this.models.values()]
+      .map((model) => model.getOutline())
+      .filter((boxes) => boxes.length > 0);
+    return outlines
+      .filter((boxes) => !areFarApart(mergeBoxes(outlines[0]), mergeBoxes(boxes)))
+      .flat();
+  }
+
   getFocusBounds(): Box3 {
-    return mergeBoxes([...this.models.values()].map((model) => model.focusBounds ?? model.bounds));
+    return mergeBoxes(this.getOutline());
   }
 
   /** Empty when none of the elements has a shape. */
@@ -127,11 +139,11 @@ export class ModelScene {
       : null;
   }
 
-  /** Moves the camera to show `bounds`, after applying `changes`. Empty bounds are ignored. */
-  frameBounds(bounds: Box3, changes: Partial<CameraState> = {}): void {
-    if (bounds.isEmpty()) return;
+  /** Moves the camera to show `boxes`, after applying `changes`. Empty boxes are ignored. */
+  frameBoxes(boxes: readonly Box3[], changes: Partial<CameraState> = {}): void {
+    if (mergeBoxes(boxes).isEmpty()) return;
     const camera = { ...this.camera.getDestination(), ...changes };
-    this.camera.animateTo(frameBox(camera, this.renderer.size, bounds, this.insets));
+    this.camera.animateTo(frameBoxes(camera, this.renderer.size, boxes, this.insets));
   }
 
   /** Leaves a margin, so that the elements are seen in their surroundings. */
@@ -139,7 +151,8 @@ export class ModelScene {
     const bounds = this.getElementBounds(elements);
     if (bounds.isEmpty()) return;
     const limit = this.getFocusBounds().union(bounds);
-    this.frameBounds(bounds.expandByScalar(bounds.min.distanceTo(bounds.max) / 6).intersect(limit));
+    const margin = bounds.min.distanceTo(bounds.max) / 5;
+    this.frameBoxes([bounds.expandByScalar(margin).intersect(limit)]);
   }
 
   resetCamera(): void {
@@ -153,21 +166,20 @@ export class ModelScene {
   }
 
   private getStartingCamera(): CameraState {
-    const bounds = this.getFocusBounds();
-    return bounds.isEmpty()
-      ? INITIAL_CAMERA
-      : frameBox(INITIAL_CAMERA, this.renderer.size, bounds, this.insets);
+    const outline = this.getOutline();
+    if (outline.length === 0) return INITIAL_CAMERA;
+    return frameBoxes(INITIAL_CAMERA, this.renderer.size, outline, this.insets);
   }
 
   private async loadModel(source: MeshSource): Promise<void> {
     const model = this.models.get(source.modelId) ?? this.addModel(source);
-    if (source.focusBounds) model.focusBounds = createBox(source.focusBounds);
     try {
       await model.loadChunks(source.byteLength);
     } catch (error) {
       if (this.models.get(source.modelId) === model) this.removeModel(source.modelId);
       throw error;
     }
+    if (source.focusBounds) model.setFocusBounds(createBox(source.focusBounds));
     this.camera.setStartingState(this.getStartingCamera());
   }
 

@@ -26,6 +26,7 @@ export function Viewport({
   styleRules,
   clippingPlanes,
   guidePlane,
+  isFaded,
   children,
   ...input
 }: ViewportProps): ReactElement {
@@ -34,8 +35,8 @@ export function Viewport({
   const { gesture, surfaceRef } = useViewportInput(scene, input);
 
   useEffect(() => {
-    scene?.setAppearance({ colors, styleRules, clippingPlanes, guidePlane });
-  }, [scene, colors, styleRules, clippingPlanes, guidePlane]);
+    scene?.setAppearance({ colors, styleRules, clippingPlanes, guidePlane, isFaded });
+  }, [scene, colors, styleRules, clippingPlanes, guidePlane, isFaded]);
 
   useEffect(() => {
     if (size) scene?.setSize(size, PixelRatio.get());

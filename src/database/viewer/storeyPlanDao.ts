@@ -100,7 +100,7 @@ export async function getStoreyPlan(
     listRooms(cache, modelId, storey.id),
   ]);
   const bottom = (floorLevel ?? extent.minZ) - DEPTH_UNDER_FLOOR;
-  const top = floorLevel === null ? extent.maxZ : floorLevel + CUT_HEIGHT;
+  const top = (floorLevel ?? extent.maxZ) + CUT_HEIGHT;
   const bounds: Bounds = {
     min: [extent.minX, extent.minY, bottom],
     max: [extent.maxX, extent.maxY, top],

@@ -36,7 +36,7 @@ export const ViewerControls = memo(function ViewerControls({
 }): ReactElement {
   const styles = useViewerStyles();
   const { floating } = useViewportStyles();
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const activeTool = useViewerState((state) => state.activeTool);
   const plan = useViewerState((state) => state.plan);
   const selection = useViewerState((state) => state.selection);
@@ -54,7 +54,7 @@ export const ViewerControls = memo(function ViewerControls({
           style={[
             floating,
             styles.dock,
-            isWide && styles.wideDock,
+            (isWide || isLandscape) && styles.cornerDock,
             !isWide && !!selection?.entityId && styles.hidden,
           ]}
         >

@@ -49,5 +49,5 @@ export function useViewerAppearance(
     () => listClippingPlanes({ plan, sectionPlanes }),
     [plan, sectionPlanes],
   );
-  return { styleRules, clippingPlanes, guidePlane };
+  return { styleRules, clippingPlanes, guidePlane, isFaded: plan !== null };
 }

@@ -17,7 +17,7 @@ interface ViewerScreenState {
 }
 
 export function useViewerScreen(modelId: string): ViewerScreenState {
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const [store] = useState(createViewerStore);
   const addedModelIds = useStore(store, (state) => state.addedModelIds);
   const viewport = useViewport([modelId, ...addedModelIds], useViewCamera());
@@ -32,11 +32,11 @@ export function useViewerScreen(modelId: string): ViewerScreenState {
   useLayoutEffect(() => {
     if (!scene) return undefined;
     const updateInsets = (state: ViewerState): void => {
-      scene.insets = getViewInsets(state, isWide);
+      scene.insets = getViewInsets(state, { isWide, isLandscape });
     };
     updateInsets(store.getState());
     return store.subscribe(updateInsets);
-  }, [scene, store, isWide]);
+  }, [scene, store, isWide, isLandscape]);
 
   // An added model that cannot be shown must not take the others away with it.
   useEffect(() => {

@@ -23,7 +23,7 @@ export function clearSelection({ store }: Viewer): void {
 export function frameSelection({ scene, store }: Viewer): void {
   const { selection } = store.getState();
   if (selection) scene.frameElements([selection]);
-  else scene.frameBounds(scene.getFocusBounds());
+  else scene.frameBoxes(scene.getOutline());
 }
 
 export function hideSelection({ store }: Viewer): void {
@@ -48,7 +48,7 @@ export function enterPlan({ scene, store }: Viewer, plan: StoreyPlan): void {
   store.setState({ activeTool: 'plan', selection: null, plan: { ...plan, previousCamera } });
   const bounds = createBox(plan.bounds);
   const boundsWithoutStrays = bounds.clone().intersect(scene.getFocusBounds());
-  scene.frameBounds(boundsWithoutStrays.isEmpty() ? bounds : boundsWithoutStrays, {
+  scene.frameBoxes([boundsWithoutStrays.isEmpty() ? bounds : boundsWithoutStrays], {
     orientation: getStandardOrientation('top'),
     isOrthogonal: true,
   });
@@ -69,7 +69,7 @@ export function showStandardView(viewer: Viewer, view: StandardView): void {
   const { scene, store } = viewer;
   const { isolated } = store.getState();
   leavePlan(viewer);
-  scene.frameBounds(isolated ? scene.getElementBounds([isolated]) : scene.getFocusBounds(), {
+  scene.frameBoxes(isolated ? [scene.getElementBounds([isolated])] : scene.getOutline(), {
     orientation: getStandardOrientation(view),
     isOrthogonal: view !== 'corner',
   });

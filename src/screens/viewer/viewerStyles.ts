@@ -23,7 +23,7 @@ export const useViewerStyles = createThemedStyles((colors) => ({
   },
   shrinking: { flexShrink: 1 },
   dock: { flexShrink: 1, width: '100%', maxWidth: 460, alignSelf: 'center' },
-  wideDock: { width: DOCK_WIDTH, alignSelf: 'flex-start' },
+  cornerDock: { width: DOCK_WIDTH, alignSelf: 'flex-start' },
   toolBar: { flexDirection: 'row', padding: SPACING.xs },
   toolButton: {
     flexGrow: 1,

@@ -111,6 +111,7 @@ export function ensureShapes(services: AppServices, modelId: string): Promise<Me
     controller,
   );
   runningBuilds.set(modelId, { controller, completion });
+  setMeshBuild(modelId, undefined);
   return completion;
 }
 

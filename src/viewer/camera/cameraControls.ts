@@ -43,7 +43,7 @@ export class CameraControls {
   frameAt(pointer: ScreenPoint): void {
     const pick = this.scene.pickElement(pointer);
     if (pick) this.scene.frameElements([{ modelId: pick.modelId, ids: [pick.entityId] }]);
-    else this.scene.frameBounds(this.scene.getFocusBounds());
+    else this.scene.frameBoxes(this.scene.getOutline());
   }
 
   private moveCamera(getNextState: (camera: CameraState, size: ViewSize) => CameraState): void {

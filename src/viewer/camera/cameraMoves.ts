@@ -1,33 +1,18 @@
-import { MathUtils, Quaternion, Vector3, type Box3 } from 'three';
-import { listCorners } from '../bounds';
+import { MathUtils, Quaternion, Vector3 } from 'three';
 import {
   getDepth,
-  getHeightPerDepth,
   getViewDirection,
+  MIN_DISTANCE,
   unprojectPoint,
   type CameraState,
   type ScreenPoint,
   type ViewSize,
 } from './cameraState';
 
-/** The pixels at each side of the viewport that controls cover. */
-export interface ViewInsets {
-  top: number;
-  right: number;
-  bottom: number;
-  left: number;
-}
-
-export const NO_INSETS: ViewInsets = { top: 0, right: 0, bottom: 0, left: 0 };
-
 const WORLD_UP = new Vector3(0, 0, 1);
-const MIN_DISTANCE = 0.02;
 const MAX_DISTANCE = 1e7;
 /** A perspective zoom keeps its target this far ahead, so it can pass through a wall. */
 const MIN_FOCUS_DEPTH = 0.5;
-/** The share of the free area that framed bounds fill. */
-const FRAME_FILL = 0.92;
-const MIN_FREE_SHARE = 0.3;
 
 /** Turns about the vertical through `pivot`, and tilts no further than straight up or down. */
 export function orbitCamera(
@@ -86,31 +71,6 @@ export function zoomCamera(
   const zoomed = { ...camera, distance, target };
   const isAtSurface = !camera.isOrthogonal && distance < MIN_FOCUS_DEPTH;
   return isAtSurface ? moveTargetToDepth(zoomed, MIN_FOCUS_DEPTH) : zoomed;
-}
-
-/** Keeps the orientation, and fits `box` into the part of the viewport inside `insets`. */
-export function frameBox(
-  camera: CameraState,
-  size: ViewSize,
-  box: Box3,
-  { top, right, bottom, left }: ViewInsets = NO_INSETS,
-): CameraState {
-  const getSlope = (length: number, inset: number): number =>
-    (FRAME_FILL *
-      getHeightPerDepth(camera.fieldOfView) *
-      Math.max(length - inset, length * MIN_FREE_SHARE)) /
-    (2 * size.height);
-  const slopeX = getSlope(size.width, left + right);
-  const slopeY = getSlope(size.height, top + bottom);
-
-  const target = box.getCenter(new Vector3());
-  const worldToView = camera.orientation.clone().invert();
-  const distances = listCorners(box).map((corner) => {
-    const { x, y, z } = corner.sub(target).applyQuaternion(worldToView);
-    return Math.max(Math.abs(x) / slopeX, Math.abs(y) / slopeY) + (camera.isOrthogonal ? 0 : z);
-  });
-  const centered = { ...camera, target, distance: Math.max(MIN_DISTANCE, ...distances) };
-  return panCamera(centered, size, { x: (left - right) / 2, y: (top - bottom) / 2 });
 }
 
 export function interpolateCamera(from: CameraState, to: CameraState, share: number): CameraState {

@@ -21,6 +21,8 @@ export interface ViewSize {
   height: number;
 }
 
+export const MIN_DISTANCE = 0.02;
+
 /** Degrees: the tilt from straight down, and the turn about Z from looking north. */
 const STANDARD_ANGLES = {
   corner: [63, 35],

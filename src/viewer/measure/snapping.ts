@@ -13,10 +13,13 @@ export interface SnappedPoint {
 export interface SnapTargets {
   corners: Vector3[];
   edges: Line3[];
+  triangles: Triangle[];
+  cutPlanes: Plane[];
 }
 
 const CORNER_RADIUS_PIXELS = 18;
 const EDGE_RADIUS_PIXELS = 12;
+const FACE_RADIUS_PIXELS = 1;
 /** A target more than this many radii from the picked point in space is on a hidden side. */
 const MAX_RADII_IN_SPACE = 3;
 
@@ -57,6 +60,8 @@ export function listSnapTargets(
   return {
     corners: edges.flatMap(({ start, end }) => [start, end]),
     edges: [...edges, ...cutEdges].filter((edge) => edge.distanceSq() > 0),
+    triangles: geometry.triangles,
+    cutPlanes: planes,
   };
 }
 
@@ -94,5 +99,13 @@ export function snapPoint(
     edge.closestPointToPoint(pickedPoint, true, new Vector3()),
   );
   const edgePoint = findNearest(edgePoints, EDGE_RADIUS_PIXELS);
-  return edgePoint ? { kind: 'edge', point: edgePoint } : { kind: 'face', point: pickedPoint };
+  if (edgePoint) return { kind: 'edge', point: edgePoint };
+  // A picked point is off its face by a fraction of a pixel, which a length would show.
+  const facePoints = [
+    ...targets.triangles.map((triangle) =>
+      triangle.closestPointToPoint(pickedPoint, new Vector3()),
+    ),
+    ...targets.cutPlanes.map((plane) => plane.projectPoint(pickedPoint, new Vector3())),
+  ];
+  return { kind: 'face', point: findNearest(facePoints, FACE_RADIUS_PIXELS) ?? pickedPoint };
 }

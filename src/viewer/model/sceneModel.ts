@@ -7,6 +7,7 @@ import { createChunkObjects, type ChunkObject, type Layer } from './chunkObjects
 import { extractElementGeometry, type ElementGeometry } from './elementGeometry';
 import { ElementStates, type StyleRule } from './elementStates';
 import type { GeometryBudget } from './geometryBudget';
+import { listOutlineBoxes } from './outlineBoxes';
 
 export interface SceneModelHost {
   budget: GeometryBudget;
@@ -29,12 +30,11 @@ interface LoadedChunk {
 export class SceneModel {
   readonly bounds = new Box3();
   readonly states = new ElementStates();
-  /** The bounds without strays. Null until the mesh file is complete. */
-  focusBounds: Box3 | null = null;
 
   private readonly chunks: LoadedChunk[] = [];
   private readonly shapeIndexById = new Map<number, number>();
   private readonly idByShapeIndex: number[] = [];
+  private outlineBoxes: Box3[] | null = null;
   private loadedBytes = 0;
   private loading = Promise.resolve();
   private lastRead: { source: LoadedChunk; chunk: Promise<MeshChunk> } | null = null;
@@ -55,6 +55,16 @@ export class SceneModel {
       }
     });
     return this.loading;
+  }
+
+  /** Called once all chunks are loaded, with the model's bounds less its strays. */
+  setFocusBounds(focusBounds: Box3): void {
+    this.outlineBoxes ??= listOutlineBoxes(this.chunks, focusBounds);
+  }
+
+  /** What a view of the whole model has to show. */
+  getOutline(): Box3[] {
+    return this.outlineBoxes ?? (this.bounds.isEmpty() ? [] : [this.bounds]);
   }
 
   applyRules(rules: readonly StyleRule[]): void {

@@ -8,6 +8,7 @@ import type { PassRenderer } from './passRenderer';
 import { Output } from './shapeShader';
 
 const FACES: readonly Layer[] = ['opaque', 'transparent'];
+const FADE_SHARE = 0.55;
 const GUIDE_SCALE = new Vector3(1.06, 1.06, 1);
 
 /** The shaders work on sRGB values, as the mesh file holds them. */
@@ -29,6 +30,7 @@ function beginFrame(
   passes.camera = camera;
   passes.models = frame.models;
   uniforms.outputKind.value = output;
+  uniforms.fade.value = frame.isFaded ? FADE_SHARE : 0;
   uniforms.viewUp.value.set(0, 0, 1).transformDirection(camera.matrixWorldInverse);
   uniforms.selectionColor.value.setFromColor(parseSrgb(frame.colors.selection));
   uniforms.capColor.value.setFromColor(parseSrgb(frame.colors.cap));
@@ -62,9 +64,9 @@ function drawCaps(passes: PassRenderer, frame: Frame, stateFlags: number): void 
   passes.drawShapes('capBackFaces', ['opaque'], stateFlags);
   passes.drawShapes('capFrontFaces', ['opaque'], stateFlags);
 
-  passes.getMaterial('capPlane').colorWrite = outputKind.value === Output.depth;
   for (const { plane, mask } of facingPlanes) {
     clippingMask.value = getAllPlanesMask(frame) & ~mask;
+    passes.getMaterial('capPlane').colorWrite = outputKind.value === Output.depth;
     passes.drawSquare('capPlane', getPlaneRectangle(plane, frame.bounds));
   }
   passes.drawSquare('outsideCaps', new Matrix4());

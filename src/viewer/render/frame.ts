@@ -20,6 +20,6 @@ export interface Frame {
   focusBounds: Box3;
   colors: SceneColors;
   clippingPlanes: readonly ClippingPlane[];
-  /** The plane that is being edited, which is drawn as a rectangle. */
   guidePlane: ClippingPlane | null;
+  isFaded: boolean;
 }

@@ -36,6 +36,7 @@ export class SceneUniforms {
   readonly sectionPlanes = new Uniform(
     Array.from({ length: MAX_CLIPPING_PLANES }, () => new Vector4()),
   );
+  readonly fade = new Uniform(0);
   readonly viewUp = new Uniform(new Vector3());
   readonly selectionColor = new Uniform(new Vector3());
   readonly capColor = new Uniform(new Vector3());
@@ -127,11 +128,16 @@ const MATERIAL_PARAMETERS = {
 
 export type MaterialName = keyof typeof MATERIAL_PARAMETERS;
 
-export function createMaterial(name: MaterialName, uniforms: SceneUniforms): RawShaderMaterial {
+export function createMaterial(
+  name: MaterialName,
+  uniforms: SceneUniforms,
+  hasClipping: boolean,
+): RawShaderMaterial {
   const parameters: ShaderMaterialParameters = MATERIAL_PARAMETERS[name];
   return new RawShaderMaterial({
     glslVersion: GLSL3,
     side: DoubleSide,
+    defines: { HAS_CLIPPING: hasClipping },
     ...parameters,
     uniforms: { ...uniforms, ...parameters.uniforms },
   });

@@ -19,15 +19,17 @@ export class PassRenderer {
   camera = new Camera();
   models: readonly SceneModel[] = [];
 
-  private readonly materials = new Map<MaterialName, RawShaderMaterial>();
+  private readonly materials = new Map<string, RawShaderMaterial>();
   private readonly square = new Mesh(new PlaneGeometry(1, 1));
   private readonly border = new LineSegments(new EdgesGeometry(this.square.geometry));
 
   constructor(readonly renderer: WebGLRenderer) {}
 
   getMaterial(name: MaterialName): RawShaderMaterial {
-    const material = this.materials.get(name) ?? createMaterial(name, this.uniforms);
-    this.materials.set(name, material);
+    const hasClipping = this.uniforms.clippingMask.value !== 0;
+    const key = `${name}/${hasClipping}`;
+    const material = this.materials.get(key) ?? createMaterial(name, this.uniforms, hasClipping);
+    this.materials.set(key, material);
     return material;
   }
 

@@ -6,18 +6,21 @@ export const Output = { color: 0, id: 1, depth: 2 } as const;
 
 export const Shading = { surface: 0, cap: 1, edge: 2, ghost: 3, coveredSelection: 4 } as const;
 
-/** Planes are in view space, where coordinates are small on any site. */
+/**
+ * Planes are in view space, where coordinates are small on any site. A shader that can discard
+ * loses a mobile GPU's hidden surface removal, so an uncut view uses a variant that cannot.
+ */
 const CLIPPING = /* glsl */ `
 uniform vec4 sectionPlanes[${MAX_CLIPPING_PLANES}];
 uniform int clippingMask;
 
-bool isClipped(vec3 viewPosition) {
-  if (clippingMask == 0) return false;
+void discardIfClipped(vec3 viewPosition) {
+  #ifdef HAS_CLIPPING
   for (int index = 0; index < ${MAX_CLIPPING_PLANES}; index++) {
     bool isActive = (clippingMask & (1 << index)) != 0;
-    if (isActive && dot(sectionPlanes[index], vec4(viewPosition, 1.0)) < 0.0) return true;
+    if (isActive && dot(sectionPlanes[index], vec4(viewPosition, 1.0)) < 0.0) discard;
   }
-  return false;
+  #endif
 }`;
 
 const PACKING = /* glsl */ `
@@ -36,6 +39,7 @@ uniform int shading;
 uniform vec3 selectionColor;
 uniform vec3 capColor;
 uniform vec3 ghostColor;
+uniform float fade;
 in vec3 position;
 in vec4 normal;
 in vec4 color;
@@ -45,18 +49,22 @@ out vec3 viewPosition;
 out vec3 viewNormal;
 out vec4 surfaceColor;
 out vec3 cutColor;
-flat out int pickedShape;
+// Not a flat integer, which Metal and Direct3D emulate at a high cost.
+out float pickedShape;
 
 void main() {
-  pickedShape = int(shapeIndex);
-  ivec2 texel = ivec2(pickedShape % ${STATE_TEXTURE_WIDTH}, pickedShape / ${STATE_TEXTURE_WIDTH});
+  pickedShape = shapeIndex + 0.5;
+  int index = int(shapeIndex);
+  ivec2 texel = ivec2(index % ${STATE_TEXTURE_WIDTH}, index / ${STATE_TEXTURE_WIDTH});
   vec4 state = texelFetch(states, texel, 0);
   int flags = int(state.a * 255.0 + 0.5);
   bool isSelected = (flags & ${StateFlag.selected}) != 0;
   bool isRecolored = isSelected || (flags & ${StateFlag.colored}) != 0;
   bool isGhost = (flags & ${StateFlag.ghost}) != 0;
 
-  surfaceColor = isGhost ? vec4(ghostColor, 1.0) : color;
+  // The power lifts dark colours, which are unreadable in sunlight once they are shaded.
+  vec3 ownColor = mix(pow(color.rgb, vec3(0.72)), vec3(1.0), fade);
+  surfaceColor = isGhost ? vec4(ghostColor, 1.0) : vec4(ownColor, color.a);
   if (isRecolored) surfaceColor = vec4(isSelected ? selectionColor : state.rgb, max(color.a, 0.55));
   cutColor = isRecolored ? surfaceColor.rgb * 0.72 : capColor;
   if (shading == ${Shading.ghost}) surfaceColor.a = 0.035;
@@ -86,7 +94,7 @@ in vec3 viewPosition;
 in vec3 viewNormal;
 in vec4 surfaceColor;
 in vec3 cutColor;
-flat in int pickedShape;
+in float pickedShape;
 out vec4 fragment;
 ${CLIPPING}
 ${PACKING}
@@ -97,13 +105,13 @@ float computeLight(vec3 flatNormal) {
   bool isCurved = dot(viewNormal, viewNormal) > 0.0;
   vec3 normal = normalize(isCurved ? viewNormal : flatNormal);
   if (dot(normal, flatNormal) < 0.0) normal = -normal;
-  return 0.7 + 0.16 * dot(normal, viewUp) + 0.25 * max(dot(normal, KEY_LIGHT), 0.0);
+  return 0.67 + 0.13 * dot(normal, viewUp) + 0.27 * max(dot(normal, KEY_LIGHT), 0.0);
 }
 
 void main() {
   // Derivatives are undefined after a discard.
   vec3 flatNormal = cross(normalize(dFdx(viewPosition)), normalize(dFdy(viewPosition)));
-  if (isClipped(viewPosition)) discard;
+  discardIfClipped(viewPosition);
 
   if (outputKind == ${Output.id}) {
     fragment = packBytes(uint(pickedShape) | (uint(modelNumber) << 24));
@@ -142,7 +150,7 @@ ${CLIPPING}
 ${PACKING}
 
 void main() {
-  if (isClipped(viewPosition)) discard;
+  discardIfClipped(viewPosition);
   fragment = outputKind == ${Output.depth}
     ? packBytes(floatBitsToUint(-viewPosition.z))
     : vec4(selectionColor, opacity);

@@ -10,8 +10,11 @@ import { UserFacingError } from '../../../engine/userFacingError';
 import { useServices } from '../../../services/servicesContext';
 import { openModel } from '../../../store/library/libraryActions';
 import { useLibraryStore } from '../../../store/libraryStore';
+import { startMeshBuilds } from '../../../store/viewer/meshBuildActions';
+import { useMeshBuildStore } from '../../../store/viewer/meshBuildStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { areFarApart, createBox } from '../../../viewer/bounds';
 import { useViewer, useViewerState } from '../viewerContext';
 
 const TEXT = VIEWER_TEXT.layers;
@@ -20,7 +23,13 @@ const TEXT = VIEWER_TEXT.layers;
 function OtherModelRow({ model }: { model: ModelFile }): ReactElement {
   const { colors } = useTheme();
   const services = useServices();
-  const { store } = useViewer();
+  const { modelId, store } = useViewer();
+  const isFarAway = useMeshBuildStore((builds) => {
+    const [a, b] = [builds[modelId], builds[model.id]].map(
+      (build) => build?.status === 'ready' && build.summary.focusBounds,
+    );
+    return a && b && areFarApart(createBox(a), createBox(b));
+  });
   const isAdded = useViewerState((state) => state.addedModelIds.includes(model.id));
 
   const setAdded = useMutation({
@@ -28,6 +37,7 @@ function OtherModelRow({ model }: { model: ModelFile }): ReactElement {
       if (shouldAdd && !(await openModel(services, model.id))) {
         throw new UserFacingError(TEXT.modelUnavailable, model.name);
       }
+      if (shouldAdd) startMeshBuilds(services, [model.id]);
       store.setState(({ addedModelIds }) => ({
         addedModelIds: addedModelIds
           .filter((id) => id !== model.id)
@@ -41,6 +51,7 @@ function OtherModelRow({ model }: { model: ModelFile }): ReactElement {
   return (
     <CheckboxRow
       label={model.name}
+      description={isFarAway ? TEXT.farAway : null}
       isChecked={isAdded}
       onChange={(shouldAdd) => setAdded.mutate(shouldAdd)}
       trailing={

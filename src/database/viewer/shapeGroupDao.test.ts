@@ -1,0 +1,43 @@
+import { beforeAll, expect, test } from 'vitest';
+import { createPavilionText } from '../../viewer/testing/pavilion';
+import { listColorProperties, listShapeGroups, type Grouping } from './shapeGroupDao';
+import { openMeshedModel, type MeshedModel } from './testing/openMeshedModel';
+
+let model: MeshedModel;
+beforeAll(async () => {
+  model = await openMeshedModel(createPavilionText());
+});
+
+async function groupNames(grouping: Grouping) {
+  const groups = await listShapeGroups(model.cache, model.modelId, grouping);
+  return new Map(groups.map(({ value, ids }) => [value, model.getNames(ids)]));
+}
+
+test('a type whose elements have no shape gets no group', async () => {
+  const types = [...(await groupNames({ kind: 'type' })).keys()];
+  expect(types).toEqual(['IfcPlate', 'IfcSlab', 'IfcSpace', 'IfcWall']);
+});
+
+test('a part is in the storey of its whole', async () => {
+  expect((await groupNames({ kind: 'storey' })).get('Upper')).toEqual(['Roof panel']);
+});
+
+test('a layered wall takes the material of its thickest layer', async () => {
+  expect([...(await groupNames({ kind: 'material' })).keys()]).toEqual(['Brick', null]);
+});
+
+test('elements that lack the property form a group of their own', async () => {
+  expect(await groupNames({ kind: 'property', name: 'isexternal' })).toEqual(
+    new Map([
+      [true, ['Front wall']],
+      [false, ['Back wall']],
+      [null, ['101', 'Floor', 'Roof panel']],
+    ]),
+  );
+});
+
+test('properties and quantities can both colour the model', async () => {
+  expect(await listColorProperties(model.cache, [model.modelId])).toEqual(
+    expect.arrayContaining(['FireRating', 'NetFloorArea']),
+  );
+});
