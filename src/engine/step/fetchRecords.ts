@@ -27,28 +27,47 @@ function groupNearbyLocations(locations: RecordLocation[]): RecordLocation[][] {
   return groups;
 }
 
-/** Reads records by range. `locations` are in file order. The records cannot follow references. */
-export async function fetchRecords(
+/** Reads the bytes of each location. `locations` are in file order. */
+export async function fetchRecordBytes(
   locations: RecordLocation[],
-  { path }: StoredFile,
+  stepFile: StoredFile,
   context: JobContext,
-): Promise<IfcRecord[]> {
-  const scanner = new RecordScanner();
-  const fetchGroup = async (group: RecordLocation[]): Promise<IfcRecord[]> => {
-    const rangeStart = group[0].startOffset;
-    const rangeLength = group[group.length - 1].endOffset - rangeStart;
-    const window = new ByteWindow();
-    window.append(await context.readRange(path, rangeStart, rangeLength));
-    const { bytes, length } = window;
-    return group.map(({ id, ifcClass, startOffset }) => {
-      scanner.scanRecord(bytes, Math.min(startOffset - rangeStart, length), length);
-      if (scanner.id !== id || scanner.flaws === RecordFlaw.Malformed) {
-        throw new Error(`The index is stale: ${path} has no #${id} at offset ${startOffset}`);
-      }
-      return new IfcRecord(id, ifcClass, bytes, scanner.parametersStart, { getRecord: () => null });
-    });
+): Promise<Uint8Array[]> {
+  const fetchGroup = async (group: RecordLocation[]): Promise<Uint8Array[]> => {
+    const start = group[0].startOffset;
+    const bytes = await context.readRange(
+      stepFile.path,
+      start,
+      group[group.length - 1].endOffset - start,
+    );
+    return group.map(({ startOffset, endOffset }) =>
+      bytes.subarray(startOffset - start, endOffset - start),
+    );
   };
   return (await Promise.all(groupNearbyLocations(locations).map(fetchGroup))).flat();
+}
+
+/** `locations` are in file order. The records cannot follow their references. */
+export async function fetchRecords(
+  locations: RecordLocation[],
+  stepFile: StoredFile,
+  context: JobContext,
+): Promise<IfcRecord[]> {
+  const ranges = await fetchRecordBytes(locations, stepFile, context);
+  const scanner = new RecordScanner();
+  return locations.map(({ id, ifcClass, startOffset }, index) => {
+    const window = new ByteWindow();
+    window.append(ranges[index]);
+    scanner.scanRecord(window.bytes, 0, window.length);
+    if (scanner.id !== id || scanner.flaws === RecordFlaw.Malformed) {
+      throw new Error(
+        `The index is stale: ${stepFile.path} has no #${id} at offset ${startOffset}`,
+      );
+    }
+    return new IfcRecord(id, ifcClass, window.bytes, scanner.parametersStart, {
+      getRecord: () => null,
+    });
+  });
 }
 
 /** Like `model.getRecord`, but reads a record that `skipGeometry` left out from `stepFile`. */

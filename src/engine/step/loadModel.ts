@@ -1,15 +1,10 @@
 import type { JobContext, StoredFile } from '../worker/jobContext';
 import type { IfcModel } from './ifcModel';
-import { ModelBuilder } from './modelBuilder';
+import { ModelBuilder, type BuildOptions } from './modelBuilder';
 import { readChunks } from './readChunks';
 import { StepScanner } from './stepScanner';
 
-export interface LoadOptions {
-  /**
-   * Leaves representation and presentation items out of memory. They are still indexed, counted and
-   * checked for problems, but `getRecord` returns null for them.
-   */
-  skipGeometry?: boolean;
+export interface LoadOptions extends BuildOptions {
   /** Receives the fraction of the file read. Defaults to `context.reportProgress`. */
   onProgress?: (fraction: number) => void;
 }
@@ -20,7 +15,7 @@ export async function loadModel(
   context: JobContext,
   options: LoadOptions = {},
 ): Promise<IfcModel> {
-  const builder = new ModelBuilder(file.sizeBytes, options.skipGeometry ?? false);
+  const builder = new ModelBuilder(file.sizeBytes, options);
   const scanner = new StepScanner(builder);
   await readChunks(file, context, (chunk, fraction) => {
     scanner.write(chunk);
@@ -32,7 +27,7 @@ export async function loadModel(
 
 /** Reads a STEP file that is already in memory. */
 export function parseModel(bytes: Uint8Array): IfcModel {
-  const builder = new ModelBuilder(bytes.length, false);
+  const builder = new ModelBuilder(bytes.length);
   const scanner = new StepScanner(builder);
   scanner.write(bytes);
   return builder.buildModel(scanner.finish());

@@ -14,20 +14,30 @@ import { resolveUnknownClasses } from './unknownClasses';
 
 const GEOMETRY_CLASS_NAMES = ['IfcRepresentationItem', 'IfcPresentationItem'];
 
+export interface BuildOptions {
+  /**
+   * Leaves representation and presentation items out of memory. They are still indexed, counted and
+   * checked for problems, but `getRecord` returns null for them.
+   */
+  skipGeometry?: boolean;
+  /** For a model that has been opened before: does not look for missing records or cycles again. */
+  skipChecks?: boolean;
+}
+
 /** Collects the records that a `StepScanner` finds into an `IfcModel`. */
 export class ModelBuilder implements RecordSink {
   private readonly classes: (FileClass & { isKept: boolean })[] = [];
   private readonly index: RecordIndex;
   private readonly store = new RecordStore();
-  private readonly references: ReferenceTracker;
+  private readonly references: ReferenceTracker | null;
   private schemaIdentifier = '';
 
   constructor(
     fileSizeBytes: number,
-    private readonly skipGeometry: boolean,
+    private readonly options: BuildOptions = {},
   ) {
     this.index = new RecordIndex(fileSizeBytes);
-    this.references = new ReferenceTracker(fileSizeBytes);
+    this.references = options.skipChecks ? null : new ReferenceTracker(fileSizeBytes);
   }
 
   startRecords(header: StepHeader): void {
@@ -36,10 +46,10 @@ export class ModelBuilder implements RecordSink {
 
   addBatch(batch: RecordBatch, windowBytes: Uint8Array, classNames: string[]): void {
     if (classNames.length > this.classes.length) this.addClasses(classNames);
-    const firstRow = this.index.count;
-    const maxId = this.references.addBatch(batch);
+    this.index.reserveRows(batch.recordCount);
+    const maxId = this.storeRecords(batch, windowBytes, this.index.count);
     this.index.addBatch(batch, maxId);
-    this.storeRecords(batch, windowBytes, firstRow);
+    this.references?.addBatch(batch);
   }
 
   releaseWindow(windowBytes: Uint8Array): void {
@@ -50,20 +60,23 @@ export class ModelBuilder implements RecordSink {
     const { classes, index, store } = this;
     index.trim();
     const lookup = this.buildLookup(problems);
-    for (const id of this.references.listMissingIds(lookup)) {
+    for (const id of this.references?.listMissingIds(lookup) ?? []) {
       addFileProblem(problems, 'missingRecords', `#${id}`);
     }
     const schema = getSchema(this.schemaIdentifier);
     const model = new IfcModel(header, schema, problems, classes, index, lookup, store);
     resolveUnknownClasses(model);
-    checkPlacementChains(model);
+    if (!this.options.skipChecks) checkPlacementChains(model);
     return model;
   }
 
-  private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): void {
+  /** Returns the largest id of the batch. */
+  private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): number {
     const { classes, store } = this;
     const { addresses } = this.index;
+    let maxId = 0;
     for (let row = 0; row < batch.recordCount; row++) {
+      if (batch.ids[row] > maxId) maxId = batch.ids[row];
       const fileClass = classes[batch.classIndexes[row]];
       fileClass.count++;
       if (fileClass.isKept) {
@@ -74,6 +87,7 @@ export class ModelBuilder implements RecordSink {
         );
       }
     }
+    return maxId;
   }
 
   private addClasses(allNames: string[]): void {
@@ -81,7 +95,7 @@ export class ModelBuilder implements RecordSink {
     for (const name of allNames.slice(this.classes.length)) {
       const ifcClass = schema.findClass(name) ?? new IfcClass(name, null);
       const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
-      this.classes.push({ ifcClass, count: 0, isKept: !(this.skipGeometry && isGeometry) });
+      this.classes.push({ ifcClass, count: 0, isKept: !(this.options.skipGeometry && isGeometry) });
     }
   }
 

@@ -32,9 +32,13 @@ export class RecordIndex {
     this.addresses = new Uint32Array(capacity);
   }
 
+  reserveRows(rowCount: number): void {
+    if (this.count + rowCount > this.addresses.length) this.grow(2 * (this.count + rowCount));
+  }
+
+  /** Fills reserved rows, apart from their addresses. */
   addBatch({ recordCount, ids, classIndexes, fileOffsets }: RecordBatch, maxId: number): void {
     const firstRow = this.count;
-    if (firstRow + recordCount > this.addresses.length) this.grow(2 * (firstRow + recordCount));
     if (maxId > MAX_UINT32 && this.maxId <= MAX_UINT32) {
       this.ids = this.copyIds(maxId, this.ids.length);
     }

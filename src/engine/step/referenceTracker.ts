@@ -28,14 +28,13 @@ export class ReferenceTracker {
     this.definedBits = new Int32Array(wordCount);
   }
 
-  /** Returns the largest id that the batch defines. */
-  addBatch({ ids, recordCount, referencedIds, referenceCount }: RecordBatch): number {
+  addBatch({ ids, recordCount, referencedIds, referenceCount }: RecordBatch): void {
     const bitCount = this.referencedBits.length * 32;
     if (setBits(this.referencedBits, referencedIds, referenceCount) >= bitCount) {
       const largeIds = referencedIds.subarray(0, referenceCount).filter((id) => id >= bitCount);
       this.largeIdBatches.push(largeIds);
     }
-    return setBits(this.definedBits, ids, recordCount);
+    setBits(this.definedBits, ids, recordCount);
   }
 
   /** In ascending order. */

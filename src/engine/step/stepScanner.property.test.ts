@@ -24,7 +24,7 @@ const STEP_TEXT = `\uFEFF${createStepText([
 const TOKENS = [...'\'"#=(),;.\\$ \n-E9', '/*', '*/', '\\S\\', '#4=', 'ENDSEC;'];
 
 function parseChunks(bytes: Uint8Array, chunkLengths: number[]) {
-  const builder = new ModelBuilder(bytes.length, false);
+  const builder = new ModelBuilder(bytes.length);
   const scanner = new StepScanner(builder);
   for (const chunk of splitIntoChunks(bytes, chunkLengths)) scanner.write(chunk);
   return builder.buildModel(scanner.finish());

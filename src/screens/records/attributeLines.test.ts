@@ -39,6 +39,8 @@ describe("a record's attribute", () => {
   });
 
   it('says how many numbers of a long list are left out', () => {
-    expect(listLines(new Array(2050).fill(0))[0].text).toMatch(/0, and 2,000 more\)$/);
+    expect(listLines([0, { kind: 'omitted', count: 2000 }])[0].text).toMatch(
+      /0, and 2,000 more\)$/,
+    );
   });
 });

@@ -12,22 +12,13 @@ export interface AttributeLine {
 
 type Reference = Extract<RawValue, { kind: 'reference' }>;
 
-/** A list of coordinates can hold millions of numbers. */
-const MAX_PRINTED_ITEM_COUNT = 50;
-
 function isReference(value: RawValue): value is Reference {
   return typeof value === 'object' && value !== null && 'id' in value;
 }
 
 function holdsReference(value: RawValue): boolean {
   if (!Array.isArray(value)) return isReference(value);
-  return value.slice(0, MAX_PRINTED_ITEM_COUNT).some(holdsReference);
-}
-
-function formatList(items: RawValue[]): string {
-  const texts = items.slice(0, MAX_PRINTED_ITEM_COUNT).map(formatValue);
-  if (items.length > texts.length) texts.push(RECORDS_TEXT.moreItems(items.length - texts.length));
-  return `(${texts.join(', ')})`;
+  return value.some(holdsReference);
 }
 
 /** Numbers are not rounded, since this view shows what the file holds. */
@@ -36,8 +27,10 @@ function formatValue(value: RawValue): string {
   if (value === '') return RECORDS_TEXT.emptyText;
   if (typeof value === 'boolean') return value ? RECORDS_TEXT.true : RECORDS_TEXT.false;
   if (typeof value !== 'object') return String(value);
-  if (Array.isArray(value)) return formatList(value);
+  if (Array.isArray(value)) return `(${value.map(formatValue).join(', ')})`;
   switch (value.kind) {
+    case 'omitted':
+      return RECORDS_TEXT.moreItems(value.count);
     case 'enum':
       return value.name;
     case 'typed':

@@ -5,6 +5,8 @@ export type RawValue =
   | number
   | string
   | RawValue[]
+  /** Ends a long list, in place of its last `count` items. */
+  | { kind: 'omitted'; count: number }
   | { kind: 'enum'; name: string }
   /** `typeName` has the schema's spelling, such as `IfcLabel`. */
   | { kind: 'typed'; typeName: string; value: RawValue }
@@ -22,4 +24,6 @@ export interface RecordListItem {
   id: number;
   /** The Name attribute; null when it is unset or the class has none. */
   name: string | null;
+  /** The start of the record's parameters as the file has them, such as `(0.,0.,3000.)`. */
+  preview: string;
 }

@@ -45,6 +45,16 @@ describe('a raw record', () => {
     ]);
   });
 
+  it('counts the points of a long list instead of sending them', async () => {
+    const points = Array(1000).fill('(0.,0.)').join(',');
+    const { context, files } = await indexRecords([`#1=IFCCARTESIANPOINTLIST2D((${points}));`]);
+    const record = await readRawRecord({ ...files, id: 1 }, context);
+    expect(record?.attributes[0].value).toEqual([
+      ...Array(50).fill([0, 0]),
+      { kind: 'omitted', count: 950 },
+    ]);
+  });
+
   it('is null when the file lacks it', async () => {
     const { context, files } = await indexRecords(['#1=IFCWALL();', '#3=IFCWALL();']);
     expect(await readRawRecord({ ...files, id: 2 }, context)).toBeNull();
@@ -66,16 +76,22 @@ describe("a page of a class's records", () => {
         { ...files, className: 'IfcMaterial', offset: 32_767, limit: 2 },
         context,
       ),
-    ).toEqual([
+    ).toMatchObject([
       { id: 65_535, name: 'Material 65535' },
       { id: 65_537, name: 'Material 65537' },
     ]);
+  });
+
+  it('previews points by their coordinates', async () => {
+    const { context, files } = await indexRecords(['#1=IFCCARTESIANPOINT((0.,0.,3.)); /* top */']);
+    const input = { ...files, className: 'IfcCartesianPoint', offset: 0, limit: 50 };
+    expect((await listClassRecords(input, context))[0].preview).toBe('(0.,0.,3.)');
   });
 
   it('holds no subtypes', async () => {
     const { context, files } = await indexRecords(['#1=IFCWALLSTANDARDCASE();', '#2=IFCWALL();']);
     expect(
       await listClassRecords({ ...files, className: 'IfcWall', offset: 0, limit: 50 }, context),
-    ).toEqual([{ id: 2, name: null }]);
+    ).toEqual([{ id: 2, name: null, preview: '' }]);
   });
 });

@@ -1,6 +1,6 @@
 import type { IfcSchema } from '../../schema/ifcSchema';
 import type { JobContext, StoredFile } from '../../worker/jobContext';
-import { fetchRecords } from '../fetchRecords';
+import { fetchRecordBytes, fetchRecords } from '../fetchRecords';
 import { StepEnum, StepReference, StepTypedValue, type StepValue } from '../stepValue';
 import { IndexFile } from './indexFile';
 import type { RawRecord, RawValue, RecordListItem } from './rawRecord';
@@ -10,8 +10,30 @@ interface RecordJobInput {
   indexFile: StoredFile;
 }
 
+/** A list can hold millions of items, and a job's result is parsed on the app's main thread. */
+const MAX_VALUE_ITEM_COUNT = 50;
+const MAX_REFERENCE_ITEM_COUNT = 5000;
+const PREVIEW_LENGTH = 80;
+/** Enough for an id, a class name and a preview. */
+const PREVIEW_RANGE_LENGTH = 512;
+
+function limitItems(items: StepValue[]): StepValue[] {
+  return items.slice(
+    0,
+    items[0] instanceof StepReference ? MAX_REFERENCE_ITEM_COUNT : MAX_VALUE_ITEM_COUNT,
+  );
+}
+
+function formatPreview(recordBytes: Uint8Array): string {
+  const text = new TextDecoder().decode(recordBytes).replace(/\s+/g, ' ');
+  const parameters = text.slice(text.indexOf('(') + 1).replace(/\) ?; ?(?:$|\/\*|#|ENDSEC).*/i, '');
+  return parameters.length > PREVIEW_LENGTH
+    ? `${parameters.slice(0, PREVIEW_LENGTH)}…`
+    : parameters;
+}
+
 function listReferenceIds(value: StepValue): number[] {
-  if (Array.isArray(value)) return value.flatMap(listReferenceIds);
+  if (Array.isArray(value)) return limitItems(value).flatMap(listReferenceIds);
   if (value instanceof StepTypedValue) return listReferenceIds(value.value);
   return value instanceof StepReference ? [value.id] : [];
 }
@@ -21,7 +43,11 @@ function toRawValue(
   schema: IfcSchema,
   classNames: Map<number, string>,
 ): RawValue {
-  if (Array.isArray(value)) return value.map((item) => toRawValue(item, schema, classNames));
+  if (Array.isArray(value)) {
+    const items = limitItems(value).map((item) => toRawValue(item, schema, classNames));
+    const count = value.length - items.length;
+    return count > 0 ? [...items, { kind: 'omitted', count }] : items;
+  }
   if (value instanceof StepEnum) return { kind: 'enum', name: value.name };
   if (value instanceof StepReference) {
     return { kind: 'reference', id: value.id, className: classNames.get(value.id) ?? null };
@@ -40,13 +66,17 @@ export async function listClassRecords(
 ): Promise<RecordListItem[]> {
   const indexFile = await IndexFile.open(input.indexFile.path, context);
   const locations = await indexFile.locateClassPage(input.className, input.offset, input.limit);
-  if (!locations[0]?.ifcClass.attributeNames.includes('Name')) {
-    return locations.map(({ id }) => ({ id, name: null }));
-  }
-  const records = await fetchRecords(locations, input.stepFile, context);
-  return records.map((record) => ({
-    id: record.id,
-    name: record.getString('Name') ?? record.getEnum('Name'),
+  const hasNames = locations[0]?.ifcClass.attributeNames.includes('Name');
+  const records = hasNames ? await fetchRecords(locations, input.stepFile, context) : [];
+  const previewLocations = locations.map((location) => ({
+    ...location,
+    endOffset: Math.min(location.endOffset, location.startOffset + PREVIEW_RANGE_LENGTH),
+  }));
+  const previewRanges = await fetchRecordBytes(previewLocations, input.stepFile, context);
+  return locations.map(({ id }, index) => ({
+    id,
+    name: records[index]?.getString('Name') ?? records[index]?.getEnum('Name') ?? null,
+    preview: formatPreview(previewRanges[index]),
   }));
 }
 
