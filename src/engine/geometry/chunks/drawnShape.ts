@@ -1,6 +1,6 @@
 import type { Bounds } from '../../mesh/meshChunk';
 import { measureTriangles } from '../display/measureTriangles';
-import { createEmptyBounds, includePositions } from '../forms/bounds';
+import { createEmptyBounds, includeBounds } from '../forms/bounds';
 import {
   getDeterminant,
   isSimilarity,
@@ -9,8 +9,9 @@ import {
   type Transform,
 } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
-import { getDisplayMesh, type PlacedShape } from '../products/shape';
+import type { PlacedShape } from '../products/shape';
 import type { DrawnPart } from './chunkGeometry';
+import { includeMeshBounds } from './meshBounds';
 
 /** A placed shape with its triangles and their measures, in world coordinates and metres. */
 export interface DrawnShape {
@@ -25,48 +26,43 @@ export interface DrawnShape {
 }
 
 export function createDrawnShape(placed: PlacedShape, context: GeometryContext): DrawnShape {
-  const parts = listDrawnParts(placed, placed.transform, context);
-  const bounds = createEmptyBounds();
-  let volume = 0;
-  let area = 0;
-  let isClosed = true;
-  let triangleCount = 0;
-  let vertexCount = 0;
-  for (let index = 0; index < parts.length; index++) {
-    const { mesh, transform } = parts[index];
-    const volumeScale = Math.abs(getDeterminant(transform));
-    includePositions(bounds, mesh.positions, transform);
-    volume += mesh.volume * volumeScale;
-    area += isSimilarity(transform)
-      ? mesh.area * Math.cbrt(volumeScale) ** 2
-      : measureArea(parts[index]);
-    isClosed &&= mesh.isClosed;
-    triangleCount += mesh.triangles.length / 3;
-    vertexCount += mesh.normals.length;
-  }
-  return { placed, parts, bounds, volume, area, isClosed, triangleCount, vertexCount };
-}
-
-/** The parts of `placed` that have triangles, under `transform` in place of its own. */
-export function listDrawnParts(
-  placed: PlacedShape,
-  transform: Transform,
-  context: GeometryContext,
-): DrawnPart[] {
-  const drawnParts: DrawnPart[] = [];
+  const drawn: DrawnShape = {
+    placed,
+    parts: [],
+    bounds: createEmptyBounds(),
+    volume: 0,
+    area: 0,
+    isClosed: true,
+    triangleCount: 0,
+    vertexCount: 0,
+  };
   const { parts } = placed.shape;
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index];
-    const mesh = getDisplayMesh(part, context);
+    const mesh = part.geometry.getDisplayMesh(context);
     if (mesh.triangles.length === 0) continue;
-    const color = part.color ?? placed.color ?? 0;
-    drawnParts.push({ mesh, transform: multiplyTransforms(transform, part.transform), color });
+    const transform = multiplyTransforms(placed.transform, part.transform);
+    addPart(drawn, { mesh, transform, color: part.color ?? placed.color ?? 0 });
   }
-  return drawnParts;
+  return drawn;
 }
 
-function measureArea({ mesh, transform }: DrawnPart): number {
-  const positions = mesh.positions.slice();
-  transformPositions(positions, transform);
-  return measureTriangles(positions, mesh.triangles).area;
+function addPart(drawn: DrawnShape, part: DrawnPart): void {
+  const { mesh, transform } = part;
+  const volumeScale = Math.abs(getDeterminant(transform));
+  if (isSimilarity(transform)) {
+    includeMeshBounds(drawn.bounds, mesh, transform, drawn.placed.useCount);
+    drawn.area += mesh.area * Math.cbrt(volumeScale * volumeScale);
+  } else {
+    const positions = mesh.positions.slice();
+    transformPositions(positions, transform);
+    const { bounds, area } = measureTriangles(positions, mesh.triangles);
+    includeBounds(drawn.bounds, bounds);
+    drawn.area += area;
+  }
+  drawn.parts.push(part);
+  drawn.volume += mesh.volume * volumeScale;
+  drawn.isClosed &&= mesh.isClosed;
+  drawn.triangleCount += mesh.triangles.length / 3;
+  drawn.vertexCount += mesh.normals.length;
 }

@@ -9,6 +9,9 @@ const MAX_GAP_FRACTION = 1e-5;
 /** Borders that enclose no area, as at a T-junction, leave a mesh closed. */
 export function isClosedMesh(mesh: Mesh, topology: Topology, surfaceArea: number): boolean {
   if (topology.borderCount === 0) return true;
+  const maxGapArea = surfaceArea * MAX_GAP_FRACTION;
+  if (measureNetArea(topology.faceNormals, mesh.faceCount) > maxGapArea) return false;
+
   const { positions, corners } = mesh;
   const borderEdges: number[] = [];
   for (let edge = 0; edge < corners.length; edge++) {
@@ -19,5 +22,18 @@ export function isClosedMesh(mesh: Mesh, topology: Topology, surfaceArea: number
   for (const loop of chainLoops(borderEdges)) {
     gapArea += vec3.length(computeLoopNormal(positions, loop)) / 2;
   }
-  return gapArea <= surfaceArea * MAX_GAP_FRACTION;
+  return gapArea <= maxGapArea;
+}
+
+/** The length of the faces' summed area vectors, which cancel on any closed surface. */
+function measureNetArea(faceNormals: Float64Array, faceCount: number): number {
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (let offset = 0; offset < faceCount * 4; offset += 4) {
+    x += faceNormals[offset] * faceNormals[offset + 3];
+    y += faceNormals[offset + 1] * faceNormals[offset + 3];
+    z += faceNormals[offset + 2] * faceNormals[offset + 3];
+  }
+  return Math.sqrt(x * x + y * y + z * z);
 }

@@ -1,31 +1,15 @@
 import type { Mesh } from '../forms/mesh';
-import { BORDER_EDGE, buildTopology, type Topology } from './topology';
+import { buildTopology, type Topology } from './topology';
 import { weldVertices } from './weldVertices';
 
 /** Welds `mesh` and winds neighbouring faces the same way, in place. Returns its topology. */
 export function repairMesh(mesh: Mesh, pointTolerance: number): Topology {
   weldVertices(mesh, pointTolerance);
   const topology = buildTopology(mesh, pointTolerance);
-  if (topology.borderCount === 0) return topology;
-  const conflicts = findWindingConflicts(mesh, topology);
-  if (conflicts.size === 0) return topology;
+  const conflicts = topology.windingConflicts;
+  if (!conflicts) return topology;
   for (const face of listReversedFaces(mesh, topology, conflicts)) mesh.reverseFace(face);
   return buildTopology(mesh, pointTolerance);
-}
-
-/** Pairs up border half-edges that run the same way along one edge. */
-function findWindingConflicts(mesh: Mesh, { twins, nextCorners }: Topology): Map<number, number> {
-  const { corners, vertexCount } = mesh;
-  const edgesByKey = new Map<number, number>();
-  const conflicts = new Map<number, number>();
-  for (let edge = 0; edge < corners.length; edge++) {
-    if (twins[edge] !== BORDER_EDGE) continue;
-    const key = corners[edge] * vertexCount + corners[nextCorners[edge]];
-    const other = edgesByKey.get(key);
-    if (other === undefined) edgesByKey.set(key, edge);
-    else conflicts.set(edge, other).set(other, edge);
-  }
-  return conflicts;
 }
 
 /** Flood-fills each connected surface. The winding that covers the smaller area is the wrong one. */

@@ -17,6 +17,8 @@ export interface Topology {
   /** The half-edge that runs the opposite way along the same edge. */
   twins: Int32Array;
   borderCount: number;
+  /** Pairs of border half-edges that run the same way along one edge; null when there are none. */
+  windingConflicts: Map<number, number> | null;
   /** Four values a face: its unit normal (zero if it has no area), and its area. */
   faceNormals: Float64Array;
 }
@@ -36,11 +38,13 @@ export function buildTopology(mesh: Mesh, pointTolerance: number): Topology {
     cornerFaces: borrowCornerFaces(cornerCount),
     twins: borrowTwins(cornerCount),
     borderCount: 0,
+    windingConflicts: null,
     faceNormals: borrowFaceNormals(faceCount * 4),
   };
   const minArea = pointTolerance * pointTolerance;
   for (let face = 0; face < faceCount; face++) describeFace(mesh, face, topology, minArea);
-  matchTwins(mesh, topology);
+  const links = matchTwins(mesh, topology);
+  if (topology.borderCount > 0) findWindingConflicts(mesh, topology, links);
   return topology;
 }
 
@@ -81,8 +85,8 @@ function describeFace(mesh: Mesh, face: number, topology: Topology, minArea: num
   faceNormals[face * 4 + 3] = length > minArea ? length / 2 : 0;
 }
 
-/** Each vertex lists the unmatched half-edges that start there. */
-function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): void {
+/** Each vertex lists the unmatched half-edges that start there. Returns the lists' links. */
+function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Array {
   const { nextCorners, twins } = topology;
   const heads = borrowListHeads(vertexCount).fill(END_OF_LIST, 0, vertexCount);
   const links = borrowListLinks(corners.length);
@@ -108,6 +112,19 @@ function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): void {
       twins[edge] = twin;
       twins[twin] = edge;
       topology.borderCount--;
+    }
+  }
+  return links;
+}
+
+/** `links` leads from each border half-edge to the earlier ones that start at the same vertex. */
+function findWindingConflicts({ corners }: Mesh, topology: Topology, links: Int32Array): void {
+  const { nextCorners, twins } = topology;
+  for (let edge = 0; edge < corners.length; edge++) {
+    if (twins[edge] !== BORDER_EDGE) continue;
+    for (let other = links[edge]; other !== END_OF_LIST; other = links[other]) {
+      if (corners[nextCorners[other]] !== corners[nextCorners[edge]]) continue;
+      (topology.windingConflicts ??= new Map()).set(edge, other).set(other, edge);
     }
   }
 }

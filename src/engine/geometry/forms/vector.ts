@@ -3,12 +3,12 @@ import { vec3 } from 'gl-matrix';
 /** A plain array, because gl-matrix's own constructors make single-precision vectors. */
 export type Vector3 = [x: number, y: number, z: number];
 
+export const Z_AXIS: Vector3 = [0, 0, 1];
+
 const MIN_DIRECTION_LENGTH = 1e-12;
 
 export function crossVectors(a: Vector3, b: Vector3): Vector3 {
-  const product: Vector3 = [0, 0, 0];
-  vec3.cross(product, a, b);
-  return product;
+  return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
 /** Returns null when `vector` is too short to have a direction. */

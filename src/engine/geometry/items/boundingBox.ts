@@ -1,9 +1,9 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireNumber, requirePoint } from '../attributes';
 import type { Mesh } from '../forms/mesh';
+import { extrudePolygon } from '../forms/prism';
 import { createTranslation } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
-import { extrudePolygon } from './extrudedAreaSolid';
 
 export function buildBoundingBox(box: IfcRecord, context: GeometryContext): Mesh {
   const corner = requirePoint(box, 'Corner', context);

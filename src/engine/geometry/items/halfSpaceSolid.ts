@@ -5,6 +5,7 @@ import { createPlane, flipPlane, measureDistance, type Plane } from '../booleans
 import type { Cutter } from '../booleans/subtractCutters';
 import { buildCurve } from '../curves/buildCurve';
 import { getCenter, getDiagonal } from '../forms/bounds';
+import { extrudePolygon } from '../forms/prism';
 import {
   createTranslation,
   getColumn,
@@ -14,7 +15,6 @@ import {
 import type { GeometryContext } from '../geometryContext';
 import { readAxisPlacement } from '../placement/axisPlacement';
 import { createUnsupportedError } from '../shapeError';
-import { extrudePolygon } from './extrudedAreaSolid';
 
 /** The Enclosure of an IfcBoxedHalfSpace is only a hint for searching, and bounds nothing. */
 export function buildHalfSpaceCutter(

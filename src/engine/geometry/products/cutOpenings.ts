@@ -1,7 +1,8 @@
 import type { Bounds } from '../../mesh/meshChunk';
 import { subtractCutters, type Cutter } from '../booleans/subtractCutters';
+import { SharedMesh } from '../display/sharedMesh';
 import { areOverlapping, measureBounds } from '../forms/bounds';
-import { invertTransform, multiplyTransforms, type Transform } from '../forms/transform';
+import { IDENTITY, invertTransform, multiplyTransforms, type Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import type { PlacedShape, ShapePart } from './shape';
 
@@ -22,10 +23,11 @@ export function cutOpenings(
   const parts = placed.shape.parts.map((part): ShapePart => {
     const cutters = listCutters(part, placed.transform, openings);
     if (cutters.length === 0) return part;
-    const mesh = subtractCutters(part.geometry.mesh, cutters, context);
+    const host = part.geometry.mesh.clone().applyTransform(part.transform);
+    const mesh = subtractCutters(host, cutters, context);
     problem ??= mesh.problem;
     isCut = true;
-    return { geometry: { mesh, display: null }, transform: part.transform, color: part.color };
+    return { geometry: new SharedMesh(mesh), transform: IDENTITY, color: part.color };
   });
   if (!isCut) return placed;
   return {
@@ -36,7 +38,7 @@ export function cutOpenings(
   };
 }
 
-/** The openings near `host`, in the coordinates of its mesh. */
+/** The openings near `host`, in the coordinates of its shape. */
 function listCutters(
   host: ShapePart,
   shapeToWorld: Transform,
@@ -44,14 +46,12 @@ function listCutters(
 ): Cutter[] {
   const hostToWorld = multiplyTransforms(shapeToWorld, host.transform);
   const hostBounds = measureBounds(host.geometry.mesh.positions, hostToWorld);
-  const worldToHost = invertTransform(hostToWorld);
-  if (!worldToHost) return [];
+  const worldToShape = invertTransform(shapeToWorld);
+  if (!worldToShape) return [];
   return openings
     .filter(({ bounds }) => areOverlapping(bounds, hostBounds))
-    .map(({ part }) => ({
-      plane: null,
-      solid: part.geometry.mesh
-        .clone()
-        .applyTransform(multiplyTransforms(worldToHost, part.transform)),
-    }));
+    .map(({ part }) => {
+      const openingToShape = multiplyTransforms(worldToShape, part.transform);
+      return { plane: null, solid: part.geometry.mesh.clone().applyTransform(openingToShape) };
+    });
 }

@@ -1,10 +1,10 @@
 import { findItemColor } from '../colors/itemColors';
 import type { PackedColor } from '../colors/packedColor';
-import { createDisplayMesh, type DisplayMesh } from '../display/displayMesh';
-import type { Mesh } from '../forms/mesh';
+import { SharedMesh } from '../display/sharedMesh';
 import { IDENTITY, multiplyTransforms, type Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import { buildItem } from '../items/buildItem';
+import { placeExtrudedAreaSolid } from '../items/extrudedAreaSolid';
 import { readAxisPlacement } from '../placement/axisPlacement';
 import { readTransformationOperator } from '../placement/transformationOperator';
 import { getShapeProblem, SHAPE_PROBLEMS, ShapeError } from '../shapeError';
@@ -13,14 +13,8 @@ import type { ShapeNode, ShapeUse } from './shapeGraph';
 /** Maps of maps multiply, so a small file can stand for more parts than memory holds. */
 const MAX_PART_COUNT = 200_000;
 
-/** One item's mesh. `display` is made when it is first drawn, which an opening's never is. */
-export interface ItemGeometry {
-  mesh: Mesh;
-  display: DisplayMesh | null;
-}
-
 export interface ShapePart {
-  geometry: ItemGeometry;
+  geometry: SharedMesh;
   transform: Transform;
   color: PackedColor | undefined;
 }
@@ -37,10 +31,6 @@ export interface PlacedShape {
   color: PackedColor | undefined;
   /** How often the model uses `shape`. */
   useCount: number;
-}
-
-export function getDisplayMesh({ geometry }: ShapePart, context: GeometryContext): DisplayMesh {
-  return (geometry.display ??= createDisplayMesh(geometry.mesh, context));
 }
 
 /** A use that cannot be built gives a shape without parts, so the product's other items survive. */
@@ -80,9 +70,11 @@ export function listPlacedParts({ shape, transform, color }: PlacedShape): Shape
 function buildShape(node: ShapeNode, context: GeometryContext): Shape {
   const color = findItemColor(node.record.id, context);
   if (!node.members) {
-    const mesh = buildItem(node.record, context);
-    const part = { geometry: { mesh, display: null }, transform: IDENTITY, color };
-    return { parts: [part], problem: mesh.problem };
+    const { geometry, transform } =
+      node.record.className === 'IfcExtrudedAreaSolid'
+        ? placeExtrudedAreaSolid(node.record, context)
+        : { geometry: new SharedMesh(buildItem(node.record, context)), transform: IDENTITY };
+    return { parts: [{ geometry, transform, color }], problem: geometry.mesh.problem };
   }
 
   if (node.isBuilding) throw new ShapeError(SHAPE_PROBLEMS.nestedShape);
