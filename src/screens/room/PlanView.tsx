@@ -62,11 +62,26 @@ function getBoxStyle(line: PlanSegment, width: number, height: number, across: n
   };
 }
 
+function PlanLabel({ line }: { line: PlanLine }): ReactElement {
+  const styles = useStyles();
+  const isShort = getLength(line) < MIN_FULL_LABEL_LENGTH;
+  const isUpsideDown = !isShort && line.end[0] < line.start[0];
+  // Outside the room, the labels of two short walls would collide in the notch of an L.
+  const across = isShort ? LABEL_DISTANCE : -LABEL_DISTANCE;
+  const boxStyle = getBoxStyle(line, LABEL_WIDTH, LABEL_HEIGHT, across);
+  return (
+    <View style={[styles.label, boxStyle, isShort && styles.unrotated]}>
+      <AppText variant="captionLabel" color="primary" style={isUpsideDown && styles.upright}>
+        {isShort ? line.shortLabel : line.label}
+      </AppText>
+    </View>
+  );
+}
+
 function PlanLineView({ line }: { line: PlanLine }): ReactElement {
   const styles = useStyles();
   const length = getLength(line);
   const cornerOverlap = line.kind === 'wall' ? LINE_WIDTH : 0;
-  const isUpsideDown = line.end[0] < line.start[0];
   return (
     <>
       {line.kind === 'door' && (
@@ -79,13 +94,7 @@ function PlanLineView({ line }: { line: PlanLine }): ReactElement {
         />
       )}
       <View style={[styles[line.kind], getBoxStyle(line, length + cornerOverlap, LINE_WIDTH, 0)]} />
-      {line.label !== undefined && (
-        <View style={[styles.label, getBoxStyle(line, LABEL_WIDTH, LABEL_HEIGHT, -LABEL_DISTANCE)]}>
-          <AppText variant="captionLabel" color="primary" style={isUpsideDown && styles.upright}>
-            {length < MIN_FULL_LABEL_LENGTH ? line.shortLabel : line.label}
-          </AppText>
-        </View>
-      )}
+      {line.label !== undefined && <PlanLabel line={line} />}
     </>
   );
 }
@@ -115,6 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
   window: { backgroundColor: colors.background, borderWidth: 2, borderColor: colors.primary },
   doorSwing: { borderWidth: 1, borderLeftWidth: 2, borderColor: colors.textSecondary },
   label: { alignItems: 'center', justifyContent: 'center' },
+  unrotated: { transform: [{ rotate: '0deg' }] },
   upright: { transform: [{ rotate: '180deg' }] },
   plan: { flex: 1, overflow: 'hidden' },
 }));

@@ -13,7 +13,7 @@ function listPlanLines({ plan, hasAllWallLengths }: SketchDraft): PlanLine[] {
   const walls = listEdges(plan.corners).map((edge, index): PlanLine => {
     const name = getWallName(index);
     const label = hasAllWallLengths ? `${name} · ${formatMetres(getLength(edge))}` : name;
-    return { ...edge, kind: 'wall', label, shortLabel: String(index + 1) };
+    return { ...edge, kind: 'wall', label, shortLabel: ROOM_TEXT.shortWallName(index + 1) };
   });
   const openings = plan.openings.map(({ kind, wallIndex, offset, width }) => ({
     kind,

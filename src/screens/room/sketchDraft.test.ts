@@ -45,7 +45,7 @@ describe('a sketched room', () => {
 
   it('asks for the unit when millimetres are typed without it', () => {
     expect(listFormErrors({ ...ROOM, wallLengths: ['3450', '3'] })).toEqual([
-      'That reads as 3,450 m. Add the unit, such as mm or cm.',
+      'That is over 100 m. Add the unit, such as mm or cm.',
     ]);
   });
 

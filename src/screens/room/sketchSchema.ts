@@ -11,7 +11,7 @@ function createLengthSchema(minimum: number, maximum: number): z.ZodType<number,
   const metresSchema = z
     .number(ROOM_ERROR_TEXT.lengthUnreadable)
     .min(minimum, ROOM_ERROR_TEXT.tooShort(formatMetres(minimum)))
-    .max(maximum, { error: (issue) => ROOM_ERROR_TEXT.tooLong(formatMetres(Number(issue.input))) });
+    .max(maximum, ROOM_ERROR_TEXT.tooLong(formatMetres(maximum)));
   return z
     .string()
     .trim()
