@@ -24,13 +24,11 @@ export const REPORT_TEXT = {
   quantitiesBasis:
     'Each element gives one area and one volume from its quantity sets, net before gross, in the model’s units.',
   check: 'Check',
-  finding: 'Finding',
   result: 'Result',
   state: 'State',
-  name: 'Name',
+  name: 'Name and GUID',
   type: 'Type',
   storey: 'Storey',
-  guid: 'GUID',
   faultListTitle: (title: string, listedCount: number, faultCount: number): string =>
     listedCount < faultCount
       ? `${title}: first ${listedCount} of ${formatCount(faultCount)}`

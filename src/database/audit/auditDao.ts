@@ -77,10 +77,11 @@ export async function getAudit(cache: SqlDatabase, modelId: string): Promise<Aud
 
 /** The records at fault. Storeys, property sets and relationships can be among them. */
 export function createFaultSet(modelId: string, faultKind: FaultKind): EntitySet {
-  const condition = getFaultCondition(FAULT_RULES[faultKind]);
+  const source = `entities WHERE model_id = ? AND ${getFaultCondition(FAULT_RULES[faultKind])}`;
   return {
     modelId,
-    idQuery: `SELECT id FROM entities WHERE model_id = ? AND ${condition}`,
+    idQuery: `SELECT id FROM ${source}`,
+    coveringQuery: `SELECT id, group_class, sort_rank FROM ${source}`,
     params: [modelId],
   };
 }

@@ -63,7 +63,8 @@ export async function listQuantityRows(
      LEFT JOIN shapes shape ON shape.model_id = ? AND shape.id = element.id
        AND ${IS_MEASURABLE} AND (element.whole_id IS NULL OR NOT ${HAS_MEASURED_WHOLE})
      WHERE element.model_id = ? AND is_element AND ${storeyCondition.sql}
-     GROUP BY type, areaUnit, areaName, volumeUnit, volumeName`,
+     -- One key sorts faster than five, and keeps the scan in primary key order.
+     GROUP BY json_array(type, areaUnit, areaName, volumeUnit, volumeName)`,
     [basis, shapesModelId, modelId, ...storeyCondition.params],
   );
   return mergeQuantityGroups(groups);

@@ -1,3 +1,4 @@
+import { getGroupClass } from '../../engine/model/elements';
 import { foldCase } from '../../engine/model/foldCase';
 import { listClassCounts, type ClassCount } from '../../engine/model/modelSummary';
 import { createElementSet, joinConditions, type SqlCondition } from '../entities/entitiesDao';
@@ -91,7 +92,12 @@ function createPropertyConditions(modelId: string, row: QueryRow): SqlCondition[
 function createClassConditions(classCounts: ClassCount[], row: QueryRow): SqlCondition[] {
   if (!row.type) return [];
   const classNames = listClassCounts(classCounts, row.type).map(({ name }) => name);
-  return [{ sql: `class_name IN (${classNames.map(() => '?').join(', ')})`, params: classNames }];
+  const placeholders = classNames.map(() => '?').join(', ');
+  return [
+    { sql: `class_name IN (${placeholders})`, params: classNames },
+    // Implied by the first, but it lets the index skip the other classes.
+    { sql: `group_class IN (${placeholders})`, params: classNames.map(getGroupClass) },
+  ];
 }
 
 /** The elements that meet every one of the validated `rows`. */

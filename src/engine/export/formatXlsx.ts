@@ -38,7 +38,10 @@ export async function* formatXlsx({ sheetName, headers, rowCount, pages }: Table
   const workbook = await writeXlsxFile([headerRow, ...rows], {
     sheet: sheetName,
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length + 1, column: headers.length },
+    },
     columns: headers.map((_, index) => ({ width: measureColumnWidth(sampleRows, index) })),
   }).toArrayBuffer();
   yield new Uint8Array(workbook);

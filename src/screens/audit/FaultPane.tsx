@@ -17,6 +17,7 @@ export function FaultPane({ modelId, faultKind, hasDetailPane }: FaultPaneProps)
       entitySet={createFaultSet(modelId, faultKind)}
       describeCount={AUDIT_TEXT.faultCount}
       emptyMessage={AUDIT_TEXT.noFaults}
+      subtitleKind={faultKind === 'duplicateGuid' ? 'guid' : undefined}
       hasDetailPane={hasDetailPane}
     />
   );

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
-import { PaneFrame } from '../../components/common/PaneFrame';
+import { RECORDS_TEXT } from '../../constants/text/recordsText';
 import { createClassSet } from '../../database/overview/overviewDao';
 import type { ClassCount } from '../../engine/model/modelSummary';
 import type { RootStackParams } from '../../navigation/routes';
@@ -10,6 +10,7 @@ import { compareByClassLabel, getPluralClassLabel } from '../../utils/classLabel
 import { RecordList } from '../records/RecordList';
 import { ClassList } from './ClassList';
 import { useEntitiesStyles } from './entitiesStyles';
+import { ResultBar } from './ResultBar';
 import { ResultPane } from './ResultPane';
 
 interface ClassBrowserProps {
@@ -31,6 +32,7 @@ function createInstanceList(modelId: string, className: string): RootStackParams
 function InstancePane({
   modelId,
   name,
+  count,
   isElement,
 }: ClassCount & { modelId: string }): ReactElement {
   const { hasThreePanes } = useLayout();
@@ -40,7 +42,12 @@ function InstancePane({
     <RecordList
       modelId={modelId}
       className={name}
-      Frame={PaneFrame}
+      header={
+        <ResultBar
+          title={getPluralClassLabel(name)}
+          subtitle={RECORDS_TEXT.listSubtitle(name, count)}
+        />
+      }
       hasDetailPane={hasThreePanes}
     />
   );

@@ -1,12 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
 import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
-import { layoutStyles } from '../../theme/layoutStyles';
 import { ElementList } from '../element-list/ElementList';
 import { useElementOrder } from '../element-list/elementListQueries';
 import { EntitySetActions } from '../element-list/EntitySetActions';
-import { useEntitiesStyles } from './entitiesStyles';
+import { ResultBar } from './ResultBar';
 
 interface ResultPaneProps extends Omit<ComponentProps<typeof ElementList>, 'header'> {
   title: string;
@@ -22,21 +19,18 @@ export function ResultPane({
   actions,
   ...listProps
 }: ResultPaneProps): ReactElement {
-  const styles = useEntitiesStyles();
   const count = useElementOrder(listProps.entitySet).data?.ids.length;
   const header = (
-    <View style={styles.resultBar}>
-      <View style={layoutStyles.fill}>
-        <AppText role="heading" aria-level={2} variant="label" numberOfLines={3}>
-          {title}
-        </AppText>
-        <AppText role="status" variant="caption" color="textSecondary">
-          {count === undefined ? '…' : describeCount(count)}
-        </AppText>
-      </View>
+    <ResultBar title={title} subtitle={count === undefined ? '…' : describeCount(count)}>
       {actions}
       <EntitySetActions entitySet={listProps.entitySet} title={title} isDisabled={!count} />
-    </View>
+    </ResultBar>
   );
-  return <ElementList {...listProps} header={header} />;
+  return (
+    <ElementList
+      {...listProps}
+      header={header}
+      hasDetailPane={count === 0 ? false : listProps.hasDetailPane}
+    />
+  );
 }

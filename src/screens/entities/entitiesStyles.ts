@@ -10,6 +10,7 @@ export const useEntitiesStyles = createThemedStyles((colors) => ({
   },
   classPane: { maxWidth: 320 },
   resultBar: {
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.sm,

@@ -27,7 +27,7 @@ export const useQuantitiesStyles = createThemedStyles((colors) => ({
   },
   headerRow: { alignItems: 'flex-end', backgroundColor: colors.card },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.line },
-  typeCell: { flex: 5 },
+  typeCell: { flex: 7 },
   countCell: { flex: 2 },
   figureCell: { flex: 4 },
   shareCell: { flex: 4, marginLeft: SPACING.md },

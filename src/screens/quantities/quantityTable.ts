@@ -34,6 +34,7 @@ export interface QuantityTable {
   lines: QuantityLine[];
 }
 
+const MIN_PRINTED_PERCENT = 0.1;
 const METRES_PER_FOOT = 0.3048;
 const IMPERIAL_LENGTH_FACTORS = [METRES_PER_FOOT, METRES_PER_FOOT / 12];
 
@@ -66,6 +67,11 @@ function createFigures(row: QuantityRow, lengthUnit: LengthUnit): QuantityLine['
   };
 }
 
+function formatShare(percent: number): string {
+  const isTiny = percent > 0 && percent < MIN_PRINTED_PERCENT;
+  return isTiny ? `<${formatPercent(MIN_PRINTED_PERCENT)}` : formatPercent(percent);
+}
+
 /** A share is of the total in the figure's own unit, since units are never summed together. */
 function calculateShare(figure: Figure | null, columnFigures: Figure[]): QuantityLine['share'] {
   if (!figure) return null;
@@ -74,7 +80,7 @@ function calculateShare(figure: Figure | null, columnFigures: Figure[]): Quantit
   if (total === 0) return null;
 
   const percent = (100 * Math.abs(figure.value)) / total;
-  const text = formatPercent(percent);
+  const text = formatShare(percent);
   const hasMixedUnits = sameUnitFigures.length < columnFigures.length;
   return {
     percent,

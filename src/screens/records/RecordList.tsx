@@ -1,34 +1,29 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
 import { ListRow } from '../../components/common/ListRow';
-import type { PaneFrameProps } from '../../components/common/PaneFrame';
 import { QueryState } from '../../components/common/QueryState';
 import { RECORDS_TEXT } from '../../constants/text/recordsText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { useModelSummary } from '../../store/useModelSummary';
-import { getPluralClassLabel } from '../../utils/classLabels';
 import { RecordView } from './RecordView';
 import { useClassRecords } from './useRecords';
 
 interface RecordListProps {
   modelId: string;
   className: string;
-  /** `ScreenFrame` for a whole screen, or `PaneFrame` for a part of one. */
-  Frame: ComponentType<PaneFrameProps>;
+  /** Stays above the rows. */
+  header?: ReactNode;
   hasDetailPane: boolean;
 }
 
 export function RecordList({
   modelId,
   className,
-  Frame,
+  header,
   hasDetailPane,
 }: RecordListProps): ReactElement {
   const navigation = useRootNavigation();
-  const classCounts = useModelSummary(modelId).data?.classCounts;
-  const recordCount = classCounts?.find(({ name }) => name === className)?.count ?? 0;
   const recordsQuery = useClassRecords(modelId, className);
   const [selectedId, setSelectedId] = useState<number | null>(null);
 
@@ -38,15 +33,13 @@ export function RecordList({
   };
 
   return (
-    <Frame
-      title={getPluralClassLabel(className)}
-      subtitle={RECORDS_TEXT.listSubtitle(className, recordCount)}
-    >
-      <ListBesideDetail
-        isSplit={hasDetailPane}
-        emptyDetailMessage={RECORDS_TEXT.selectRecord}
-        detail={selectedId !== null && <RecordView modelId={modelId} recordId={selectedId} />}
-        list={
+    <ListBesideDetail
+      isSplit={hasDetailPane}
+      emptyDetailMessage={RECORDS_TEXT.selectRecord}
+      detail={selectedId !== null && <RecordView modelId={modelId} recordId={selectedId} />}
+      list={
+        <>
+          {header}
           <QueryState query={recordsQuery}>
             {(records) => (
               <FlashList
@@ -69,8 +62,8 @@ export function RecordList({
               />
             )}
           </QueryState>
-        }
-      />
-    </Frame>
+        </>
+      }
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { formatStepString } from '../../../engine/writer/stepLiterals';
 import type { EntitySet } from '../../entity-set/entitySet';
+import { listEntityGroups, listEntityRows } from '../../entity-set/entitySetDao';
 import type { Databases } from '../../sqlDatabase';
 import { openTestModel } from '../../testing/openTestModel';
 
@@ -122,11 +123,10 @@ export async function openTestBuilding(
   const { cache } = model.databases;
 
   /** The names of the set's members, in file order. */
-  const listNames = async ({ modelId, idQuery, params }: EntitySet): Promise<(string | null)[]> => {
-    const rows = await cache.getAllAsync<{ name: string | null }>(
-      `SELECT name FROM entities WHERE model_id = ? AND id IN (${idQuery}) ORDER BY id`,
-      [modelId, ...params],
-    );
+  const listNames = async (entitySet: EntitySet): Promise<(string | null)[]> => {
+    const groups = await listEntityGroups(cache, entitySet);
+    const ids = groups.flatMap((group) => group.ids).sort((first, second) => first - second);
+    const rows = await listEntityRows(cache, entitySet.modelId, ids);
     return rows.map(({ name }) => name);
   };
   return { ...model, cache, listNames };

@@ -4,6 +4,9 @@ import { readRowPages } from '../rowPages';
 import type { OutputChunks } from '../writeChunks';
 import type { LabelledValue, ReportBlock, ReportCell, ReportColumn, ReportTable } from './report';
 
+/** On a phone, each row of a table with more columns than this becomes a card. */
+const MAX_NARROW_COLUMN_COUNT = 2;
+
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 function renderCell(cell: ReportCell): string {
@@ -20,9 +23,9 @@ function renderCell(cell: ReportCell): string {
 }
 
 function renderRow(tagName: 'th' | 'td', cells: ReportCell[], columns: ReportColumn[]): string {
-  const elements = cells.map((cell, index) => {
-    const classAttribute = columns[index].isNumeric ? ' class="numeric"' : '';
-    return `<${tagName}${classAttribute}>${renderCell(cell)}</${tagName}>`;
+  const elements = columns.map(({ header, isNumeric }, index) => {
+    const attributes = `data-header="${escapeXml(header)}"${isNumeric ? ' class="numeric"' : ''}`;
+    return `<${tagName} ${attributes}>${renderCell(cells[index])}</${tagName}>`;
   });
   return `<tr>${elements.join('')}</tr>\n`;
 }
@@ -30,10 +33,11 @@ function renderRow(tagName: 'th' | 'td', cells: ReportCell[], columns: ReportCol
 async function* renderTable({ columns, rows }: ReportTable, context: JobContext): OutputChunks {
   const headers = columns.map(({ header }) => header);
   const pages = Array.isArray(rows) ? [rows] : readRowPages<ReportCell[]>(context, rows.sourceName);
-  yield `<div class="table" tabindex="0"><table><thead>${renderRow('th', headers, columns)}</thead><tbody>\n`;
+  const classAttribute = columns.length > MAX_NARROW_COLUMN_COUNT ? ' class="wide"' : '';
+  yield `<table${classAttribute}><thead>${renderRow('th', headers, columns)}</thead><tbody>\n`;
   for await (const page of pages)
     yield page.map((cells) => renderRow('td', cells, columns)).join('');
-  yield '</tbody></table></div>\n';
+  yield '</tbody></table>\n';
 }
 
 function renderLabelledValues(className: string, items: LabelledValue[]): string {

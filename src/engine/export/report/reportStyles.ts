@@ -25,7 +25,7 @@ footer { margin-top: 48px; border-top: 1px solid var(--line); font-size: 0.86em;
 dl, dd { margin: 0; }
 .facts, .tiles { display: grid; margin: 16px 0; break-inside: avoid; }
 .facts {
-  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr)); gap: 12px 24px; padding: 16px;
+  grid-template-columns: repeat(auto-fill, minmax(min(180px, 44%), 1fr)); gap: 12px 24px; padding: 16px;
   border: 1px solid var(--line); border-radius: 12px; background: var(--card);
 }
 .facts dt { color: var(--secondary); font-size: 0.86em; }
@@ -37,19 +37,20 @@ dl, dd { margin: 0; }
 }
 .tiles dd { font-size: 1.6em; font-weight: 700; line-height: 1.2; }
 
-.table { overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 8px 12px; border-bottom: 1px solid var(--line); text-align: left; }
 th:first-child, td:first-child { padding-left: 0; }
 th:last-child, td:last-child { padding-right: 0; }
-th { border-bottom-color: var(--primary); color: var(--primary); font-size: 0.86em; }
-td { white-space: pre-line; }
+th { border-color: var(--primary); color: var(--primary); font-size: 0.86em; vertical-align: bottom; }
+td { vertical-align: top; white-space: pre-line; }
+td:not(.numeric) { min-width: 8em; overflow-wrap: anywhere; }
+th:first-child:nth-last-child(3) { width: 54%; }
 td b { font-weight: 600; }
 .numeric { font-variant-numeric: tabular-nums; text-align: right; }
 td.numeric { white-space: nowrap; }
 td.numeric small { white-space: normal; }
-.bar { min-width: 64px; height: 10px; border-radius: 5px; background: var(--quiet); }
+.bar { height: 10px; margin: 5px 0; border-radius: 5px; background: var(--quiet); }
 .bar div { height: 100%; border-radius: 5px; background: var(--primary); }
 
 .neutral { --state: var(--quiet); --on-state: var(--primary); }
@@ -65,13 +66,23 @@ td.numeric small { white-space: normal; }
   padding: 10px 16px; border: 1px solid var(--state); border-left-width: 6px; border-radius: 6px;
   color: var(--text); break-inside: avoid;
 }
-figure { margin: 16px 0; break-inside: avoid; text-align: center; }
-img { max-width: 100%; max-height: 420px; border-radius: 12px; }
+figure { margin: 16px 0; break-inside: avoid; }
+img { display: block; width: 100%; border-radius: 12px; }
 
-@media screen and (max-width: 600px) {
+@media screen and (max-width: 720px) {
   body { padding: 24px 16px; }
   h1 { font-size: 1.8em; }
-  th, td { padding-inline: 6px; }
+  .wide, .wide tbody { display: block; }
+  .wide thead, .wide td:empty { display: none; }
+  .wide tr {
+    display: grid; grid-template-columns: 1fr 1fr; gap: 8px 12px; margin: 8px 0; padding: 12px 16px;
+    border: 1px solid var(--line); border-radius: 12px; background: var(--card);
+  }
+  .wide td { min-width: 0; padding: 0; border: 0; text-align: left; white-space: pre-line; }
+  .wide td:first-child { grid-column: 1 / -1; }
+  .wide td + td::before {
+    content: attr(data-header); display: block; color: var(--primary); font-size: 0.86em;
+  }
 }
 @page {
   margin: 16mm 14mm;
@@ -81,6 +92,6 @@ img { max-width: 100%; max-height: 420px; border-radius: 12px; }
   body { max-width: none; padding: 0; font-size: 9.5pt; }
   h2 { margin-top: 28px; }
   th, td { padding-block: 5px; }
-  .table { overflow: visible; }
+  table:not(:has(tr:nth-child(8))) { break-inside: avoid; }
 }
 `;

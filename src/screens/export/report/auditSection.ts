@@ -4,6 +4,7 @@ import { createFaultSet, getAudit, listFaultExamples } from '../../../database/a
 import { AUDIT_CHECKS, type Audit, type FaultKind } from '../../../database/audit/auditResult';
 import { countEntitySet } from '../../../database/entity-set/entitySetDao';
 import type { ReportBlock, ReportSection, ReportTable } from '../../../engine/export/report/report';
+import { formatEntityName } from '../../../utils/formatEntityName';
 import { describeOutsideTree, describeResult } from '../../audit/describeResult';
 import type { SectionContext } from './sectionBuilder';
 
@@ -14,18 +15,16 @@ function createResultsTable({ results, outsideTreeCount }: Audit): ReportTable {
     kind: 'table',
     columns: [
       { header: REPORT_TEXT.check },
-      { header: REPORT_TEXT.finding },
-      { header: REPORT_TEXT.result, isNumeric: true },
+      { header: REPORT_TEXT.result },
       { header: REPORT_TEXT.state, isNumeric: true },
     ],
     rows: results.map((result) => {
       const { title, reason, finding, figure, stateLabel } = describeResult(result);
+      const findings =
+        result.check === 'rooted' ? [finding, describeOutsideTree(outsideTreeCount)] : [finding];
       return [
         { text: title, secondaryText: reason },
-        result.check === 'rooted'
-          ? `${finding}\n${describeOutsideTree(outsideTreeCount)}`
-          : finding,
-        { text: figure ?? '', secondaryText: null },
+        { text: figure ?? '', secondaryText: findings.join('\n') },
         { text: stateLabel, state: result.state ?? 'neutral' },
       ];
     }),
@@ -41,7 +40,7 @@ async function createFaultBlocks(
   if (examples.length === 0) return [];
 
   const faultCount = await countEntitySet(cache, createFaultSet(modelFile.id, faultKind));
-  const headers = [REPORT_TEXT.name, REPORT_TEXT.type, REPORT_TEXT.storey, REPORT_TEXT.guid];
+  const headers = [REPORT_TEXT.name, REPORT_TEXT.type, REPORT_TEXT.storey];
   return [
     {
       kind: 'heading',
@@ -54,11 +53,10 @@ async function createFaultBlocks(
     {
       kind: 'table',
       columns: headers.map((header) => ({ header })),
-      rows: examples.map(({ id, name, className, storeyName, guid }) => [
-        name?.trim() || `#${id}`,
-        className,
-        storeyName,
-        guid,
+      rows: examples.map((fault) => [
+        { text: formatEntityName(fault), secondaryText: fault.guid },
+        fault.className,
+        fault.storeyName,
       ]),
     },
   ];

@@ -1,3 +1,4 @@
+import { COUNTED_CLASSES } from '../../../constants/countedClasses';
 import { AUDIT_TEXT } from '../../../constants/text/auditText';
 import { REPORT_TEXT } from '../../../constants/text/reportText';
 import type {
@@ -10,8 +11,6 @@ import { getPluralClassLabel } from '../../../utils/classLabels';
 import { formatDateTime } from '../../../utils/formatDate';
 import { formatCount, formatFileSize } from '../../../utils/formatNumber';
 import type { SectionContext } from './sectionBuilder';
-
-const COUNTED_CLASSES = ['IfcWall', 'IfcDoor', 'IfcWindow', 'IfcSlab', 'IfcSpace'];
 
 function listFacts({ modelFile, summary }: SectionContext): LabelledValue[] {
   const { header } = summary;

@@ -2,6 +2,7 @@ import { REPORT_TEXT } from '../../../constants/text/reportText';
 import type { RowSource } from '../../../database/export/rowSource';
 import type { Report, ReportSection } from '../../../engine/export/report/report';
 import { formatDateTime } from '../../../utils/formatDate';
+import { listDistinctTexts } from '../../../utils/listDistinctTexts';
 import {
   createRowProvider,
   describeExportFile,
@@ -22,8 +23,9 @@ function createReport(
   sections: ReportSection[],
 ): Report {
   const date = formatDateTime(Date.now());
-  const projectNames = [summary.project?.name?.trim(), summary.project?.longName?.trim()];
-  const [title = modelFile.name, ...otherNames] = new Set(projectNames.filter(Boolean));
+  // Where a project has both, its Name is usually only its number.
+  const projectNames = [summary.project?.longName, summary.project?.name];
+  const [title = modelFile.name, ...otherNames] = listDistinctTexts(projectNames);
   return {
     documentType,
     title,
