@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { chainLoops } from '../forms/loop';
+import { chainLoops, listLoopEdges } from '../forms/loop';
 import { getVertex } from '../forms/vector';
 
 /** Gaps up to this share of a section's length are missing faces; wider ones mean a bare surface. */
@@ -14,9 +14,7 @@ export function closeSection(positions: readonly number[], edges: number[]): num
   if (measureLength(positions, bridges) <= measureLength(positions, edges) * MAX_GAP_FRACTION) {
     return edges.concat(bridges);
   }
-  return chainLoops(edges).flatMap((loop) =>
-    loop.flatMap((vertex, index) => [vertex, loop[(index + 1) % loop.length]]),
-  );
+  return chainLoops(edges).flatMap(listLoopEdges);
 }
 
 /** Edges from the end of each open chain to the nearest start of one. */

@@ -1,7 +1,5 @@
-import { computeLoopNormal } from '../forms/loop';
-import { getVertex, normalizeVector } from '../forms/vector';
-import { BEHIND, classifyEdges, createPlane, flipPlane, IN_FRONT, type Plane } from './plane';
-import type { Face, Polyhedron } from './polyhedron';
+import { BEHIND, classifyEdges, findFacePlane, flipPlane, IN_FRONT, type Plane } from './plane';
+import type { Polyhedron } from './polyhedron';
 import { subtractHalfSpace } from './subtractHalfSpace';
 
 /**
@@ -38,7 +36,7 @@ function classifyFacePlanes({ positions, faces, tolerance }: Polyhedron): FacePl
   }
   const boundingPlanes: Plane[] = [];
   for (const face of faces) {
-    const plane = findFacePlane(positions, face, tolerance);
+    const plane = findFacePlane(positions, face.edges, tolerance);
     if (!plane) continue;
     const sides = classifyEdges(plane, positions, allEdges, tolerance) & (BEHIND | IN_FRONT);
     if (sides === BEHIND) boundingPlanes.push(plane);
@@ -46,15 +44,4 @@ function classifyFacePlanes({ positions, faces, tolerance }: Polyhedron): FacePl
     else if (sides !== 0) return { boundingPlanes, splittingPlane: plane };
   }
   return { boundingPlanes, splittingPlane: null };
-}
-
-/** Returns null for a face too small to give a direction. */
-function findFacePlane(positions: number[], { edges }: Face, tolerance: number): Plane | null {
-  // Returning to one vertex after each edge makes a single loop of edges in any order.
-  const fan: number[] = [];
-  for (let offset = 2; offset < edges.length; offset += 2) {
-    fan.push(edges[0], edges[offset], edges[offset + 1]);
-  }
-  const normal = normalizeVector(computeLoopNormal(positions, fan), tolerance * tolerance);
-  return normal && createPlane(getVertex(positions, edges[0]), normal);
 }

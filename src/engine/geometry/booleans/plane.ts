@@ -1,5 +1,6 @@
 import { vec3 } from 'gl-matrix';
-import type { Vector3 } from '../forms/vector';
+import { computeLoopNormal } from '../forms/loop';
+import { getVertex, normalizeVector, type Vector3 } from '../forms/vector';
 
 /** The points where `normal · point = offset`. As a half-space, it is all that lies behind it. */
 export interface Plane {
@@ -53,4 +54,19 @@ export function classifyEdges(
     sides |= distance > tolerance ? IN_FRONT : distance < -tolerance ? BEHIND : ON_PLANE;
   }
   return sides;
+}
+
+/** Returns null for a face too small to give a direction. */
+export function findFacePlane(
+  positions: readonly number[],
+  edges: readonly number[],
+  tolerance: number,
+): Plane | null {
+  // Returning to one vertex after each edge makes a single loop of edges in any order.
+  const fan: number[] = [];
+  for (let offset = 2; offset < edges.length; offset += 2) {
+    fan.push(edges[0], edges[offset], edges[offset + 1]);
+  }
+  const normal = normalizeVector(computeLoopNormal(positions, fan), tolerance * tolerance);
+  return normal && createPlane(getVertex(positions, edges[0]), normal);
 }

@@ -6,6 +6,7 @@ import { computeGeneralBoolean } from './generalBoolean';
 import { flipPlane, type Plane } from './plane';
 import { convertToMesh, createPolyhedron, type Polyhedron } from './polyhedron';
 import { subtractConvex } from './subtractConvex';
+import { subtractFromSurface } from './subtractFromSurface';
 import { subtractHalfSpace } from './subtractHalfSpace';
 
 /** What lies both inside `solid` and behind `plane`. Null sets no bound. */
@@ -63,7 +64,10 @@ function subtractComplexVolume(
 ): Mesh | null {
   const difference = computeGeneralBoolean('subtract', host, convertToMesh(volume), context);
   if (difference) return difference;
-  const remainder = subtractByPlanes(createPolyhedron(host, context), volume, FALLBACK_LIMITS);
+  const solid = createPolyhedron(host, context);
+  const remainder =
+    subtractByPlanes(solid, volume, FALLBACK_LIMITS) ??
+    (solid.isWatertight ? null : subtractFromSurface(solid, volume));
   return remainder && convertToMesh(remainder);
 }
 

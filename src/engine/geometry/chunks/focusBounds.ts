@@ -7,7 +7,7 @@ import type { Vector3 } from '../forms/vector';
 const CORE_FRACTION = 0.8;
 /** Strays begin where the distance from the middle jumps by both this factor and this margin. */
 const STRAY_JUMP_FACTOR = 3;
-const STRAY_JUMP_METRES = 30;
+const STRAY_JUMP_METRES = 10;
 
 /** The bounds of the elements, without the few that lie or reach far beyond the rest. */
 export function findFocusBounds(elementBounds: readonly Bounds[]): Bounds {

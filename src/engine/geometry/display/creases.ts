@@ -6,6 +6,7 @@ const COPLANAR_COSINE = Math.cos((0.5 * Math.PI) / 180);
 const CREASE_COSINE = Math.cos((40 * Math.PI) / 180);
 /** How many chord tolerances an exporter's facets may stray from the curve that they stand for. */
 const MAX_FACET_ERROR_FACTOR = 6;
+const MIN_TERRAIN_FACE_COUNT = 100;
 
 /** The arrays are borrowed, and valid until the next call of `findCreases`. */
 export interface Creases {
@@ -25,6 +26,7 @@ export function findCreases(mesh: Mesh, topology: Topology, chordTolerance: numb
   const creaseFlags = borrowCreaseFlags(cornerCount);
   const curvedFlags = borrowCurvedFlags(mesh.faceCount).fill(0, 0, mesh.faceCount);
   const maxFacetError = chordTolerance * MAX_FACET_ERROR_FACTOR;
+  const isSmooth = mesh.isSmooth || isTerrain(mesh, topology);
   let hasCurvedFaces = false;
 
   for (let edge = 0; edge < cornerCount; edge++) {
@@ -42,7 +44,7 @@ export function findCreases(mesh: Mesh, topology: Topology, chordTolerance: numb
 
     const isCurved =
       cosine > CREASE_COSINE &&
-      (mesh.isSmooth || estimateFacetError(mesh, edge, twin, smallerArea, cosine) < maxFacetError);
+      (isSmooth || estimateFacetError(mesh, edge, twin, smallerArea, cosine) < maxFacetError);
     if (isCurved) {
       curvedFlags[cornerFaces[edge]] = curvedFlags[cornerFaces[twin]] = 1;
       hasCurvedFaces = true;
@@ -51,6 +53,11 @@ export function findCreases(mesh: Mesh, topology: Topology, chordTolerance: numb
     }
   }
   return { creaseFlags, curvedFlags, hasCurvedFaces };
+}
+
+/** A large open sheet of triangles samples a smooth surface, however coarsely. */
+function isTerrain({ faceCount, corners }: Mesh, { borderCount }: Topology): boolean {
+  return borderCount > 0 && faceCount >= MIN_TERRAIN_FACE_COUNT && corners.length === faceCount * 3;
 }
 
 /**

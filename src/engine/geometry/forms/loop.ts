@@ -54,6 +54,10 @@ export function projectVertices(
   return points;
 }
 
+export function listLoopEdges(loop: readonly number[]): number[] {
+  return loop.flatMap((vertex, index) => [vertex, loop[(index + 1) % loop.length]]);
+}
+
 /**
  * Chains directed edges, given as pairs of vertex indices, into loops that pass no vertex twice.
  * Edges that close no loop are left out.

@@ -1,0 +1,77 @@
+import { difference, FillRule, type Path64 } from 'clipper2-ts';
+import { areOverlapping, measureBounds } from '../forms/bounds';
+import { chainLoops, listLoopEdges } from '../forms/loop';
+import {
+  createScaling,
+  IDENTITY,
+  invertTransform,
+  multiplyTransforms,
+  transformPoint,
+} from '../forms/transform';
+import { getVertex } from '../forms/vector';
+import { createFrame } from '../placement/axisPlacement';
+import { BEHIND, classifyEdges, findFacePlane, IN_FRONT, type Plane } from './plane';
+import { PlaneSection } from './planeSection';
+import type { Face, Polyhedron } from './polyhedron';
+
+/** Clipper works in integers; this many of its steps make one plane tolerance. */
+const STEPS_PER_TOLERANCE = 1000;
+
+/**
+ * Removes from each face, in 2D, the section that its plane makes through `volume`. It adds no
+ * reveals, so it suits a surface such as terrain, and `volume` can be of any complexity.
+ */
+export function subtractFromSurface(surface: Polyhedron, volume: Polyhedron): Polyhedron {
+  const { positions, tolerance } = surface;
+  const volumeBounds = measureBounds(volume.positions);
+  const faces = surface.faces.map((face): Face => {
+    const faceBounds = measureBounds(face.edges.flatMap((vertex) => getVertex(positions, vertex)));
+    const plane = findFacePlane(positions, face.edges, tolerance);
+    if (!plane || !areOverlapping(faceBounds, volumeBounds)) return face;
+    return { edges: subtractSection(surface, face, volume, plane), color: face.color };
+  });
+  return { ...surface, faces };
+}
+
+function subtractSection(
+  surface: Polyhedron,
+  face: Face,
+  volume: Polyhedron,
+  plane: Plane,
+): number[] {
+  const { positions } = surface;
+  const step = surface.tolerance / STEPS_PER_TOLERANCE;
+  const frame = createFrame(getVertex(positions, face.edges[0]), plane.normal, null);
+  const gridToModel = multiplyTransforms(frame, createScaling(step, step, step));
+  const modelToGrid = invertTransform(gridToModel) ?? IDENTITY;
+  const projectLoop = (source: number[], loop: number[]): Path64 =>
+    loop.map((vertex) => {
+      const [x, y] = transformPoint(getVertex(source, vertex), modelToGrid);
+      return { x: Math.round(x), y: Math.round(y) };
+    });
+
+  const faceLoops = chainLoops(face.edges);
+  const facePaths = faceLoops.map((loop) => projectLoop(positions, loop));
+  const sectionPaths = listSectionLoops(volume, plane).map((loop) =>
+    projectLoop(volume.positions, loop),
+  );
+  // The face keeps its own vertices, so it stays joined to its neighbours.
+  const faceVertices = faceLoops.flat();
+  const verticesByPoint = new Map(
+    facePaths.flat().map(({ x, y }, index) => [`${x},${y}`, faceVertices[index]]),
+  );
+  const addVertex = (x: number, y: number): number =>
+    positions.push(...transformPoint([x, y, 0], gridToModel)) / 3 - 1;
+  return difference(facePaths, sectionPaths, FillRule.NonZero).flatMap((path) =>
+    listLoopEdges(path.map(({ x, y }) => verticesByPoint.get(`${x},${y}`) ?? addVertex(x, y))),
+  );
+}
+
+function listSectionLoops(volume: Polyhedron, plane: Plane): number[][] {
+  const section = new PlaneSection(volume, plane, false);
+  for (const { edges } of volume.faces) {
+    const sides = classifyEdges(plane, volume.positions, edges, volume.tolerance);
+    if (sides !== BEHIND && sides !== IN_FRONT) section.clipFace(edges, null);
+  }
+  return chainLoops(section.getCapEdges());
+}
