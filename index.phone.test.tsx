@@ -46,7 +46,6 @@ async function expectOverview() {
 }
 
 afterEach(() => {
-  screen.unmount();
   useWebViewWorkerStore.setState({ workers: [] });
   deleteDeviceFiles();
 });

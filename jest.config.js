@@ -20,6 +20,12 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./src/services/phone/testing/jestSetup.ts'],
+  // Jest picks these packages' CommonJS builds, where Metro picks the following.
+  moduleNameMapper: {
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: {
     [`\\.(${ASSET_EXTENSIONS.join('|')})$`]: 'jest-expo/src/preset/assetFileTransformer.js',
   },

@@ -53,8 +53,8 @@ export class ChromiumPhonePlatform implements EnginePlatform<string> {
     return this.files.writeRange(path, offset, Buffer.from(base64, 'base64'));
   }
 
-  getFreeBytes() {
-    return this.files.getFreeBytes();
+  hasFreeSpace(sizeBytes: number) {
+    return this.files.hasFreeSpace(sizeBytes);
   }
 
   private async loadHostPage(page: Page, relay: PageRelay) {

@@ -1,5 +1,5 @@
 import { CACHE_SCHEMA } from './schemas';
-import { getUserVersion, type JournalMode, type SqlDatabase } from './sqlDatabase';
+import { getUserVersion, listTableNames, type JournalMode, type SqlDatabase } from './sqlDatabase';
 
 const PAGE_SIZE_BYTES = 32 * 1024;
 const PAGE_CACHE_KIB = 64 * 1024;
@@ -29,14 +29,6 @@ export async function configureCacheDatabase(
     PRAGMA synchronous = NORMAL;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -${PAGE_CACHE_KIB};`);
-}
-
-async function listTableNames(cache: SqlDatabase): Promise<string[]> {
-  const rows = await cache.getAllAsync<{ name: string }>(
-    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
-    [],
-  );
-  return rows.map((row) => row.name);
 }
 
 /** The models that have a row in any table. Each costs one index search, where DISTINCT scans. */

@@ -22,3 +22,11 @@ export async function getUserVersion(database: SqlDatabase): Promise<number> {
   const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
   return row?.user_version ?? 0;
 }
+
+export async function listTableNames(cache: SqlDatabase): Promise<string[]> {
+  const rows = await cache.getAllAsync<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
+    [],
+  );
+  return rows.map((row) => row.name);
+}

@@ -25,7 +25,7 @@ export interface FileStorage {
   listDirectory(path: string): Promise<string[]>;
   /** The total size in bytes of all files below a directory; 0 when it is missing. */
   measureDirectory(path: string): Promise<number>;
-  getFreeBytes(): Promise<number>;
+  hasFreeSpace(sizeBytes: number): Promise<boolean>;
 }
 
 export interface ExtractOptions {

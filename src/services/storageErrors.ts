@@ -2,7 +2,7 @@ import { STORAGE_TEXT } from '../constants/text/storageText';
 import { UserFacingError } from '../engine/userFacingError';
 import type { FileStorage } from './fileStorage';
 
-type FreeSpaceSource = Pick<FileStorage, 'getFreeBytes'>;
+type FreeSpaceSource = Pick<FileStorage, 'hasFreeSpace'>;
 
 const STORAGE_FULL_PATTERN = /QuotaExceededError|ENOSPC|no space left|disk is full/i;
 const MIN_FREE_BYTES = 16 * 1024 * 1024;
@@ -14,7 +14,7 @@ export class StorageFullError extends UserFacingError {
 }
 
 export async function assertFreeSpace(files: FreeSpaceSource, sizeBytes: number): Promise<void> {
-  if (sizeBytes > (await files.getFreeBytes())) throw new StorageFullError();
+  if (!(await files.hasFreeSpace(sizeBytes))) throw new StorageFullError();
 }
 
 /**
@@ -24,6 +24,6 @@ export async function assertFreeSpace(files: FreeSpaceSource, sizeBytes: number)
 export async function classifyWriteError(files: FreeSpaceSource, error: unknown): Promise<unknown> {
   if (error instanceof UserFacingError) return error;
   const isFull =
-    STORAGE_FULL_PATTERN.test(String(error)) || (await files.getFreeBytes()) < MIN_FREE_BYTES;
+    STORAGE_FULL_PATTERN.test(String(error)) || !(await files.hasFreeSpace(MIN_FREE_BYTES));
   return isFull ? new StorageFullError() : error;
 }

@@ -22,6 +22,7 @@ export const desktopFileStorage: FileStorage = {
   readRange: fileWorker.readRange,
   moveFile: fileWorker.moveFile,
   removePath: fileWorker.removePath,
+  hasFreeSpace: fileWorker.hasFreeSpace,
   measureDirectory,
 
   async copyIn(source, path) {
@@ -48,10 +49,5 @@ export const desktopFileStorage: FileStorage = {
 
   async listDirectory(path) {
     return (await listHandles(path)).map((handle) => handle.name);
-  },
-
-  async getFreeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
   },
 };

@@ -24,7 +24,7 @@ export async function openDesktopServices(onBlocked: () => void): Promise<Platfo
     startWorker: (listener) => startBrowserWorker(scriptUrl, listener),
     readRange: fileWorker.readRange,
     writeRange: fileWorker.writeRange,
-    getFreeBytes: desktopFileStorage.getFreeBytes,
+    hasFreeSpace: fileWorker.hasFreeSpace,
   });
   return {
     files: desktopFileStorage,

@@ -2,7 +2,10 @@
  * The operations of the file worker. Only a worker can write an OPFS file in place: on the main
  * thread, each append would copy the whole file.
  */
+import { getTemporaryPath } from '../storagePaths';
 import { allowMissing, getDirectoryHandle, getFileHandle, splitPath } from './opfsHandles';
+
+const SPACE_PROBE_PATH = getTemporaryPath('space-probe');
 
 // Opening a handle costs more than reading a megabyte, so handles stay open between ranges.
 const openHandlesByPath = new Map<string, FileSystemSyncAccessHandle>();
@@ -54,6 +57,19 @@ export const fileOperations = {
     const { directoryPath, name } = splitPath(path);
     const directory = await allowMissing(getDirectoryHandle(directoryPath));
     if (directory) await allowMissing(directory.removeEntry(name, { recursive: true }));
+  },
+
+  /** Reserves the space briefly, since `navigator.storage.estimate` reports a nominal quota. */
+  async hasFreeSpace(sizeBytes: number): Promise<boolean> {
+    try {
+      (await openHandle(SPACE_PROBE_PATH, true)).truncate(sizeBytes);
+      return true;
+    } catch (error) {
+      if (error instanceof DOMException && error.name === 'QuotaExceededError') return false;
+      throw error;
+    } finally {
+      await fileOperations.removePath(SPACE_PROBE_PATH);
+    }
   },
 };
 

@@ -28,6 +28,7 @@ export const fileWorker: FileOperations = {
   findFile: createRemoteOperation('findFile'),
   moveFile: createRemoteOperation('moveFile'),
   removePath: createRemoteOperation('removePath'),
+  hasFreeSpace: createRemoteOperation('hasFreeSpace'),
 };
 
 export async function getFile(path: string): Promise<File> {

@@ -17,5 +17,5 @@ export interface EnginePlatform<Bytes> {
   readRange(path: string, offset: number, length: number): Promise<Bytes>;
   /** Offset 0 creates or truncates the file. Any other offset is the file's current end. */
   writeRange(path: string, offset: number, bytes: Bytes): Promise<void>;
-  getFreeBytes(): Promise<number>;
+  hasFreeSpace(sizeBytes: number): Promise<boolean>;
 }

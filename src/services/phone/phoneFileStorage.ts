@@ -69,5 +69,5 @@ export const phoneFileStorage: FileStorage = {
     return directory.exists ? (directory.size ?? 0) : 0;
   },
 
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  hasFreeSpace: async (sizeBytes) => sizeBytes <= Paths.availableDiskSpace,
 };

@@ -35,7 +35,7 @@ export class InProcessPlatform implements EnginePlatform<Uint8Array> {
     return this.files.writeRange(path, offset, bytes);
   }
 
-  getFreeBytes() {
-    return this.files.getFreeBytes();
+  hasFreeSpace(sizeBytes: number) {
+    return this.files.hasFreeSpace(sizeBytes);
   }
 }

@@ -28,7 +28,7 @@ export class MemoryFileStorage implements FileStorage {
   }
 
   async writeRange(path: string, offset: number, bytes: Uint8Array) {
-    if (bytes.length > (await this.getFreeBytes())) throw new Error('ENOSPC');
+    if (!(await this.hasFreeSpace(bytes.length))) throw new Error('ENOSPC');
     const content = Buffer.concat(offset === 0 ? [bytes] : [this.getBytes(path), bytes]);
     this.filesByPath.set(path, { bytes: new Uint8Array(content), modifiedAt: ++this.writeCount });
   }
@@ -75,8 +75,8 @@ export class MemoryFileStorage implements FileStorage {
     return this.listPaths(path).reduce((sum, other) => sum + this.getBytes(other).length, 0);
   }
 
-  async getFreeBytes() {
-    return this.capacityBytes - (await this.measureDirectory(''));
+  async hasFreeSpace(sizeBytes: number) {
+    return sizeBytes <= this.capacityBytes - (await this.measureDirectory(''));
   }
 
   getBytes(path: string) {

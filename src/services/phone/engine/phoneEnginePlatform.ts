@@ -12,7 +12,7 @@ let nextSliceNumber = 0;
 /** File data stays base64 on the React Native thread: native code encodes and decodes it. */
 export const phoneEnginePlatform: EnginePlatform<string> = {
   startWorker: startWebViewWorker,
-  getFreeBytes: phoneFileStorage.getFreeBytes,
+  hasFreeSpace: phoneFileStorage.hasFreeSpace,
 
   // blob-util's `readStream` has no back-pressure or cancel, and `slice` can only write to a file.
   async readRange(path, offset, length) {

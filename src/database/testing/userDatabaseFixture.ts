@@ -1,0 +1,27 @@
+import { insertModelFile, updateModelFile } from '../library/libraryDao';
+import { saveQuery } from '../query/savedQueryDao';
+import type { SqlDatabase } from '../sqlDatabase';
+
+export function getFixturePath(version: number) {
+  return `src/database/testing/fixtures/user-v${version}.db`;
+}
+
+async function addReadyModel(user: SqlDatabase, name: string) {
+  const { id } = await insertModelFile(user, { name, sizeBytes: 120_000, source: 'opened' });
+  await updateModelFile(user, id, {
+    localPath: `models/${id}/${name}`,
+    parseStatus: 'ready',
+    schema: 'IFC4',
+    entityCount: 1_500,
+  });
+  return id;
+}
+
+/** Adds a row to every table, through the DAOs. Whatever belongs to a model belongs to model 1. */
+export async function seedUserDatabase(user: SqlDatabase) {
+  await addReadyModel(user, 'House A.ifc');
+  await addReadyModel(user, 'House B.ifc');
+  await saveQuery(user, 'External walls', [
+    { type: 'IfcWall', propName: 'IsExternal', operator: 'equals', value: 'true' },
+  ]);
+}
