@@ -1,5 +1,6 @@
 import { vi } from 'vitest';
 import { listCachedModelIds } from '../../../database/cacheDatabase';
+import { createWallsText } from '../../../engine/testing/wallsText';
 import {
   createTestServices,
   type DiskSnapshot,
