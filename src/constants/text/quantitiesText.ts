@@ -25,6 +25,7 @@ export const QUANTITIES_TEXT = {
   exportTable: 'Export table',
   exportHeaders: [
     'type',
+    'storey',
     'count',
     'noData',
     'area',

@@ -1,12 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Select } from '../../components/common/Select';
 import { ENTITIES_TEXT } from '../../constants/text/entitiesText';
-import { listStoreys, type StoreyFilter } from '../../database/entities/entitiesDao';
-import { useServices } from '../../services/servicesContext';
-import { describeError } from '../../utils/describeError';
-import { formatEntityName } from '../../utils/formatEntityName';
+import type { StoreyFilter } from '../../database/entities/entitiesDao';
+import { useStoreyOptions } from './useStoreyOptions';
 
 interface StoreySelectProps {
   modelId: string;
@@ -16,22 +13,7 @@ interface StoreySelectProps {
 }
 
 export function StoreySelect({ modelId, ...selectProps }: StoreySelectProps): ReactElement {
-  const { cache } = useServices().databases;
-  const { data: storeys = [], error } = useQuery({
-    queryKey: ['storeys', modelId],
-    queryFn: () => listStoreys(cache, modelId),
-    staleTime: Infinity,
-  });
   return (
-    <Select<StoreyFilter>
-      {...selectProps}
-      label={ENTITIES_TEXT.storey}
-      error={error && describeError(error).message}
-      options={[
-        { value: 'all', label: ENTITIES_TEXT.allStoreys },
-        ...storeys.map((storey) => ({ value: storey.id, label: formatEntityName(storey) })),
-        { value: 'none', label: ENTITIES_TEXT.noStorey },
-      ]}
-    />
+    <Select {...selectProps} label={ENTITIES_TEXT.storey} options={useStoreyOptions(modelId)} />
   );
 }

@@ -17,6 +17,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useModelFile } from '../../store/libraryStore';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useLayout } from '../../theme/useLayout';
+import { useStoreyOptions } from '../entities/useStoreyOptions';
 import { TableExportDialog } from '../export/TableExportDialog';
 import { useModelSummary } from '../../store/useModelSummary';
 import { useQuantitiesStyles } from './quantitiesStyles';
@@ -45,6 +46,8 @@ export function QuantitiesScreen({
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const lengthUnit = useModelSummary(modelId).data?.lengthUnit ?? null;
+  const storeyLabel =
+    useStoreyOptions(modelId).find(({ value }) => value === filter.storey)?.label ?? '';
   const quantitiesQuery = useQuantities(modelId, filter);
   const table = createQuantityTable(quantitiesQuery.data?.rows ?? [], lengthUnit, chosenMeasure);
   const noDataCount = table.lines.reduce((total, { row }) => total + row.noData, 0);
@@ -119,7 +122,8 @@ export function QuantitiesScreen({
             modelName,
             title: QUANTITIES_TEXT.title,
             headers: QUANTITIES_TEXT.exportHeaders,
-            createRowSource: () => createArrayRowSource(table.lines.map(listExportCells)),
+            createRowSource: () =>
+              createArrayRowSource(table.lines.map((line) => listExportCells(line, storeyLabel))),
           }}
           onClose={() => setIsExportOpen(false)}
         />

@@ -117,9 +117,9 @@ export function createQuantityTable(
 }
 
 /** Unrounded values, in the order of `QUANTITIES_TEXT.exportHeaders`. */
-export function listExportCells({ row, figures }: QuantityLine): TableCell[] {
+export function listExportCells({ row, figures }: QuantityLine, storeyLabel: string): TableCell[] {
   const figureCells = [figures.area, figures.volume, figures.measuredVolume].flatMap((figure) =>
     figure ? [figure.value, figure.unit, figure.secondaryText] : [null, null, null],
   );
-  return [row.type, row.count, row.noData, ...figureCells];
+  return [row.type, storeyLabel, row.count, row.noData, ...figureCells];
 }

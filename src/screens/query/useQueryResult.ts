@@ -22,6 +22,8 @@ export function useQueryResult(modelId: string): QueryResultState {
   const [request, setRequest] = useState<QueryResult | null>(null);
   const [result, setResult] = useState<QueryResult | null>(null);
   const orderQuery = useElementOrder(request?.entitySet ?? createEmptySet(modelId));
+  // An order with no observer is dropped, and the narrow layout unmounts the list during an edit.
+  useElementOrder(result?.entitySet ?? createEmptySet(modelId));
 
   const isLoaded = request === null || (orderQuery.isSuccess && !orderQuery.isPlaceholderData);
   if (isLoaded && result !== request) setResult(request);

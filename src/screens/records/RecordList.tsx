@@ -51,10 +51,11 @@ export function RecordList({
                 ListEmptyComponent={
                   <EmptyState icon="file-hidden" message={RECORDS_TEXT.noRecords} />
                 }
-                renderItem={({ item: { id, name } }) => (
+                renderItem={({ item: { id, name, preview } }) => (
                   <ListRow
                     title={name?.trim() || `#${id}`}
-                    subtitle={name?.trim() && `#${id}`}
+                    subtitle={name?.trim() ? `#${id}` : preview}
+                    maxSubtitleLineCount={1}
                     isSelected={hasDetailPane && id === selectedId}
                     onPress={() => openRecord(id)}
                   />
