@@ -12,11 +12,23 @@ import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
 
-const GEOMETRY_CLASS_NAMES = ['IfcRepresentationItem', 'IfcPresentationItem'];
+/** Above this size, memory counts for more than time, so no byte between records is kept. */
+const TIGHT_STORE_FILE_BYTES = 64 * 1024 * 1024;
+const MAX_KEPT_GAP_LENGTH = 256;
+const GEOMETRY_CLASS_NAMES = [
+  'IfcRepresentationItem',
+  'IfcRepresentation',
+  'IfcRepresentationMap',
+  'IfcProductDefinitionShape',
+  'IfcProfileDef',
+  'IfcConnectionGeometry',
+  'IfcPresentationItem',
+  'IfcPresentationLayerAssignment',
+];
 
 export interface BuildOptions {
   /**
-   * Leaves representation and presentation items out of memory. They are still indexed, counted and
+   * Leaves shapes, profiles and their presentation out of memory. They are still indexed, counted and
    * checked for problems, but `getRecord` returns null for them.
    */
   skipGeometry?: boolean;
@@ -28,7 +40,7 @@ export interface BuildOptions {
 export class ModelBuilder implements RecordSink {
   private readonly classes: (FileClass & { isKept: boolean })[] = [];
   private readonly index: RecordIndex;
-  private readonly store = new RecordStore();
+  private readonly store: RecordStore;
   private readonly references: ReferenceTracker | null;
   private schemaIdentifier = '';
 
@@ -37,6 +49,7 @@ export class ModelBuilder implements RecordSink {
     private readonly options: BuildOptions = {},
   ) {
     this.index = new RecordIndex(fileSizeBytes);
+    this.store = new RecordStore(fileSizeBytes > TIGHT_STORE_FILE_BYTES ? 0 : MAX_KEPT_GAP_LENGTH);
     this.references = options.skipChecks ? null : new ReferenceTracker(fileSizeBytes);
   }
 

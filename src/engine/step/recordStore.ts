@@ -3,9 +3,6 @@ const enum Page {
   Length = 1 << Bits,
 }
 
-/** Ranges this close are copied as one run, with the bytes between them. */
-const MAX_KEPT_GAP_LENGTH = 256;
-
 /** The address of a record that is not in memory. */
 export const NO_ADDRESS = 0;
 
@@ -21,9 +18,12 @@ export class RecordStore {
   private runStart = 0;
   private runEnd = 0;
 
+  /** Ranges up to `maxGapLength` apart are copied as one run: faster, but the gap is kept too. */
+  constructor(private readonly maxGapLength: number) {}
+
   /** Keeps `windowBytes[start..end)`, and returns the address that `start` will have. */
   addRange(windowBytes: Uint8Array, start: number, end: number): number {
-    if (start - this.runEnd > MAX_KEPT_GAP_LENGTH) {
+    if (start - this.runEnd > this.maxGapLength) {
       this.compactRun(windowBytes);
       this.runStart = start;
     }
