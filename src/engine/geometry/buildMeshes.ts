@@ -1,5 +1,6 @@
 import type { MeshFileSummary } from '../mesh/meshChunk';
 import { readUnitFactors } from '../model/units/projectUnits';
+import type { IfcModel } from '../step/ifcModel';
 import { loadModel } from '../step/loadModel';
 import type { JobContext, StoredFile } from '../worker/jobContext';
 import { KernelNotLoadedError, loadBooleanKernel } from './booleans/booleanKernel';
@@ -29,6 +30,14 @@ export async function buildMeshes(
   const model = await loadModel(file, job, {
     onProgress: (fraction) => job.reportProgress(fraction * LOAD_FRACTION),
   });
+  return writeMeshFile(model, meshPath, job);
+}
+
+export async function writeMeshFile(
+  model: IfcModel,
+  meshPath: string,
+  job: JobContext,
+): Promise<MeshFileSummary> {
   const { lengthFactor, angleFactor } = readUnitFactors(model);
   const context = createGeometryContext(model, lengthFactor, angleFactor);
   const writer = new MeshFileWriter(meshPath, job);

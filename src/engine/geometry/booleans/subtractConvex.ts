@@ -1,6 +1,7 @@
-import { BEHIND, classifyEdges, IN_FRONT, type Plane } from './plane';
+import { BEHIND, classifyEdges, IN_FRONT, ON_PLANE, type Plane } from './plane';
 import { NEW_EDGE, PlaneSection } from './planeSection';
 import type { Polyhedron } from './polyhedron';
+import { stitchVertices } from './stitchVertices';
 
 /** In `hostFaceIndex`: the fragment lies on one of the cutter's planes. */
 const CUTTER_FACE = -1;
@@ -11,6 +12,8 @@ interface Fragment {
   edges: number[];
   /** Null while the fragment is still the whole face. */
   sourceOffsets: number[] | null;
+  /** True once a plane has clipped it through one of its own vertices. */
+  isGrazed: boolean;
 }
 
 /**
@@ -23,6 +26,7 @@ export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Poly
     hostFaceIndex,
     edges,
     sourceOffsets: null,
+    isGrazed: false,
   }));
   for (const plane of planes) {
     fragments = clipFragments(host, fragments, plane);
@@ -38,7 +42,9 @@ export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Poly
       faces[fragment.hostFaceIndex] = { edges: subtractFragment(edges, fragment), color };
     }
   }
-  return { ...host, faces: faces.filter((face) => face.edges.length > 0) };
+  const remainder = { ...host, faces: faces.filter((face) => face.edges.length > 0) };
+  if (!fragments.some((fragment) => fragment.isGrazed)) return remainder;
+  return stitchVertices(remainder, new Set(fragments.flatMap((fragment) => fragment.edges)));
 }
 
 /** A vertex on the plane counts as inside the cutter, which is how flush faces get cut through. */
@@ -54,12 +60,16 @@ function clipFragments(host: Polyhedron, fragments: Fragment[], plane: Plane): F
     else if (sides !== IN_FRONT) {
       section ??= new PlaneSection(host, plane, true);
       const { edges, sourceOffsets } = section.clipFace(fragment.edges, fragment.sourceOffsets);
-      clipped.push({ hostFaceIndex: fragment.hostFaceIndex, edges, sourceOffsets });
+      const isGrazed = fragment.isGrazed || (sides & ON_PLANE) !== 0;
+      if (edges.length > 0) {
+        clipped.push({ hostFaceIndex: fragment.hostFaceIndex, edges, sourceOffsets, isGrazed });
+      }
     }
   }
   if (!(allSides & BEHIND)) return [];
   if (section) {
-    clipped.push({ hostFaceIndex: CUTTER_FACE, edges: section.getCapEdges(), sourceOffsets: null });
+    const edges = section.getCapEdges();
+    clipped.push({ hostFaceIndex: CUTTER_FACE, edges, sourceOffsets: null, isGrazed: false });
   }
   return clipped;
 }

@@ -1,6 +1,10 @@
-import earcut from 'earcut';
+import earcut, { lastDeviation } from 'earcut';
 import { projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
+
+const MAX_AREA_DEVIATION = 1e-9;
+/** Products of coordinate differences on a grid of this size are exact in doubles. */
+const GRID_SIZE = 2 ** 24;
 
 /** Appends the face's triangles to `triangles`, as the value of `cornerVertices` at each corner. */
 export function triangulateFace(
@@ -74,5 +78,13 @@ function clipEars(mesh: Mesh, face: number, faceNormals: Float64Array): number[]
     faceNormals[offset + 1],
     faceNormals[offset + 2],
   ]);
-  return earcut(points, holeOffsets);
+  const triangles = earcut(points, holeOffsets);
+  // Rounding among nearly collinear vertices can make earcut cover a notch.
+  return lastDeviation() > MAX_AREA_DEVIATION ? earcut(snapToGrid(points), holeOffsets) : triangles;
+}
+
+function snapToGrid(points: readonly number[]): number[] {
+  const offsets = points.map((coordinate, index) => coordinate - points[index % 2]);
+  const extent = offsets.reduce((max, offset) => Math.max(max, Math.abs(offset)), 0);
+  return offsets.map((offset) => Math.round((offset / extent) * GRID_SIZE));
 }

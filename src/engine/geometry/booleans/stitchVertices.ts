@@ -1,0 +1,93 @@
+import { vec3 } from 'gl-matrix';
+import type { Bounds } from '../../mesh/meshChunk';
+import { measureBounds } from '../forms/bounds';
+import { getVertex, type Vector3 } from '../forms/vector';
+import type { Face, Polyhedron } from './polyhedron';
+
+/** The work grows with the square of the count, and an unstitched cut only shows extra edges. */
+const MAX_VERTEX_COUNT = 1000;
+
+interface Vertex {
+  index: number;
+  point: Vector3;
+}
+
+/**
+ * Where a cutter runs along edges of its host, as a fanlight does above a door, the cut leaves
+ * coincident vertices and overlapping edges. This merges those of `vertexIndices` that coincide,
+ * and splits every edge that passes through one, so that overlaps become twins.
+ */
+export function stitchVertices(solid: Polyhedron, vertexIndices: ReadonlySet<number>): Polyhedron {
+  if (vertexIndices.size > MAX_VERTEX_COUNT) return solid;
+  const { positions, tolerance } = solid;
+  const vertices: Vertex[] = [];
+  const replacements = new Map<number, number>();
+  for (const index of vertexIndices) {
+    const point = getVertex(positions, index);
+    const match = vertices.find(
+      (other) => vec3.squaredDistance(point, other.point) < tolerance ** 2,
+    );
+    if (match) replacements.set(index, match.index);
+    else vertices.push({ index, point });
+  }
+
+  const bounds = measureBounds(vertices.flatMap((vertex) => vertex.point));
+  const faces = solid.faces.map((face): Face => {
+    const edges: number[] = [];
+    for (let offset = 0; offset < face.edges.length; offset += 2) {
+      let start = face.edges[offset];
+      let end = face.edges[offset + 1];
+      if (isEdgeNear(solid, start, end, bounds)) {
+        start = replacements.get(start) ?? start;
+        end = replacements.get(end) ?? end;
+        for (const middle of listVerticesOnEdge(solid, start, end, vertices)) {
+          edges.push(start, middle);
+          start = middle;
+        }
+      }
+      if (start !== end) edges.push(start, end);
+    }
+    return { edges, color: face.color };
+  });
+  return { ...solid, faces };
+}
+
+function isEdgeNear(
+  { positions, tolerance }: Polyhedron,
+  start: number,
+  end: number,
+  bounds: Bounds,
+): boolean {
+  for (let axis = 0; axis < 3; axis++) {
+    const a = positions[start * 3 + axis];
+    const b = positions[end * 3 + axis];
+    const low = bounds.min[axis] - tolerance;
+    const high = bounds.max[axis] + tolerance;
+    if ((a < low && b < low) || (a > high && b > high)) return false;
+  }
+  return true;
+}
+
+/** Those of `vertices` that lie strictly between `start` and `end`, in that order. */
+function listVerticesOnEdge(
+  { positions, tolerance }: Polyhedron,
+  start: number,
+  end: number,
+  vertices: Vertex[],
+): number[] {
+  const from = getVertex(positions, start);
+  const direction = getVertex(positions, end);
+  vec3.subtract(direction, direction, from);
+  const length = Math.sqrt(vec3.squaredLength(direction));
+  const offset: Vector3 = [0, 0, 0];
+  const hits: { index: number; distance: number }[] = [];
+  for (const { index, point } of vertices) {
+    vec3.subtract(offset, point, from);
+    const distance = vec3.dot(offset, direction) / length;
+    const isBetween = distance > tolerance && distance < length - tolerance;
+    if (isBetween && vec3.squaredLength(offset) - distance * distance < tolerance * tolerance) {
+      hits.push({ index, distance });
+    }
+  }
+  return hits.sort((a, b) => a.distance - b.distance).map((hit) => hit.index);
+}

@@ -1,0 +1,35 @@
+import { vec3 } from 'gl-matrix';
+import { expect, it } from 'vitest';
+import { getVertex } from '../forms/vector';
+import { BuildingFile } from '../testing/buildingFile';
+
+async function drawPrism(points: number[][]) {
+  const file = new BuildingFile();
+  file.addWall(file.addPrism(points, 3));
+  return (await file.drawElement()).chunk;
+}
+
+const FACETED_CIRCLE = Array.from({ length: 16 }, (_, index) => {
+  const angle = (index * Math.PI) / 8;
+  return [0.2 * Math.cos(angle), 0.2 * Math.sin(angle)];
+});
+
+it('draws only the two rims of a column that its exporter faceted', async () => {
+  expect((await drawPrism(FACETED_CIRCLE)).edgeIndices).toHaveLength(2 * 32);
+});
+
+it("points the normals of a round column's side away from its axis", async () => {
+  const { positions, normals } = await drawPrism(FACETED_CIRCLE);
+  const angles: number[] = [];
+  for (let vertex = 0; vertex < positions.length / 3; vertex++) {
+    const normal = [...normals.subarray(vertex * 4, vertex * 4 + 3)];
+    const [x, y] = getVertex(positions, vertex);
+    if (vec3.length(normal) > 0) angles.push(vec3.angle(normal, [x, y, 0]));
+  }
+  expect(angles).toEqual(Array(32).fill(expect.closeTo(0, 1)));
+});
+
+it('keeps the ridge of a low-pitched roof as an edge', async () => {
+  // prettier-ignore
+  expect((await drawPrism([[0, 0], [10, 0], [5, 0.5]])).edgeIndices).toHaveLength(2 * 9);
+});
