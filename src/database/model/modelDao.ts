@@ -2,10 +2,13 @@ import type { ModelSummary } from '../../engine/model/modelSummary';
 import type { ModelTableName, PropertyValueType } from '../../engine/model/rows/modelTables';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
-/** Selects the items of rows that hold a table's columns after `model_id`, in order. */
+/** Without MATERIALIZED, SQLite renders and parses a row's JSON again for each column. */
+const BATCH = 'WITH batch AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?2))';
+
+/** Selects the cells of rows that hold a table's columns after `model_id`, in order. */
 function selectColumns(columnCount: number): string {
-  const columns = Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`);
-  return `SELECT ?, ${columns.join(', ')} FROM json_each(?)`;
+  const columns = Array.from({ length: columnCount }, (_, index) => `cells ->> ${index}`);
+  return `SELECT ?1, ${columns.join(', ')} FROM batch`;
 }
 
 const ROW_SELECTS: Record<ModelTableName, string> = {
@@ -17,11 +20,11 @@ const ROW_SELECTS: Record<ModelTableName, string> = {
   entity_materials: selectColumns(5),
   entity_classifications: selectColumns(6),
   // A row is [setId, propertyIds], where the id of a property from the type is negated.
-  set_properties: `SELECT ?, item.value ->> 0, member.key, abs(member.value), member.value < 0
-    FROM json_each(?) item, json_each(item.value, '$[1]') member`,
+  set_properties: `SELECT ?1, cells ->> 0, member.key, abs(member.value), member.value < 0
+    FROM batch, json_each(cells, '$[1]') member`,
   // A row is [entityId, setIds].
-  entity_property_sets: `SELECT ?, item.value ->> 0, member.value
-    FROM json_each(?) item, json_each(item.value, '$[1]') member`,
+  entity_property_sets: `SELECT ?1, cells ->> 0, member.value
+    FROM batch, json_each(cells, '$[1]') member`,
 };
 
 /** Inserts one batch that the `openModel` job sent. Only SQLite parses `rowsJson`. */
@@ -33,7 +36,7 @@ export async function insertModelRows(
 ): Promise<void> {
   if (!(tableName in ROW_SELECTS)) throw new Error(`tableName "${tableName}" is not a model table`);
   const select = ROW_SELECTS[tableName as ModelTableName];
-  await cache.runAsync(`INSERT INTO ${tableName} ${select}`, [modelId, rowsJson]);
+  await cache.runAsync(`INSERT INTO ${tableName} ${BATCH} ${select}`, [Number(modelId), rowsJson]);
 }
 
 export async function saveModelSummary(

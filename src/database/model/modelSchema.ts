@@ -1,6 +1,7 @@
 /**
- * The parsed tables. Flags are 0 or 1. The views use CROSS JOIN to fix the join order, since the
- * query planner has no statistics and takes `model_id = ?` for a selective filter.
+ * The parsed tables. Flags are 0 or 1. The query planner has no statistics and takes `model_id = ?`
+ * for a selective filter, so queries fix their join order with CROSS JOIN and name a secondary index
+ * with INDEXED BY.
  */
 export const MODEL_SCHEMA = `
 CREATE TABLE IF NOT EXISTS model_summaries (

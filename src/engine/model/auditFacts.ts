@@ -1,29 +1,34 @@
 import type { IfcModel } from '../step/ifcModel';
-import { hashText } from './hashText';
 import type { PropertySetResolver } from './properties/propertySetResolver';
 import type { EntityNode } from './structure/entityTree';
 
+function findRepeatedValues(sortedValues: Int32Array): Set<number> {
+  const repeatedValues = new Set<number>();
+  for (let index = 1; index < sortedValues.length; index++) {
+    if (sortedValues[index] === sortedValues[index - 1]) repeatedValues.add(sortedValues[index]);
+  }
+  return repeatedValues;
+}
+
 /** The IfcRoot records that share their GUID with another, compared case-sensitively. */
 export function findDuplicateGuidIds(model: IfcModel): Set<number> {
-  const readGuid = (id: number): string => model.getRecord(id)?.getString('GlobalId') ?? '';
-  const ids = model.listIds('IfcRoot');
-  // Sorted hashes find the candidates without holding a million GUID strings in memory.
-  const hashes = new Float64Array(ids.length);
-  for (let index = 0; index < ids.length; index++) hashes[index] = hashText(readGuid(ids[index]));
-  const sortedHashes = hashes.slice().sort();
-  const repeatedHashes = new Set<number>();
-  for (let index = 1; index < ids.length; index++) {
-    if (sortedHashes[index] === sortedHashes[index - 1]) repeatedHashes.add(sortedHashes[index]);
-  }
+  // Hashes find the candidates without holding a million GUID strings in memory.
+  const hashes: number[] = [];
+  model.forEachRecord('IfcRoot', (record) => hashes.push(record.hashString('GlobalId')));
+  const repeatedHashes = findRepeatedValues(new Int32Array(hashes).sort());
 
   const duplicateIds = new Set<number>();
   if (repeatedHashes.size === 0) return duplicateIds;
+  const candidateIds = model
+    .listIds('IfcRoot')
+    .filter((_, index) => repeatedHashes.has(hashes[index]));
   const firstIdByGuid = new Map<string, number>();
-  for (const id of ids.filter((_, index) => repeatedHashes.has(hashes[index]))) {
-    const guid = readGuid(id);
+  for (const id of candidateIds) {
+    const guid = model.getRecord(id)?.getString('GlobalId');
+    if (!guid) continue;
     const firstId = firstIdByGuid.get(guid);
-    if (firstId !== undefined) duplicateIds.add(firstId).add(id);
-    else if (guid !== '') firstIdByGuid.set(guid, id);
+    if (firstId === undefined) firstIdByGuid.set(guid, id);
+    else duplicateIds.add(firstId).add(id);
   }
   return duplicateIds;
 }

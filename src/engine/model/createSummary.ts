@@ -61,10 +61,21 @@ function listProblems({ model, cycleIds }: ResolvedModel): FileProblem[] {
   }));
 }
 
-function readHeader({ header }: IfcModel): ModelSummary['header'] {
+/** Revit writes a build stamp, such as 20100326_1700, where the header should name the application. */
+const BUILD_STAMP = /^[\d._]{6,}/;
+
+function readApplicationName(model: IfcModel): string | null {
+  const { originatingSystem, preprocessorVersion } = model.header;
+  if (originatingSystem && !BUILD_STAMP.test(originatingSystem)) return originatingSystem;
+  const fullName = model.listRecords('IfcApplication').at(0)?.getString('ApplicationFullName');
+  return fullName?.trim() || preprocessorVersion || originatingSystem;
+}
+
+function readHeader(model: IfcModel): ModelSummary['header'] {
+  const { header } = model;
   return {
     schemaIdentifier: header.schemaIdentifier,
-    application: header.originatingSystem ?? header.preprocessorVersion,
+    application: readApplicationName(model),
     createdAt: header.timestamp,
     author: header.authors.join(', ') || null,
     organization: header.organizations.join(', ') || null,

@@ -1,10 +1,11 @@
+import { memoize } from './memoize';
 import type { Property } from './properties/property';
 
-export const QUANTITY_BASES = ['net', 'gross'] as const;
+export type QuantityBasis = 'net' | 'gross';
 
-export type QuantityBasis = (typeof QUANTITY_BASES)[number];
+type NameRanks = Record<QuantityBasis, number>;
 
-export interface Quantity {
+interface Quantity {
   name: string;
   value: number;
   unit: string | null;
@@ -13,7 +14,7 @@ export interface Quantity {
 }
 
 /** The quantity of one measure that is given on each basis. */
-export type QuantityChoice = Record<QuantityBasis, Quantity>;
+type QuantityChoice = Record<QuantityBasis, Quantity>;
 
 export interface ElementQuantities {
   area: QuantityChoice | null;
@@ -43,31 +44,44 @@ const AREA_NAMES = createNameOrders([
 const VOLUME_NAMES = createNameOrders(['NetVolume', 'GrossVolume', 'Volume']);
 const SECTION_OR_FOOTPRINT = /cross.?section|foot.?print/i;
 
-function rankQuantity(
-  { name, values }: Property,
-  nameOrders: Record<QuantityBasis, string[]>,
-): QuantityChoice | null {
-  const value = values[0]?.value;
-  if (typeof value !== 'number') return null;
-  const createQuantity = (names: string[]): Quantity => {
+function rankName(name: string, nameOrders: Record<QuantityBasis, string[]>): NameRanks {
+  const findRank = (names: string[]): number => {
     const index = names.indexOf(name.trim().toLowerCase());
-    const unit = values[0]?.unit?.label ?? null;
-    return { name, value, unit, rank: index < 0 ? names.length : index };
+    return index < 0 ? names.length : index;
   };
-  return { net: createQuantity(nameOrders.net), gross: createQuantity(nameOrders.gross) };
+  return { net: findRank(nameOrders.net), gross: findRank(nameOrders.gross) };
 }
 
-/** What one property offers as an element's area or volume. */
-export function readQuantities(property: Property): ElementQuantities {
-  if (property.kind !== 'quantity') return NO_QUANTITIES;
-  const typeName = property.values[0]?.typeName;
-  if (typeName === 'IFCVOLUMEMEASURE') {
-    return { area: null, volume: rankQuantity(property, VOLUME_NAMES) };
-  }
-  if (typeName === 'IFCAREAMEASURE' && !SECTION_OR_FOOTPRINT.test(property.name)) {
-    return { area: rankQuantity(property, AREA_NAMES), volume: null };
-  }
-  return NO_QUANTITIES;
+function createChoice({ name, values }: Property, ranks: NameRanks | null): QuantityChoice | null {
+  const value = values[0]?.value;
+  if (!ranks || typeof value !== 'number') return null;
+  const unit = values[0]?.unit?.label || null;
+  return {
+    net: { name, value, unit, rank: ranks.net },
+    gross: { name, value, unit, rank: ranks.gross },
+  };
+}
+
+/** Creates a function that chooses one area and one volume among the properties of a set. */
+export function createQuantityReader(): (properties: Property[]) => ElementQuantities {
+  const rankVolumeName = memoize((name: string) => rankName(name, VOLUME_NAMES));
+  const rankAreaName = memoize((name: string) =>
+    SECTION_OR_FOOTPRINT.test(name) ? null : rankName(name, AREA_NAMES),
+  );
+  return (properties) => {
+    let area: QuantityChoice | null = null;
+    let volume: QuantityChoice | null = null;
+    for (const property of properties) {
+      if (property.kind !== 'quantity') continue;
+      const typeName = property.values[0]?.typeName;
+      if (typeName === 'IFCAREAMEASURE') {
+        area = choosePreferred(area, createChoice(property, rankAreaName(property.name)));
+      } else if (typeName === 'IFCVOLUMEMEASURE') {
+        volume = choosePreferred(volume, createChoice(property, rankVolumeName(property.name)));
+      }
+    }
+    return area || volume ? { area, volume } : NO_QUANTITIES;
+  };
 }
 
 function choosePreferred(
@@ -87,6 +101,7 @@ export function chooseQuantities(
   later: ElementQuantities,
 ): ElementQuantities {
   if (later === NO_QUANTITIES) return earlier;
+  if (earlier === NO_QUANTITIES) return later;
   return {
     area: choosePreferred(earlier.area, later.area),
     volume: choosePreferred(earlier.volume, later.volume),

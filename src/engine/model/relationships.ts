@@ -21,13 +21,15 @@ function forEachLink(
   [className, sourceAttribute, targetAttribute]: Relationship,
   visitLink: (sourceId: number, targetId: number) => void,
 ): void {
-  for (const record of model.listRecords(className)) {
+  model.forEachRecord(className, (record) => {
     const sourceIds = record.getReferenceIds(sourceAttribute);
-    for (const targetId of record.getReferenceIds(targetAttribute)) {
+    const targetIds = record.getReferenceIds(targetAttribute);
+    for (let targetIndex = 0; targetIndex < targetIds.length; targetIndex++) {
+      const targetId = targetIds[targetIndex];
       if (!model.getClass(targetId)) continue;
-      for (const sourceId of sourceIds) visitLink(sourceId, targetId);
+      for (let index = 0; index < sourceIds.length; index++) visitLink(sourceIds[index], targetId);
     }
-  }
+  });
 }
 
 /** Maps each source id to all of its targets that exist, in file order. */

@@ -1,11 +1,10 @@
 import { Char } from './characterCodes';
-import { Hash } from './classNameTable';
 import type { RecordIndex } from './recordIndex';
 import type { RecordStore } from './recordStore';
 import { skipValue } from './stepTokens';
+import { HASH_MULTIPLIER } from './textCache';
 
-/** Keeps hashes small enough for every JavaScript engine to store them unboxed. */
-const HASH_MASK = 0x3fffffff;
+const SLOT_BITS = 16;
 
 function findParametersEnd(bytes: Uint8Array, start: number): number {
   let position = start;
@@ -13,9 +12,14 @@ function findParametersEnd(bytes: Uint8Array, start: number): number {
   return position + 1;
 }
 
-/** Recognises records that repeat an earlier one byte for byte, as most properties of a model do. */
+/**
+ * Recognises records that repeat a recent one byte for byte, as most properties of a model do. It is
+ * a direct-mapped cache, so its size does not grow with the file.
+ */
 export class IdenticalRecords {
-  private readonly rowsByHash = new Map<number, number>();
+  private readonly rows = new Int32Array(1 << SLOT_BITS);
+  /** The length of the parameters of the row in each slot; 0 for an empty slot. */
+  private readonly lengths = new Int32Array(1 << SLOT_BITS);
 
   constructor(
     private readonly index: RecordIndex,
@@ -27,22 +31,28 @@ export class IdenticalRecords {
     const { addresses, classIndexes } = this.index;
     const bytes = this.store.getPage(addresses[row]);
     const start = this.store.getPosition(addresses[row]);
-    const end = findParametersEnd(bytes, start);
     let hash = classIndexes[row];
-    for (let position = start; position < end; position++) {
-      hash = Math.imul(hash ^ bytes[position], Hash.Multiplier);
+    // A semicolon inside a string only ends the hash early. The comparison covers every byte.
+    for (let end = start; end < bytes.length && bytes[end] !== Char.Semicolon; end++) {
+      hash = Math.imul(hash ^ bytes[end], HASH_MULTIPLIER);
     }
+    const slot = hash >>> (32 - SLOT_BITS);
+    const earlierRow = this.rows[slot];
+    const hasSameClass = this.lengths[slot] > 0 && classIndexes[earlierRow] === classIndexes[row];
+    if (hasSameClass && this.matchesSlot(slot, bytes, start)) return earlierRow;
+    this.rows[slot] = row;
+    this.lengths[slot] = findParametersEnd(bytes, start) - start;
+    return row;
+  }
 
-    const earlierRow = this.rowsByHash.get(hash & HASH_MASK);
-    if (earlierRow === undefined) {
-      this.rowsByHash.set(hash & HASH_MASK, row);
-      return row;
+  private matchesSlot(slot: number, bytes: Uint8Array, start: number): boolean {
+    const address = this.index.addresses[this.rows[slot]];
+    const earlierBytes = this.store.getPage(address);
+    const earlierStart = this.store.getPosition(address);
+    const length = this.lengths[slot];
+    for (let offset = 0; offset < length; offset++) {
+      if (bytes[start + offset] !== earlierBytes[earlierStart + offset]) return false;
     }
-    const earlierBytes = this.store.getPage(addresses[earlierRow]);
-    const shift = this.store.getPosition(addresses[earlierRow]) - start;
-    for (let position = start; position < end; position++) {
-      if (bytes[position] !== earlierBytes[position + shift]) return row;
-    }
-    return classIndexes[earlierRow] === classIndexes[row] ? earlierRow : row;
+    return true;
   }
 }

@@ -77,10 +77,15 @@ export class IfcModel {
 
   /** Records of `className` and its subtypes, in file order. */
   listRecords(className: string): IfcRecord[] {
-    const rows = this.listRows(className);
     const records: IfcRecord[] = [];
-    for (let index = 0; index < rows.length; index++) records.push(this.createRecord(rows[index]));
+    this.forEachRecord(className, (record) => records.push(record));
     return records;
+  }
+
+  /** Visits the records of `listRecords(className)` without holding them all in memory. */
+  forEachRecord(className: string, visitRecord: (record: IfcRecord) => void): void {
+    const rows = this.listRows(className);
+    for (let index = 0; index < rows.length; index++) visitRecord(this.createRecord(rows[index]));
   }
 
   /** The ids of `listRecords(className)`. */
@@ -91,7 +96,7 @@ export class IfcModel {
     return ids;
   }
 
-  /** Returns an id passed earlier whose record has the same class and bytes, or else `id`. */
+  /** Returns an id passed recently whose record has the same class and bytes, or else `id`. */
   findIdenticalId(id: number): number {
     const row = this.findRowInMemory(id);
     return row < 0 ? id : this.index.ids[this.identicalRecords.findIdenticalRow(row)];
@@ -119,7 +124,8 @@ export class IfcModel {
     return true;
   }
 
-  private findRowInMemory(id: number): number {
+  /** The record's position in `index`, or -1 where `getRecord` returns null. */
+  findRowInMemory(id: number): number {
     const row = this.lookup.findIndex(id);
     return row < 0 || this.index.addresses[row] === NO_ADDRESS ? -1 : row;
   }

@@ -1,10 +1,20 @@
 import { Char, createByteTable, isDigit, KEYWORD_CODES } from './characterCodes';
 import { parseNumber } from './stepNumber';
 import { decodeUtf8, unescapeStepString } from './stepString';
-import { isDelimiter, skipKeyword, skipString, skipTrivia, skipValue } from './stepTokens';
+import {
+  findPlainStringEnd,
+  isDelimiter,
+  skipKeyword,
+  skipString,
+  skipTrivia,
+  skipValue,
+} from './stepTokens';
 import { StepEnum, StepReference, StepTypedValue, type StepValue } from './stepValue';
+import { decodeAscii, hashBytes } from './textCache';
 
 const NON_NUMBER_START_BYTES = createByteTable(/['"#$*(),]/);
+const GUID_BYTES = createByteTable(/[\w$]/);
+const utf8Encoder = new TextEncoder();
 const numberBuffer = new Float64Array(1);
 
 /** Decodes values from the parameters of a record that the scanner accepted. */
@@ -49,8 +59,26 @@ export class StepCursor {
   readString(): string | null {
     const { bytes, position } = this;
     if (bytes[position] !== Char.Apostrophe) return null;
+    const plainEnd = findPlainStringEnd(bytes, position);
+    if (plainEnd >= 0) {
+      this.position = plainEnd + 1;
+      return unescapeStepString(decodeAscii(bytes, position + 1, plainEnd));
+    }
     this.position = skipString(bytes, position);
     return unescapeStepString(decodeUtf8(bytes, position + 1, this.position - 1));
+  }
+
+  /** Equal strings give equal hashes, however they are escaped. Any other value gives 0. */
+  hashString(): number {
+    const { bytes, position } = this;
+    if (bytes[position] !== Char.Apostrophe) return 0;
+    let end = position + 1;
+    while (GUID_BYTES[bytes[end]] === 1) end++;
+    if (bytes[end] === Char.Apostrophe && isDelimiter(bytes[end + 1])) {
+      return hashBytes(bytes, position + 1, end);
+    }
+    const decodedBytes = utf8Encoder.encode(this.readString() ?? '');
+    return hashBytes(decodedBytes, 0, decodedBytes.length);
   }
 
   readNumber(): number | null {
@@ -128,7 +156,7 @@ export class StepCursor {
   }
 
   private readKeyword(start: number): string {
-    return decodeUtf8(this.bytes, start, skipKeyword(this.bytes, start)).toUpperCase();
+    return decodeAscii(this.bytes, start, skipKeyword(this.bytes, start)).toUpperCase();
   }
 
   private isAtEnum(): boolean {

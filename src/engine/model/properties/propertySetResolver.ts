@@ -1,33 +1,45 @@
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoize } from '../memoize';
+import { RecordCache } from '../recordCache';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';
 import { readAttributeProperties, readProperties } from './readProperties';
 import { ValueReader } from './valueReader';
 
-/** Where property sets, quantity sets and a material's sets (IFC4, IFC2X3) list their members. */
-const MEMBER_ATTRIBUTES = ['HasProperties', 'Quantities', 'Properties', 'ExtendedProperties'];
+/** Where each class of set lists its members. */
+const MEMBER_ATTRIBUTES = new Map([
+  ['IfcPropertySet', 'HasProperties'],
+  ['IfcElementQuantity', 'Quantities'],
+  ['IfcMaterialProperties', 'Properties'],
+  ['IfcProfileProperties', 'Properties'],
+  ['IfcExtendedMaterialProperties', 'ExtendedProperties'],
+]);
 
 /** Resolves the sets of objects. Equal sets are one object, and so are equal properties. */
 export class PropertySetResolver {
-  /** The set that one record defines; null when the record is missing or is no set. */
-  readonly getSet = memoize((setId: number) => this.readSet(setId));
-
-  private readonly getProperties = memoize((propertyId: number) => this.readMember(propertyId));
+  private readonly sets: RecordCache<PooledSet | null>;
+  private readonly members: RecordCache<PooledProperty[]>;
   private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
   private readonly pool = new PropertyPool();
   private readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;
 
   constructor(private readonly model: IfcModel) {
+    this.sets = new RecordCache(model, null, (id) => this.readSet(id));
+    this.members = new RecordCache(model, [], (id) => this.readMember(id));
     this.valueReader = new ValueReader(model);
     this.setIdsByObject = mapAllTargets(model, RELATIONSHIPS.properties);
     for (const type of model.listRecords('IfcTypeObject')) {
       const relatedIds = this.setIdsByObject.get(type.id) ?? [];
       this.setIdsByObject.set(type.id, type.getReferenceIds('HasPropertySets').concat(relatedIds));
     }
+  }
+
+  /** The set that one record defines; null when the record is missing or is no set. */
+  getSet(setId: number): PooledSet | null {
+    return this.sets.getValue(setId);
   }
 
   /** The sets of an object and of its type. Sets of one name merge, and the object's values win. */
@@ -62,17 +74,21 @@ export class PropertySetResolver {
   private readSet(setId: number): PooledSet | null {
     const record = this.model.getRecord(setId);
     if (!record) return null;
-    const { ifcClass } = record;
-    const memberAttribute = MEMBER_ATTRIBUTES.find((name) => ifcClass.getAttributeIndex(name) >= 0);
+    const memberAttribute = MEMBER_ATTRIBUTES.get(record.className);
     if (!memberAttribute) return this.readPredefinedSet(record);
     const name = record.getString('Name') ?? '';
-    const properties: PooledProperty[] = [];
-    const addProperty = (property: PooledProperty): number => properties.push(property);
-    record.getReferenceIds(memberAttribute).forEach((memberId) => {
-      this.getProperties(this.model.findIdenticalId(memberId)).forEach(addProperty);
-    });
+    const properties = this.listMembers(record.getReferenceIds(memberAttribute));
     const kind = memberAttribute === 'Quantities' ? 'quantity' : 'property';
     return this.pool.internSet(name, kind, properties, []);
+  }
+
+  private listMembers(memberIds: number[]): PooledProperty[] {
+    const properties: PooledProperty[] = [];
+    for (let memberIndex = 0; memberIndex < memberIds.length; memberIndex++) {
+      const member = this.members.getValue(memberIds[memberIndex]);
+      for (let index = 0; index < member.length; index++) properties.push(member[index]);
+    }
+    return properties;
   }
 
   private readPredefinedSet(record: IfcRecord): PooledSet | null {
@@ -84,6 +100,8 @@ export class PropertySetResolver {
   }
 
   private readMember(propertyId: number): PooledProperty[] {
+    const identicalId = this.model.findIdenticalId(propertyId);
+    if (identicalId !== propertyId) return this.members.getValue(identicalId);
     const record = this.model.getRecord(propertyId);
     return record ? this.internProperties(readProperties(record, this.valueReader)) : [];
   }

@@ -44,8 +44,8 @@ function createListCells(property: Property, items: PropertyValue[]): PropertyCe
 
 /** An enumeration or a list with one item is stored as that item, so that it keeps its type. */
 export function createPropertyCells(property: Property): PropertyCells {
-  const items = property.values.filter((item) => item !== null);
-  if (items.length === 0) return EMPTY_CELLS;
-  const isScalar = property.values.length === 1;
-  return isScalar ? createScalarCells(items[0]) : createListCells(property, items);
+  const { values } = property;
+  if (values.length === 1 && values[0]) return createScalarCells(values[0]);
+  const items = values.filter((item) => item !== null);
+  return items.length > 0 ? createListCells(property, items) : EMPTY_CELLS;
 }

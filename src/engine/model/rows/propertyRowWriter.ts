@@ -1,24 +1,24 @@
 import { foldCase } from '../foldCase';
-import { addHashes, hashText } from '../hashText';
+import { addHashes, hashText } from '../contentHash';
 import { memoize } from '../memoize';
 import type { PooledProperty, PooledSet } from '../properties/propertyPool';
 import {
   chooseQuantities,
   NO_QUANTITIES,
-  readQuantities,
+  createQuantityReader,
   type ElementQuantities,
 } from '../quantities';
 import type { EntityNode } from '../structure/entityTree';
 import { createPropertyCells } from './propertyCells';
 import type { RowBuffer } from './rowBuffer';
 
-/** What an entity's row and quantities need to know of a property, a set, or all of its sets. */
-export interface PropertyDigest {
+/** What an entity's row and its quantity rows need to know of its sets. */
+interface SetDigest {
   hash: number;
   quantities: ElementQuantities;
 }
 
-interface WrittenSet extends PropertyDigest {
+interface WrittenSet extends SetDigest {
   elementCount: number;
 }
 
@@ -27,35 +27,29 @@ interface NameUsage {
   elementCount: number;
 }
 
-/** Finer than Compare's tolerance of one part in 10⁶, so that equal hashes imply no change. */
-const HASHED_DIGIT_COUNT = 8;
-
-function combineDigests(digests: PropertyDigest[]): PropertyDigest {
-  let hash = 0;
-  let quantities = NO_QUANTITIES;
-  for (let index = 0; index < digests.length; index++) {
-    hash = addHashes(hash, digests[index].hash);
-    quantities = chooseQuantities(quantities, digests[index].quantities);
-  }
-  return { hash, quantities };
-}
-
 /** Writes each distinct set and property when an entity first uses it. */
 export class PropertyRowWriter {
   private readonly writtenSets = new Map<PooledSet, WrittenSet>();
-  private readonly writePropertyOnce = memoize((item: PooledProperty) => this.writeProperty(item));
+  private readonly writtenPropertyIds = new Set<number>();
+  private readonly readQuantities = createQuantityReader();
   private readonly foldName = memoize((name: string) => foldCase(name.trim()));
 
   constructor(private readonly buffer: RowBuffer) {}
 
-  writeEntitySets({ record, traits }: EntityNode, sets: PooledSet[]): PropertyDigest {
-    const writtenSets = sets.map((set) => this.writtenSets.get(set) ?? this.writeSet(set));
-    if (traits.isElement) writtenSets.forEach((writtenSet) => writtenSet.elementCount++);
-    if (sets.length > 0) {
-      const setIds = sets.map(({ id }) => id);
-      this.buffer.addRow('entity_property_sets', [record.id, setIds], setIds.length);
+  writeEntitySets({ record, traits }: EntityNode, sets: PooledSet[]): SetDigest {
+    const setIds: number[] = [];
+    let hash = 0;
+    let quantities = NO_QUANTITIES;
+    for (let index = 0; index < sets.length; index++) {
+      const writtenSet = this.writtenSets.get(sets[index]) ?? this.writeSet(sets[index]);
+      if (traits.isElement) writtenSet.elementCount++;
+      setIds.push(sets[index].id);
+      hash = addHashes(hash, writtenSet.hash);
+      quantities = chooseQuantities(quantities, writtenSet.quantities);
     }
-    return combineDigests(writtenSets);
+    if (sets.length > 0)
+      this.buffer.addRow('entity_property_sets', [record.id, setIds], sets.length);
+    return { hash, quantities };
   }
 
   /** Call once, after the last entity. */
@@ -83,18 +77,23 @@ export class PropertyRowWriter {
 
   private writeSet(set: PooledSet): WrittenSet {
     const properties = set.ownProperties.concat(set.typeProperties);
-    const digest = combineDigests(properties.map(this.writePropertyOnce));
-    const hash = hashText(`${digest.hash} ${set.name}`);
-    const ownCount = set.ownProperties.length;
-    const signedIds = properties.map(({ id }, index) => (index < ownCount ? id : -id));
+    const signedIds: number[] = [];
+    let membersHash = 0;
+    for (let index = 0; index < properties.length; index++) {
+      const property = properties[index];
+      if (!this.writtenPropertyIds.has(property.id)) this.writeProperty(property);
+      signedIds.push(index < set.ownProperties.length ? property.id : -property.id);
+      membersHash = addHashes(membersHash, property.hash);
+    }
+    const hash = hashText(set.name, membersHash);
     this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
     this.buffer.addRow('set_properties', [set.id, signedIds], signedIds.length);
-    const writtenSet = { hash, quantities: digest.quantities, elementCount: 0 };
+    const writtenSet = { hash, quantities: this.readQuantities(properties), elementCount: 0 };
     this.writtenSets.set(set, writtenSet);
     return writtenSet;
   }
 
-  private writeProperty(property: PooledProperty): PropertyDigest {
+  private writeProperty(property: PooledProperty): void {
     const { id, name } = property;
     const { valueType, value, siValue, foldedValue, unit } = createPropertyCells(property);
     this.buffer.addRow('properties', [
@@ -108,11 +107,6 @@ export class PropertyRowWriter {
       unit?.label || null,
       siValue === null ? null : (unit?.measure ?? null),
     ]);
-    const comparedValue =
-      typeof siValue === 'number' ? siValue.toPrecision(HASHED_DIGIT_COUNT) : (siValue ?? value);
-    return {
-      hash: hashText(`${name}\n${valueType}\n${comparedValue}`),
-      quantities: readQuantities(property),
-    };
+    this.writtenPropertyIds.add(id);
   }
 }

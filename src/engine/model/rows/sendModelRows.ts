@@ -8,7 +8,7 @@ import type { ResolvedModel } from '../resolveModel';
 import type { EntityNode } from '../structure/entityTree';
 import { createEntityRow, type EntityType } from './entityRow';
 import { PropertyRowWriter } from './propertyRowWriter';
-import { createQuantityRows } from './quantityRows';
+import { createQuantityRow } from './quantityRow';
 import { RowBuffer } from './rowBuffer';
 
 function readEntityType(model: IfcModel, id: number): EntityType | null {
@@ -75,8 +75,8 @@ export async function sendModelRows(
     onProgress(index / nodes.length);
   }
   for (const node of quantitiesByNode.keys()) {
-    const rows = createQuantityRows(node, quantitiesByNode);
-    rows.forEach((row) => buffer.addRow('element_quantities', row));
+    buffer.addRow('element_quantities', createQuantityRow(node, 'gross', quantitiesByNode));
+    buffer.addRow('element_quantities', createQuantityRow(node, 'net', quantitiesByNode));
     if (buffer.hasFullBatches) await buffer.sendFullBatches();
   }
   propertyWriter.writePropertyNames();

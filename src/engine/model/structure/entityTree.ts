@@ -50,6 +50,11 @@ function checkDepth(depth: number): void {
   }
 }
 
+/** A part that has a spatial container is not below its whole in the parent chain. */
+function checkAssemblyDepth(node: EntityNode): void {
+  for (let depth = 1, { whole } = node; whole; depth++, whole = whole.whole) checkDepth(depth);
+}
+
 function createNode(record: IfcRecord, traits: ClassTraits, parent: EntityNode | null): EntityNode {
   return {
     record,
@@ -90,14 +95,15 @@ export function buildEntityTree(
   }
 
   for (const id of model.listIds('IfcProject')) addNode(id, 0);
-  for (const { id, ifcClass } of model.listRecords('IfcProduct')) {
+  model.forEachRecord('IfcProduct', ({ id, ifcClass }) => {
     const { isElement, isSpatial } = getTraits(ifcClass);
     if (isElement || isSpatial) addNode(id, 0);
-  }
+  });
   wholeIds.forEach((wholeId, id) => {
     const node = nodesById.get(id);
     if (node) node.whole = nodesById.get(wholeId) ?? null;
   });
+  nodesById.forEach(checkAssemblyDepth);
   // These get no parent, so that a fault in an opening or a grid does not add it to the Tree.
   for (const id of extraIds) {
     const record = nodesById.has(id) ? null : model.getRecord(id);
@@ -109,9 +115,6 @@ export function buildEntityTree(
 /** The nearest whole above `node` that has its folded class. */
 export function findWholeOfSameClass(node: EntityNode): EntityNode | null {
   let { whole } = node;
-  for (let depth = 1; whole && whole.traits.groupClass !== node.traits.groupClass; depth++) {
-    checkDepth(depth);
-    whole = whole.whole;
-  }
+  while (whole && whole.traits.groupClass !== node.traits.groupClass) whole = whole.whole;
   return whole;
 }

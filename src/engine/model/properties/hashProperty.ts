@@ -1,0 +1,19 @@
+import { hashNumber, hashText } from '../contentHash';
+import { convertToSi } from '../units/readUnit';
+import type { Property, PropertyValue } from './property';
+
+function hashValue(item: PropertyValue | null, seed: number): number {
+  if (item === null) return hashText('', hashText('unset', seed));
+  const { value, unit } = item;
+  if (typeof value === 'string') return hashText(value, seed);
+  if (typeof value === 'boolean') return hashNumber(Number(value), hashText('boolean', seed));
+  // Single precision is finer than Compare's one part in 10⁶, so equal hashes imply no change.
+  return hashNumber(Math.fround(convertToSi(value, unit)), seed);
+}
+
+/** Hashes a property's name and SI values, so that the result is comparable between models. */
+export function hashProperty({ values }: Property, nameHash: number): number {
+  let hash = nameHash;
+  for (let index = 0; index < values.length; index++) hash = hashValue(values[index], hash);
+  return hash;
+}
