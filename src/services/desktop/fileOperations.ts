@@ -62,8 +62,10 @@ export const fileOperations = {
   /** Reserves the space briefly, since `navigator.storage.estimate` reports a nominal quota. */
   async hasFreeSpace(sizeBytes: number): Promise<boolean> {
     try {
-      (await openHandle(SPACE_PROBE_PATH, true)).truncate(sizeBytes);
-      return true;
+      const handle = await openHandle(SPACE_PROBE_PATH, true);
+      handle.truncate(sizeBytes);
+      // In a private window, Chromium leaves the size unchanged instead of throwing.
+      return handle.getSize() === sizeBytes;
     } catch (error) {
       if (error instanceof DOMException && error.name === 'QuotaExceededError') return false;
       throw error;
