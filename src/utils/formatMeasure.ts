@@ -34,8 +34,10 @@ export function formatModelLength(
   length: number,
   { isMetric, modelLengthUnit }: UnitDisplay,
 ): string {
-  if (modelLengthUnit === null) return formatNumber(length);
+  // Exporters write a ground floor's elevation as -2.1e-13 and the like.
+  const roundedLength = Number(length.toFixed(6));
+  if (modelLengthUnit === null) return formatNumber(roundedLength);
   return isMetric
-    ? formatValue(length * modelLengthUnit.factor, METRIC_UNITS.length)
-    : formatValue(length, modelLengthUnit.label);
+    ? formatValue(roundedLength * modelLengthUnit.factor, METRIC_UNITS.length)
+    : formatValue(roundedLength, modelLengthUnit.label);
 }
