@@ -39,9 +39,11 @@ export async function listEntityGroups(
   const members =
     coveringQuery ??
     `SELECT id, group_class, sort_rank FROM entities WHERE id IN (${idQuery}) AND model_id = ?`;
+  // SQLite feeds an order-sensitive aggregate in its subquery's order, which an index can supply.
+  // An ORDER BY inside the aggregate always sorts, and takes three times as long.
   const rows = await cache.getAllAsync<{ className: string; idsJson: string }>(
-    `SELECT group_class AS className, json_group_array(id ORDER BY sort_rank) AS idsJson
-     FROM (${members})
+    `SELECT group_class AS className, json_group_array(id) AS idsJson
+     FROM (${members} ORDER BY group_class, sort_rank)
      GROUP BY group_class`,
     coveringQuery ? params : [...params, modelId],
   );

@@ -4,6 +4,8 @@ export function createAllElementsSet(modelId: string): EntitySet {
   return {
     modelId,
     idQuery: 'SELECT id FROM entities WHERE model_id = ? AND is_element = 1',
+    coveringQuery: `SELECT id, group_class, sort_rank FROM entities INDEXED BY entities_by_storey
+      WHERE model_id = ? AND is_element = 1`,
     params: [modelId],
   };
 }

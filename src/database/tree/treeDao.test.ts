@@ -37,16 +37,15 @@ describe('a storey', () => {
     });
   });
 
-  it('is grouped by one query that reads only the storey index', async () => {
+  it('is grouped by one query that reads the storey index and sorts nothing', async () => {
     const getAllAsync = vi.fn().mockResolvedValue([]);
     await listEntityGroups({ ...cache, getAllAsync }, level1);
     const [sql, params] = getAllAsync.mock.calls[0];
-    const [firstStep] = await cache.getAllAsync<{ detail: string }>(
-      `EXPLAIN QUERY PLAN ${sql}`,
-      params,
-    );
+    const steps = await cache.getAllAsync<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, params);
     expect(getAllAsync).toHaveBeenCalledOnce();
-    expect(firstStep.detail).toContain('USING COVERING INDEX entities_by_storey');
+    const plan = steps.map(({ detail }) => detail).join('\n');
+    expect(plan).toContain('USING COVERING INDEX entities_by_storey');
+    expect(plan).not.toContain('TEMP B-TREE');
   });
 
   it('has as direct children neither parts nor the contents of rooms', async () => {

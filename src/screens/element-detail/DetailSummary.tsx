@@ -18,9 +18,10 @@ import { useElementDetailStyles } from './elementDetailStyles';
 interface DetailSummaryProps {
   modelId: string;
   detail: ElementDetail;
+  canShowIn3d: boolean;
 }
 
-export function DetailSummary({ modelId, detail }: DetailSummaryProps): ReactElement {
+export function DetailSummary({ modelId, detail, canShowIn3d }: DetailSummaryProps): ReactElement {
   const styles = useElementDetailStyles();
   const { showElement } = useShowIn3d();
   const isProduct = detail.isElement === 1 || detail.isSpatial === 1;
@@ -44,7 +45,7 @@ export function DetailSummary({ modelId, detail }: DetailSummaryProps): ReactEle
           <Badge tone="fail" label={ELEMENT_DETAIL_TEXT.duplicateGuid} />
         </BadgeRow>
       )}
-      {isProduct && (
+      {isProduct && canShowIn3d && (
         <View style={layoutStyles.wrappingRow}>
           <Button
             icon="cube-outline"

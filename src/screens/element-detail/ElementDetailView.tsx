@@ -17,6 +17,7 @@ interface ElementDetailViewProps {
   entityId: number;
   /** Whether the search shortcut focuses the filter. Beside a list, the list's search has it. */
   hasSearchShortcut?: boolean;
+  canShowIn3d?: boolean;
 }
 
 /** The filter outlives a change of `entityId`, so that one property can be read down a list. */
@@ -24,6 +25,7 @@ export function ElementDetailView({
   modelId,
   entityId,
   hasSearchShortcut = false,
+  canShowIn3d = true,
 }: ElementDetailViewProps): ReactElement {
   const navigation = useRootNavigation();
   const contentQuery = useElementDetail(modelId, entityId);
@@ -45,7 +47,11 @@ export function ElementDetailView({
             sections={filterDetailSections(content.sections, filterText)}
             header={
               <View style={layoutStyles.column}>
-                <DetailSummary modelId={modelId} detail={content.detail} />
+                <DetailSummary
+                  modelId={modelId}
+                  detail={content.detail}
+                  canShowIn3d={canShowIn3d}
+                />
                 <SearchBar
                   label={TEXT.filter}
                   value={filterText}

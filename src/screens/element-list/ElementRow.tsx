@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ListRow } from '../../components/common/ListRow';
 import { formatEntityName } from '../../utils/formatEntityName';
 import { useElementRow, type ElementOrder } from './elementListQueries';
 import { useElementListStyles } from './elementListStyles';
 import { formatRowSubtitle, type RowSubtitleKind } from './formatRowSubtitle';
+import { SkeletonRow } from './SkeletonRow';
 
 interface ElementRowProps {
   order: ElementOrder;
@@ -25,14 +25,7 @@ export const ElementRow = memo(function ElementRow({
 }: ElementRowProps): ReactElement {
   const styles = useElementListStyles();
   const row = useElementRow(order, elementIndex);
-  if (!row) {
-    return (
-      <View aria-busy style={[styles.skeletonRow, { height }]}>
-        <View style={styles.skeletonTitle} />
-        <View style={styles.skeletonDetail} />
-      </View>
-    );
-  }
+  if (!row) return <SkeletonRow height={height} />;
   return (
     <ListRow
       title={formatEntityName(row)}
@@ -40,7 +33,7 @@ export const ElementRow = memo(function ElementRow({
       isSelected={isSelected}
       onPress={() => onSelect(row.id)}
       maxSubtitleLineCount={1}
-      style={{ height }}
+      style={[!isSelected && styles.opaque, { height }]}
     />
   );
 });

@@ -6,6 +6,8 @@ export const BASE_ITEM_HEIGHTS = { header: 54, row: 68 };
 
 export const useElementListStyles = createThemedStyles((colors) => ({
   searchBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  opaque: { backgroundColor: colors.background },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
   skeletonRow: {
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -37,38 +37,40 @@ export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
   return (
     <>
       <SwipeToRemove onRemove={requestRemoval}>
-        <Card
-          title={name}
-          onPress={progress ? undefined : onOpen}
-          style={styles.stretch}
-          actions={
-            <>
-              {source === 'scanned' && localPath !== null && (
+        {(isSwiping) => (
+          <Card
+            title={name}
+            onPress={progress ? undefined : () => !isSwiping && onOpen()}
+            style={styles.stretch}
+            actions={
+              <>
+                {source === 'scanned' && localPath !== null && (
+                  <IconButton
+                    icon="export-variant"
+                    label={LIBRARY_TEXT.shareModel(name)}
+                    onPress={() => shareModel(localPath).catch(showErrorNotice)}
+                  />
+                )}
                 <IconButton
-                  icon="export-variant"
-                  label={LIBRARY_TEXT.shareModel(name)}
-                  onPress={() => shareModel(localPath).catch(showErrorNotice)}
+                  icon="trash-can-outline"
+                  label={LIBRARY_TEXT.removeModel(name)}
+                  onPress={() => !isSwiping && requestRemoval()}
                 />
-              )}
-              <IconButton
-                icon="trash-can-outline"
-                label={LIBRARY_TEXT.removeModel(name)}
-                onPress={requestRemoval}
-              />
-            </>
-          }
-          footer={
-            progress && (
-              <ProgressBar
-                label={LIBRARY_TEXT.phases[progress.phase]}
-                fraction={progress.fraction}
-                onCancel={() => cancelImport(id).catch(showErrorNotice)}
-              />
-            )
-          }
-        >
-          <ModelFacts model={model} isImporting={progress !== undefined} />
-        </Card>
+              </>
+            }
+            footer={
+              progress && (
+                <ProgressBar
+                  label={LIBRARY_TEXT.phases[progress.phase]}
+                  fraction={progress.fraction}
+                  onCancel={() => cancelImport(id).catch(showErrorNotice)}
+                />
+              )
+            }
+          >
+            <ModelFacts model={model} isImporting={progress !== undefined} />
+          </Card>
+        )}
       </SwipeToRemove>
       {warning !== null && (
         <ConfirmDialog

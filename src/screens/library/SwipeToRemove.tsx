@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/common/AppText';
@@ -6,12 +6,15 @@ import { Icon } from '../../components/common/Icon';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { useLibraryStyles } from './libraryStyles';
 
+interface SwipeToRemoveProps {
+  onRemove: () => void;
+  /** A mouse drag ends with a click, which the content ignores while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactElement;
+}
+
 const MIN_SWIPE_DISTANCE = 120;
 
-export function SwipeToRemove({
-  onRemove,
-  children,
-}: PropsWithChildren<{ onRemove: () => void }>): ReactElement {
+export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const styles = useLibraryStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
@@ -23,7 +26,7 @@ export function SwipeToRemove({
       rightThreshold={MIN_SWIPE_DISTANCE}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onRemove();
@@ -37,10 +40,7 @@ export function SwipeToRemove({
         </View>
       )}
     >
-      {/* A mouse drag would otherwise end as a click on the card. */}
-      <View style={[styles.stretch, { pointerEvents: isSwiping ? 'none' : 'auto' }]}>
-        {children}
-      </View>
+      {children(isSwiping)}
     </Swipeable>
   );
 }
