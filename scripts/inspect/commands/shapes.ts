@@ -4,7 +4,7 @@ import {
   readChunks,
   readShapeRow,
 } from '../../../src/engine/geometry/testing/readMeshFile';
-import { runMeshJob } from '../meshJob';
+import { MESH_PATH, runMeshJob } from '../meshJob';
 import { NodeJobContext } from '../nodeJobContext';
 
 export async function inspectShapes(filePath: string): Promise<object> {
@@ -12,7 +12,8 @@ export async function inspectShapes(filePath: string): Promise<object> {
   const context = new NodeJobContext({
     onRows: (_tableName, rowsJson) => void batches.push(JSON.parse(rowsJson)),
   });
-  const chunks = readChunks(context.readFile(await runMeshJob(filePath, context)));
+  await runMeshJob(filePath, context);
+  const chunks = readChunks(context.readFile(MESH_PATH));
   const problemRows = batches
     .flat()
     .map(readShapeRow)

@@ -28,6 +28,7 @@ export async function buildMeshes(
   job: JobContext,
 ): Promise<MeshFileSummary> {
   const model = await loadModel(file, job, {
+    skipChecks: true,
     onProgress: (fraction) => job.reportProgress(fraction * LOAD_FRACTION),
   });
   return writeMeshFile(model, meshPath, job);

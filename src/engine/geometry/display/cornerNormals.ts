@@ -7,16 +7,14 @@ export const FLAT_NORMAL = 0;
 
 const borrowGroups = createScratchArray(Int32Array);
 const borrowSums = createScratchArray(Float64Array);
+const borrowGroupNormals = createScratchArray(Int32Array);
 const borrowNormals = createScratchArray(Int32Array);
 
 /** Packs a direction of any length into three signed bytes, x lowest. */
 export function packNormal(x: number, y: number, z: number): number {
-  const scale = 127 / (Math.sqrt(x * x + y * y + z * z) + Number.MIN_VALUE);
-  return (
-    (Math.round(x * scale) & 0xff) |
-    ((Math.round(y * scale) & 0xff) << 8) |
-    ((Math.round(z * scale) & 0xff) << 16)
-  );
+  // The extra half step makes up for truncation toward zero.
+  const scale = 127.5 / Math.sqrt(x * x + y * y + z * z);
+  return ((x * scale) & 0xff) | (((y * scale) & 0xff) << 8) | (((z * scale) & 0xff) << 16);
 }
 
 /**
@@ -43,10 +41,12 @@ export function computeCornerNormals(
     sums[sum + 1] += faceNormals[face + 1] * area;
     sums[sum + 2] += faceNormals[face + 2] * area;
   }
+  const groupNormals = borrowGroupNormals(cornerCount).fill(FLAT_NORMAL, 0, cornerCount);
   for (let corner = 0; corner < cornerCount; corner++) {
     if (curvedFlags[cornerFaces[corner]] === 0) continue;
-    const sum = groups[corner] * 3;
-    normals[corner] = packNormal(sums[sum], sums[sum + 1], sums[sum + 2]);
+    const group = groups[corner];
+    const sum = group * 3;
+    normals[corner] = groupNormals[group] ||= packNormal(sums[sum], sums[sum + 1], sums[sum + 2]);
   }
   return normals;
 }
