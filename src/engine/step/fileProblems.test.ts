@@ -43,6 +43,14 @@ describe('a file with flaws', () => {
     ]);
   });
 
+  it.each(['1.#INF', '-nan(ind)', '1.2.3', '1.E999', '#1\n2'])(
+    'reports %j as not a number',
+    (value) => {
+      const model = createModel(`#1=IFCVECTOR($,${value});`);
+      expect(model.problems).toEqual([{ kind: 'invalidNumbers', count: 1, examples: ['#1'] }]);
+    },
+  );
+
   it('counts each missing record once', () => {
     const model = createModel('#1=IFCPOLYLINE((#8,#8,#9000000000,#9000000000,#1));');
     expect(model.problems).toEqual([

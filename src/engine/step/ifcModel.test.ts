@@ -46,6 +46,19 @@ describe('a model', () => {
     expect([1, 2, 3].map((id) => model.readCoordinates(id, [], 0))).toEqual([false, false, false]);
   });
 
+  it.each(['(#7,#8,#90)', '(#7, #8,\n#90)', ' ( #7 , /* #1 */ #8 , #90 )'])(
+    'reads the points of a loop written %j',
+    (list) => {
+      expect(createModel(`#1=IFCPOLYLOOP(${list});`).readLeadingReferences(1)).toEqual([7, 8, 90]);
+    },
+  );
+
+  it.each(['(7,8,90)', '(7.,+8,9E1)'])('reads the indices of a face written %j', (list) => {
+    expect(createModel(`#1=IFCINDEXEDPOLYGONALFACE(${list});`).readLeadingIntegers(1)).toEqual([
+      7, 8, 90,
+    ]);
+  });
+
   it('recognises a property that repeats an earlier one', () => {
     const model = createModel([
       "#1=IFCQUANTITYAREA('A',$,$,2.);",

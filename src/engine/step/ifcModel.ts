@@ -7,6 +7,7 @@ import type { FileProblem } from './fileProblems';
 import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
 import { IfcRecord } from './ifcRecord';
+import { readPlainList } from './plainList';
 import type { RecordIndex } from './recordIndex';
 import { NO_ADDRESS, type RecordStore } from './recordStore';
 import type { StepHeader } from './stepHeader';
@@ -124,10 +125,36 @@ export class IfcModel {
     return true;
   }
 
+  /** `getReferenceIds` of a record's first attribute, such as a loop's points; empty when missing. */
+  readLeadingReferences(id: number): number[] {
+    return this.readLeadingList(id, true);
+  }
+
+  /** `getNumbers` of a record's first attribute, such as a face's indices; empty when missing. */
+  readLeadingIntegers(id: number): number[] {
+    return this.readLeadingList(id, false);
+  }
+
   /** The record's position in `index`, or -1 where `getRecord` returns null. */
   findRowInMemory(id: number): number {
     const row = this.lookup.findIndex(id);
     return row < 0 || this.index.addresses[row] === NO_ADDRESS ? -1 : row;
+  }
+
+  private readLeadingList(id: number, hasReferences: boolean): number[] {
+    const row = this.findRowInMemory(id);
+    if (row < 0) return [];
+    const { store } = this;
+    const address = this.index.addresses[row];
+    const items = readPlainList(
+      store.getPage(address),
+      store.getPosition(address) + 1,
+      hasReferences,
+    );
+    if (items) return items;
+    const record = this.createRecord(row);
+    const [name] = record.ifcClass.attributeNames;
+    return hasReferences ? record.getReferenceIds(name) : record.getNumbers(name);
   }
 
   private listRows(className: string): Int32Array {

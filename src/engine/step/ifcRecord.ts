@@ -1,5 +1,6 @@
 import type { IfcClass } from '../schema/ifcClass';
 import { Char } from './characterCodes';
+import { readPlainList } from './plainList';
 import { StepCursor } from './stepCursor';
 import { skipTrivia, skipValue } from './stepTokens';
 import type { StepValue } from './stepValue';
@@ -71,7 +72,8 @@ export class IfcRecord {
 
   /** Every reference in the attribute, nested lists flattened. */
   getReferenceIds(attributeName: string): number[] {
-    return this.seekAttribute(attributeName) ? cursor.readReferenceIds() : [];
+    if (!this.seekAttribute(attributeName)) return [];
+    return readPlainList(this.bytes, cursor.position, true) ?? cursor.readReferenceIds();
   }
 
   getRecord(attributeName: string): IfcRecord | null {

@@ -101,10 +101,11 @@ export class RecordScanner {
   private scanReference(bytes: Uint8Array, start: number): number {
     const cursor = new StepCursor(bytes, start);
     const id = cursor.readReferenceId();
-    if (id === null) return start + 1;
-    if (isDelimiter(bytes[skipTrivia(bytes, cursor.position)])) this.onReference?.(id);
+    if (id !== null && isDelimiter(bytes[skipTrivia(bytes, cursor.position)]))
+      this.onReference?.(id);
     else if (isRecordStart(bytes, start)) return this.rejectRecord(start);
-    return cursor.position;
+    else this.flaws |= RecordFlaw.InvalidNumber;
+    return Math.max(cursor.position, start + 1);
   }
 
   private scanString(bytes: Uint8Array, start: number, end: number): number {

@@ -60,7 +60,10 @@ export class StepScanner {
     const { bytes, length } = this.window;
     // Stopping at the last semicolon spares the slow path the record that the chunk cuts.
     const lastSemicolon = bytes.lastIndexOf(Char.Semicolon, length);
-    const limit = lastSemicolon < 0 && !this.hasSignature ? length : lastSemicolon;
+    // None will follow in a file that is not STEP, or in the zeros of an unfinished download.
+    const isStatementPending =
+      (lastSemicolon >= 0 || this.hasSignature) && bytes[length - 1] !== Char.Null;
+    const limit = isStatementPending ? lastSemicolon : length;
     this.scanWindow(Math.min(limit, length - LOOKAHEAD_LENGTH));
     // An unfinished record is scanned again from its start. Waiting until the window has doubled
     // keeps the total time linear for a record that spans many chunks.
