@@ -11,7 +11,7 @@ const WALLS: DetectedWall[] = [
 ];
 
 const OPENINGS: DetectedOpening[] = [
-  { kind: 'door', start: [0.6, 0], end: [1.5, 0], height: 2.1, sillHeight: 0 },
+  { kind: 'door', start: [1.5, 0], end: [0.6, 0], height: 2.1, sillHeight: 0 },
   { kind: 'window', start: [1.6, 3.6], end: [3.2, 3.6], height: 1.2, sillHeight: 0.9 },
 ];
 
