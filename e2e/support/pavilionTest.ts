@@ -7,7 +7,7 @@ import { open3dTab, type ColorMatcher } from './viewer';
 
 export const INPUT_DEVICES = {
   touch: { viewport: { width: 360, height: 740 }, hasTouch: true },
-  mouse: { viewport: { width: 1000, height: 700 }, hasTouch: false },
+  mouse: { viewport: { width: 960, height: 640 }, hasTouch: false },
 };
 
 export const isWallRed: ColorMatcher = (red, green, blue) => red > 140 && green < 20 && blue < 20;

@@ -15,8 +15,8 @@ const HOLD_MS = 350;
 const DOUBLE_TAP_DELAY_MS = 300;
 
 export function createViewportGesture(target: InputTarget, canHold: boolean): ComposedGesture {
-  // Once a second finger has landed, lifting it must not start an orbit.
-  let isPanning = false;
+  // An object, because the worklets plugin gives each gesture callback a copy of a variable.
+  const dragState = { isPanning: false };
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -24,12 +24,13 @@ export function createViewportGesture(target: InputTarget, canHold: boolean): Co
     .averageTouches(true)
     .mouseButton(MouseButton.ALL)
     .onStart((event) => {
-      isPanning = target.hasPanModifier || target.input.isOrbitLocked === true;
+      dragState.isPanning = target.hasPanModifier || target.input.isOrbitLocked === true;
       target.controls?.anchorAt(event);
     })
     .onChange(({ changeX, changeY, numberOfPointers }) => {
-      isPanning ||= numberOfPointers > 1;
-      if (isPanning) target.controls?.panBy({ x: changeX, y: changeY });
+      // Once a second finger has landed, lifting it must not start an orbit.
+      dragState.isPanning ||= numberOfPointers > 1;
+      if (dragState.isPanning) target.controls?.panBy({ x: changeX, y: changeY });
       else target.controls?.orbitBy({ x: changeX, y: changeY });
     });
 

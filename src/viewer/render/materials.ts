@@ -77,7 +77,7 @@ const MATERIAL_PARAMETERS = {
   opaque: defineShape(Shading.surface),
   transparent: { ...defineShape(Shading.surface, TRANSPARENT_DEPTH_OFFSET), ...BLENDED },
   pickedTransparent: defineShape(Shading.surface, TRANSPARENT_DEPTH_OFFSET),
-  edge: { ...defineShape(Shading.edge), ...BLENDED },
+  edge: { ...defineShape(Shading.edge), ...BLENDED, polygonOffset: false },
   ghost: { ...defineShape(Shading.ghost), ...BLENDED },
   coveredSelection: {
     ...defineShape(Shading.coveredSelection, 0),

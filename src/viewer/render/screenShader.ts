@@ -32,17 +32,22 @@ uniform float magnifierZoom;
 in vec2 screenUv;
 out vec4 fragment;
 
-float readDepth(ivec2 texel) {
-  return texelFetch(depthTexture, clamp(texel, ivec2(0), textureSize(depthTexture, 0) - 1), 0).r;
+float readDepth(vec2 uv, int x, int y) {
+  vec2 offset = (vec2(x, y) - 0.25) / vec2(textureSize(depthTexture, 0));
+  return textureLod(depthTexture, uv + offset, 0.0).r;
 }
 
 // Stored depth is linear across a plane, so its second difference is large only at a silhouette.
-float measureSilhouette(ivec2 texel) {
-  float depth = readDepth(texel);
-  float acrossX = readDepth(texel + ivec2(1, 0)) + readDepth(texel - ivec2(1, 0));
-  float acrossY = readDepth(texel + ivec2(0, 1)) + readDepth(texel - ivec2(0, 1));
-  float relativeStep = (max(acrossX, acrossY) - 2.0 * depth) / (depthScale.x - depthScale.y * depth);
-  return smoothstep(0.003, 0.012, relativeStep);
+// Each vector holds a block of 2 by 2 texels, whose mean gives a smooth line.
+float measureSilhouette(vec2 uv) {
+  vec4 depth =
+    vec4(readDepth(uv, 0, 0), readDepth(uv, 1, 0), readDepth(uv, 0, 1), readDepth(uv, 1, 1));
+  vec4 acrossX = depth.yxwz +
+    vec4(readDepth(uv, -1, 0), readDepth(uv, 2, 0), readDepth(uv, -1, 1), readDepth(uv, 2, 1));
+  vec4 acrossY = depth.zwxy +
+    vec4(readDepth(uv, 0, -1), readDepth(uv, 1, -1), readDepth(uv, 0, 2), readDepth(uv, 1, 2));
+  vec4 steps = (max(acrossX, acrossY) - 2.0 * depth) / (depthScale.x - depthScale.y * depth);
+  return dot(smoothstep(0.003, 0.012, steps), vec4(0.25));
 }
 
 void main() {
@@ -51,7 +56,5 @@ void main() {
   if (length(fromCenter) < magnifierRadius) {
     uv = (magnifierSource + fromCenter / magnifierZoom) / viewSize;
   }
-  ivec2 texel = ivec2(uv * vec2(textureSize(depthTexture, 0)) - 0.25);
-  float silhouette = (measureSilhouette(texel) + measureSilhouette(texel + 1)) / 2.0;
-  fragment = vec4(textureLod(colorTexture, uv, 0.0).rgb * (1.0 - 0.6 * silhouette), 1.0);
+  fragment = vec4(textureLod(colorTexture, uv, 0.0).rgb * (1.0 - 0.6 * measureSilhouette(uv)), 1.0);
 }`;

@@ -31,7 +31,7 @@ export function SelectionSidePanel(entity: SelectedEntity): ReactElement {
           {modelName}
         </AppText>
       )}
-      <ElementDetailView {...entity} />
+      <ElementDetailView {...entity} canShowIn3d={false} />
     </View>
   );
 }
