@@ -1,5 +1,5 @@
 /** Null bytes after the content, so that scanning loops and lookahead need no bounds check. */
-export const PADDING_LENGTH = 8;
+const PADDING_LENGTH = 8;
 
 /** The part of a stream that has arrived and is not yet consumed, in one reused buffer. */
 export class ByteWindow {

@@ -20,7 +20,7 @@ function skipWhitespace(bytes: Uint8Array, start: number): number {
   return position;
 }
 
-export function isCommentStart(bytes: Uint8Array, position: number): boolean {
+function isCommentStart(bytes: Uint8Array, position: number): boolean {
   return bytes[position] === Char.Slash && bytes[position + 1] === Char.Asterisk;
 }
 

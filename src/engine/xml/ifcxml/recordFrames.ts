@@ -9,7 +9,7 @@ import type { XmlAttribute } from '../xmlTokenizer';
 import { joinItems, type AggregateItem } from './aggregateItems';
 import type { ClassLayout, ClassLayouts, Member } from './classLayout';
 import { readControlAttributes, type ControlAttributes } from './controlAttributes';
-import { formatText, resolveValueType, type ValueType } from './stepLiterals';
+import { formatText, type ValueType } from './stepLiterals';
 import type { XmlRecord, XmlRecordSink } from './xmlRecord';
 
 export interface Frame {
@@ -19,7 +19,7 @@ export interface Frame {
   close(): void;
 }
 
-export interface FrameContext {
+interface FrameContext {
   layouts: ClassLayouts;
   sink: XmlRecordSink;
 }

@@ -2,7 +2,7 @@
 import type { IfcSchema, PrimitiveType } from '../../schema/ifcSchema';
 import { formatStepString } from '../../writer/stepLiterals';
 
-export type ValueKind = PrimitiveType | 'ENUM' | 'SELECT' | 'RECORD';
+type ValueKind = PrimitiveType | 'ENUM' | 'SELECT' | 'RECORD';
 
 export interface ValueType {
   kind: ValueKind;
