@@ -82,7 +82,8 @@ function Tab({ name, index, isSelected, isInRail, onPress }: TabProps): ReactEle
         variant={isSelected ? 'captionBold' : 'caption'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
       >
         {NAVIGATION_TEXT.tabs[name]}
       </AppText>

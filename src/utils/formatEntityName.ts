@@ -9,8 +9,11 @@ interface NamedEntity {
   longName?: string | null;
 }
 
-/** Joins Name and LongName, since a space's Name is usually only its number. */
+/** Their Name is usually only a number. Other classes' LongName is often an exporter's own id. */
+const CLASSES_WITH_LONG_NAME = ['IfcSpace', 'IfcProject'];
+
 export function formatEntityName({ id, className, name, longName }: NamedEntity): string {
   const names = listDistinctTexts([name, longName]);
-  return names.join(' · ') || COMMON_TEXT.unnamed(getClassLabel(className), id);
+  const displayName = CLASSES_WITH_LONG_NAME.includes(className) ? names.join(' · ') : names[0];
+  return displayName || COMMON_TEXT.unnamed(getClassLabel(className), id);
 }

@@ -6,24 +6,38 @@ import { Icon } from '../../components/common/Icon';
 import { ELEMENT_DETAIL_TEXT } from '../../constants/text/elementDetailText';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useLayout } from '../../theme/useLayout';
+import { useMeasuredWidth } from '../../utils/useMeasuredWidth';
 import { DetailLineRow } from './DetailLineRow';
 import type { DetailLine, DetailSection } from './detailSection';
 import { useElementDetailStyles } from './elementDetailStyles';
 
 interface DetailSectionsProps {
   modelId: string;
+  entityId: number;
   sections: DetailSection[];
   header: ReactElement;
 }
 
-export function DetailSections({ modelId, sections, header }: DetailSectionsProps): ReactElement {
+/** The width at which a GUID fits beside its label. */
+const MIN_TWO_COLUMN_WIDTH = 480;
+
+export function DetailSections({
+  modelId,
+  entityId,
+  sections,
+  header,
+}: DetailSectionsProps): ReactElement {
   const styles = useElementDetailStyles();
-  const { hasThreePanes } = useLayout();
+  const [measuredWidth, measureWidth] = useMeasuredWidth();
+  const { isWide } = useLayout();
+  const hasColumns = measuredWidth === 0 ? isWide : measuredWidth >= MIN_TWO_COLUMN_WIDTH;
   return (
     <SectionList<DetailLine, DetailSection>
+      key={entityId}
       role="region"
       aria-label={ELEMENT_DETAIL_TEXT.title}
       sections={sections}
+      onLayout={measureWidth}
       stickySectionHeadersEnabled={false}
       initialNumToRender={24}
       maxToRenderPerBatch={24}
@@ -32,7 +46,7 @@ export function DetailSections({ modelId, sections, header }: DetailSectionsProp
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState icon="text-search" message={ELEMENT_DETAIL_TEXT.noMatches} />}
       renderItem={({ item }) => (
-        <DetailLineRow modelId={modelId} line={item} hasColumns={hasThreePanes} />
+        <DetailLineRow modelId={modelId} line={item} hasColumns={hasColumns} />
       )}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>

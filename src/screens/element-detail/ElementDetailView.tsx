@@ -42,7 +42,7 @@ export function ElementDetailView({
           />
         ) : (
           <DetailSections
-            key={content.detail.id}
+            entityId={content.detail.id}
             modelId={modelId}
             sections={filterDetailSections(content.sections, filterText)}
             header={

@@ -28,7 +28,7 @@ interface GroupedElementsProps {
 
 /**
  * Rows of one known height let VirtualizedList open and seek in constant time. FlashList would
- * build a layout object for each of 100,000 rows first.
+ * build a layout object for each of 100,000 rows first, and its recycling breaks the Tab order.
  */
 export function GroupedElements({
   order,

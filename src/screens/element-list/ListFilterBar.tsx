@@ -22,7 +22,7 @@ export function ListFilterBar({ filter }: { filter: ListFilter }): ReactElement 
         onChangeText={filter.setSearchText}
         filterLabel={ELEMENT_LIST_TEXT.filterByType}
         isFilterActive={filter.className !== null}
-        onFilterPress={() => setIsChoosingType(true)}
+        onFilterPress={typeOptions.length > 1 ? () => setIsChoosingType(true) : undefined}
         style={styles.searchBar}
       />
       {isChoosingType && (
