@@ -1,6 +1,6 @@
 import { vec3 } from 'gl-matrix';
 import type { Bounds } from '../../mesh/meshChunk';
-import { measureBounds } from '../forms/bounds';
+import { createEmptyBounds, includeBounds } from '../forms/bounds';
 import { getVertex, type Vector3 } from '../forms/vector';
 import type { Face, Polyhedron } from './polyhedron';
 
@@ -31,7 +31,8 @@ export function stitchVertices(solid: Polyhedron, vertexIndices: ReadonlySet<num
     else vertices.push({ index, point });
   }
 
-  const bounds = measureBounds(vertices.flatMap((vertex) => vertex.point));
+  const bounds = createEmptyBounds();
+  for (const { point } of vertices) includeBounds(bounds, { min: point, max: point });
   const faces = solid.faces.map((face): Face => {
     const edges: number[] = [];
     for (let offset = 0; offset < face.edges.length; offset += 2) {

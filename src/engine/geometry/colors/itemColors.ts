@@ -3,7 +3,8 @@ import { memoizeByContext, memoizeByRecord, type GeometryContext } from '../geom
 import { packColor, type PackedColor } from './packedColor';
 import { indexByReference } from './referenceIndex';
 
-const getStyledItems = memoizeByContext(({ model }) =>
+/** Each IfcStyledItem, by the id of the item or face that it styles. */
+export const getStyledItems = memoizeByContext(({ model }) =>
   indexByReference(model, 'IfcStyledItem', 'Item'),
 );
 

@@ -6,7 +6,6 @@ const COPLANAR_COSINE = Math.cos((0.5 * Math.PI) / 180);
 const CREASE_COSINE = Math.cos((40 * Math.PI) / 180);
 /** How many chord tolerances an exporter's facets may stray from the curve that they stand for. */
 const MAX_FACET_ERROR_FACTOR = 6;
-const MIN_TERRAIN_FACE_COUNT = 100;
 
 /** The arrays are borrowed, and valid until the next call of `findCreases`. */
 export interface Creases {
@@ -20,13 +19,17 @@ export interface Creases {
 const borrowCreaseFlags = createScratchArray(Uint8Array);
 const borrowCurvedFlags = createScratchArray(Uint8Array);
 
-export function findCreases(mesh: Mesh, topology: Topology, chordTolerance: number): Creases {
+export function findCreases(
+  mesh: Mesh,
+  topology: Topology,
+  isSmooth: boolean,
+  chordTolerance: number,
+): Creases {
   const { twins, cornerFaces, faceNormals } = topology;
   const cornerCount = mesh.corners.length;
   const creaseFlags = borrowCreaseFlags(cornerCount);
   const curvedFlags = borrowCurvedFlags(mesh.faceCount).fill(0, 0, mesh.faceCount);
   const maxFacetError = chordTolerance * MAX_FACET_ERROR_FACTOR;
-  const isSmooth = mesh.isSmooth || isTerrain(mesh, topology);
   let hasCurvedFaces = false;
 
   for (let edge = 0; edge < cornerCount; edge++) {
@@ -53,11 +56,6 @@ export function findCreases(mesh: Mesh, topology: Topology, chordTolerance: numb
     }
   }
   return { creaseFlags, curvedFlags, hasCurvedFaces };
-}
-
-/** A large open sheet of triangles samples a smooth surface, however coarsely. */
-function isTerrain({ faceCount, corners }: Mesh, { borderCount }: Topology): boolean {
-  return borderCount > 0 && faceCount >= MIN_TERRAIN_FACE_COUNT && corners.length === faceCount * 3;
 }
 
 /**

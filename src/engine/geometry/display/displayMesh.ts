@@ -1,3 +1,4 @@
+import { createDoubleArray } from '../forms/doubleArray';
 import type { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { isClosedMesh } from './closedness';
@@ -26,6 +27,7 @@ export interface DisplayMesh {
 }
 
 const NO_VERTEX = -1;
+const MIN_TERRAIN_FACE_COUNT = 100;
 
 const borrowCornerVertices = createScratchArray(Int32Array);
 const borrowLatestCopies = createScratchArray(Int32Array);
@@ -36,7 +38,8 @@ export function createDisplayMesh(
   context: Pick<GeometryContext, 'pointTolerance' | 'chordTolerance'>,
 ): DisplayMesh {
   const topology = repairMesh(mesh, context.pointTolerance);
-  const creases = findCreases(mesh, topology, context.chordTolerance);
+  const isSmooth = mesh.isSmooth || isTerrain(mesh, topology);
+  const creases = findCreases(mesh, topology, isSmooth, context.chordTolerance);
   const cornerNormals = computeCornerNormals(mesh.corners.length, topology, creases);
   const { positions, normals, colors, cornerVertices } = splitVertices(
     mesh,
@@ -65,6 +68,11 @@ export function createDisplayMesh(
   };
 }
 
+/** A large open sheet of triangles samples a smooth surface, however coarsely. */
+function isTerrain({ faceCount, corners }: Mesh, { borderCount }: Topology): boolean {
+  return borderCount > 0 && faceCount >= MIN_TERRAIN_FACE_COUNT && corners.length === faceCount * 3;
+}
+
 interface SplitVertices extends Pick<DisplayMesh, 'positions' | 'normals' | 'colors'> {
   cornerVertices: Int32Array;
 }
@@ -72,7 +80,7 @@ interface SplitVertices extends Pick<DisplayMesh, 'positions' | 'normals' | 'col
 /** Makes one copy of a vertex for each distinct normal and colour among its corners. */
 function splitVertices(mesh: Mesh, topology: Topology, cornerNormals: Int32Array): SplitVertices {
   const { corners, faceColors, vertexCount, positions: sourcePositions } = mesh;
-  const positions: number[] = [];
+  const positions = createDoubleArray();
   const normals: number[] = [];
   const colors: DisplayMesh['colors'] = faceColors && [];
   const cornerVertices = borrowCornerVertices(corners.length);

@@ -1,4 +1,4 @@
-const INITIAL_LENGTH = 4096;
+const INITIAL_LENGTH = 65_536;
 
 /**
  * Returns a function that lends one typed array of at least `length` items, with stale contents.

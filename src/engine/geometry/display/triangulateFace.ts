@@ -56,7 +56,8 @@ function isConvex(
       (uz * vx - ux * vz) * normals[normalOffset + 1] +
       (ux * vy - uy * vx) * normals[normalOffset + 2];
     // A repeated or doubled-back vertex can hide a reflex corner.
-    if (turn < 0 || (turn === 0 && ux * vx + uy * vy + uz * vz <= 0)) return false;
+    const isAdvancing = ux * vx + uy * vy + uz * vz > 0;
+    if (turn < 0 || (turn === 0 && !isAdvancing)) return false;
     a = b;
     b = c;
   }

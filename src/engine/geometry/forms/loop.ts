@@ -1,4 +1,5 @@
 import { vec3 } from 'gl-matrix';
+import { createDoubleArray } from './doubleArray';
 import type { Vector3 } from './vector';
 
 /** Newell's normal of a loop of vertex indices. Its length is twice the loop's area. */
@@ -46,7 +47,7 @@ export function projectVertices(
   if (Math.abs(normal[2]) > Math.abs(normal[axis])) axis = 2;
   const uAxis = (axis + (normal[axis] > 0 ? 1 : 2)) % 3;
   const vAxis = 3 - axis - uAxis;
-  const points: number[] = [];
+  const points = createDoubleArray();
   for (let index = 0; index < vertices.length; index++) {
     const offset = vertices[index] * 3;
     points.push(positions[offset + uAxis], positions[offset + vAxis]);

@@ -1,3 +1,4 @@
+import { createDoubleArray } from './doubleArray';
 import { isMirroring, transformPositions, type Transform } from './transform';
 
 /**
@@ -7,7 +8,7 @@ import { isMirroring, transformPositions, type Transform } from './transform';
  */
 export class Mesh {
   /** x, y and z of each vertex. Coincident vertices are welded later, so builders may repeat them. */
-  positions: number[] = [];
+  positions = createDoubleArray();
   /** The vertex index of each corner of each loop. */
   corners: number[] = [];
   /** Loop `n` spans `corners` from `loopStarts[n]` to `loopStarts[n + 1]`. */

@@ -1,17 +1,20 @@
 import { mat4, vec3 } from 'gl-matrix';
+import { createDoubleArray } from './doubleArray';
 import type { Vector3 } from './vector';
 
 /** An affine 4×4 matrix of doubles, in gl-matrix's column-major order. Never mutated. */
 export type Transform = number[];
 
 export function createTransform(x: Vector3, y: Vector3, z: Vector3, origin: Vector3): Transform {
+  const transform = createDoubleArray();
   // prettier-ignore
-  return [
+  transform.push(
     x[0], x[1], x[2], 0,
     y[0], y[1], y[2], 0,
     z[0], z[1], z[2], 0,
     origin[0], origin[1], origin[2], 1,
-  ];
+  );
+  return transform;
 }
 
 export function createScaling(x: number, y: number, z: number): Transform {
@@ -19,7 +22,11 @@ export function createScaling(x: number, y: number, z: number): Transform {
 }
 
 export function createTranslation(offset: Vector3): Transform {
-  return createTransform([1, 0, 0], [0, 1, 0], [0, 0, 1], offset);
+  const transform = IDENTITY.slice();
+  transform[12] = offset[0];
+  transform[13] = offset[1];
+  transform[14] = offset[2];
+  return transform;
 }
 
 export const IDENTITY = createScaling(1, 1, 1);

@@ -1,7 +1,8 @@
 import { vec3 } from 'gl-matrix';
+import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { buildAdvancedFaces } from '../advanced-brep/advancedFaces';
-import { findItemColor } from '../colors/itemColors';
+import { findItemColor, getStyledItems } from '../colors/itemColors';
 import { computeLoopNormal, orientHoles } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
@@ -11,22 +12,28 @@ const coordinates = new Float64Array(3);
 
 /** Builds an IfcConnectedFaceSet, which includes open and closed shells. */
 export function buildFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
+  const { model } = context;
   const mesh = new Mesh();
   const verticesByPointId = new Map<number, number>();
+  const styledItems = getStyledItems(context);
   const advancedFaces: IfcRecord[] = [];
   const faceIds = faceSet.getReferenceIds('CfsFaces');
   for (let index = 0; index < faceIds.length; index++) {
-    const face = context.model.getRecord(faceIds[index]);
-    const loops = face ? readPolyLoops(face, mesh, verticesByPointId, context) : [];
+    const face = model.getRecord(faceIds[index]);
+    const loops = face ? readPolyLoops(face, mesh, verticesByPointId, model) : [];
     if (face && !loops) advancedFaces.push(face);
     else if (!loops?.length) mesh.problem = SHAPE_PROBLEMS.missingFaces;
     else {
       addPolygon(mesh, loops);
-      mesh.colorFacesFrom(mesh.faceCount - 1, findItemColor(faceIds[index], context));
+      if (styledItems.has(faceIds[index])) {
+        mesh.colorFacesFrom(mesh.faceCount - 1, findItemColor(faceIds[index], context));
+      }
     }
   }
-  if (advancedFaces.length > 0) mesh.addMesh(buildAdvancedFaces(advancedFaces, context));
-  return mesh;
+  if (advancedFaces.length === 0) return mesh;
+  const advancedMesh = buildAdvancedFaces(advancedFaces, context);
+  advancedMesh.addMesh(mesh);
+  return advancedMesh;
 }
 
 /** Returns null for a face with other kinds of loop, and no loops when a record is missing. */
@@ -34,28 +41,29 @@ function readPolyLoops(
   face: IfcRecord,
   mesh: Mesh,
   verticesByPointId: Map<number, number>,
-  { model }: GeometryContext,
+  model: IfcModel,
 ): number[][] | null {
-  const loops: number[][] = [];
   const boundIds = face.getReferenceIds('Bounds');
+  const loops = new Array<number[]>(boundIds.length);
   for (let boundIndex = 0; boundIndex < boundIds.length; boundIndex++) {
     const bound = model.getRecord(boundIds[boundIndex]);
     const polyLoop = bound?.getRecord('Bound');
     if (!bound || !polyLoop) return [];
     if (polyLoop.className !== 'IfcPolyLoop') return null;
 
-    const pointIds = polyLoop.getReferenceIds('Polygon');
-    const loop: number[] = [];
-    for (let index = 0; index < pointIds.length; index++) {
-      let vertex = verticesByPointId.get(pointIds[index]);
+    // Each point id is replaced by its vertex index.
+    const loop = polyLoop.getReferenceIds('Polygon');
+    for (let index = 0; index < loop.length; index++) {
+      const pointId = loop[index];
+      let vertex = verticesByPointId.get(pointId);
       if (vertex === undefined) {
-        if (!model.readCoordinates(pointIds[index], coordinates, 0)) return [];
+        if (!model.readCoordinates(pointId, coordinates, 0)) return [];
         vertex = mesh.addVertex(coordinates[0], coordinates[1], coordinates[2]);
-        verticesByPointId.set(pointIds[index], vertex);
+        verticesByPointId.set(pointId, vertex);
       }
-      loop.push(vertex);
+      loop[index] = vertex;
     }
-    loops.push(bound.getBoolean('Orientation') === false ? loop.reverse() : loop);
+    loops[boundIndex] = bound.getBoolean('Orientation') === false ? loop.reverse() : loop;
   }
   return loops;
 }
@@ -63,8 +71,14 @@ function readPolyLoops(
 /** The largest loop is the outer one: exporters omit IfcFaceOuterBound, or put it on a hole. */
 export function addPolygon(mesh: Mesh, loops: number[][]): void {
   if (loops.length === 1) return mesh.addFace(loops[0]);
-  const sizes = loops.map((loop) => vec3.squaredLength(computeLoopNormal(mesh.positions, loop)));
-  const outerIndex = sizes.reduce((best, size, index) => (size > sizes[best] ? index : best), 0);
+  let outerIndex = 0;
+  let outerSize = 0;
+  for (let index = 0; index < loops.length; index++) {
+    const size = vec3.squaredLength(computeLoopNormal(mesh.positions, loops[index]));
+    if (size <= outerSize) continue;
+    outerIndex = index;
+    outerSize = size;
+  }
   const [outer] = loops.splice(outerIndex, 1);
   mesh.addFace(outer, orientHoles(mesh.positions, outer, loops));
 }

@@ -18,7 +18,7 @@ export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryCo
     const triangle = resolveLoop(mesh, indices.slice(face * 3, face * 3 + 3), pointIndices);
     if (!triangle) continue;
     mesh.addFace(triangle);
-    mesh.colorFacesFrom(mesh.faceCount - 1, colors?.[face]);
+    if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[face]);
   }
   mesh.isSmooth = faceSet.isA('IfcTriangulatedIrregularNetwork');
   return mesh;
@@ -33,7 +33,8 @@ export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryConte
     const face = context.model.getRecord(faceIds[index]);
     const outer = resolveLoop(mesh, face?.getNumbers('CoordIndex') ?? [NaN], pointIndices);
     if (!face || !outer) continue;
-    const innerLists = face.getValue('InnerCoordIndices');
+    const hasVoids = face.className === 'IfcIndexedPolygonalFaceWithVoids';
+    const innerLists = hasVoids ? face.getValue('InnerCoordIndices') : null;
     if (Array.isArray(innerLists)) {
       const holes = innerLists
         .map((list) => resolveLoop(mesh, [list].flat().map(Number), pointIndices))
@@ -42,7 +43,7 @@ export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryConte
     } else {
       mesh.addFace(outer);
     }
-    mesh.colorFacesFrom(mesh.faceCount - 1, colors?.[index]);
+    if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[index]);
   }
   return mesh;
 }

@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requirePoint } from '../attributes';
-import { createTransform, IDENTITY, type Transform } from '../forms/transform';
-import { crossVectors, deriveXAxis, type Vector3 } from '../forms/vector';
+import { createTransform, createTranslation, IDENTITY, type Transform } from '../forms/transform';
+import { crossVectors, deriveXAxis, Z_AXIS, type Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 
 /** IfcBuildAxes: a right-handed frame from the unit vector `zAxis` and a hint for the X axis. */
@@ -16,9 +16,11 @@ export function readAxisPlacement(
   context: GeometryContext,
 ): Transform {
   if (!placement) return IDENTITY;
-  return createFrame(
-    requirePoint(placement, 'Location', context),
-    readDirection(placement, 'Axis', context) ?? [0, 0, 1],
-    readDirection(placement, 'RefDirection', context),
-  );
+  const origin = requirePoint(placement, 'Location', context);
+  const zAxis = readDirection(placement, 'Axis', context);
+  const xHint = readDirection(placement, 'RefDirection', context);
+  const isRotated = (zAxis !== null && zAxis[2] !== 1) || (xHint !== null && xHint[0] !== 1);
+  if (isRotated) return createFrame(origin, zAxis ?? Z_AXIS, xHint);
+  const isMoved = origin[0] !== 0 || origin[1] !== 0 || origin[2] !== 0;
+  return isMoved ? createTranslation(origin) : IDENTITY;
 }
