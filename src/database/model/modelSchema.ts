@@ -49,6 +49,10 @@ CREATE INDEX IF NOT EXISTS entities_by_storey
   ON entities (storey_id, model_id, is_element, group_class, sort_rank);
 CREATE INDEX IF NOT EXISTS entities_by_parent ON entities (parent_id, model_id, is_spatial);
 CREATE INDEX IF NOT EXISTS entities_by_guid ON entities (guid, model_id);
+-- Covers search and queries, in the order of their lists. Only a bare "AND is_element" selects it.
+CREATE INDEX IF NOT EXISTS elements_in_list_order ON entities
+  (model_id, group_class, sort_rank, class_name, storey_id, is_element, guid, search_text)
+  WHERE is_element;
 
 -- Each distinct pair of name and value, once. A member of a complex property is named Outer.Inner.
 CREATE TABLE IF NOT EXISTS properties (

@@ -10,33 +10,44 @@ function findRepeatedValues(sortedValues: Int32Array): Set<number> {
   return repeatedValues;
 }
 
+/** In the order of `forEachRecord`. */
+function hashGuids(model: IfcModel): Int32Array {
+  const rootClasses = model.listClassCounts().filter(({ ifcClass }) => ifcClass.isA('IfcRoot'));
+  const hashes = new Int32Array(rootClasses.reduce((total, { count }) => total + count, 0));
+  let index = 0;
+  model.forEachRecord('IfcRoot', (record) => (hashes[index++] = record.hashString('GlobalId')));
+  return hashes;
+}
+
 /** The IfcRoot records that share their GUID with another, compared case-sensitively. */
 export function findDuplicateGuidIds(model: IfcModel): Set<number> {
   // Hashes find the candidates without holding a million GUID strings in memory.
-  const hashes: number[] = [];
-  model.forEachRecord('IfcRoot', (record) => hashes.push(record.hashString('GlobalId')));
-  const repeatedHashes = findRepeatedValues(new Int32Array(hashes).sort());
+  const hashes = hashGuids(model);
+  const repeatedHashes = findRepeatedValues(hashes.slice().sort());
 
   const duplicateIds = new Set<number>();
   if (repeatedHashes.size === 0) return duplicateIds;
-  const candidateIds = model
-    .listIds('IfcRoot')
-    .filter((_, index) => repeatedHashes.has(hashes[index]));
   const firstIdByGuid = new Map<string, number>();
-  for (const id of candidateIds) {
-    const guid = model.getRecord(id)?.getString('GlobalId');
-    if (!guid) continue;
+  let index = 0;
+  model.forEachRecord('IfcRoot', (record) => {
+    const guid = repeatedHashes.has(hashes[index++]) && record.getString('GlobalId');
+    if (!guid) return;
     const firstId = firstIdByGuid.get(guid);
-    if (firstId === undefined) firstIdByGuid.set(guid, id);
-    else duplicateIds.add(firstId).add(id);
-  }
+    if (firstId === undefined) firstIdByGuid.set(guid, record.id);
+    else duplicateIds.add(firstId).add(record.id);
+  });
   return duplicateIds;
 }
 
 /** The property and quantity sets that have no member, whether or not an object uses them. */
 export function findEmptySetIds(model: IfcModel, resolver: PropertySetResolver): Set<number> {
-  const setIds = model.listIds('IfcPropertySet').concat(model.listIds('IfcElementQuantity'));
-  return new Set(setIds.filter((id) => resolver.getSet(id)?.ownProperties.length === 0));
+  const emptySetIds = new Set<number>();
+  for (const className of ['IfcPropertySet', 'IfcElementQuantity']) {
+    model.forEachRecord(className, ({ id }) => {
+      if (resolver.getSet(id)?.ownProperties.length === 0) emptySetIds.add(id);
+    });
+  }
+  return emptySetIds;
 }
 
 /** `assignedNodes`, which have a material, and each whole all of whose parts are covered. */

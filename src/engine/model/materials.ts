@@ -60,7 +60,10 @@ export function createMaterialResolver(
   model: IfcModel,
 ): (objectId: number, typeId: number | null) => MaterialAssignment {
   const definitionIds = mapAllTargets(model, RELATIONSHIPS.material);
-  const getDefinitionMaterials = memoize((id: number) => readMaterials(model.getRecord(id)));
+  const readMaterialsOnce = memoize((id: number) => readMaterials(model.getRecord(id)));
+  // Exporters write an identical layer set usage for each wall.
+  const getDefinitionMaterials = (id: number): Material[] =>
+    readMaterialsOnce(model.findIdenticalId(id));
 
   function listMaterials(objectId: number): Material[] {
     const ids = definitionIds.get(objectId);

@@ -8,6 +8,8 @@ import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPoo
 import { readAttributeProperties, readProperties } from './readProperties';
 import { ValueReader } from './valueReader';
 
+const NO_PROPERTIES: PooledProperty[] = [];
+
 /** Where each class of set lists its members. */
 const MEMBER_ATTRIBUTES = new Map([
   ['IfcPropertySet', 'HasProperties'],
@@ -67,7 +69,7 @@ export class PropertySetResolver {
 
   private readTypeSets(typeId: number): PooledSet[] {
     return this.listSets(typeId, null).map(({ name, kind, ownProperties }) =>
-      this.pool.internSet(name, kind, [], ownProperties),
+      this.pool.internSet(name, kind, NO_PROPERTIES, ownProperties),
     );
   }
 
@@ -79,7 +81,7 @@ export class PropertySetResolver {
     const name = record.getString('Name') ?? '';
     const properties = this.listMembers(record.getReferenceIds(memberAttribute));
     const kind = memberAttribute === 'Quantities' ? 'quantity' : 'property';
-    return this.pool.internSet(name, kind, properties, []);
+    return this.pool.internSet(name, kind, properties, NO_PROPERTIES);
   }
 
   private listMembers(memberIds: number[]): PooledProperty[] {
@@ -88,7 +90,8 @@ export class PropertySetResolver {
       const member = this.members.getValue(memberIds[memberIndex]);
       for (let index = 0; index < member.length; index++) properties.push(member[index]);
     }
-    return properties;
+    // A copy has no spare capacity, which counts for a hundred thousand short lists.
+    return properties.slice();
   }
 
   private readPredefinedSet(record: IfcRecord): PooledSet | null {
@@ -96,7 +99,7 @@ export class PropertySetResolver {
     const properties = this.internProperties(readAttributeProperties(record, this.valueReader));
     if (properties.length === 0) return null;
     const name = record.getString('Name') || record.className;
-    return this.pool.internSet(name, 'property', properties, []);
+    return this.pool.internSet(name, 'property', properties, NO_PROPERTIES);
   }
 
   private readMember(propertyId: number): PooledProperty[] {
