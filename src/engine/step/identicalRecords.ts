@@ -5,6 +5,21 @@ import { skipValue } from './stepTokens';
 import { HASH_MULTIPLIER } from './textCache';
 
 const SLOT_BITS = 16;
+const MAX_HASHED_LENGTH = 512;
+
+/** A lone parenthesis inside a string only costs a cache miss: a match compares every byte. */
+function hashParameters(bytes: Uint8Array, start: number, seed: number): number {
+  const limit = Math.min(start + MAX_HASHED_LENGTH, bytes.length);
+  let hash = seed;
+  let depth = 1;
+  for (let position = start + 1; depth > 0 && position < limit; position++) {
+    const code = bytes[position];
+    hash = Math.imul(hash ^ code, HASH_MULTIPLIER);
+    if (code === Char.OpenParenthesis) depth++;
+    else if (code === Char.CloseParenthesis) depth--;
+  }
+  return hash;
+}
 
 function findParametersEnd(bytes: Uint8Array, start: number): number {
   let position = start;
@@ -31,11 +46,7 @@ export class IdenticalRecords {
     const { addresses, classIndexes } = this.index;
     const bytes = this.store.getPage(addresses[row]);
     const start = this.store.getPosition(addresses[row]);
-    let hash = classIndexes[row];
-    // A semicolon inside a string only ends the hash early. The comparison covers every byte.
-    for (let end = start; end < bytes.length && bytes[end] !== Char.Semicolon; end++) {
-      hash = Math.imul(hash ^ bytes[end], HASH_MULTIPLIER);
-    }
+    const hash = hashParameters(bytes, start, classIndexes[row]);
     const slot = hash >>> (32 - SLOT_BITS);
     const earlierRow = this.rows[slot];
     const hasSameClass = this.lengths[slot] > 0 && classIndexes[earlierRow] === classIndexes[row];

@@ -59,6 +59,11 @@ describe('a model', () => {
     ]);
   });
 
+  it('recognises a repeated property whatever follows its parameters', () => {
+    const model = createModel("#1=IFCQUANTITYAREA('A',$,$,2.)#2=IFCQUANTITYAREA('A',$,$,2.) ;");
+    expect([1, 2].map((id) => model.findIdenticalId(id))).toEqual([1, 1]);
+  });
+
   it('recognises a property that repeats an earlier one', () => {
     const model = createModel([
       "#1=IFCQUANTITYAREA('A',$,$,2.);",
