@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { GroupHeader } from '../../components/common/GroupHeader';
 import { ListRow } from '../../components/common/ListRow';
@@ -25,7 +25,7 @@ export function ClassList({ classCounts, selectedName, onSelect }: ClassListProp
   const elementClasses = classCounts.filter(({ isElement }) => isElement);
   const otherClasses = classCounts.filter(({ isElement }) => !isElement);
   return (
-    <FlashList
+    <FlatList
       data={[
         ...createSection(ENTITIES_TEXT.elements, elementClasses),
         ...createSection(ENTITIES_TEXT.otherRecords, otherClasses),

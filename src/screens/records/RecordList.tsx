@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
 import { ListRow } from '../../components/common/ListRow';
@@ -42,7 +42,7 @@ export function RecordList({
           {header}
           <QueryState query={recordsQuery}>
             {(records) => (
-              <FlashList
+              <FlatList
                 data={records}
                 extraData={selectedId}
                 keyExtractor={({ id }) => String(id)}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -40,7 +39,8 @@ function AttributeList({ modelId, record }: { modelId: string; record: RawRecord
   );
   return (
     <View style={styles.record}>
-      <FlashList
+      <FlatList
+        tabIndex={0}
         data={lines}
         ListHeaderComponent={heading}
         renderItem={({ item }) => (
