@@ -82,7 +82,7 @@ export const VIEWER_TEXT = {
     },
   },
   plan: {
-    hint: 'Drag to move. Tap a room to select it.',
+    hint: 'Zoom in to label smaller rooms.',
     noStoreys: 'No storey in this model has shapes.',
   },
   section: {

@@ -83,27 +83,39 @@ function listRooms(cache: SqlDatabase, modelId: string, storeyId: number): Promi
   );
 }
 
+/**
+ * The bounds of the rooms and walls, since paving can reach far beyond them. Where they cover under
+ * a 25th of the area of the rest, as a chimney on a roof does, the bounds of the rest.
+ */
+async function getStoreyBounds(
+  cache: SqlDatabase,
+  modelId: string,
+  storeyId: number,
+): Promise<Bounds> {
+  const [row] = await cache.getAllAsync<Record<string, number>>(
+    `SELECT min(min_x) AS minX, min(min_y) AS minY, min(min_z) AS minZ,
+       max(max_x) AS maxX, max(max_y) AS maxY, max(max_z) AS maxZ,
+       e.group_class IN (SELECT value FROM json_each(?3)) AS isFloorStanding
+     FROM ${STOREY_SHAPES} WHERE ${IN_STOREY}
+     GROUP BY isFloorStanding
+     ORDER BY (maxX - minX) * (maxY - minY) * iif(isFloorStanding, 25, 1) DESC`,
+    [modelId, storeyId, JSON.stringify(FLOOR_STANDING_CLASSES)],
+  );
+  return { min: [row.minX, row.minY, row.minZ], max: [row.maxX, row.maxY, row.maxZ] };
+}
+
 /** A storey with nothing that stands on its floor, as in a services model, is shown uncut. */
 export async function getStoreyPlan(
   cache: SqlDatabase,
   modelId: string,
   storey: PlanStorey,
 ): Promise<StoreyPlan> {
-  const [[extent], floorLevel, rooms] = await Promise.all([
-    cache.getAllAsync<Record<'minX' | 'minY' | 'minZ' | 'maxX' | 'maxY' | 'maxZ', number>>(
-      `SELECT min(min_x) AS minX, min(min_y) AS minY, min(min_z) AS minZ,
-         max(max_x) AS maxX, max(max_y) AS maxY, max(max_z) AS maxZ
-       FROM ${STOREY_SHAPES} WHERE ${IN_STOREY}`,
-      [modelId, storey.id],
-    ),
+  const [bounds, floorLevel, rooms] = await Promise.all([
+    getStoreyBounds(cache, modelId, storey.id),
     findFloorLevel(cache, modelId, storey.id),
     listRooms(cache, modelId, storey.id),
   ]);
-  const bottom = (floorLevel ?? extent.minZ) - DEPTH_UNDER_FLOOR;
-  const top = (floorLevel ?? extent.maxZ) + CUT_HEIGHT;
-  const bounds: Bounds = {
-    min: [extent.minX, extent.minY, bottom],
-    max: [extent.maxX, extent.maxY, top],
-  };
+  bounds.min[2] = (floorLevel ?? bounds.min[2]) - DEPTH_UNDER_FLOOR;
+  bounds.max[2] = (floorLevel ?? bounds.max[2]) + CUT_HEIGHT;
   return { storey, bounds, rooms };
 }

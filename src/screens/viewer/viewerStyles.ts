@@ -43,7 +43,4 @@ export const useViewerStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
-  /** Three and a half rows, so that a longer list is seen to scroll. */
-  list: { height: 168, flexShrink: 1 },
-  wideList: { height: 312 },
 }));

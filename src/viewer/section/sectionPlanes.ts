@@ -46,6 +46,17 @@ export function createAxisPlane(
   return turnToCamera({ location, direction: direction.toArray() }, camera);
 }
 
+/** The part of `bounds` that the planes keep. It is approximate for a skewed plane. */
+export function getKeptBounds(planes: readonly ClippingPlane[], bounds: Box3): Box3 {
+  const corners = listCorners(bounds);
+  for (const kept of planes.map(createKeptHalfSpace)) {
+    corners.forEach((corner) =>
+      corner.addScaledVector(kept.normal, Math.max(-kept.distanceToPoint(corner), 0)),
+    );
+  }
+  return new Box3().setFromPoints(corners);
+}
+
 export function isAlongAxis(plane: ClippingPlane, axis: SectionAxis): boolean {
   return Math.abs(createKeptHalfSpace(plane).normal[axis]) > 0.9999;
 }

@@ -1,17 +1,17 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CONTROL_HEIGHT } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { CameraControls } from '../../../viewer/camera/cameraControls';
 import { useViewer } from '../viewerContext';
-import { useViewerStyles } from '../viewerStyles';
 
 const RAISE_PIXELS = 72;
+const HEIGHT_SHARE = { narrow: 0.25, wide: 0.42 };
 
 /** The space for a tool's list. On a phone it covers half the model, so the model moves up. */
 export function ListArea({ children }: { children: ReactNode }): ReactElement {
-  const styles = useViewerStyles();
   const { isWide, isLandscape } = useLayout();
-  const { scene } = useViewer();
+  const { scene, size } = useViewer();
 
   useEffect(() => {
     if (isWide || isLandscape) return undefined;
@@ -20,5 +20,11 @@ export function ListArea({ children }: { children: ReactNode }): ReactElement {
     return () => controls.slideBy({ x: 0, y: RAISE_PIXELS });
   }, [scene, isWide, isLandscape]);
 
-  return <View style={[styles.list, isWide && styles.wideList]}>{children}</View>;
+  const rowCount = Math.floor(
+    (size.height * HEIGHT_SHARE[isWide ? 'wide' : 'narrow']) / CONTROL_HEIGHT,
+  );
+  // Half a row more shows that a longer list scrolls.
+  return (
+    <View style={{ height: (rowCount + 0.5) * CONTROL_HEIGHT, flexShrink: 1 }}>{children}</View>
+  );
 }

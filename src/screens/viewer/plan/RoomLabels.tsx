@@ -7,8 +7,14 @@ import { useViewportStyles } from '../../../components/viewport/viewportStyles';
 import type { PlanRoom, StoreyPlan } from '../../../database/viewer/storeyPlanDao';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { layoutStyles } from '../../../theme/layoutStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
-import { getViewHeight, projectPoint } from '../../../viewer/camera/cameraState';
+import {
+  getViewHeight,
+  projectPoint,
+  type ScreenPoint,
+  type ViewSize,
+} from '../../../viewer/camera/cameraState';
 import type { SceneModel } from '../../../viewer/model/sceneModel';
 import {
   findLabelAnchor,
@@ -25,8 +31,13 @@ interface RoomLabel extends LabelAnchor {
 }
 
 /** A room that is smaller on screen gets its label once the plan is zoomed in. */
-const MIN_LABEL_WIDTH = 56;
-const LABEL_HEIGHT = 38;
+const NAME_SIZE = { width: 48, height: 22 };
+const NAME_AND_AREA_SIZE = { width: 64, height: 40 };
+const WRAPPED_SIZE = { width: 64, height: 58 };
+
+function isOnScreen({ x, y }: ScreenPoint, { width, height }: ViewSize): boolean {
+  return x >= 0 && y >= 0 && x <= width && y <= height;
+}
 
 async function readRoomLabels(
   model: SceneModel,
@@ -62,30 +73,26 @@ export function RoomLabels({ plan }: { plan: StoreyPlan }): ReactElement {
 
   const renderLabel = ({ id, name, area, point, ...room }: RoomLabel): ReactElement | null => {
     const center = projectPoint(camera, size, point);
-    const width = room.width * pixelsPerMetre + SPACING.md;
-    if (
-      !center ||
-      width < MIN_LABEL_WIDTH + SPACING.md ||
-      room.depth * pixelsPerMetre < LABEL_HEIGHT
-    )
-      return null;
-    if (center.x < 0 || center.y < 0 || center.x > size.width || center.y > size.height)
-      return null;
+    const width = room.width * pixelsPerMetre;
+    const height = room.depth * pixelsPerMetre;
+    const fits = (label: ViewSize): boolean => width >= label.width && height >= label.height;
+    if (!center || !isOnScreen(center, size) || !fits(NAME_SIZE)) return null;
+    const placement = { width, height, left: center.x - width / 2, top: center.y - height / 2 };
     return (
-      <View
-        key={id}
-        style={[
-          styles.room,
-          { width, left: center.x - width / 2, top: center.y - LABEL_HEIGHT / 2 },
-        ]}
-      >
+      <View key={id} style={[styles.room, placement]}>
         <View style={styles.label}>
-          <AppText variant="captionLabel" numberOfLines={1}>
+          <AppText
+            variant="captionLabel"
+            numberOfLines={fits(WRAPPED_SIZE) && name.includes(' ') ? 2 : 1}
+            style={layoutStyles.centeredText}
+          >
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {area}
-          </AppText>
+          {fits(NAME_AND_AREA_SIZE) && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {area}
+            </AppText>
+          )}
         </View>
       </View>
     );

@@ -3,6 +3,7 @@ import type { ScreenPoint } from '../../../viewer/camera/cameraState';
 import {
   createAxisPlane,
   createFacePlane,
+  getKeptBounds,
   isAlongAxis,
   type SectionAxis,
 } from '../../../viewer/section/sectionPlanes';
@@ -41,13 +42,14 @@ export function cutAlongFace(viewer: Viewer, pointer: ScreenPoint): void {
     .catch(showErrorNotice);
 }
 
-/** The new plane takes an axis that has no plane yet. */
+/** The new plane halves what is left, along an axis that has no plane yet. */
 export function addPlane({ scene, store }: Viewer): void {
   const { sectionPlanes } = store.getState();
   const freeAxis = SECTION_AXES.find(
     (axis) => !sectionPlanes.some((plane) => isAlongAxis(plane, axis)),
   );
-  const plane = createAxisPlane(freeAxis ?? 'z', scene.getFocusBounds(), scene.camera.getState());
+  const keptBounds = getKeptBounds(sectionPlanes, scene.getFocusBounds());
+  const plane = createAxisPlane(freeAxis ?? 'z', keptBounds, scene.camera.getState());
   store.setState({
     sectionPlanes: [...sectionPlanes, plane],
     activePlaneIndex: sectionPlanes.length,
