@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -82,6 +83,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: `${ICONS_DIRECTORY}/favicon.png` },
   plugins: [
     './plugins/withOfflineAndroid',
+    '@bacons/apple-targets',
     [
       'expo-camera',
       {

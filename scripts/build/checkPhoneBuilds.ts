@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkAndroidProject } from './phone-checks/androidProject';
 import { checkIosProject } from './phone-checks/iosProject';
+import { checkPreviewTarget } from './phone-checks/previewTarget';
 import { checkProductionBundles } from './phone-checks/productionBundles';
 import { runExpo } from './runExpo';
 
@@ -31,6 +32,7 @@ async function main(): Promise<void> {
     runExpo(['prebuild', '--no-install'], scratchDirectory);
     await checkAndroidProject(scratchDirectory);
     checkIosProject(scratchDirectory);
+    checkPreviewTarget(scratchDirectory);
 
     const exportDirectory = path.join(scratchDirectory, 'export');
     const options = ['--no-bytecode', '--source-maps', '--output-dir', exportDirectory];
