@@ -12,7 +12,7 @@ import {
   createOpenRing,
 } from './math/rings';
 
-export function buildClosedRing(curve: IfcRecord, context: GeometryContext): Ring {
+function buildClosedRing(curve: IfcRecord, context: GeometryContext): Ring {
   return createClosedRing(readBoundedCurve(curve, context), context);
 }
 

@@ -7,7 +7,7 @@ const MAX_ITERATIONS = 30;
 /** Starting points along each bounded curve, as fractions of its range. */
 const SEED_FRACTIONS = [0.5, 0.1, 0.9, 0.3, 0.7];
 
-export interface OffsetCurve {
+interface OffsetCurve {
   curve: ParametricCurve;
   /** To the left of the curve's direction. */
   offset: number;

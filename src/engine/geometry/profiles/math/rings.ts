@@ -17,7 +17,7 @@ export function listRingPoints(ring: Ring): Vector3[] {
   return ring.smoothFlags.map((_, index) => getRingPoint(ring, index));
 }
 
-export function getRingPoint(ring: Ring, index: number): Vector3 {
+function getRingPoint(ring: Ring, index: number): Vector3 {
   return [ring.points[2 * index], ring.points[2 * index + 1], 0];
 }
 

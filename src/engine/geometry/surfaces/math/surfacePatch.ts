@@ -48,22 +48,27 @@ function toGridCoordinate(lines: number[], parameter: number): number {
   return lines.length > 2 ? coordinate : coordinate * STRAIGHT_AXIS_SCALE;
 }
 
-function isWellInside(node: Vector3, loops: Vector3[][]): boolean {
-  let isInside = false;
-  for (const loop of loops) {
-    let from = loop[loop.length - 1];
-    for (const to of loop) {
-      const isNearRow =
-        Math.abs(clamp(node[1], Math.min(from[1], to[1]), Math.max(from[1], to[1])) - node[1]) <
-        MIN_BOUNDARY_CLEARANCE;
-      if (isNearRow && getSegmentDistance(node, from, to) < MIN_BOUNDARY_CLEARANCE) return false;
-      const crossesRow = from[1] > node[1] !== to[1] > node[1];
-      if (crossesRow && node[0] < interpolate(from[0], to[0], getFraction(node[1], from[1], to[1])))
-        isInside = !isInside;
-      from = to;
+function isNearLoop(node: Vector3, loop: Vector3[]): boolean {
+  return loop.some((from, index) => {
+    const to = loop[(index + 1) % loop.length];
+    const rowDistance = Math.max(Math.min(from[1], to[1]) - node[1], node[1] - Math.max(from[1], to[1]));
+    return rowDistance < MIN_BOUNDARY_CLEARANCE && getSegmentDistance(node, from, to) < MIN_BOUNDARY_CLEARANCE;
+  });
+}
+
+/** The grid nodes that lie well inside the first of `loops` and outside the others. */
+function listInnerNodes(loops: Vector3[][], columnCount: number, rowCount: number): Vector3[] {
+  const nodes: Vector3[] = [];
+  if (columnCount <= 2 || rowCount <= 2) return nodes;
+  const polygons = loops.map((loop) => loop.flatMap((point) => point.slice(0, 2)));
+  for (let row = 1; row < rowCount - 1; row++) {
+    for (let column = 1; column < columnCount - 1; column++) {
+      const node: Vector3 = [column, row, 0];
+      const isInside = polygons.every((polygon, index) => containsPoint(polygon, column, row) === (index === 0));
+      if (isInside && !loops.some((loop) => isNearLoop(node, loop))) nodes.push(node);
     }
   }
-  return isInside;
+  return nodes;
 }
 
 function perturbPoint(point: Vector3, index: number): Vector2 {
@@ -97,14 +102,10 @@ export function addSurfacePatch(
   const loopStarts = loops.map((loop) => vertices.push(...loop) - loop.length);
   const boundaryCount = vertices.length;
   const gridPoints = gridLoops.flat();
-  for (let row = 1; row < vLines.length - 1; row++) {
-    for (let column = 1; column < uLines.length - 1; column++) {
-      const node: Vector3 = [column, row, 0];
-      if (!isWellInside(node, gridLoops)) continue;
-      gridPoints.push(node);
-      vertices.push(createSurfaceVertex(surface, [uLines[column], vLines[row]]));
-    }
-  }
+for (const node of listInnerNodes(gridLoops, uLines.length, vLines.length)) {
+gridPoints.push(node);
+vertices.push(createSurfaceVertex(surface, [uLines[node[0]], vLines[node[1]]]));
+}
 
   const isReversed = getParameterArea(loops[0]) < 0;
   const isRuled = loops.length === 1 && Math.min(uLines.length, vLines.length) === 2;

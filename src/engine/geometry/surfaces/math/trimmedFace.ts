@@ -55,7 +55,7 @@ function isOffPatch(surface: ParametricSurface, { vertices }: ProjectedLoop): bo
   );
 }
 
-export interface FaceBoundary {
+interface FaceBoundary {
   /** Closed loops of points on the surface, in any order, without a repeated first point. */
   loops: Vector3[][];
   /** True when the face's normal is the surface's. */

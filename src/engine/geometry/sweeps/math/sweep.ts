@@ -28,7 +28,7 @@ import { buildLoft, type Section } from './loft';
 import { createProfileBlend } from './profileBlend';
 
 /** Gives, for each station, the direction that the profile's X axis follows. */
-export type SweepOrientation = (stations: Station[]) => Vector3[];
+type SweepOrientation = (stations: Station[]) => Vector3[];
 
 /** A section at a known parameter of the directrix. */
 export interface KeySection extends Section {
