@@ -1,6 +1,7 @@
-import { clamp, findInterval, getFraction, getRange, interpolate } from '../../curves/math/numeric';
+import { findInterval, getFraction, getRange } from '../../curves/math/numeric';
 import { checkPartCount } from '../../curves/math/sizeLimit';
 import { getSegmentDistance, type Vector2 } from '../../curves/math/vector';
+import { containsPoint } from '../../forms/loop';
 import type { Mesh } from '../../forms/mesh';
 import type { Vector3 } from '../../forms/vector';
 import { getSignedArea } from '../../profiles/math/rings';
@@ -51,8 +52,14 @@ function toGridCoordinate(lines: number[], parameter: number): number {
 function isNearLoop(node: Vector3, loop: Vector3[]): boolean {
   return loop.some((from, index) => {
     const to = loop[(index + 1) % loop.length];
-    const rowDistance = Math.max(Math.min(from[1], to[1]) - node[1], node[1] - Math.max(from[1], to[1]));
-    return rowDistance < MIN_BOUNDARY_CLEARANCE && getSegmentDistance(node, from, to) < MIN_BOUNDARY_CLEARANCE;
+    const rowDistance = Math.max(
+      Math.min(from[1], to[1]) - node[1],
+      node[1] - Math.max(from[1], to[1]),
+    );
+    return (
+      rowDistance < MIN_BOUNDARY_CLEARANCE &&
+      getSegmentDistance(node, from, to) < MIN_BOUNDARY_CLEARANCE
+    );
   });
 }
 
@@ -64,7 +71,9 @@ function listInnerNodes(loops: Vector3[][], columnCount: number, rowCount: numbe
   for (let row = 1; row < rowCount - 1; row++) {
     for (let column = 1; column < columnCount - 1; column++) {
       const node: Vector3 = [column, row, 0];
-      const isInside = polygons.every((polygon, index) => containsPoint(polygon, column, row) === (index === 0));
+      const isInside = polygons.every(
+        (polygon, index) => containsPoint(polygon, column, row) === (index === 0),
+      );
       if (isInside && !loops.some((loop) => isNearLoop(node, loop))) nodes.push(node);
     }
   }
@@ -102,10 +111,10 @@ export function addSurfacePatch(
   const loopStarts = loops.map((loop) => vertices.push(...loop) - loop.length);
   const boundaryCount = vertices.length;
   const gridPoints = gridLoops.flat();
-for (const node of listInnerNodes(gridLoops, uLines.length, vLines.length)) {
-gridPoints.push(node);
-vertices.push(createSurfaceVertex(surface, [uLines[node[0]], vLines[node[1]]]));
-}
+  for (const node of listInnerNodes(gridLoops, uLines.length, vLines.length)) {
+    gridPoints.push(node);
+    vertices.push(createSurfaceVertex(surface, [uLines[node[0]], vLines[node[1]]]));
+  }
 
   const isReversed = getParameterArea(loops[0]) < 0;
   const isRuled = loops.length === 1 && Math.min(uLines.length, vLines.length) === 2;
