@@ -1,10 +1,10 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireRecord } from '../attributes';
 import { requireRecords } from '../curves/curveAttributes';
-import { Z_AXIS, addScaled, scale, subtract } from '../curves/math/vector';
+import { addScaled, scale, subtract } from '../curves/math/vector';
 import { requireCurve } from '../curves/readCurve';
 import { multiplyTransforms, type Transform } from '../forms/transform';
-import type { Vector3 } from '../forms/vector';
+import { Z_AXIS, type Vector3 } from '../forms/vector';
 import { memoizeByContext, type GeometryContext } from '../geometryContext';
 import { createFrame } from '../placement/axisPlacement';
 import { resolveObjectPlacement } from '../placement/objectPlacement';

@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { StepReference } from '../../step/stepValue';
 import { readDirection } from '../attributes';
-import { Y_AXIS, Z_AXIS } from '../curves/math/vector';
+import { Y_AXIS } from '../curves/math/vector';
 import {
   IDENTITY,
   createTranslation,
@@ -9,7 +9,7 @@ import {
   multiplyTransforms,
   type Transform,
 } from '../forms/transform';
-import { crossVectors } from '../forms/vector';
+import { Z_AXIS, crossVectors } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { createFrame } from '../placement/axisPlacement';
 import { resolveObjectPlacement } from '../placement/objectPlacement';

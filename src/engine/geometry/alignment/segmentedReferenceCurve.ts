@@ -3,8 +3,7 @@ import { readDirection, requireNumber, requirePoint, requireRecord } from '../at
 import { requireRecords } from '../curves/curveAttributes';
 import { clamp, getFraction, interpolate } from '../curves/math/numeric';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
-import { Z_AXIS } from '../curves/math/vector';
-import { crossVectors } from '../forms/vector';
+import { Z_AXIS, crossVectors } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { trimParentCurve } from './curveSegment';
 import { elevateCurve, joinSpans, type DistanceSpan } from './math/alignment';

@@ -1,12 +1,11 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireNumber } from '../attributes';
-import type { Vector3 } from '../forms/vector';
+import { Z_AXIS, type Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { Polyline } from './math/linearCurves';
 import { MappedCurve } from './math/mappedCurve';
 import { getOffsetPoint, type ParametricCurve } from './math/parametricCurve';
 import { listStations, offsetStation } from './math/stations';
-import { Z_AXIS } from './math/vector';
 import { requireCurve } from './readCurve';
 
 /** IfcOffsetCurve2D and IfcOffsetCurve3D: the offset is along RefDirection × tangent. */

@@ -3,9 +3,9 @@ import { requireRecord } from '../attributes';
 import { requirePositive } from '../curves/curveAttributes';
 import { listStations, offsetStation, type Station } from '../curves/math/stations';
 import { isClosedCurve } from '../curves/math/trimCurve';
-import { Z_AXIS } from '../curves/math/vector';
 import { readBoundedCurve } from '../curves/readCurve';
 import type { Profile, Ring } from '../forms/profile';
+import { Z_AXIS } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { createAreaProfile, getSignedArea } from './math/rings';
 

@@ -3,13 +3,14 @@ import { readDirection, requireRecord } from '../attributes';
 import { readPosition } from '../curves/curveAttributes';
 import { MovedCurve } from '../curves/math/movedCurve';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
-import { Z_AXIS, scale } from '../curves/math/vector';
+import { scale } from '../curves/math/vector';
 import {
   IDENTITY,
   multiplyTransforms,
   transformDirection,
   type Transform,
 } from '../forms/transform';
+import { Z_AXIS } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { readAxisPlacement } from '../placement/axisPlacement';
 import { readProfileCurve } from '../profiles/profileCurve';

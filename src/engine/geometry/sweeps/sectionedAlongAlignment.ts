@@ -9,10 +9,9 @@ import {
 import { readAlignment } from '../alignment/readAlignment';
 import { requireRecord } from '../attributes';
 import type { Station } from '../curves/math/stations';
-import { Z_AXIS } from '../curves/math/vector';
 import type { Mesh } from '../forms/mesh';
 import { getColumn, type Transform } from '../forms/transform';
-import { deriveXAxis, type Vector3 } from '../forms/vector';
+import { Z_AXIS, deriveXAxis, type Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { createFrame } from '../placement/axisPlacement';
 import { readCrossSections } from './crossSections';

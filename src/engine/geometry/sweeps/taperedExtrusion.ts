@@ -1,10 +1,11 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireNumber } from '../attributes';
 import { readPosition } from '../curves/curveAttributes';
-import { Z_AXIS, scale } from '../curves/math/vector';
+import { scale } from '../curves/math/vector';
 import type { Mesh } from '../forms/mesh';
 import type { Profile } from '../forms/profile';
 import { IDENTITY, createTranslation } from '../forms/transform';
+import { Z_AXIS } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { requireProfile } from '../profiles/buildProfile';
 import { buildLoft } from './math/loft';

@@ -1,14 +1,20 @@
 import { MappedCurve } from '../../curves/math/mappedCurve';
 import { findInterval } from '../../curves/math/numeric';
 import type { ParametricCurve } from '../../curves/math/parametricCurve';
-import { X_AXIS, Z_AXIS, addScaled, rotateVector } from '../../curves/math/vector';
+import { X_AXIS, addScaled, rotateVector } from '../../curves/math/vector';
 import {
   createTransform,
   createTranslation,
   multiplyTransforms,
   type Transform,
 } from '../../forms/transform';
-import { crossVectors, deriveXAxis, normalizeVector, type Vector3 } from '../../forms/vector';
+import {
+  Z_AXIS,
+  crossVectors,
+  deriveXAxis,
+  normalizeVector,
+  type Vector3,
+} from '../../forms/vector';
 
 /** Long enough that map coordinates lose no precision in a finite difference. */
 const DIFFERENCE_STEP_IN_CHORD_ERRORS = 5;

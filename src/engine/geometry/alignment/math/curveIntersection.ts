@@ -1,7 +1,7 @@
 import { clamp, interpolate } from '../../curves/math/numeric';
 import { getOffsetPoint, isBounded, type ParametricCurve } from '../../curves/math/parametricCurve';
-import { Z_AXIS, getDistance, subtract, type Vector2 } from '../../curves/math/vector';
-import { crossVectors, type Vector3 } from '../../forms/vector';
+import { getDistance, subtract, type Vector2 } from '../../curves/math/vector';
+import { Z_AXIS, crossVectors, type Vector3 } from '../../forms/vector';
 
 const MAX_ITERATIONS = 30;
 /** Starting points along each bounded curve, as fractions of its range. */

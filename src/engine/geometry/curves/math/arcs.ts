@@ -1,4 +1,4 @@
-import { crossVectors, type Vector3 } from '../../forms/vector';
+import { Z_AXIS, crossVectors, type Vector3 } from '../../forms/vector';
 import { createFrame } from '../../placement/axisPlacement';
 import { Ellipse } from './ellipse';
 import { areCoincident } from './faceting';
@@ -6,7 +6,6 @@ import { Polyline } from './linearCurves';
 import type { ParametricCurve } from './parametricCurve';
 import { Subcurve } from './subcurve';
 import {
-  Z_AXIS,
   addScaled,
   dot,
   getDirection,

@@ -4,7 +4,6 @@ export type Vector2 = [number, number];
 
 export const X_AXIS: Vector3 = [1, 0, 0];
 export const Y_AXIS: Vector3 = [0, 1, 0];
-export const Z_AXIS: Vector3 = [0, 0, 1];
 
 export function subtract(a: Vector3, b: Vector3): Vector3 {
   return [a[0] - b[0], a[1] - b[1], a[2] - b[2]];

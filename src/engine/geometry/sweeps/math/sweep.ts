@@ -3,7 +3,6 @@ import { getFraction, interpolate } from '../../curves/math/numeric';
 import type { ParametricCurve } from '../../curves/math/parametricCurve';
 import { applyMitre, listStations, type Station } from '../../curves/math/stations';
 import {
-  Z_AXIS,
   addScaled,
   dot,
   getDirection,
@@ -21,7 +20,7 @@ import {
   multiplyTransforms,
   type Transform,
 } from '../../forms/transform';
-import { deriveXAxis, normalizeVector, type Vector3 } from '../../forms/vector';
+import { Z_AXIS, deriveXAxis, normalizeVector, type Vector3 } from '../../forms/vector';
 import { createFrame } from '../../placement/axisPlacement';
 import type { Tolerances } from '../../profiles/math/rings';
 import { buildLoft, type Section } from './loft';
