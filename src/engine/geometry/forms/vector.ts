@@ -3,6 +3,7 @@ import { vec3 } from 'gl-matrix';
 /** A plain array, because gl-matrix's own constructors make single-precision vectors. */
 export type Vector3 = [x: number, y: number, z: number];
 
+export const X_AXIS: Vector3 = [1, 0, 0];
 export const Z_AXIS: Vector3 = [0, 0, 1];
 
 const MIN_DIRECTION_LENGTH = 1e-12;
@@ -28,7 +29,7 @@ export function projectPerpendicular(hint: Vector3, axis: Vector3): Vector3 | nu
 /** IfcFirstProjAxis: the X axis for `zAxis`, with the default when `hint` is unset or parallel. */
 export function deriveXAxis(zAxis: Vector3, hint: Vector3 | null): Vector3 {
   const projectedHint = hint && projectPerpendicular(hint, zAxis);
-  return projectedHint ?? projectPerpendicular([1, 0, 0], zAxis) ?? [0, 1, 0];
+  return projectedHint ?? projectPerpendicular(X_AXIS, zAxis) ?? [0, 1, 0];
 }
 
 export function getVertex(positions: ArrayLike<number>, vertexIndex: number): Vector3 {

@@ -8,6 +8,7 @@ import { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { SHAPE_PROBLEMS } from '../shapeError';
 
+const NO_RECORD = -1;
 const coordinates = new Float64Array(3);
 
 /** Builds an IfcConnectedFaceSet, which includes open and closed shells. */
@@ -19,9 +20,9 @@ export function buildFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh
   const advancedFaces: IfcRecord[] = [];
   const faceIds = faceSet.getReferenceIds('CfsFaces');
   for (let index = 0; index < faceIds.length; index++) {
-    const face = model.getRecord(faceIds[index]);
-    const loops = face ? readPolyLoops(face, mesh, verticesByPointId, model) : [];
-    if (face && !loops) advancedFaces.push(face);
+    const loops = readPolyLoops(faceIds[index], mesh, verticesByPointId, model);
+    const advancedFace = loops ? null : model.getRecord(faceIds[index]);
+    if (advancedFace) advancedFaces.push(advancedFace);
     else if (!loops?.length) mesh.problem = SHAPE_PROBLEMS.missingFaces;
     else {
       addPolygon(mesh, loops);
@@ -38,21 +39,22 @@ export function buildFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh
 
 /** Returns null for a face with other kinds of loop, and no loops when a record is missing. */
 function readPolyLoops(
-  face: IfcRecord,
+  faceId: number,
   mesh: Mesh,
   verticesByPointId: Map<number, number>,
   model: IfcModel,
 ): number[][] | null {
-  const boundIds = face.getReferenceIds('Bounds');
+  const boundIds = model.readLeadingReferences(faceId);
   const loops = new Array<number[]>(boundIds.length);
   for (let boundIndex = 0; boundIndex < boundIds.length; boundIndex++) {
     const bound = model.getRecord(boundIds[boundIndex]);
-    const polyLoop = bound?.getRecord('Bound');
-    if (!bound || !polyLoop) return [];
-    if (polyLoop.className !== 'IfcPolyLoop') return null;
+    const loopId = bound?.getReferenceId('Bound') ?? NO_RECORD;
+    const loopClass = model.getClass(loopId);
+    if (!bound || !loopClass) return [];
+    if (loopClass.name !== 'IfcPolyLoop') return null;
 
     // Each point id is replaced by its vertex index.
-    const loop = polyLoop.getReferenceIds('Polygon');
+    const loop = model.readLeadingReferences(loopId);
     for (let index = 0; index < loop.length; index++) {
       const pointId = loop[index];
       let vertex = verticesByPointId.get(pointId);

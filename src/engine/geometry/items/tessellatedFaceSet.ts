@@ -26,15 +26,17 @@ export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryCo
 
 export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
   const mesh = createMeshWithVertices(faceSet);
+  const { model } = context;
+  const faceWithVoidsClass = model.schema.findClass('IfcIndexedPolygonalFaceWithVoids');
   const faceIds = faceSet.getReferenceIds('Faces');
   const pointIndices = readPointIndices(faceSet);
   const colors = findFaceColors(faceSet.id, context);
   for (let index = 0; index < faceIds.length; index++) {
-    const face = context.model.getRecord(faceIds[index]);
-    const outer = resolveLoop(mesh, face?.getNumbers('CoordIndex') ?? [NaN], pointIndices);
-    if (!face || !outer) continue;
-    const hasVoids = face.className === 'IfcIndexedPolygonalFaceWithVoids';
-    const innerLists = hasVoids ? face.getValue('InnerCoordIndices') : null;
+    const faceId = faceIds[index];
+    const outer = resolveLoop(mesh, model.readLeadingIntegers(faceId), pointIndices);
+    if (!outer) continue;
+    const hasVoids = model.getClass(faceId) === faceWithVoidsClass;
+    const innerLists = hasVoids ? model.getRecord(faceId)?.getValue('InnerCoordIndices') : null;
     if (Array.isArray(innerLists)) {
       const holes = innerLists
         .map((list) => resolveLoop(mesh, [list].flat().map(Number), pointIndices))
@@ -61,21 +63,19 @@ function readPointIndices(faceSet: IfcRecord): number[] | null {
   return Array.isArray(value) && typeof value[0] === 'number' ? value.map(Number) : null;
 }
 
-/** Turns one-based `indices` into vertices. Notes a problem and returns null if one is out of range. */
+/** Turns one-based `indices` into vertices, in place. Notes a problem if any is missing. */
 function resolveLoop(
   mesh: Mesh,
   indices: number[],
   pointIndices: number[] | null,
 ): number[] | null {
   const { vertexCount } = mesh;
-  const loop: number[] = [];
+  let isValid = indices.length > 0;
   for (let corner = 0; corner < indices.length; corner++) {
     const pointNumber = pointIndices ? pointIndices[indices[corner] - 1] : indices[corner];
-    if (!(pointNumber >= 1 && pointNumber <= vertexCount)) {
-      mesh.problem = SHAPE_PROBLEMS.missingFaces;
-      return null;
-    }
-    loop.push((pointNumber - 1) | 0);
+    isValid &&= pointNumber >= 1 && pointNumber <= vertexCount;
+    indices[corner] = (pointNumber - 1) | 0;
   }
-  return loop;
+  if (!isValid) mesh.problem = SHAPE_PROBLEMS.missingFaces;
+  return isValid ? indices : null;
 }
