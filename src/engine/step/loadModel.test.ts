@@ -104,6 +104,14 @@ describe('loading a model without its geometry', () => {
     ]).toEqual([4, null, 'North']);
   });
 
+  it('keeps a geometry class that the caller requires', async () => {
+    const { model } = await loadText(text, {
+      skipGeometry: true,
+      isClassRequired: (ifcClass) => ifcClass.isA('IfcCurve'),
+    });
+    expect(model.listIds('IfcRepresentationItem')).toEqual([3]);
+  });
+
   it('still finds the problems of its geometry', async () => {
     const { model } = await loadText(text, { skipGeometry: true });
     expect(model.problems.map(({ kind }) => kind)).toEqual(['invalidNumbers', 'missingRecords']);

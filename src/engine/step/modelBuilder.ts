@@ -32,6 +32,8 @@ export interface BuildOptions {
    * checked for problems, but `getRecord` returns null for them.
    */
   skipGeometry?: boolean;
+  /** Keeps a class that `skipGeometry` would leave out. */
+  isClassRequired?: (ifcClass: IfcClass) => boolean;
   /** For a model that has been opened before: does not look for missing records or cycles again. */
   skipChecks?: boolean;
 }
@@ -105,10 +107,12 @@ export class ModelBuilder implements RecordSink {
 
   private addClasses(allNames: string[]): void {
     const schema = getSchema(this.schemaIdentifier);
+    const { skipGeometry, isClassRequired } = this.options;
     for (const name of allNames.slice(this.classes.length)) {
       const ifcClass = schema.findClass(name) ?? new IfcClass(name, null);
       const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
-      this.classes.push({ ifcClass, count: 0, isKept: !(this.options.skipGeometry && isGeometry) });
+      const isSkipped = skipGeometry && isGeometry && !isClassRequired?.(ifcClass);
+      this.classes.push({ ifcClass, count: 0, isKept: !isSkipped });
     }
   }
 
