@@ -61,9 +61,12 @@ export function createMaterialResolver(
 ): (objectId: number, typeId: number | null) => MaterialAssignment {
   const definitionIds = mapAllTargets(model, RELATIONSHIPS.material);
   const readMaterialsOnce = memoize((id: number) => readMaterials(model.getRecord(id)));
-  // Exporters write an identical layer set usage for each wall.
-  const getDefinitionMaterials = (id: number): Material[] =>
-    readMaterialsOnce(model.findIdenticalId(id));
+
+  /** Exporters write a layer set usage for each wall, so its materials are cached by layer set. */
+  function getDefinitionMaterials(id: number): Material[] {
+    const layerSet = model.getRecord(id)?.getRecord('ForLayerSet');
+    return readMaterialsOnce(layerSet?.id ?? model.findIdenticalId(id));
+  }
 
   function listMaterials(objectId: number): Material[] {
     const ids = definitionIds.get(objectId);

@@ -43,6 +43,12 @@ describe('the summary', () => {
     });
   });
 
+  it('takes the name of the application from its record when the header has a build stamp', async () => {
+    const text = createStepText("#1=IFCAPPLICATION($,'2011','Modeller 2011','M');");
+    const { summary } = await openTestModel(text.replace('Test CAD', '20100326_1700'));
+    expect(summary.header.application).toBe('Modeller 2011');
+  });
+
   it('counts a standard case among the walls', async () => {
     const { summary } = await openTestModel(HOUSE);
     expect(countRecords(summary.classCounts, 'IfcWall')).toBe(2);

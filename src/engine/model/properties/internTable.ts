@@ -1,23 +1,48 @@
-/** Keeps the first of each group of equal items, with no key string for any of them. */
+import { HASH_MULTIPLIER } from '../../step/textCache';
+
+const INITIAL_SLOT_COUNT = 1 << 12;
+
+/** Keeps the first of each group of equal items, in an open-addressing table with no key strings. */
 export class InternTable<Item> {
-  private readonly itemsByHash = new Map<number, Item>();
+  private readonly items: Item[] = [];
+  /** By slot: the index in `items` plus 1, or 0 for an empty slot. */
+  private itemNumbers = new Int32Array(INITIAL_SLOT_COUNT);
+  private hashes = new Int32Array(INITIAL_SLOT_COUNT);
 
   constructor(private readonly areEqual: (first: Item, second: Item) => boolean) {}
 
   get size(): number {
-    return this.itemsByHash.size;
+    return this.items.length;
   }
 
   /** Returns an earlier item that equals `item`, or else stores it. `hash` is a 32-bit integer. */
   internItem(item: Item, hash: number): Item {
-    // Linear probing: of two items with one hash, the later is stored under the next free number.
-    for (let key = hash; ; key++) {
-      const storedItem = this.itemsByHash.get(key);
-      if (storedItem === undefined) {
-        this.itemsByHash.set(key, item);
-        return item;
-      }
-      if (this.areEqual(storedItem, item)) return storedItem;
+    const { items, itemNumbers, hashes } = this;
+    let slot = this.getFirstSlot(hash);
+    for (; itemNumbers[slot] !== 0; slot = (slot + 1) % hashes.length) {
+      const storedItem = items[itemNumbers[slot] - 1];
+      if (hashes[slot] === hash && this.areEqual(storedItem, item)) return storedItem;
     }
+    itemNumbers[slot] = items.push(item);
+    hashes[slot] = hash;
+    if (items.length * 2 > hashes.length) this.growTable();
+    return item;
+  }
+
+  private getFirstSlot(hash: number): number {
+    return Math.imul(hash, HASH_MULTIPLIER) >>> Math.clz32(this.hashes.length - 1);
+  }
+
+  private growTable(): void {
+    const { itemNumbers, hashes } = this;
+    this.itemNumbers = new Int32Array(hashes.length * 2);
+    this.hashes = new Int32Array(hashes.length * 2);
+    itemNumbers.forEach((itemNumber, oldSlot) => {
+      if (itemNumber === 0) return;
+      let slot = this.getFirstSlot(hashes[oldSlot]);
+      while (this.itemNumbers[slot] !== 0) slot = (slot + 1) % this.hashes.length;
+      this.itemNumbers[slot] = itemNumber;
+      this.hashes[slot] = hashes[oldSlot];
+    });
   }
 }

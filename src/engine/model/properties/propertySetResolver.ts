@@ -1,7 +1,7 @@
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoize } from '../memoize';
-import { RecordCache } from '../recordCache';
+import { RecordMap } from '../recordMap';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';
@@ -21,16 +21,15 @@ const MEMBER_ATTRIBUTES = new Map([
 
 /** Resolves the sets of objects. Equal sets are one object, and so are equal properties. */
 export class PropertySetResolver {
-  private readonly sets: RecordCache<PooledSet | null>;
-  private readonly members: RecordCache<PooledProperty[]>;
+  /** What each record read so far defines: a set, or the properties of one member of a set. */
+  private readonly definitions: RecordMap<PooledSet | PooledProperty[]>;
   private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
   private readonly pool = new PropertyPool();
   private readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;
 
   constructor(private readonly model: IfcModel) {
-    this.sets = new RecordCache(model, null, (id) => this.readSet(id));
-    this.members = new RecordCache(model, [], (id) => this.readMember(id));
+    this.definitions = new RecordMap(model);
     this.valueReader = new ValueReader(model);
     this.setIdsByObject = mapAllTargets(model, RELATIONSHIPS.properties);
     for (const type of model.listRecords('IfcTypeObject')) {
@@ -41,7 +40,11 @@ export class PropertySetResolver {
 
   /** The set that one record defines; null when the record is missing or is no set. */
   getSet(setId: number): PooledSet | null {
-    return this.sets.getValue(setId);
+    const definition = this.definitions.get(setId);
+    if (definition) return Array.isArray(definition) ? null : definition;
+    const set = this.readSet(setId);
+    if (set) this.definitions.set(setId, set);
+    return set;
   }
 
   /** The sets of an object and of its type. Sets of one name merge, and the object's values win. */
@@ -87,7 +90,7 @@ export class PropertySetResolver {
   private listMembers(memberIds: number[]): PooledProperty[] {
     const properties: PooledProperty[] = [];
     for (let memberIndex = 0; memberIndex < memberIds.length; memberIndex++) {
-      const member = this.members.getValue(memberIds[memberIndex]);
+      const member = this.getMember(memberIds[memberIndex]);
       for (let index = 0; index < member.length; index++) properties.push(member[index]);
     }
     // A copy has no spare capacity, which counts for a hundred thousand short lists.
@@ -102,9 +105,17 @@ export class PropertySetResolver {
     return this.pool.internSet(name, 'property', properties, NO_PROPERTIES);
   }
 
+  private getMember(propertyId: number): PooledProperty[] {
+    const definition = this.definitions.get(propertyId);
+    if (definition) return Array.isArray(definition) ? definition : NO_PROPERTIES;
+    const properties = this.readMember(propertyId);
+    if (properties.length > 0) this.definitions.set(propertyId, properties);
+    return properties;
+  }
+
   private readMember(propertyId: number): PooledProperty[] {
     const identicalId = this.model.findIdenticalId(propertyId);
-    if (identicalId !== propertyId) return this.members.getValue(identicalId);
+    if (identicalId !== propertyId) return this.getMember(identicalId);
     const record = this.model.getRecord(propertyId);
     return record ? this.internProperties(readProperties(record, this.valueReader)) : [];
   }

@@ -1,5 +1,7 @@
 import { foldCase } from '../foldCase';
+import { memoize } from '../memoize';
 
+const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NUMBER = /0*(\d+)/g;
 
@@ -21,23 +23,12 @@ function createSortKey(name: string): string {
  * faster than an `Intl.Collator` comparator, and does not depend on the device's locale.
  */
 export function rankNaturally(names: (string | null)[]): Int32Array {
-  const indexesByKey = new Map<string, number[]>();
-  const indexesByName = new Map<string | null, number[]>();
-  names.forEach((name, index) => {
-    let indexes = indexesByName.get(name);
-    if (!indexes) {
-      const key = createSortKey(name ?? '') || '\uffff';
-      indexes = indexesByKey.get(key) ?? [];
-      indexesByKey.set(key, indexes);
-      indexesByName.set(name, indexes);
-    }
-    indexes.push(index);
-  });
-
+  const keys = names.map(memoize((name) => createSortKey(name ?? '') || LAST_KEY));
+  // The sort is stable, so equal names keep their order.
+  const sortedIndexes = Array.from(keys.keys()).sort((first, second) =>
+    keys[first] === keys[second] ? 0 : keys[first] < keys[second] ? -1 : 1,
+  );
   const ranks = new Int32Array(names.length);
-  let nextRank = 0;
-  for (const key of [...indexesByKey.keys()].sort()) {
-    indexesByKey.get(key)?.forEach((index) => (ranks[index] = nextRank++));
-  }
+  sortedIndexes.forEach((index, rank) => (ranks[index] = rank));
   return ranks;
 }
