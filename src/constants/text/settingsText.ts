@@ -26,7 +26,7 @@ export const SETTINGS_TEXT = {
   shortcuts: 'Keyboard shortcuts',
   shortcutList: [
     { label: 'Open a file', value: 'Ctrl+O or ⌘O' },
-    { label: 'Search', value: '/, Ctrl+F or ⌘F' },
+    { label: 'Search', value: 'Ctrl+F, ⌘F or /' },
     { label: 'Switch tabs', value: '1 to 5' },
     { label: 'Go back', value: 'Esc' },
     { label: 'Settings', value: 'Ctrl+Comma or ⌘Comma' },

@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
+import { COMMON_TEXT } from '../../constants/text/commonText';
 import { ELEMENT_DETAIL_TEXT as TEXT } from '../../constants/text/elementDetailText';
 import { createPartSet } from '../../database/element-detail/elementDetailDao';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -48,6 +49,31 @@ export const DetailLineRow = memo(function DetailLineRow({
     }
   }
 
+  const text = (
+    <View style={styles.lineText}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={hasColumns ? styles.labelColumn : styles.lineLabel}
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={link ? 'label' : 'row'}
+        color={link ? 'primary' : 'text'}
+        style={hasColumns ? layoutStyles.fill : styles.lineValue}
+      >
+        {value}
+      </AppText>
+      {isFromType && <Badge label={TEXT.fromType} />}
+    </View>
+  );
+  if (value === COMMON_TEXT.noValue)
+    return (
+      <View accessible style={[styles.line, styles.lineWithoutIcon]}>
+        {text}
+      </View>
+    );
   return (
     <Touchable
       aria-label={`${label}: ${value}${isFromType ? `, ${TEXT.fromType}` : ''}`}
@@ -55,23 +81,7 @@ export const DetailLineRow = memo(function DetailLineRow({
       onPress={() => (link ? openLink(link) : copyValue(line).catch(showErrorNotice))}
       style={styles.line}
     >
-      <View style={styles.lineText}>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={hasColumns ? styles.labelColumn : styles.lineLabel}
-        >
-          {label}
-        </AppText>
-        <AppText
-          variant={link ? 'label' : 'row'}
-          color={link ? 'primary' : 'text'}
-          style={hasColumns ? layoutStyles.fill : styles.lineValue}
-        >
-          {value}
-        </AppText>
-        {isFromType && <Badge label={TEXT.fromType} />}
-      </View>
+      {text}
       {link ? (
         <Icon name="chevron-right" size={20} />
       ) : (

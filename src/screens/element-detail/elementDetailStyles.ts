@@ -44,6 +44,7 @@ export const useElementDetailStyles = createThemedStyles((colors) => {
       paddingVertical: SPACING.sm,
       borderTopWidth: 1,
     },
+    lineWithoutIcon: { paddingRight: SPACING.md + SPACING.xl },
     lineText: {
       flex: 1,
       flexDirection: 'row',

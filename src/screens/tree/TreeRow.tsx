@@ -59,7 +59,7 @@ export function TreeRow({
         onPress={target ? onOpen : onToggle}
         style={[styles.body, storey && styles.bodyBeforeButton]}
       >
-        {node.icon && <Icon name={node.icon} size={22} />}
+        {node.icon ? <Icon name={node.icon} size={22} /> : <View style={styles.bullet} />}
         <RowText title={title} subtitle={formatSubtitle(node, units)} maxLineCount={3} />
         {elementCount !== undefined && <Badge label={formatCount(elementCount)} />}
       </Touchable>

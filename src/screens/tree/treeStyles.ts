@@ -25,5 +25,6 @@ export const useTreeStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     paddingRight: SPACING.md,
   },
+  bullet: { width: 6, height: 6, margin: 2, borderRadius: 3, backgroundColor: colors.primary },
   bodyBeforeButton: { paddingRight: SPACING.xs },
 }));
