@@ -196,6 +196,14 @@ test.describe('on a desktop', () => {
     expect(await readGlStatistics(page)).toEqual(statistics);
   });
 
+  test('the model is drawn on a context with no canvas, as on a phone', async ({ page }) => {
+    await page.addInitScript(() =>
+      Reflect.deleteProperty(WebGL2RenderingContext.prototype, 'canvas'),
+    );
+    await openPavilion(page);
+    await expectPixelCount(page, isWallRed).toBeGreaterThan(10_000);
+  });
+
   test('a shape that cannot be built is counted and listed', async ({ page, activate }) => {
     await openModelFile(page, { name: 'services.ifc', content: createServicesText() });
     await open3dTab(page);

@@ -56,6 +56,13 @@ for (const [device, options] of Object.entries(INPUT_DEVICES)) {
       await expectAccessible(page);
     });
 
+    test('a tapped face gives the section its direction', async ({ page, pointer, activate }) => {
+      await activate('Section');
+      const roof = await findPixels(page, isRoofGreen);
+      await pointer.tap({ x: roof.center.x - (roof.right - roof.left) / 4, y: roof.top + 8 });
+      await expect(page.getByRole('radio', { name: 'Top' })).toBeChecked();
+    });
+
     test('a plan cuts the walls from above, and names the room with its area', async ({
       page,
       activate,

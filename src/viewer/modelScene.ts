@@ -134,9 +134,9 @@ export class ModelScene {
   ): Promise<(PickResult & { geometry: ElementGeometry }) | null> {
     const pick = this.pickElement(pointer);
     const model = pick && this.models.get(pick.modelId);
-    return pick && model
-      ? { ...pick, geometry: await model.readElementGeometry(pick.entityId) }
-      : null;
+    if (!pick || !model) return null;
+    const geometries = await model.readGeometries([pick.entityId]);
+    return { ...pick, geometry: geometries[pick.entityId] };
   }
 
   /** Moves the camera to show `boxes`, after applying `changes`. Empty boxes are ignored. */

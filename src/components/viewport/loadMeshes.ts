@@ -20,7 +20,7 @@ function findMeshSource(files: FileStorage, modelId: string): MeshSource | null 
 /** Loads into `scene` as much of each model's mesh file as has been built. */
 export async function loadMeshes(
   files: FileStorage,
-  scene: ModelScene,
+  scene: Pick<ModelScene, 'loadModels'>,
   modelIds: readonly string[],
 ): Promise<void> {
   try {

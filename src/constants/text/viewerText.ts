@@ -64,6 +64,7 @@ export const VIEWER_TEXT = {
     modelsHint: 'Add models from your Library.',
     lists: { storey: 'Storeys', type: 'Types', models: 'Models' },
     openModel: 'The open model',
+    formatXray: (modelName: string): string => `X-ray ${modelName}`,
     farAway: 'Its coordinates put it far from the open model.',
     noOtherModels: 'Open more files in the Library to see them together here.',
     modelUnavailable: 'This model could not be opened.',

@@ -43,17 +43,24 @@ function listEffects(viewer: Viewer, state: ViewerState): Effect[] {
     });
   }
   if (
+    state.isOpenModelHidden ||
     state.hiddenStoreyKeys.length > 0 ||
     state.hiddenTypeKeys.some((key) => key !== SPACE_TYPE_KEY)
   ) {
-    addEffect(TEXT.hiddenLayers, { hiddenStoreyKeys: [], hiddenTypeKeys: [SPACE_TYPE_KEY] });
+    addEffect(TEXT.hiddenLayers, {
+      isOpenModelHidden: false,
+      hiddenStoreyKeys: [],
+      hiddenTypeKeys: [SPACE_TYPE_KEY],
+    });
   }
   if (highlight) addEffect(highlight.title, { highlight: null });
   if (isolated) addEffect(TEXT.formatIsolated(isolated.ids.length), { isolated: null });
   if (hiddenCount > 0) addEffect(TEXT.formatHidden(hiddenCount), { hiddenElements: [] });
   if (selection?.entityId === null)
     addEffect(TEXT.formatSelected(selection.ids.length), { selection: null });
-  if (state.isXray) addEffect(VIEWER_TEXT.views.xray, { isXray: false });
+  if (state.isXray || state.xrayModelIds.length > 0) {
+    addEffect(VIEWER_TEXT.views.xray, { isXray: false, xrayModelIds: [] });
+  }
   return effects;
 }
 
@@ -63,8 +70,8 @@ export function EffectChips(): ReactElement | null {
   const { floating } = useViewportStyles();
   const viewer = useViewer();
   const state = useViewerState((wholeState) => wholeState);
-  // The magnifier is drawn by GL, so a chip would cover it.
-  if (state.measureProbe?.isPressed) return null;
+  // A chip would cover the progress bar, or the magnifier.
+  if (!viewer.isLoaded || state.measureProbe?.isPressed) return null;
 
   return (
     <>

@@ -29,11 +29,7 @@ const TOOL_PANELS: Record<ToolName, ComponentType> = {
 };
 
 /** Everything that floats over the model. Memoized, since a dragged section renders its parent. */
-export const ViewerControls = memo(function ViewerControls({
-  hasEffectChips,
-}: {
-  hasEffectChips: boolean;
-}): ReactElement {
+export const ViewerControls = memo(function ViewerControls(): ReactElement {
   const styles = useViewerStyles();
   const { floating } = useViewportStyles();
   const { isWide, isLandscape } = useLayout();
@@ -49,7 +45,9 @@ export const ViewerControls = memo(function ViewerControls({
       {activeTool === 'section' && <SectionHandles />}
       {activeTool === 'measure' && <MeasureOverlay />}
       <View style={styles.controls}>
-        <View style={styles.chips}>{hasEffectChips && <EffectChips />}</View>
+        <View style={styles.chips}>
+          <EffectChips />
+        </View>
         <View
           style={[
             floating,

@@ -15,15 +15,14 @@ export function ViewerScreen(): ReactElement {
   const { store, viewport, viewer } = useViewerScreen(modelId);
   const appearance = useViewerAppearance(store, viewport.modelIds);
   const input = useViewerInput(store, viewer);
-  const isReady = viewport.loadState.status === 'ready';
   // The controls stay while a further model loads.
-  const hasControls = viewer !== null && (isReady || viewport.modelIds.length > 1);
+  const hasControls = viewer !== null && (viewer.isLoaded || viewport.modelIds.length > 1);
 
   return (
     <ViewerContext value={viewer}>
       <ScreenFrame title={VIEWER_TEXT.title} actions={hasControls && <ViewerActions />}>
         <Viewport viewport={viewport} {...appearance} {...input}>
-          {hasControls && <ViewerControls hasEffectChips={isReady} />}
+          {hasControls && <ViewerControls />}
         </Viewport>
       </ScreenFrame>
     </ViewerContext>

@@ -17,6 +17,7 @@ function selectStyleState(state: ViewerState): StyleState {
     hiddenStoreyKeys: state.hiddenStoreyKeys,
     hiddenLegendKeys: state.hiddenLegendKeys,
     isXray: state.isXray,
+    xrayModelIds: state.xrayModelIds,
     isOpenModelHidden: state.isOpenModelHidden,
     plan: state.plan,
   };

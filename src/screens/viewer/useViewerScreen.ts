@@ -22,11 +22,12 @@ export function useViewerScreen(modelId: string): ViewerScreenState {
   const addedModelIds = useStore(store, (state) => state.addedModelIds);
   const viewport = useViewport([modelId, ...addedModelIds], useViewCamera());
   const { modelIds, scene, size, loadState } = viewport;
+  const isLoaded = loadState.status === 'ready';
   const viewer = useMemo(
-    () => scene && size && { modelId, modelIds, store, scene, size },
-    [modelId, modelIds, store, scene, size],
+    () => scene && size && { modelId, modelIds, store, scene, size, isLoaded },
+    [modelId, modelIds, store, scene, size, isLoaded],
   );
-  useViewRequests(modelId, loadState.status === 'ready' ? viewer : null);
+  useViewRequests(modelId, isLoaded ? viewer : null);
 
   // A command frames right after it sets the state, so the insets cannot wait for a render.
   useLayoutEffect(() => {

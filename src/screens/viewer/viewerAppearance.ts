@@ -14,6 +14,7 @@ export type StyleState = Pick<
   | 'hiddenStoreyKeys'
   | 'hiddenLegendKeys'
   | 'isXray'
+  | 'xrayModelIds'
   | 'isOpenModelHidden'
   | 'plan'
 >;
@@ -45,6 +46,7 @@ function listMembers(groups: readonly ElementGroup[], keys: readonly string[]): 
 export function buildStyleRules(state: StyleState, sources: StyleSources): StyleRule[] {
   const { isolated, highlight, selection, plan } = state;
   const models = sources.modelIds.map((modelId) => ({ modelId }));
+  const xrayModels = models.filter(({ modelId }) => state.xrayModelIds.includes(modelId));
   const visibility = state.isXray || highlight ? 'ghost' : 'solid';
   const planRooms = plan && { modelId: sources.modelIds[0], ids: plan.rooms.map(({ id }) => id) };
   const hiddenTypeKeys = state.hiddenTypeKeys.filter((key) => key !== SPACE_TYPE_KEY);
@@ -57,7 +59,9 @@ export function buildStyleRules(state: StyleState, sources: StyleSources): Style
   ];
 
   return [
-    ...applyStyle(models, { visibility: isolated ? 'hidden' : visibility }),
+    ...applyStyle(models, { visibility }),
+    ...applyStyle(xrayModels, { visibility: 'ghost' }),
+    ...applyStyle(isolated ? models : [], { visibility: 'hidden' }),
     ...(state.hiddenTypeKeys.includes(SPACE_TYPE_KEY) ? sources.spaceRules : []),
     ...applyStyle([isolated ?? planRooms], { visibility }),
     ...applyStyle([highlight], { visibility: 'solid' }),

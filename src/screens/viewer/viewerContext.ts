@@ -13,6 +13,8 @@ export interface Viewer {
   store: StoreApi<ViewerState>;
   scene: ModelScene;
   size: ViewSize;
+  /** False while any of the models is still loading into the scene. */
+  isLoaded: boolean;
 }
 
 export const ViewerContext = createContext<Viewer | null>(null);

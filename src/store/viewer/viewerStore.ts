@@ -36,6 +36,8 @@ export interface ViewerState {
   hiddenStoreyKeys: string[];
   hiddenLegendKeys: string[];
   isXray: boolean;
+  /** Models that are ghosts by themselves, such as the architecture around the services. */
+  xrayModelIds: string[];
   colorBy: Grouping | null;
   plan: (StoreyPlan & { previousCamera: CameraState }) | null;
   sectionPlanes: ClippingPlane[];
@@ -58,6 +60,7 @@ export const UNFILTERED_VIEW = {
   hiddenStoreyKeys: [],
   hiddenLegendKeys: [],
   isXray: false,
+  xrayModelIds: [],
   plan: null,
   sectionPlanes: [],
   activePlaneIndex: 0,

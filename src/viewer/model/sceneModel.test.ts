@@ -52,7 +52,8 @@ test('the ghost pass costs no draw call while nothing is a ghost', async () => {
 });
 
 test("a wall's corners keep their millimetres on a site in map coordinates", async () => {
-  const { edges } = await (await loadPavilion()).readElementGeometry(pavilion.getId('Front wall'));
+  const model = await loadPavilion();
+  const [{ edges }] = Object.values(await model.readGeometries([pavilion.getId('Front wall')]));
   const corner = new Vector3(6, 0.5, 3).add(new Vector3(...SITE_ORIGIN));
   const endsAtCorner = edges
     .flatMap(({ start, end }) => [start, end])

@@ -98,20 +98,21 @@ export class SceneModel {
     return mergeBoxes(rows.map(([chunk, row]) => createBox(readChunkElement(chunk, row).bounds)));
   }
 
-  /** Reads the element from the mesh file again, since its arrays were freed after the upload. */
-  async readElementGeometry(id: number): Promise<ElementGeometry> {
-    const parts: ElementGeometry[] = [];
-    for (const [source, rowIndex] of this.findRows([id])) {
+  /** Reads from the mesh file again, since the arrays were freed after the upload. Keyed by id. */
+  async readGeometries(ids: readonly number[]): Promise<Record<number, ElementGeometry>> {
+    const geometries: Record<number, ElementGeometry> = {};
+    for (const id of ids) geometries[id] = { edges: [], triangles: [] };
+    for (const [source, rowIndex] of this.findRows(ids)) {
       if (this.lastRead?.source !== source) {
         const chunk = this.host.readRange(source.offset, source.byteLength).then(decodeChunk);
         this.lastRead = { source, chunk };
       }
-      parts.push(extractElementGeometry(await this.lastRead.chunk, rowIndex));
+      const part = extractElementGeometry(await this.lastRead.chunk, rowIndex);
+      const geometry = geometries[this.getEntityId(source.shapeIndexByRow[rowIndex])];
+      geometry.edges = geometry.edges.concat(part.edges);
+      geometry.triangles = geometry.triangles.concat(part.triangles);
     }
-    return {
-      edges: parts.flatMap((part) => part.edges),
-      triangles: parts.flatMap((part) => part.triangles),
-    };
+    return geometries;
   }
 
   dispose(): void {

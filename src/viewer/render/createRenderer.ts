@@ -3,6 +3,14 @@ import { WebGLRenderer } from 'three';
 /** A WebGL 2 context from expo-gl, which shows a frame only after `endFrameEXP`. */
 export type SceneContext = WebGL2RenderingContext & { endFrameEXP(): void };
 
+/**
+ * Android destroys the context of a view that leaves the screen. expo-gl's `isContextLost` stays
+ * false, but every other call returns undefined. This parameter is read without blocking.
+ */
+export function isContextAlive(gl: SceneContext): boolean {
+  return typeof gl.getParameter(gl.UNPACK_FLIP_Y_WEBGL) === 'boolean';
+}
+
 /** A phone's context has no canvas. This is the part of one that three uses. */
 function createCanvasStub(gl: SceneContext): HTMLCanvasElement {
   const stub: Partial<HTMLCanvasElement> = {

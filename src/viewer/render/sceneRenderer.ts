@@ -1,7 +1,7 @@
 import { Vector2 } from 'three';
 import type { ViewSize } from '../camera/cameraState';
 import type { ChunkObject } from '../model/chunkObjects';
-import { createRenderer, type SceneContext } from './createRenderer';
+import { createRenderer, isContextAlive, type SceneContext } from './createRenderer';
 import type { Frame } from './frame';
 import { PassRenderer } from './passRenderer';
 import { Picker } from './picker';
@@ -13,10 +13,14 @@ export interface CapturedFrame extends ViewSize {
   framebuffer: WebGLFramebuffer;
 }
 
+const INITIAL_SIZE: ViewSize = { width: 1, height: 1 };
+/** A phone resizes its surface some time after the layout event, and does not report it. */
+const RESIZE_DELAY_MS = 150;
+
 /** Owns the GL context, and draws at most one frame for any number of changes, and none otherwise. */
 export class SceneRenderer {
   readonly picker: Picker;
-  size: ViewSize = { width: 1, height: 1 };
+  size = INITIAL_SIZE;
 
   private readonly passes: PassRenderer;
   private readonly presenter: Presenter;
@@ -35,11 +39,10 @@ export class SceneRenderer {
   }
 
   setSize(size: ViewSize, pixelRatio: number): void {
+    if (this.size !== INITIAL_SIZE) setTimeout(() => this.scheduleFrame(), RESIZE_DELAY_MS);
     this.size = size;
     this.presenter.setSize(size, pixelRatio);
     this.requestDraw();
-    // Android resizes its surface only when a frame is shown, so the frame after that one fits.
-    requestAnimationFrame(() => this.scheduleFrame());
   }
 
   setMagnifier(magnifier: Magnifier | null): void {
@@ -49,7 +52,7 @@ export class SceneRenderer {
   }
 
   uploadChunk(objects: readonly ChunkObject[]): void {
-    this.passes.uploadChunk(objects);
+    if (isContextAlive(this.gl)) this.passes.uploadChunk(objects);
     this.requestDraw();
   }
 
@@ -92,7 +95,7 @@ export class SceneRenderer {
   private scheduleFrame(): void {
     this.pendingFrame ??= requestAnimationFrame(() => {
       this.pendingFrame = null;
-      if (!this.isDisposed) this.drawFrame();
+      if (!this.isDisposed && isContextAlive(this.gl)) this.drawFrame();
     });
   }
 

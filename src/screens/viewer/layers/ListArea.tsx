@@ -6,22 +6,22 @@ import { CameraControls } from '../../../viewer/camera/cameraControls';
 import { useViewer } from '../viewerContext';
 
 const RAISE_PIXELS = 72;
-const HEIGHT_SHARE = { narrow: 0.25, wide: 0.42 };
+const HEIGHT_SHARE = { portrait: 0.25, landscape: 0.38 };
 
-/** The space for a tool's list. On a phone it covers half the model, so the model moves up. */
+/** The space for a tool's list. In portrait it covers half the model, so the model moves up. */
 export function ListArea({ children }: { children: ReactNode }): ReactElement {
-  const { isWide, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
   const { scene, size } = useViewer();
 
   useEffect(() => {
-    if (isWide || isLandscape) return undefined;
+    if (isLandscape) return undefined;
     const controls = new CameraControls(scene);
     controls.slideBy({ x: 0, y: -RAISE_PIXELS });
     return () => controls.slideBy({ x: 0, y: RAISE_PIXELS });
-  }, [scene, isWide, isLandscape]);
+  }, [scene, isLandscape]);
 
   const rowCount = Math.floor(
-    (size.height * HEIGHT_SHARE[isWide ? 'wide' : 'narrow']) / CONTROL_HEIGHT,
+    (size.height * HEIGHT_SHARE[isLandscape ? 'landscape' : 'portrait']) / CONTROL_HEIGHT,
   );
   // Half a row more shows that a longer list scrolls.
   return (

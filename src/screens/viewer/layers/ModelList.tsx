@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { CheckboxRow } from '../../../components/common/CheckboxRow';
+import { IconButton } from '../../../components/common/IconButton';
 import { COMMON_TEXT } from '../../../constants/text/commonText';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import type { ModelFile } from '../../../database/library/modelFile';
 import { UserFacingError } from '../../../engine/userFacingError';
 import { useServices } from '../../../services/servicesContext';
 import { openModel } from '../../../store/library/libraryActions';
-import { useLibraryStore } from '../../../store/libraryStore';
+import { useLibraryStore, useModelFile } from '../../../store/libraryStore';
 import { startMeshBuilds } from '../../../store/viewer/meshBuildActions';
 import { useMeshBuildStore } from '../../../store/viewer/meshBuildStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
@@ -19,8 +20,34 @@ import { useViewer, useViewerState } from '../viewerContext';
 
 const TEXT = VIEWER_TEXT.layers;
 
+function setIncluded(ids: readonly string[], id: string, isIncluded: boolean): string[] {
+  return ids.filter((other) => other !== id).concat(isIncluded ? id : []);
+}
+
+function ModelRow({ modelId, children }: { modelId: string; children: ReactNode }): ReactElement {
+  const { modelIds, store } = useViewer();
+  const xrayModelIds = useViewerState((state) => state.xrayModelIds);
+  const isXray = xrayModelIds.includes(modelId);
+  const name = useModelFile(modelId)?.name ?? '';
+  return (
+    <View style={layoutStyles.row}>
+      <View style={layoutStyles.fill}>{children}</View>
+      {modelIds.length > 1 && modelIds.includes(modelId) && (
+        <IconButton
+          icon="circle-opacity"
+          label={TEXT.formatXray(name)}
+          isSelected={isXray}
+          onPress={() =>
+            store.setState({ xrayModelIds: setIncluded(xrayModelIds, modelId, !isXray) })
+          }
+        />
+      )}
+    </View>
+  );
+}
+
 /** Unticking a model takes it out of the scene, which frees its memory. */
-function OtherModelRow({ model }: { model: ModelFile }): ReactElement {
+function OtherModelCheckbox({ model }: { model: ModelFile }): ReactElement {
   const { colors } = useTheme();
   const services = useServices();
   const { modelId, store } = useViewer();
@@ -38,10 +65,9 @@ function OtherModelRow({ model }: { model: ModelFile }): ReactElement {
         throw new UserFacingError(TEXT.modelUnavailable, model.name);
       }
       if (shouldAdd) startMeshBuilds(services, [model.id]);
-      store.setState(({ addedModelIds }) => ({
-        addedModelIds: addedModelIds
-          .filter((id) => id !== model.id)
-          .concat(shouldAdd ? model.id : []),
+      store.setState(({ addedModelIds, xrayModelIds }) => ({
+        addedModelIds: setIncluded(addedModelIds, model.id, shouldAdd),
+        xrayModelIds: setIncluded(xrayModelIds, model.id, false),
         selection: null,
         isolated: null,
       }));
@@ -73,14 +99,20 @@ export function ModelList(): ReactElement {
 
   return (
     <ScrollView>
-      <CheckboxRow
-        label={models.find(({ id }) => id === modelId)?.name ?? ''}
-        description={TEXT.openModel}
-        isChecked={!isOpenModelHidden}
-        onChange={(isChecked) => store.setState({ isOpenModelHidden: !isChecked, selection: null })}
-      />
+      <ModelRow modelId={modelId}>
+        <CheckboxRow
+          label={models.find(({ id }) => id === modelId)?.name ?? ''}
+          description={TEXT.openModel}
+          isChecked={!isOpenModelHidden}
+          onChange={(isChecked) =>
+            store.setState({ isOpenModelHidden: !isChecked, selection: null })
+          }
+        />
+      </ModelRow>
       {otherModels.map((model) => (
-        <OtherModelRow key={model.id} model={model} />
+        <ModelRow key={model.id} modelId={model.id}>
+          <OtherModelCheckbox model={model} />
+        </ModelRow>
       ))}
       {otherModels.length === 0 && (
         <AppText color="textSecondary" style={layoutStyles.content}>

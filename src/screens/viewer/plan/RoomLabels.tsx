@@ -44,20 +44,19 @@ async function readRoomLabels(
   rooms: readonly PlanRoom[],
   isMetric: boolean,
 ): Promise<RoomLabel[]> {
-  const labels: RoomLabel[] = [];
-  for (const room of rooms) {
-    const { triangles } = await model.readElementGeometry(room.id);
+  const geometries = await model.readGeometries(rooms.map(({ id }) => id));
+  return rooms.flatMap((room) => {
+    const { triangles } = geometries[room.id];
     const anchor = findLabelAnchor(triangles);
     const area = formatRoomArea(room, measureFloorArea(triangles), isMetric);
-    if (anchor) labels.push({ ...anchor, id: room.id, name: formatRoomName(room), area });
-  }
-  return labels;
+    return anchor ? { ...anchor, id: room.id, name: formatRoomName(room), area } : [];
+  });
 }
 
 export function RoomLabels({ plan }: { plan: StoreyPlan }): ReactElement {
   const styles = useStyles();
   const { passiveOverlay } = useViewportStyles();
-  const { modelId, scene, size } = useViewer();
+  const { modelId, scene, size, isLoaded } = useViewer();
   const camera = useCameraState(scene.camera);
   const isMetric = useSettingsStore((settings) => settings.lengthUnit === 'metric');
   const { data: labels } = useQuery({
@@ -66,6 +65,7 @@ export function RoomLabels({ plan }: { plan: StoreyPlan }): ReactElement {
       const model = scene.getModel(modelId);
       return model ? readRoomLabels(model, plan.rooms, isMetric) : [];
     },
+    enabled: isLoaded,
     structuralSharing: false,
     throwOnError: true,
   });
