@@ -13,6 +13,10 @@ describe("the path of a model's copy", () => {
     },
   );
 
+  it('replaces square brackets, which expo-file-system rejects on Android', () => {
+    expect(getModelCopyPath('7', 'Tower[1].ifc')).toBe('models/7/Tower_1_.ifc');
+  });
+
   it('shortens a long name to fit a file system, and keeps its extension', () => {
     const fileName = getModelCopyPath('7', `${'🏠'.repeat(300)}.ifcxml`).split('/')[2];
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);

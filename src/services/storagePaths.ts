@@ -11,10 +11,10 @@ export const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
 // 60 code points are at most 240 UTF-8 bytes, within the 255 that file systems allow.
 const MAX_STEM_LENGTH = 60;
 
-/** Replaces the characters that a file system or a file URI treats specially. */
+/** Replaces the characters that a file system, or java.net.URI on Android, does not accept. */
 function sanitizeFileName(name: string): string {
   // eslint-disable-next-line no-control-regex -- control characters are invalid in file names
-  const safeName = name.replace(/[\u0000-\u001f\\/:*?"<>|#%]/g, '_').replace(/^[.\s]+/, '');
+  const safeName = name.replace(/[\u0000-\u001f\\/:*?"<>|#%[\]^]/g, '_').replace(/^[.\s]+/, '');
   const extension = /\.\w{1,10}$/.exec(safeName)?.[0] ?? '';
   const stem = Array.from(safeName.slice(0, safeName.length - extension.length));
   return (stem.slice(0, MAX_STEM_LENGTH).join('') || 'file') + extension;

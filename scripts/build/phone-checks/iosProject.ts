@@ -30,5 +30,6 @@ export function checkIosProject(projectDirectory: string): void {
   }
   const permissionKeys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(permissionKeys, ['NSCameraUsageDescription']);
+  assert.match(readText('Lintel.xcodeproj/project.pbxproj'), /sharing-extension\.appex in Embed/);
   assert.match(readText('expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsFile/);
 }
