@@ -10,7 +10,7 @@ const MAX_BATCH_CELL_COUNT = 100_000;
 const GROUP_ROW_COUNT = 128;
 
 interface Batch {
-  tableName: ModelTableName;
+  tableName: string;
   /** The JSON of earlier groups of rows, without the outer brackets. */
   groupTexts: string[];
   rows: Row[];
@@ -23,8 +23,8 @@ function serializeGroup(batch: Batch): void {
 }
 
 /** Collects rows, and sends them to the host in batches of bounded size. */
-export class RowBuffer {
-  private readonly openBatches = new Map<ModelTableName, Batch>();
+export class RowBuffer<TableName extends string = ModelTableName> {
+  private readonly openBatches = new Map<TableName, Batch>();
   private readonly fullBatches: Batch[] = [];
 
   constructor(private readonly context: JobContext) {}
@@ -34,7 +34,7 @@ export class RowBuffer {
   }
 
   /** A row that holds a list passes the length of the list as its `cellCount`. */
-  addRow(tableName: ModelTableName, row: Row, cellCount = row.length): void {
+  addRow(tableName: TableName, row: Row, cellCount = row.length): void {
     let batch = this.openBatches.get(tableName);
     if (!batch) {
       batch = { tableName, groupTexts: [], rows: [], cellCount: 0 };
