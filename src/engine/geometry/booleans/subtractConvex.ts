@@ -4,10 +4,10 @@ import type { Polyhedron } from './polyhedron';
 import { stitchVertices } from './stitchVertices';
 
 /** In `hostFaceIndex`: the fragment lies on one of the cutter's planes. */
-const CUTTER_FACE = -1;
+export const CUTTER_FACE = -1;
 
 /** A face of the volume that host and cutter have in common. */
-interface Fragment {
+export interface Fragment {
   hostFaceIndex: number;
   edges: number[];
   /** Null while the fragment is still the whole face. */
@@ -22,16 +22,8 @@ interface Fragment {
  * So a wall keeps one face a side, with a hole for each window, and other faces stay untouched.
  */
 export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Polyhedron {
-  let fragments = host.faces.map(({ edges }, hostFaceIndex): Fragment => ({
-    hostFaceIndex,
-    edges,
-    sourceOffsets: null,
-    isGrazed: false,
-  }));
-  for (const plane of planes) {
-    fragments = clipFragments(host, fragments, plane);
-    if (fragments.length === 0) return host;
-  }
+  const fragments = intersectWithConvex(host, planes);
+  if (fragments.length === 0) return host;
 
   const faces = host.faces.slice();
   for (const fragment of fragments) {
@@ -45,6 +37,19 @@ export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Poly
   const remainder = { ...host, faces: faces.filter((face) => face.edges.length > 0) };
   if (!fragments.some((fragment) => fragment.isGrazed)) return remainder;
   return stitchVertices(remainder, new Set(fragments.flatMap((fragment) => fragment.edges)));
+}
+
+export function intersectWithConvex(host: Polyhedron, planes: readonly Plane[]): Fragment[] {
+  let fragments = host.faces.map(({ edges }, hostFaceIndex): Fragment => ({
+    hostFaceIndex,
+    edges,
+    sourceOffsets: null,
+    isGrazed: false,
+  }));
+  for (const plane of planes) {
+    fragments = clipFragments(host, fragments, plane);
+  }
+  return fragments;
 }
 
 /** A vertex on the plane counts as inside the cutter, which is how flush faces get cut through. */

@@ -5,6 +5,7 @@ import { listConvexPieces } from './convexPieces';
 import { computeGeneralBoolean } from './generalBoolean';
 import { flipPlane, type Plane } from './plane';
 import { convertToMesh, createPolyhedron, type Polyhedron } from './polyhedron';
+import { punchHoles } from './punchHoles';
 import { subtractConvex } from './subtractConvex';
 import { subtractFromSurface } from './subtractFromSurface';
 import { subtractHalfSpace } from './subtractHalfSpace';
@@ -30,20 +31,26 @@ export function subtractCutters(
   cutters: readonly Cutter[],
   context: GeometryContext,
 ): Mesh {
-  let remainder = createPolyhedron(host, context);
+  let clipped = createPolyhedron(host, context);
   let problem = host.problem;
-  const complexVolumes: Polyhedron[] = [];
+  const volumes: Polyhedron[] = [];
   for (const { solid, plane } of cutters) {
     if (solid) {
       const whole = createPolyhedron(solid, context);
-      const volume = plane ? subtractHalfSpace(whole, flipPlane(plane)) : whole;
-      const difference = subtractByPlanes(remainder, volume, PREFERRED_LIMITS);
-      if (difference) remainder = difference;
-      else complexVolumes.push(volume);
+      volumes.push(plane ? subtractHalfSpace(whole, flipPlane(plane)) : whole);
       problem ??= solid.problem;
     } else if (plane) {
-      remainder = subtractHalfSpace(remainder, plane);
+      clipped = subtractHalfSpace(clipped, plane);
     }
+  }
+
+  const punched = punchHoles(clipped, volumes, PREFERRED_LIMITS.maxFaceCount);
+  let { remainder } = punched;
+  const complexVolumes: Polyhedron[] = [];
+  for (const volume of punched.otherVolumes) {
+    const difference = subtractByPlanes(remainder, volume, PREFERRED_LIMITS);
+    if (difference) remainder = difference;
+    else complexVolumes.push(volume);
   }
 
   let result = convertToMesh(remainder);

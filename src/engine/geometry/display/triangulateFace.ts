@@ -3,8 +3,8 @@ import { projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
 
 const MAX_AREA_DEVIATION = 1e-9;
-/** Products of coordinate differences on a grid of this size are exact in doubles. */
-const GRID_SIZE = 2 ** 24;
+/** The fine grid removes floating-point noise, and the coarse one an exporter's rounding. */
+const GRID_SIZES = [2 ** 24, 2 ** 14];
 
 /** Appends the face's triangles to `triangles`, as the value of `cornerVertices` at each corner. */
 export function triangulateFace(
@@ -80,12 +80,18 @@ function clipEars(mesh: Mesh, face: number, faceNormals: Float64Array): number[]
     faceNormals[offset + 2],
   ]);
   const triangles = earcut(points, holeOffsets);
+  if (lastDeviation() <= MAX_AREA_DEVIATION) return triangles;
+
   // Rounding among nearly collinear vertices can make earcut cover a notch.
-  return lastDeviation() > MAX_AREA_DEVIATION ? earcut(snapToGrid(points), holeOffsets) : triangles;
+  for (const gridSize of GRID_SIZES) {
+    const snappedTriangles = earcut(snapToGrid(points, gridSize), holeOffsets);
+    if (lastDeviation() <= MAX_AREA_DEVIATION) return snappedTriangles;
+  }
+  return triangles;
 }
 
-function snapToGrid(points: readonly number[]): number[] {
+function snapToGrid(points: readonly number[], gridSize: number): number[] {
   const offsets = points.map((coordinate, index) => coordinate - points[index % 2]);
   const extent = offsets.reduce((max, offset) => Math.max(max, Math.abs(offset)), 0);
-  return offsets.map((offset) => Math.round((offset / extent) * GRID_SIZE));
+  return offsets.map((offset) => Math.round((offset / extent) * gridSize));
 }

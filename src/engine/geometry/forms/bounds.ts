@@ -56,6 +56,9 @@ export function uniteBounds(owners: readonly { bounds: Bounds }[]): Bounds {
   return owners.reduce((union, owner) => includeBounds(union, owner.bounds), createEmptyBounds());
 }
 
-export function areOverlapping(a: Bounds, b: Bounds): boolean {
-  return a.min.every((low, axis) => low <= b.max[axis] && b.min[axis] <= a.max[axis]);
+export function areOverlapping(a: Bounds, b: Bounds, margin = 0): boolean {
+  for (let axis = 0; axis < 3; axis++) {
+    if (a.min[axis] > b.max[axis] + margin || b.min[axis] > a.max[axis] + margin) return false;
+  }
+  return true;
 }

@@ -97,6 +97,16 @@ describe('an opening', () => {
   });
 });
 
+it('perforates a slab, with holes that overlap or break its edge among them', async () => {
+  const slab = addSlab();
+  const addHole = (x: number, y: number) =>
+    file.addOpening(slab, file.addBox([x, y, 0], [x + 1, y + 1, 1]));
+  for (const x of [1, 3, 5, 7]) for (const y of [1, 3, 5, 7]) addHole(x, y);
+  addHole(1.5, 1);
+  addHole(9.5, 1);
+  expectSolid(await file.drawElement(), 83, EXACT);
+});
+
 describe('a host that is not closed', () => {
   const addOpenWall = (faces: number[][]) =>
     file.addWall(
