@@ -2,7 +2,7 @@ import { UserFacingError } from '../../src/engine/userFacingError';
 import { inspectAudit } from './commands/audit';
 import { inspectCompare } from './commands/compare';
 import { inspectFacts } from './commands/facts';
-import { inspectIds } from './commands/ids';
+import { inspectIds, timeIds } from './commands/ids';
 import { inspectQuantities } from './commands/quantities';
 import { inspectShapes } from './commands/shapes';
 import { timeOpen } from './commands/timeOpen';
@@ -23,6 +23,7 @@ const COMMANDS: Record<string, Command | undefined> = {
   ids: { fileCount: 2, run: inspectIds },
   'time open': { fileCount: 1, run: timeOpen },
   'time shapes': { fileCount: 1, run: timeShapes },
+  'time ids': { fileCount: 2, run: timeIds },
 };
 
 async function runCommand(command: Command, filePaths: string[]): Promise<object> {

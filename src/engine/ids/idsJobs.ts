@@ -1,2 +1,4 @@
-// PLACEHOLDER
-export const idsJobs = {};
+import { readIdsSummary } from './readIds';
+import { runIds } from './runIds';
+
+export const idsJobs = { readIdsSummary, runIds };
