@@ -88,13 +88,14 @@ test.describe('the report', () => {
     await expect(reportPage.locator('script')).toHaveCount(0);
   });
 
-  test('carries its own picture of the model', async ({ page }) => {
+  test('carries its own fonts and picture', async ({ page }) => {
     await openModelFile(page);
     const reportPage = await openReport(page);
 
     await expect(
       reportPage.getByRole('img', { name: 'A 3D view of the model' }),
     ).not.toHaveJSProperty('naturalWidth', 0);
+    expect(await reportPage.content()).not.toMatch(/(src=|href=|url\()"(?!data:)/);
     await expectAccessible(reportPage);
   });
 });

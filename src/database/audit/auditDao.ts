@@ -86,7 +86,7 @@ export function createFaultSet(modelId: string, faultKind: FaultKind): EntitySet
   };
 }
 
-export interface FaultRecord {
+interface FaultRecord {
   id: number;
   guid: string | null;
   className: string;

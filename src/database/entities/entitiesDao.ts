@@ -42,7 +42,7 @@ export function createStoreyCondition(storey: StoreyFilter): SqlCondition {
   return { sql: 'storey_id IS ?', params: [storey === 'none' ? null : storey] };
 }
 
-export interface Storey {
+interface Storey {
   id: number;
   className: string;
   name: string | null;

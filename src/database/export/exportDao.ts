@@ -3,7 +3,7 @@ import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
 import { createSqlRowSource, type RowSource } from './rowSource';
 
-export interface PropertyColumnOption extends PropertyColumn {
+interface PropertyColumnOption extends PropertyColumn {
   elementCount: number;
 }
 

@@ -6,7 +6,6 @@ import {
 } from '../entities/entitiesDao';
 import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
-import { getGeometryCache } from '../viewer/shapeDao';
 import {
   mergeQuantityGroups,
   type QuantityBasis,
@@ -33,6 +32,9 @@ const VOLUME_UNIT = `iif(quantity.volume IS NULL, NULL, ifnull(volume_unit, ''))
 /** An open shape has no volume, and one whose openings are uncut has too much. */
 const IS_MEASURABLE = 'is_closed AND problem IS NULL';
 
+/** NULL during a build, when a sum of the shapes so far would be too small. Takes the model's id. */
+const BUILT_MODEL_ID = '(SELECT model_id FROM geometry_caches WHERE model_id = ?)';
+
 const HAS_MEASURED_WHOLE = `EXISTS (
   WITH RECURSIVE wholes (id) AS (
     SELECT element.whole_id
@@ -50,8 +52,6 @@ export async function listQuantityRows(
   { basis, storey }: QuantityFilter,
 ): Promise<QuantityRow[]> {
   const storeyCondition = createStoreyCondition(storey);
-  // A build in progress has only some of its rows, whose sum would be too small.
-  const shapesModelId = (await getGeometryCache(cache, modelId)) ? modelId : null;
   const groups = await cache.getAllAsync<QuantityGroup>(
     `SELECT group_class AS type, count(*) AS count,
        sum(quantity.area) FILTER (WHERE NOT is_area_in_whole) AS area,
@@ -60,12 +60,12 @@ export async function listQuantityRows(
        ${VOLUME_UNIT} AS volumeUnit, volume_name AS volumeName,
        sum(shape.volume) AS measuredVolume, count(shape.volume) AS measuredCount
      FROM ${ELEMENTS_WITH_QUANTITIES}
-     LEFT JOIN shapes shape ON shape.model_id = ? AND shape.id = element.id
+     LEFT JOIN shapes shape ON shape.model_id = ${BUILT_MODEL_ID} AND shape.id = element.id
        AND ${IS_MEASURABLE} AND (element.whole_id IS NULL OR NOT ${HAS_MEASURED_WHOLE})
      WHERE element.model_id = ? AND is_element AND ${storeyCondition.sql}
      -- One key sorts faster than five, and keeps the scan in primary key order.
      GROUP BY json_array(type, areaUnit, areaName, volumeUnit, volumeName)`,
-    [basis, shapesModelId, modelId, ...storeyCondition.params],
+    [basis, modelId, modelId, ...storeyCondition.params],
   );
   return mergeQuantityGroups(groups);
 }

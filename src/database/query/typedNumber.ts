@@ -1,4 +1,4 @@
-export type TypedNumber =
+type TypedNumber =
   | { kind: 'number'; value: number }
   | { kind: 'ambiguous'; withDecimalComma: number; withGroupingComma: number }
   | { kind: 'notNumeric' };

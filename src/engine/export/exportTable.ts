@@ -6,7 +6,7 @@ import { readRowPages, trackProgress } from './rowPages';
 import type { Table, TableCell, TableFormat } from './table';
 import { writeChunks, type OutputChunks } from './writeChunks';
 
-export interface TableExportInput extends Omit<Table, 'pages'> {
+interface TableExportInput extends Omit<Table, 'pages'> {
   outputPath: string;
   format: TableFormat;
 }

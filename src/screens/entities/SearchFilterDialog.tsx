@@ -11,7 +11,7 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { getPluralClassLabel } from '../../utils/classLabels';
 import { StoreySelect } from './StoreySelect';
 
-export type SearchFilter = Omit<Search, 'text'>;
+type SearchFilter = Omit<Search, 'text'>;
 
 export const NO_SEARCH_FILTER: SearchFilter = { groupClass: null, storey: 'all' };
 

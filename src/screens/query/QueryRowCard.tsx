@@ -44,7 +44,7 @@ export function QueryRowCard({
   onRemove,
 }: QueryRowCardProps): ReactElement {
   const styles = useQueryStyles();
-  const { control, formState, setValue, trigger } = useFormContext<QueryFormValues>();
+  const { control, formState, setFocus, setValue, trigger } = useFormContext<QueryFormValues>();
   const row = useWatch({ control, name: `rows.${index}` });
   const suggestions = useSuggestions(modelId, row);
   // Not reset on blur, which would remove a suggestion before the press on it lands.
@@ -98,7 +98,7 @@ export function QueryRowCard({
           typedText={row.propName}
           onSelect={(name) => {
             setField('propName', name);
-            setSuggestedField('value');
+            if (takesValue(row.operator)) setFocus(`rows.${index}.value`);
           }}
         />
       )}

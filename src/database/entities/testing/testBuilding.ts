@@ -4,7 +4,7 @@ import { listEntityGroups, listEntityRows } from '../../entity-set/entitySetDao'
 import type { Databases } from '../../sqlDatabase';
 import { openTestModel } from '../../testing/openTestModel';
 
-export const LEVEL_1 = 10;
+const LEVEL_1 = 10;
 export const LEVEL_2 = 11;
 export const SQUARE_FOOT = '#22';
 

@@ -3,15 +3,17 @@ import { escapeXml } from '../../xml/escapeXml';
 import { writeChunks, type OutputChunks } from '../writeChunks';
 import { renderBlock } from './renderBlock';
 import type { Report } from './report';
+import { REPORT_FONT_FACES } from './reportFonts';
 import { REPORT_STYLES } from './reportStyles';
 
-export interface ReportExportInput {
+interface ReportExportInput {
   outputPath: string;
   report: Report;
 }
 
 /** The file runs no script and loads nothing, wherever it is opened. */
-const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
 
 function renderOpening({ documentType, title, subtitle }: Report): string {
   return `<!doctype html>
@@ -21,7 +23,7 @@ function renderOpening({ documentType, title, subtitle }: Report): string {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <title>${escapeXml(`${title} – ${documentType}`)}</title>
-<style>${REPORT_STYLES}</style>
+<style>${REPORT_FONT_FACES}${REPORT_STYLES}</style>
 </head>
 <body>
 <header>

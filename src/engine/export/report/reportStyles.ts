@@ -8,7 +8,7 @@ export const REPORT_STYLES = `
 * { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 body {
   max-width: 960px; margin: 0 auto; padding: 48px 32px; background: #fff; color: var(--text);
-  font: 14px/1.5 Montserrat, 'Avenir Next', 'Segoe UI', system-ui, sans-serif;
+  font: 14px/1.5 Montserrat, system-ui, sans-serif;
   overflow-wrap: break-word;
 }
 header { padding-bottom: 20px; border-bottom: 2px solid var(--primary); }
