@@ -1,8 +1,9 @@
-const MEGABYTE = 1024 * 1024;
+// Decimal, like the sizes that the Library shows.
+const MEGABYTE = 1_000_000;
 
 /** Above this unpacked size the user is warned before parsing starts. */
 export const LARGE_MODEL_BYTES = 500 * MEGABYTE;
-export const MAX_MODEL_BYTES = 2048 * MEGABYTE;
+export const MAX_MODEL_BYTES = 2000 * MEGABYTE;
 export const MAX_IDS_BYTES = 20 * MEGABYTE;
 /** Applies to the unpacked size. */
 export const MAX_BCF_BYTES = 200 * MEGABYTE;

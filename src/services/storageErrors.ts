@@ -21,9 +21,14 @@ export async function assertFreeSpace(files: FreeSpaceSource, sizeBytes: number)
  * Returns a `StorageFullError` if a full disk explains `error`, and otherwise `error` itself. The
  * free space is checked too, because iOS localises its messages and SQLite on the web omits them.
  */
-export async function classifyWriteError(files: FreeSpaceSource, error: unknown): Promise<unknown> {
+export async function classifyWriteError(
+  files: FreeSpaceSource,
+  error: unknown,
+  requiredBytes = 0,
+): Promise<unknown> {
   if (error instanceof UserFacingError) return error;
   const isFull =
-    STORAGE_FULL_PATTERN.test(String(error)) || !(await files.hasFreeSpace(MIN_FREE_BYTES));
+    STORAGE_FULL_PATTERN.test(String(error)) ||
+    !(await files.hasFreeSpace(requiredBytes + MIN_FREE_BYTES));
   return isFull ? new StorageFullError() : error;
 }

@@ -3,11 +3,7 @@ import type { ModelFile } from '../../database/library/modelFile';
 import { assertModelSize } from '../../engine/archive/modelSize';
 import { createUnreadableModelError } from '../../engine/step/unreadableModel';
 import type { AppServices } from '../../services/appServices';
-import {
-  assertFreeSpace,
-  classifyWriteError,
-  StorageFullError,
-} from '../../services/storageErrors';
+import { classifyWriteError, StorageFullError } from '../../services/storageErrors';
 import { getModelCopyPath, getModelDirectory } from '../../services/storagePaths';
 import { setImportProgress } from '../progressStore';
 import { updateEntry } from './libraryEntries';
@@ -25,11 +21,11 @@ export async function copyModel(
   setImportProgress(model.id, { phase: 'copying', fraction: 0 });
   assertModelSize(model.sizeBytes);
   try {
-    await assertFreeSpace(files, model.sizeBytes);
     await writeCopy(localPath);
   } catch (error) {
-    const isFull = (await classifyWriteError(files, error)) instanceof StorageFullError;
     await files.removePath(getModelDirectory(model.id));
+    const isFull =
+      (await classifyWriteError(files, error, model.sizeBytes)) instanceof StorageFullError;
     const detail = isFull ? STORAGE_TEXT.copyStorageFull : STORAGE_TEXT.copyFailed;
     throw Object.assign(createUnreadableModelError(detail), { cause: error });
   }
