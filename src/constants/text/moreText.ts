@@ -5,5 +5,5 @@ export const MORE_TEXT = {
   compare: { label: 'Compare', description: 'Changes between two revisions' },
   ids: { label: 'IDS', description: "Check a client's requirements" },
   notes: { label: 'Notes', description: 'Issues for the office, as BCF' },
-  export: { label: 'Export', description: 'JSON, CSV, Excel or a report' },
+  export: { label: 'Export', description: 'JSON, CSV, XLSX or a report' },
 } as const;

@@ -11,7 +11,7 @@ export const SETTINGS_TEXT = {
   exportFormats: [
     { value: 'json', label: 'JSON' },
     { value: 'csv', label: 'CSV' },
-    { value: 'xlsx', label: 'Excel' },
+    { value: 'xlsx', label: 'XLSX' },
     { value: 'report', label: 'Report' },
   ],
 
