@@ -15,6 +15,11 @@ export class InternTable<Item> {
     return this.items.length;
   }
 
+  /** Items are numbered from 1, in the order in which they were stored. */
+  getItem(itemNumber: number): Item {
+    return this.items[itemNumber - 1];
+  }
+
   /** Returns an earlier item that equals `item`, or else stores it. `hash` is a 32-bit integer. */
   internItem(item: Item, hash: number): Item {
     const { items, itemNumbers, hashes } = this;

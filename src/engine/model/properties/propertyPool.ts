@@ -75,6 +75,14 @@ export class PropertyPool {
   private readonly lastPasses: number[] = [];
   private pass = 0;
 
+  getProperty(id: number): PooledProperty {
+    return this.properties.getItem(id);
+  }
+
+  getSet(id: number): PooledSet {
+    return this.sets.getItem(id);
+  }
+
   internProperty(property: Property): PooledProperty {
     const { name, kind, isComplexMember, values } = property;
     const nameId = this.internName(name);

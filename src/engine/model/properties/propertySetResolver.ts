@@ -1,11 +1,10 @@
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoize } from '../memoize';
-import { RecordMap } from '../recordMap';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';
-import { readAttributeProperties, readProperties } from './readProperties';
+import { readAttributeProperties, readComplexMembers, readSimpleProperty } from './readProperties';
 import { ValueReader } from './valueReader';
 
 const NO_PROPERTIES: PooledProperty[] = [];
@@ -21,15 +20,19 @@ const MEMBER_ATTRIBUTES = new Map([
 
 /** Resolves the sets of objects. Equal sets are one object, and so are equal properties. */
 export class PropertySetResolver {
-  /** What each record read so far defines: a set, or the properties of one member of a set. */
-  private readonly definitions: RecordMap<PooledSet | PooledProperty[]>;
+  /**
+   * By record row: the pooled id of a set, the negated pooled id of a simple property, or 0 until the
+   * record is read. For millions of records this is faster and much smaller than a Map.
+   */
+  private readonly pooledIds: Int32Array;
+  private readonly getComplexMembers = memoize((id: number) => this.readComplexMembers(id));
   private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
   private readonly pool = new PropertyPool();
   private readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;
 
   constructor(private readonly model: IfcModel) {
-    this.definitions = new RecordMap(model);
+    this.pooledIds = new Int32Array(model.recordCount);
     this.valueReader = new ValueReader(model);
     this.setIdsByObject = mapAllTargets(model, RELATIONSHIPS.properties);
     for (const type of model.listRecords('IfcTypeObject')) {
@@ -40,10 +43,11 @@ export class PropertySetResolver {
 
   /** The set that one record defines; null when the record is missing or is no set. */
   getSet(setId: number): PooledSet | null {
-    const definition = this.definitions.get(setId);
-    if (definition) return Array.isArray(definition) ? null : definition;
+    const row = this.model.findRowInMemory(setId);
+    if (row < 0) return null;
+    if (this.pooledIds[row] > 0) return this.pool.getSet(this.pooledIds[row]);
     const set = this.readSet(setId);
-    if (set) this.definitions.set(setId, set);
+    if (set) this.pooledIds[row] = set.id;
     return set;
   }
 
@@ -89,9 +93,10 @@ export class PropertySetResolver {
 
   private listMembers(memberIds: number[]): PooledProperty[] {
     const properties: PooledProperty[] = [];
-    for (let memberIndex = 0; memberIndex < memberIds.length; memberIndex++) {
-      const member = this.getMember(memberIds[memberIndex]);
-      for (let index = 0; index < member.length; index++) properties.push(member[index]);
+    for (let index = 0; index < memberIds.length; index++) {
+      const property = this.getSimpleProperty(memberIds[index]);
+      if (property) properties.push(property);
+      else for (const member of this.getComplexMembers(memberIds[index])) properties.push(member);
     }
     // A copy has no spare capacity, which counts for a hundred thousand short lists.
     return properties.slice();
@@ -105,19 +110,26 @@ export class PropertySetResolver {
     return this.pool.internSet(name, 'property', properties, NO_PROPERTIES);
   }
 
-  private getMember(propertyId: number): PooledProperty[] {
-    const definition = this.definitions.get(propertyId);
-    if (definition) return Array.isArray(definition) ? definition : NO_PROPERTIES;
-    const properties = this.readMember(propertyId);
-    if (properties.length > 0) this.definitions.set(propertyId, properties);
-    return properties;
+  private getSimpleProperty(propertyId: number): PooledProperty | null {
+    const row = this.model.findRowInMemory(propertyId);
+    if (row < 0) return null;
+    if (this.pooledIds[row] < 0) return this.pool.getProperty(-this.pooledIds[row]);
+    const property = this.readSimpleProperty(propertyId);
+    if (property) this.pooledIds[row] = -property.id;
+    return property;
   }
 
-  private readMember(propertyId: number): PooledProperty[] {
+  private readSimpleProperty(propertyId: number): PooledProperty | null {
     const identicalId = this.model.findIdenticalId(propertyId);
-    if (identicalId !== propertyId) return this.getMember(identicalId);
+    if (identicalId !== propertyId) return this.getSimpleProperty(identicalId);
     const record = this.model.getRecord(propertyId);
-    return record ? this.internProperties(readProperties(record, this.valueReader)) : [];
+    const property = record && readSimpleProperty(record, this.valueReader);
+    return property && this.pool.internProperty(property);
+  }
+
+  private readComplexMembers(complexId: number): PooledProperty[] {
+    const record = this.model.getRecord(complexId);
+    return record ? this.internProperties(readComplexMembers(record, this.valueReader)) : [];
   }
 
   private internProperties(properties: Property[]): PooledProperty[] {

@@ -53,7 +53,8 @@ const SIMPLE_PROPERTY_CLASSES = new Map<string, { kind: PropertyKind; read: Valu
   ),
 ]);
 
-function readSimpleProperty(record: IfcRecord, reader: ValueReader): Property | null {
+/** Reads an IfcSimpleProperty or IfcPhysicalSimpleQuantity; null for any other record. */
+export function readSimpleProperty(record: IfcRecord, reader: ValueReader): Property | null {
   const propertyClass = SIMPLE_PROPERTY_CLASSES.get(record.className);
   if (!propertyClass) return null;
   return {
@@ -64,7 +65,8 @@ function readSimpleProperty(record: IfcRecord, reader: ValueReader): Property | 
   };
 }
 
-function readComplexMembers(complex: IfcRecord, reader: ValueReader): Property[] {
+/** Reads the members of a complex property or quantity, at any depth. */
+export function readComplexMembers(complex: IfcRecord, reader: ValueReader): Property[] {
   const properties: Property[] = [];
   const visitedIds = new Set<number>();
 
@@ -86,12 +88,6 @@ function readComplexMembers(complex: IfcRecord, reader: ValueReader): Property[]
 
   addMembers(complex, []);
   return properties;
-}
-
-/** Reads an IfcProperty or IfcPhysicalQuantity. A complex one gives each of its members. */
-export function readProperties(record: IfcRecord, reader: ValueReader): Property[] {
-  const property = readSimpleProperty(record, reader);
-  return property ? [property] : readComplexMembers(record, reader);
 }
 
 /** Reads a set such as IfcDoorLiningProperties, whose properties are its attributes. */
