@@ -47,8 +47,7 @@ export class PropertyRowWriter {
       hash = addHashes(hash, writtenSet.hash);
       quantities = chooseQuantities(quantities, writtenSet.quantities);
     }
-    if (sets.length > 0)
-      this.buffer.addRow('entity_property_sets', [record.id, setIds], sets.length);
+    if (sets.length > 0) this.buffer.addRow('entity_property_sets', [record.id, setIds]);
     return { hash, quantities };
   }
 
@@ -87,7 +86,7 @@ export class PropertyRowWriter {
     }
     const hash = hashText(set.name, membersHash);
     this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
-    this.buffer.addRow('set_properties', [set.id, signedIds], signedIds.length);
+    this.buffer.addRow('set_properties', [set.id, signedIds]);
     const writtenSet = { hash, quantities: this.readQuantities(properties), elementCount: 0 };
     this.writtenSets.set(set, writtenSet);
     return writtenSet;
