@@ -1,7 +1,7 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 
-export interface GlStatistics {
+interface GlStatistics {
   frameCount: number;
   /** In the last frame. */
   drawCallCount: number;

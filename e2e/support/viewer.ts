@@ -8,7 +8,7 @@ export interface PagePoint {
 }
 
 /** The pixels of one colour, in page coordinates. */
-export interface PixelRegion {
+interface PixelRegion {
   pixelCount: number;
   left: number;
   top: number;

@@ -10,8 +10,6 @@ export const useViewportStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },
-  /** Fills the viewport. Only its children take touches. */
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   passiveOverlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   progress: {

@@ -1,7 +1,7 @@
 import type { MeshFileSummary } from '../../engine/mesh/meshChunk';
 import type { SqlDatabase } from '../sqlDatabase';
 
-export interface GeometryCache {
+interface GeometryCache {
   meshPath: string;
   summary: MeshFileSummary;
 }

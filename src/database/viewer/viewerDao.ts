@@ -1,7 +1,7 @@
 import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
-export interface ElementCaption {
+interface ElementCaption {
   id: number;
   name: string | null;
   longName: string | null;

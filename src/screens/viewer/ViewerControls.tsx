@@ -15,7 +15,8 @@ import { SectionPanel } from './section/SectionPanel';
 import { SelectionSheet } from './selection/SelectionSheet';
 import { SelectionSidePanel } from './selection/SelectionSidePanel';
 import { ToolBar } from './ToolBar';
-import { useViewerState } from './viewerContext';
+import { useViewer, useViewerState } from './viewerContext';
+import { getSidePanelWidth, MIN_FULL_HEIGHT } from './viewerLayout';
 import { useViewerStyles } from './viewerStyles';
 import { ViewsPanel } from './views/ViewsPanel';
 
@@ -36,6 +37,9 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
   const activeTool = useViewerState((state) => state.activeTool);
   const plan = useViewerState((state) => state.plan);
   const selection = useViewerState((state) => state.selection);
+  const { size } = useViewer();
+  const isLow = isLandscape && size.height < MIN_FULL_HEIGHT;
+  const hasSelection = Boolean(selection?.entityId);
   const ActivePanel = activeTool && TOOL_PANELS[activeTool];
   const SelectionView = isWide ? SelectionSidePanel : SelectionSheet;
 
@@ -44,8 +48,14 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
       {plan && <RoomLabels plan={plan} />}
       {activeTool === 'section' && <SectionHandles />}
       {activeTool === 'measure' && <MeasureOverlay />}
-      <View style={styles.controls}>
-        <View style={styles.chips}>
+      <View
+        style={[
+          styles.controls,
+          isLow && styles.lowControls,
+          hasSelection && isWide && { right: getSidePanelWidth(size) },
+        ]}
+      >
+        <View style={[styles.chips, isLow && styles.lowChips]}>
           <EffectChips />
         </View>
         <View
@@ -53,11 +63,12 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
             floating,
             styles.dock,
             (isWide || isLandscape) && styles.cornerDock,
-            !isWide && !!selection?.entityId && styles.hidden,
+            isLow && styles.lowDock,
+            hasSelection && !isWide && styles.hidden,
           ]}
         >
           {ActivePanel && <ActivePanel />}
-          <ToolBar />
+          {!(isLow && ActivePanel) && <ToolBar />}
         </View>
       </View>
       {selection?.entityId ? (

@@ -31,13 +31,13 @@ export function useViewerScreen(modelId: string): ViewerScreenState {
 
   // A command frames right after it sets the state, so the insets cannot wait for a render.
   useLayoutEffect(() => {
-    if (!scene) return undefined;
+    if (!scene || !size) return undefined;
     const updateInsets = (state: ViewerState): void => {
-      scene.insets = getViewInsets(state, { isWide, isLandscape });
+      scene.insets = getViewInsets(state, size, { isWide, isLandscape });
     };
     updateInsets(store.getState());
     return store.subscribe(updateInsets);
-  }, [scene, store, isWide, isLandscape]);
+  }, [scene, size, store, isWide, isLandscape]);
 
   // An added model that cannot be shown must not take the others away with it.
   useEffect(() => {

@@ -19,7 +19,7 @@ export type StyleState = Pick<
   | 'plan'
 >;
 
-export interface StyleSources {
+interface StyleSources {
   /** The open model comes first. */
   modelIds: readonly string[];
   spaceRules: readonly StyleRule[];

@@ -11,9 +11,7 @@ import type { Viewer } from './viewerContext';
 
 export function selectAt({ scene, store }: Viewer, pointer: ScreenPoint): void {
   const pick = scene.pickElement(pointer);
-  store.setState({
-    selection: pick && { modelId: pick.modelId, entityId: pick.entityId, ids: [pick.entityId] },
-  });
+  store.setState({ selection: pick && { ...pick, ids: [pick.entityId] } });
 }
 
 export function clearSelection({ store }: Viewer): void {

@@ -1,20 +1,30 @@
 import type { ViewerState } from '../../store/viewer/viewerStore';
+import { SPACING } from '../../theme/metrics';
+import type { ViewSize } from '../../viewer/camera/cameraState';
 import type { ViewInsets } from '../../viewer/camera/framing';
 
 export const DOCK_WIDTH = 344;
-export const SIDE_PANEL_WIDTH = 380;
+const SIDE_PANEL_WIDTH = 380;
+/** In a lower view, such as a phone's on its side, an open tool takes the tool bar's space too. */
+export const MIN_FULL_HEIGHT = 400;
 
 // The approximate heights of the controls that float over the model, with their margins.
 const TOP_ROW_HEIGHT = 56;
 const TOOL_BAR_HEIGHT = 72;
-const SHEET_HEIGHT = 190;
+export const SHEET_HEIGHT = 190;
+
+/** The side panel leaves room for the dock. */
+export function getSidePanelWidth({ width }: ViewSize): number {
+  return Math.min(SIDE_PANEL_WIDTH, width - DOCK_WIDTH - 2 * SPACING.sm);
+}
 
 /** The parts of the viewport that framing keeps clear of. */
 export function getViewInsets(
   { selection, activeTool }: ViewerState,
+  size: ViewSize,
   { isWide, isLandscape }: { isWide: boolean; isLandscape: boolean },
 ): ViewInsets {
-  const right = isWide && selection?.entityId ? SIDE_PANEL_WIDTH : 0;
+  const right = isWide && selection?.entityId ? getSidePanelWidth(size) : 0;
   if (!isLandscape) return { top: TOP_ROW_HEIGHT, right, bottom: SHEET_HEIGHT, left: 0 };
   return activeTool
     ? { top: 0, right, bottom: 0, left: DOCK_WIDTH }

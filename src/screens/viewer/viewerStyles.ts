@@ -24,6 +24,9 @@ export const useViewerStyles = createThemedStyles((colors) => ({
   shrinking: { flexShrink: 1 },
   dock: { flexShrink: 1, width: '100%', maxWidth: 460, alignSelf: 'center' },
   cornerDock: { width: DOCK_WIDTH, alignSelf: 'flex-start' },
+  lowControls: { flexDirection: 'row-reverse' },
+  lowChips: { flex: 1, alignSelf: 'flex-start' },
+  lowDock: { maxHeight: '100%', alignSelf: 'flex-end' },
   toolBar: { flexDirection: 'row', padding: SPACING.xs },
   toolButton: {
     flexGrow: 1,

@@ -1,3 +1,4 @@
+import type { Vector3 } from 'three';
 import { createStore, type StoreApi } from 'zustand';
 import type { Grouping } from '../../database/viewer/shapeGroupDao';
 import type { StoreyPlan } from '../../database/viewer/storeyPlanDao';
@@ -11,6 +12,8 @@ export type ToolName = 'views' | 'layers' | 'plan' | 'section' | 'measure' | 'co
 export interface Selection extends ModelElements {
   /** The entity whose shapes `ids` are. Null for several unrelated elements. */
   entityId: number | null;
+  /** Where it was tapped, if it was. */
+  point?: Vector3;
 }
 
 /** A measuring point that is being chosen. */

@@ -1,7 +1,7 @@
 import type { Vector3 } from 'three';
 
 /** In metres. */
-export interface Measurement {
+interface Measurement {
   distance: number;
   horizontal: number;
   vertical: number;

@@ -10,7 +10,7 @@ export interface SnappedPoint {
   point: Vector3;
 }
 
-export interface SnapTargets {
+interface SnapTargets {
   corners: Vector3[];
   edges: Line3[];
   triangles: Triangle[];

@@ -9,7 +9,7 @@ import { ElementStates, type StyleRule } from './elementStates';
 import type { GeometryBudget } from './geometryBudget';
 import { listOutlineBoxes } from './outlineBoxes';
 
-export interface SceneModelHost {
+interface SceneModelHost {
   budget: GeometryBudget;
   readRange(offset: number, length: number): Promise<Uint8Array>;
   onChunkAdded(objects: ChunkObject[]): void;

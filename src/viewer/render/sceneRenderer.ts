@@ -8,7 +8,7 @@ import { Picker } from './picker';
 import { Presenter, type Magnifier } from './presenter';
 
 /** A drawn picture, with its size in device pixels. */
-export interface CapturedFrame extends ViewSize {
+interface CapturedFrame extends ViewSize {
   gl: SceneContext;
   framebuffer: WebGLFramebuffer;
 }

@@ -7,9 +7,11 @@ import { View } from 'react-native';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import { clearSelection } from '../viewerCommands';
 import { useViewer } from '../viewerContext';
+import { SHEET_HEIGHT } from '../viewerLayout';
 import { SelectionActions, type SelectedEntity } from './SelectionActions';
 import { SelectionCaption } from './SelectionCaption';
 import { useSelectionStyles } from './selectionStyles';
+import { useUncoveredPick } from './useUncoveredPick';
 
 // The library's own background and handle announce themselves as sliders that have no value.
 
@@ -24,6 +26,7 @@ function SheetHandle(): ReactElement {
 export function SelectionSheet(entity: SelectedEntity): ReactElement {
   const styles = useSelectionStyles();
   const viewer = useViewer();
+  useUncoveredPick({ right: 0, bottom: SHEET_HEIGHT });
   return (
     <BottomSheet
       enablePanDownToClose

@@ -4,13 +4,13 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import { useModelFile } from '../../../store/libraryStore';
-import { SPACING } from '../../../theme/metrics';
 import { ElementDetailView } from '../../element-detail/ElementDetailView';
 import { clearSelection } from '../viewerCommands';
 import { useViewer } from '../viewerContext';
-import { DOCK_WIDTH, SIDE_PANEL_WIDTH } from '../viewerLayout';
+import { getSidePanelWidth } from '../viewerLayout';
 import { SelectionActions, type SelectedEntity } from './SelectionActions';
 import { useSelectionStyles } from './selectionStyles';
+import { useUncoveredPick } from './useUncoveredPick';
 
 const TEXT = VIEWER_TEXT.selection;
 
@@ -19,7 +19,8 @@ export function SelectionSidePanel(entity: SelectedEntity): ReactElement {
   const styles = useSelectionStyles();
   const viewer = useViewer();
   const modelName = useModelFile(entity.modelId)?.name;
-  const width = Math.min(SIDE_PANEL_WIDTH, viewer.size.width - DOCK_WIDTH - 2 * SPACING.sm);
+  const width = getSidePanelWidth(viewer.size);
+  useUncoveredPick({ right: width, bottom: 0 });
   return (
     <View role="region" aria-label={TEXT.label} style={[styles.sidePanel, { width }]}>
       <View style={[styles.actions, styles.ruled]}>

@@ -24,7 +24,7 @@ export const useSelectionStyles = createThemedStyles((colors) => ({
   },
   actions: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  modelName: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  modelName: { flexShrink: 0, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   sidePanel: {
     position: 'absolute',
     top: 0,
