@@ -31,7 +31,6 @@ export function ClassList({ classCounts, selectedName, onSelect }: ClassListProp
         ...createSection(ENTITIES_TEXT.otherRecords, otherClasses),
       ]}
       keyExtractor={(item) => ('title' in item ? item.title : item.name)}
-      getItemType={(item) => ('title' in item ? 'header' : 'class')}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<EmptyState icon="file-hidden" message={ENTITIES_TEXT.noRecords} />}

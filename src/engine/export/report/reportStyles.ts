@@ -91,6 +91,7 @@ img { display: block; width: 100%; border-radius: 12px; }
 @media print {
   body { max-width: none; padding: 0; font-size: 9.5pt; }
   h2 { margin-top: 28px; }
+  p:has(+ table) { break-after: avoid; }
   th, td { padding-block: 5px; }
   table:not(:has(tr:nth-child(8))) { break-inside: avoid; }
 }
