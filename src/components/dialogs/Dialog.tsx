@@ -2,14 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { layoutStyles } from '../../theme/layoutStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { SurfaceContext } from '../../theme/surfaceContext';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 
 interface DialogProps {
   title: string;
   /** Called on Escape, on Android's back button, and on a tap outside the dialog. */
   onClose: () => void;
+  /** Adds a button that calls `onClose`, before any `actions`. */
+  closeLabel?: string;
   /** Buttons, in a row under the content. */
   actions?: ReactNode;
   /** Unset it when the content is a list that scrolls by itself. */
@@ -21,6 +25,7 @@ interface DialogProps {
 export function Dialog({
   title,
   onClose,
+  closeLabel,
   actions,
   isScrollable = true,
   children,
@@ -66,7 +71,19 @@ export function Dialog({
               <View style={[styles.scroller, styles.content]}>{children}</View>
             )}
           </SurfaceContext>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+          {closeLabel || actions ? (
+            <View style={styles.actions}>
+              {closeLabel ? (
+                <Button
+                  label={closeLabel}
+                  variant="quiet"
+                  onPress={onClose}
+                  style={layoutStyles.fill}
+                />
+              ) : null}
+              {actions}
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { CheckboxRow } from '../common/CheckboxRow';
 import { SearchBar } from '../common/SearchBar';
 import type { OptionValue, SelectOption } from '../common/selectOption';
@@ -33,19 +32,7 @@ export function OptionsDialog<Value extends OptionValue>({
     `${label} ${description}`.toLowerCase().includes(searchTerm),
   );
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      isScrollable={false}
-      actions={
-        <Button
-          label={COMMON_TEXT.cancel}
-          variant="quiet"
-          onPress={onClose}
-          style={layoutStyles.fill}
-        />
-      }
-    >
+    <Dialog title={title} onClose={onClose} isScrollable={false} closeLabel={COMMON_TEXT.cancel}>
       {isSearchable && (
         <SearchBar label={COMMON_TEXT.search} value={searchText} onChangeText={setSearchText} />
       )}

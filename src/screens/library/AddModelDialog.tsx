@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { LIBRARY_TEXT } from '../../constants/text/libraryText';
-import { layoutStyles } from '../../theme/layoutStyles';
 import { useLibraryStyles } from './libraryStyles';
 import type { ModelSource } from './useModelOpening';
 
@@ -23,18 +21,7 @@ const SOURCES = [
 export function AddModelDialog({ onSelect, onClose }: AddModelDialogProps): ReactElement {
   const styles = useLibraryStyles();
   return (
-    <Dialog
-      title={LIBRARY_TEXT.addModel}
-      onClose={onClose}
-      actions={
-        <Button
-          label={COMMON_TEXT.cancel}
-          variant="quiet"
-          onPress={onClose}
-          style={layoutStyles.fill}
-        />
-      }
-    >
+    <Dialog title={LIBRARY_TEXT.addModel} onClose={onClose} closeLabel={COMMON_TEXT.cancel}>
       <View style={styles.sourceList}>
         {SOURCES.map(({ source, icon }) => (
           <ListRow
