@@ -5,7 +5,7 @@ import type { JobContext, StoredFile } from '../../src/engine/worker/jobContext'
 import { ensureStepFile } from '../../src/engine/xml/ensureStepFile';
 
 /** The file itself, or the first model of a zip. */
-export function unpackModelFile(filePath: string, context: JobContext): Promise<StoredFile> {
+function unpackModelFile(filePath: string, context: JobContext): Promise<StoredFile> {
   const file = { path: filePath, sizeBytes: statSync(filePath).size };
   return unpackFirstModel(file, `${filePath}/unpacked`, context);
 }

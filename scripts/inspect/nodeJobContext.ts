@@ -11,7 +11,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { JobContext } from '../../src/engine/worker/jobContext';
 
-export interface RowHandlers {
+interface RowHandlers {
   onRows?: (tableName: string, rowsJson: string) => Promise<void> | void;
   requestRows?: (sourceName: string) => Promise<string | null>;
 }

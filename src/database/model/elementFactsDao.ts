@@ -10,7 +10,7 @@ interface ElementIdentity {
   storey: string | null;
 }
 
-export interface ElementFacts extends ElementIdentity {
+interface ElementFacts extends ElementIdentity {
   materials: string[];
   classified: boolean;
   psets: Record<string, Record<string, SqlValue | boolean>>;

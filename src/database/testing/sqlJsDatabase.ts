@@ -38,7 +38,7 @@ export class SqlJsDatabase implements SqlDatabase {
   }
 }
 
-export interface SqlJsDatabases extends Databases {
+interface SqlJsDatabases extends Databases {
   user: SqlJsDatabase;
   cache: SqlJsDatabase;
 }

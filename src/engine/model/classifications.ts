@@ -11,7 +11,7 @@ export interface Classification {
   parentCodes: string[];
 }
 
-export interface ClassificationAssignment {
+interface ClassificationAssignment {
   classification: Classification;
   isFromType: boolean;
 }

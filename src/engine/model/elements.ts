@@ -1,6 +1,4 @@
 import type { IfcClass } from '../schema/ifcSchema';
-import type { IfcModel } from '../step/ifcModel';
-import type { IfcRecord } from '../step/ifcRecord';
 
 const ELEMENT_CLASSES = ['IfcElement', 'IfcSpace', 'IfcProxy'];
 const EXCLUDED_CLASSES = ['IfcFeatureElementSubtraction', 'IfcVirtualElement'];
@@ -13,10 +11,6 @@ export function isElementClass(ifcClass: IfcClass): boolean {
 /** IFC2X3 has no IfcSpatialElement. */
 export function isSpatialClass(ifcClass: IfcClass): boolean {
   return ifcClass.isA('IfcSpatialElement') || ifcClass.isA('IfcSpatialStructureElement');
-}
-
-export function listElements(model: IfcModel): IfcRecord[] {
-  return model.listRecords('IfcProduct').filter((record) => isElementClass(record.ifcClass));
 }
 
 /** Folds `…StandardCase` and `…ElementedCase` into their supertype. */

@@ -5,7 +5,7 @@ import { convertToSi, type Unit } from '../units/readUnit';
 import type { PropertyValueType } from './modelTables';
 
 /** A property's value as the `properties` table stores it. */
-export interface PropertyCells {
+interface PropertyCells {
   valueType: PropertyValueType;
   value: string | number | null;
   siValue: string | number | null;

@@ -29,7 +29,7 @@ export function readProjectUnits(model: IfcModel): Map<string, Unit> {
   return unitsByType;
 }
 
-export interface UnitFactors {
+interface UnitFactors {
   /** Metres per length unit. */
   lengthFactor: number;
   /** Radians per plane angle unit. */
