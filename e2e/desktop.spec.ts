@@ -58,6 +58,27 @@ test('a second window waits, and takes over when the first closes', async ({ pag
   await expect(getOverviewTab(secondPage)).toBeVisible();
 });
 
+test("the app starts once a closed window's files are no longer locked", async ({
+  page,
+  context,
+}) => {
+  await openModelFile(page, MODEL);
+  await page.goto('/manifest.json');
+  const lockDatabaseFile = () =>
+    page.evaluateHandle(async () => {
+      const root = await navigator.storage.getDirectory();
+      const { value: file } = await (await root.getDirectoryHandle('expo-sqlite')).values().next();
+      return (file as FileSystemFileHandle).createWritable();
+    });
+  await expect(lockDatabaseFile).toPass();
+
+  const nextPage = await context.newPage();
+  await nextPage.goto('/');
+  await nextPage.waitForEvent('load');
+  await page.close();
+  await expect(nextPage.getByText(MODEL.name)).toBeVisible();
+});
+
 test.describe('the content security policy', () => {
   test.use({ expectedConsoleError: /Content Security Policy/ });
 

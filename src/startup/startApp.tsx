@@ -50,6 +50,7 @@ export function startApp({ App, openServices, depthScanner, ServiceViews }: Star
         )}
         {state.phase === 'failed' && (
           <StartupNotice
+            tone="fail"
             icon="alert-circle-outline"
             message={STARTUP_TEXT.failed}
             detail={describeFailure(state.error)}

@@ -10,7 +10,7 @@ import { desktopIncomingFiles, desktopSharing } from './desktopFileExchange';
 import { desktopFileStorage } from './desktopFileStorage';
 import { fileWorker } from './fileWorker';
 import { listenForShortcuts } from './keyboardShortcuts';
-import { acquireWindowLock } from './windowLock';
+import { acquireWindowLock, reloadIfFilesLocked } from './windowLock';
 
 /** `onBlocked` is called when another window holds the storage, which this one then waits for. */
 export async function openDesktopServices(onBlocked: () => void): Promise<PlatformServices> {
@@ -30,7 +30,9 @@ export async function openDesktopServices(onBlocked: () => void): Promise<Platfo
     files: desktopFileStorage,
     archives: createEngineArchiveExtractor(engine),
     engine,
-    databases: await openSqliteDatabases('TRUNCATE', engineBundle.cacheVersion),
+    databases: await openSqliteDatabases('TRUNCATE', engineBundle.cacheVersion).catch(
+      reloadIfFilesLocked,
+    ),
     filePicker: { pickFiles: (kind) => pickDocuments(kind, FILE_EXTENSIONS[kind]) },
     incomingFiles: desktopIncomingFiles,
     sharing: desktopSharing,
