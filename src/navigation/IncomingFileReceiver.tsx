@@ -2,19 +2,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { NAVIGATION_TEXT } from '../constants/text/navigationText';
+import { receiveIdsFiles } from '../screens/ids/receiveIdsFiles';
+import { useServices } from '../services/servicesContext';
 import { useIncomingFiles } from '../store/library/useIncomingFiles';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { showErrorNotice } from '../utils/showNotice';
-import { showIncomingDocument, showLibrary, showReadyModel } from './modelNavigation';
+import { showIncomingBcfFile, showLibrary, showReadyModel } from './modelNavigation';
 
 /** Routes the files that the system sends, and covers the window while one is dragged over it. */
 export function IncomingFileReceiver(): ReactElement | null {
+  const services = useServices();
   const styles = useStyles();
   const { isDragging } = useIncomingFiles({
     onImportStart: showLibrary,
     onModelReady: showReadyModel,
-    onDocument: showIncomingDocument,
+    onDocument: (kind, fileName) => {
+      if (kind === 'ids') void receiveIdsFiles(services);
+      else showIncomingBcfFile(fileName);
+    },
     onError: showErrorNotice,
   });
   if (!isDragging) return null;

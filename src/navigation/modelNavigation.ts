@@ -1,12 +1,10 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { NAVIGATION_TEXT } from '../constants/text/navigationText';
-import { useIncomingDocumentStore, type DocumentKind } from '../store/incomingDocumentStore';
+import { useIncomingDocumentStore } from '../store/incomingDocumentStore';
 import { showNotice } from '../utils/showNotice';
 import { getRouteModelId, type RootStackParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef<RootStackParams>();
-
-const DOCUMENT_ROUTES = { ids: 'Ids', bcf: 'Notes' } as const;
 
 function findOpenModelId(): string | null {
   const tabsRoute = navigationRef.getRootState()?.routes.find(({ name }) => name === 'ModelTabs');
@@ -25,23 +23,21 @@ export function showReadyModel(modelId: string): void {
     return;
   }
   navigationRef.navigate('ModelTabs', { modelId });
-  const documents = useIncomingDocumentStore.getState();
-  const waitingKind = (['ids', 'bcf'] as const).find((kind) => documents[kind].length > 0);
-  if (waitingKind) navigationRef.navigate(DOCUMENT_ROUTES[waitingKind], { modelId });
+  if (useIncomingDocumentStore.getState().bcf.length > 0)
+    navigationRef.navigate('Notes', { modelId });
 }
 
-/** An IDS or BCF file applies to the open model, or else waits for the next one. */
-export function showIncomingDocument(kind: DocumentKind, fileName: string): void {
+/** Returns false, and does not navigate, when no model is open. */
+export function showOpenModelScreen(routeName: 'Ids' | 'Notes'): boolean {
   const modelId = findOpenModelId();
-  if (modelId === null) {
-    showNotice(
-      'info',
-      NAVIGATION_TEXT.documentReceived(fileName),
-      NAVIGATION_TEXT.documentNeedsModel[kind],
-    );
-  } else {
-    navigationRef.navigate(DOCUMENT_ROUTES[kind], { modelId }, { pop: true });
-  }
+  if (modelId !== null) navigationRef.navigate(routeName, { modelId }, { pop: true });
+  return modelId !== null;
+}
+
+/** A BCF file applies to the open model, or else waits for the next one. */
+export function showIncomingBcfFile(fileName: string): void {
+  if (showOpenModelScreen('Notes')) return;
+  showNotice('info', NAVIGATION_TEXT.documentReceived(fileName), NAVIGATION_TEXT.bcfNeedsModel);
 }
 
 /** Removes every screen between the Library and the current one. */

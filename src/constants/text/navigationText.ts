@@ -5,8 +5,5 @@ export const NAVIGATION_TEXT = {
   dropTitle: 'Drop to open',
   dropDetail: 'IFC models, IDS files and BCF files stay on this device.',
   documentReceived: (fileName: string): string => `Received ${fileName}`,
-  documentNeedsModel: {
-    ids: 'Open the model that you want to check against it.',
-    bcf: 'Open the model that its notes belong to.',
-  },
+  bcfNeedsModel: 'Open the model that its notes belong to.',
 } as const;

@@ -54,7 +54,7 @@ export class FailureRowWriter {
     const storeyName = this.findStoreyName(id);
     const hasDetail =
       isElementClass(ifcClass) || isSpatialClass(ifcClass) || ifcClass.isA('IfcProject');
-    const searchText = foldCase([name, longName, storeyName].join('\n'));
+    const searchText = foldCase([name, longName, storeyName, guid].join('\n'));
     this.rows.addRow('ids_elements', [
       id,
       ifcClass.name,

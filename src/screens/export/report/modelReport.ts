@@ -1,5 +1,6 @@
 import { REPORT_TEXT } from '../../../constants/text/reportText';
 import { buildAuditSection } from './auditSection';
+import { buildIdsSection } from './idsSection';
 import { buildFileProblemsSection, buildOverviewSection } from './overviewSection';
 import { buildPictureSection } from './pictureSection';
 import { buildQuantitiesSection } from './quantitiesSection';
@@ -13,6 +14,7 @@ export function createModelReportOutline(includesPicture: boolean): ReportOutlin
       buildOverviewSection,
       buildQuantitiesSection,
       buildAuditSection,
+      buildIdsSection,
       buildFileProblemsSection,
     ],
   };
