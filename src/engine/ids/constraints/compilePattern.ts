@@ -41,5 +41,6 @@ export function compilePattern(source: string): Pattern {
   if (estimateUnrolledLength(source) > MAX_UNROLLED_LENGTH) {
     throw new RangeError(`source unrolls to more than ${MAX_UNROLLED_LENGTH} atoms`);
   }
-  return { source, matchesText: memoize(compile(convertToXsdSyntax(source))) };
+  const matchesText = compile(convertToXsdSyntax(source.normalize()));
+  return { source, matchesText: memoize((text) => matchesText(text.normalize())) };
 }

@@ -23,7 +23,7 @@ export function describeConstraint(
 ): string {
   const patternTexts = patterns.map(({ source }) => quoteText(source));
   const phrases = [
-    joinAlternatives([...literals].map(formatLiteral)),
+    joinAlternatives([...literals].map((literal) => formatLiteral(literal.normalize()))),
     patterns.length > 0 && `of the pattern ${joinAlternatives(patternTexts)}`,
     ...bounds.map(({ kind, text }) => `${BOUND_PHRASES[kind]} ${text}`),
     ...sizeLimits.map(({ kind, count }) => SIZE_PHRASES[kind](count)),

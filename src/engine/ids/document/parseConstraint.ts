@@ -27,6 +27,11 @@ function readValue(element: XmlElement): string {
   return requireAttribute(element, 'value');
 }
 
+/** Holds both Unicode forms of each literal, since "ü" and "u" with a diaeresis look the same. */
+function createLiteralSet(literals: string[]): Set<string> {
+  return new Set(literals.flatMap((text) => [text, text.normalize('NFC'), text.normalize('NFD')]));
+}
+
 function parsePattern(element: XmlElement): Pattern {
   const source = readValue(element);
   try {
@@ -58,7 +63,7 @@ function parseRestriction(restriction: XmlElement): Constraint {
   const baseType = restriction.attributes.base?.trim().split(':').at(-1) ?? 'string';
   return {
     baseType,
-    literals: new Set(findChildren(restriction, 'enumeration').map(readValue)),
+    literals: createLiteralSet(findChildren(restriction, 'enumeration').map(readValue)),
     patterns: findChildren(restriction, 'pattern').map(parsePattern),
     bounds: BOUND_KINDS.flatMap((kind) =>
       findChildren(restriction, kind).map((child) => parseBound(child, kind, baseType)),
@@ -82,6 +87,6 @@ export function parseConstraint(parameter: XmlElement): Constraint {
   if (child.name === 'restriction') return parseRestriction(child);
   assertChildNames(child, []);
   // Spaces are part of a value, unless an XML formatter has put the value on a line of its own.
-  const literal = child.text.includes('\n') ? child.text.trim() : child.text;
-  return { ...ANY_VALUE, literals: new Set([literal]) };
+  const literal = /[\r\n]/.test(child.text) ? child.text.trim() : child.text;
+  return { ...ANY_VALUE, literals: createLiteralSet([literal]) };
 }
