@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
-import { CLIENT_HOUSE_TEXT, CLIENT_IDS_TEXT } from '../src/store/ids/testing/clientHouse';
+import { CLIENT_HOUSE_TEXT, CLIENT_IDS_TEXT } from '../src/engine/ids/testing/clientHouse';
 import { expectAccessible } from './support/accessibility';
 import { getButton, openMoreTile } from './support/depotModel';
-import { captureDownload, chooseFiles, dropFiles, openModelFile, type TestFile } from './support/files';
+import {
+  captureDownload,
+  chooseFiles,
+  dropFiles,
+  openModelFile,
+  type TestFile,
+} from './support/files';
 import { expect, test } from './support/fixtures';
 import { PHONE_VIEWPORT } from './support/house';
 
@@ -22,8 +28,14 @@ async function importIds(page: Page, idsFile: TestFile = CLIENT_IDS, modelFile =
 test('an IDS that requires classified walls fails, and lists every wall', async ({ page }) => {
   await importIds(page);
 
-  await expect(getCard(page, 'Walls are specified').getByText('Fail', { exact: true })).toBeVisible();
-  await expect(getButton(page, /must be assigned.*No classification/)).toHaveText([/^Gable/, /^Wall 2/, /^Wall 10/]);
+  await expect(
+    getCard(page, 'Walls are specified').getByText('Fail', { exact: true }),
+  ).toBeVisible();
+  await expect(getButton(page, /must be assigned.*No classification/)).toHaveText([
+    /^Gable/,
+    /^Wall 2/,
+    /^Wall 10/,
+  ]);
   await expectAccessible(page);
 });
 
@@ -37,7 +49,9 @@ test('a specification says what it left unchecked', async ({ page }) => {
   await expect(page.getByText('Skipped <survey> on line 14')).toBeVisible();
 });
 
-test('on a phone, a requirement narrows the failures and a failure opens its element', async ({ page }) => {
+test('on a phone, a requirement narrows the failures and a failure opens its element', async ({
+  page,
+}) => {
   await page.setViewportSize(PHONE_VIEWPORT);
   await importIds(page);
 
@@ -50,14 +64,21 @@ test('on a phone, a requirement narrows the failures and a failure opens its ele
 });
 
 test('a malformed IDS gives its line and reason, and is not kept', async ({ page }) => {
-  await importIds(page, { ...CLIENT_IDS, content: CLIENT_IDS_TEXT.replaceAll('system>', 'sytem>') });
+  await importIds(page, {
+    ...CLIENT_IDS,
+    content: CLIENT_IDS_TEXT.replaceAll('system>', 'sytem>'),
+  });
 
-  await expect(page.getByRole('alert')).toContainText("Line 6: <sytem> isn't allowed in <classification>.");
+  await expect(page.getByRole('alert')).toContainText(
+    "Line 6: <sytem> isn't allowed in <classification>.",
+  );
   await expect(page.getByText('No IDS files yet.')).toBeVisible();
   await expectAccessible(page);
 });
 
-test('an IDS dropped on the Library is kept, and runs on a later model with one tap', async ({ page }) => {
+test('an IDS dropped on the Library is kept, and runs on a later model with one tap', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(page.getByText('No models yet.')).toBeVisible();
   await dropFiles(page, CLIENT_IDS);
@@ -88,7 +109,9 @@ test('failures export as a table', async ({ page }) => {
   await getButton(page, 'Export failures').click();
   await page.getByRole('radio', { name: 'CSV' }).click();
   const { content } = await captureDownload(getButton(page, 'Export'));
-  expect(content.toString()).toContain('Walls are specified,A material must be assigned,No material,guid-12,IfcWall,Gable,Level 1,12');
+  expect(content.toString()).toContain(
+    'Walls are specified,A material must be assigned,No material,guid-12,IfcWall,Gable,Level 1,12',
+  );
 });
 
 test("the sample's failures show in 3D", async ({ page }) => {

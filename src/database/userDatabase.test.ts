@@ -80,6 +80,6 @@ describe('the current fixture', () => {
   it('loses all that belongs to a model when the model is removed', async () => {
     const user = await openFixture(USER_MIGRATIONS.length);
     await deleteModelFile(user, '1');
-    expect(await listTablesWithRows(user)).toEqual(['model_files', 'saved_queries']);
+    expect(await listTablesWithRows(user)).toEqual(['model_files', 'saved_queries', 'ids_files']);
   });
 });

@@ -72,7 +72,7 @@ export const IDS_TEXT = {
   uncheckedDetail: (classCounts: string): string =>
     `IDS matches classes exactly, and this specification doesn't name ${classCounts}.`,
   instructions: "Author's instructions",
-  appliesTo: 'Applies where',
+  appliesTo: 'Applies when',
   requirements: 'Requirements',
   requirementFailures: (count: number): string => `${formatCount(count)} failed`,
   filterHint: 'Select a requirement to list only the elements that fail it.',

@@ -1,7 +1,12 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { runClientIds } from '../../store/ids/testing/idsFixture';
 import { listEntityGroups } from '../entity-set/entitySetDao';
-import { createFailureRowSource, createFailureSet, listIdsFailures, type FailureFilter } from './idsFailureDao';
+import {
+  createFailureRowSource,
+  createFailureSet,
+  listIdsFailures,
+  type FailureFilter,
+} from './idsFailureDao';
 
 vi.mock('react-native-mmkv', () => import('../../store/library/testing/standInMmkv'));
 
@@ -11,7 +16,12 @@ beforeAll(async () => {
 });
 
 async function listNames(filter: FailureFilter, page = { firstSortRank: 0, limit: 10 }) {
-  const failures = await listIdsFailures(fixture.user, fixture.run.id, { ...filter, specificationIndex: 0 }, page);
+  const failures = await listIdsFailures(
+    fixture.user,
+    fixture.run.id,
+    { ...filter, specificationIndex: 0 },
+    page,
+  );
   return failures.map(({ name }) => name);
 }
 
@@ -34,15 +44,29 @@ describe('the failures of a specification', () => {
 
   it('make a set of elements for the 3D view', async () => {
     const { services, user, run } = fixture;
-    const entitySet = await createFailureSet(user, run, { specificationIndex: 0, requirementIndex: 1 });
-    expect(await listEntityGroups(services.databases.cache, entitySet)).toEqual([{ className: 'IfcWall', ids: [12, 10] }]);
+    const entitySet = await createFailureSet(user, run, {
+      specificationIndex: 0,
+      requirementIndex: 1,
+    });
+    expect(await listEntityGroups(services.databases.cache, entitySet)).toEqual([
+      { className: 'IfcWall', ids: [12, 10] },
+    ]);
   });
 
   it('export as a row for each failed requirement', async () => {
     const source = createFailureRowSource(fixture.user, fixture.run);
     const rows: unknown[] = [];
-    for (let page; (page = await source.readNextPage()); ) rows.push(...JSON.parse(page));
+    for (let page; (page = await source.readNextPage());) rows.push(...JSON.parse(page));
     expect([source.rowCount, rows.length]).toEqual([5, 5]);
-    expect(rows.at(-1)).toEqual(['Walls are specified', 'A material must be assigned', 'No material', 'guid-10', 'IfcWall', 'Wall 10', 'Level 1', 10]);
+    expect(rows.at(-1)).toEqual([
+      'Walls are specified',
+      'A material must be assigned',
+      'No material',
+      'guid-10',
+      'IfcWall',
+      'Wall 10',
+      'Level 1',
+      10,
+    ]);
   });
 });

@@ -1,3 +1,4 @@
+import { seedIdsRun } from '../ids/testing/seedIdsRun';
 import { insertModelFile, updateModelFile } from '../library/libraryDao';
 import { saveQuery } from '../query/savedQueryDao';
 import type { SqlDatabase } from '../sqlDatabase';
@@ -21,6 +22,7 @@ async function addReadyModel(user: SqlDatabase, name: string) {
 export async function seedUserDatabase(user: SqlDatabase) {
   await addReadyModel(user, 'House A.ifc');
   await addReadyModel(user, 'House B.ifc');
+  await seedIdsRun(user, '1');
   await saveQuery(user, 'External walls', [
     { type: 'IfcWall', propName: 'IsExternal', operator: 'equals', value: 'true' },
   ]);

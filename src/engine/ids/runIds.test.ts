@@ -5,7 +5,12 @@ import { MemoryJobContext } from '../testing/memoryJobContext';
 import { createStepText } from '../testing/stepFixtures';
 import { readIdsSummary } from './readIds';
 import { runIds } from './runIds';
-import { createEntityFacet, createFacet, createIdsText, type SpecificationParts } from './testing/idsText';
+import {
+  createEntityFacet,
+  createFacet,
+  createIdsText,
+  type SpecificationParts,
+} from './testing/idsText';
 
 async function runSpecification(records: string[], parts: SpecificationParts) {
   const context = new MemoryJobContext();
@@ -23,12 +28,20 @@ it('loads the geometry records that an IDS is about', async () => {
 });
 
 it('knows that a wall has a shape without loading it', async () => {
-  const records = [createRoot(10, 'IFCWALL', 'Wall', '$,$,#11'), '#11=IFCPRODUCTDEFINITIONSHAPE($,$,());'];
-  const result = await runSpecification(records, { requirements: createFacet('attribute', { name: 'Representation' }) });
+  const records = [
+    createRoot(10, 'IFCWALL', 'Wall', '$,$,#11'),
+    '#11=IFCPRODUCTDEFINITIONSHAPE($,$,());',
+  ];
+  const result = await runSpecification(records, {
+    requirements: createFacet('attribute', { name: 'Representation' }),
+  });
   expect(result.state).toBe('pass');
 });
 
 it('refuses an IDS file above 20 MB before reading it', async () => {
   const idsFile = { path: 'unread.ids', sizeBytes: MAX_IDS_BYTES + 1 };
-  await expect(readIdsSummary({ idsFile }, new MemoryJobContext())).rejects.toMatchObject({ message: 'This IDS file is too large.', detail: 'The limit is 20 MB.' });
+  await expect(readIdsSummary({ idsFile }, new MemoryJobContext())).rejects.toMatchObject({
+    message: 'This IDS file is too large.',
+    detail: 'The limit is 20 MB.',
+  });
 });

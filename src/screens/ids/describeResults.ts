@@ -2,7 +2,7 @@ import { IDS_TEXT } from '../../constants/text/idsText';
 import type { SpecificationResult, SpecificationState } from '../../engine/ids/idsResult';
 import { formatCount } from '../../utils/formatNumber';
 
-export const STATES = ['fail', 'pass', 'skipped'] as const;
+export const STATES = ['pass', 'fail', 'skipped'] as const;
 export const STATE_TONES = { pass: 'pass', fail: 'fail', skipped: 'warn' } as const;
 
 interface Caveat {

@@ -8,7 +8,7 @@ import { launchApp } from '../library/testing/libraryFixture';
 import { importIdsFile, removeIdsFile } from './idsFileActions';
 import { useIdsProgressStore } from './idsProgressStore';
 import { runIdsFile } from './runIdsFile';
-import { CLIENT_IDS_TEXT } from './testing/clientHouse';
+import { CLIENT_IDS_TEXT } from '../../engine/ids/testing/clientHouse';
 import { runClientIds } from './testing/idsFixture';
 
 vi.mock('react-native-mmkv', () => import('../library/testing/standInMmkv'));
@@ -36,7 +36,10 @@ describe('importing an IDS file', () => {
     const services = await launchApp();
     const source = services.files.addExternalFile('broken.ids', '<ids>');
     await expect(importIdsFile(services, source)).rejects.toThrow("This file isn't a valid IDS.");
-    expect([services.files.listPaths(), await listIdsFiles(services.databases.user)]).toEqual([[], []]);
+    expect([services.files.listPaths(), await listIdsFiles(services.databases.user)]).toEqual([
+      [],
+      [],
+    ]);
   });
 });
 
@@ -44,7 +47,12 @@ describe('a stored run', () => {
   it('still names its failures after Clear Cache', async () => {
     const { services, user, run } = await runClientIds();
     await clearCache(services);
-    const failures = await listIdsFailures(user, run.id, { specificationIndex: 0 }, { firstSortRank: 0, limit: 1 });
+    const failures = await listIdsFailures(
+      user,
+      run.id,
+      { specificationIndex: 0 },
+      { firstSortRank: 0, limit: 1 },
+    );
     expect(failures).toMatchObject([{ name: 'Gable', storeyName: 'Level 1' }]);
   });
 

@@ -1,5 +1,6 @@
 import { STORAGE_TEXT } from '../../constants/text/storageText';
 import { listCachedModelIds } from '../../database/cacheDatabase';
+import { deleteUnfinishedIdsRuns } from '../../database/ids/idsRunDao';
 import type { ModelFile } from '../../database/library/modelFile';
 import { deleteShapes, getGeometryCache } from '../../database/viewer/shapeDao';
 import { UNREADABLE_MODEL_MESSAGE } from '../../engine/step/unreadableModel';
@@ -58,6 +59,7 @@ async function recoverUnreadyEntry(services: AppServices, model: ModelFile): Pro
 export async function recoverLibrary(services: AppServices): Promise<void> {
   const { files } = services;
   await files.removePath(TEMPORARY_DIRECTORY);
+  await deleteUnfinishedIdsRuns(services.databases.user);
   const cachedModelIds = await listCachedModelIds(services.databases.cache);
   const models = await loadEntries(services);
   await Promise.all(

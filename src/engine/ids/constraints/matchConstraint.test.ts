@@ -8,7 +8,9 @@ import { matchesBoolean, matchesNumber, matchesText } from './matchConstraint';
 type Limits = Parameters<typeof createRestriction>[0];
 
 function createConstraint(limits: Limits, base?: string) {
-  return parseConstraint(parseXmlTree(new TextEncoder().encode(`<value>${createRestriction(limits, base)}</value>`)));
+  return parseConstraint(
+    parseXmlTree(new TextEncoder().encode(`<value>${createRestriction(limits, base)}</value>`)),
+  );
 }
 
 describe('a restriction on text', () => {
@@ -23,12 +25,19 @@ describe('a restriction on text', () => {
     ['string', { length: '2' }, '𠮷田', 'abc'],
     ['string', { minLength: '2', maxLength: '3' }, 'abc', 'abcd'],
     ['date', { minInclusive: '2024-03-01' }, '2024-03-01', '2024-02-29'],
-    ['dateTime', { maxExclusive: '2024-03-01T12:00:00Z' }, '2024-03-01T12:30:00+01:00', '2024-03-01T12:00:00'],
+    [
+      'dateTime',
+      { maxExclusive: '2024-03-01T12:00:00Z' },
+      '2024-03-01T12:30:00+01:00',
+      '2024-03-01T12:00:00',
+    ],
     ['time', { minExclusive: '08:00:00' }, '08:00:01', 'noon'],
     ['duration', { minInclusive: 'PT2H' }, 'P1D', 'PT90M'],
   ])('of xs:%s with %j accepts %s and rejects %s', (base, limits, accepted, rejected) => {
     const constraint = createConstraint(limits, base);
-    expect([accepted, rejected].filter((text) => matchesText(constraint, text))).toEqual([accepted]);
+    expect([accepted, rejected].filter((text) => matchesText(constraint, text))).toEqual([
+      accepted,
+    ]);
   });
 });
 
@@ -42,7 +51,9 @@ describe('a restriction on a number', () => {
     [{ fractionDigits: '2' }, 1200.25, 0.125],
   ])('with %j accepts %d and rejects %d', (limits, accepted, rejected) => {
     const constraint = createConstraint(limits, 'double');
-    expect([accepted, rejected].filter((value) => matchesNumber(constraint, value, false))).toEqual([accepted]);
+    expect([accepted, rejected].filter((value) => matchesNumber(constraint, value, false))).toEqual(
+      [accepted],
+    );
   });
 
   it('never matches by pattern', () => {
@@ -61,5 +72,7 @@ it('reads a boolean only as XSD spells it', () => {
 
 it('shortens a long list of allowed values', () => {
   const enumeration = Array.from({ length: 500 }, (_, index) => String(index));
-  expect(describeConstraint(createConstraint({ enumeration }), String)).toBe('0, 1, 2, 3, 4, 5, 6 or 493 others');
+  expect(describeConstraint(createConstraint({ enumeration }), String)).toBe(
+    '0, 1, 2, 3, 4, 5, 6 or 493 others',
+  );
 });

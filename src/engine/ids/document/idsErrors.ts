@@ -9,6 +9,6 @@ export function assertIdsSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_IDS_BYTES) return;
   throw new UserFacingError(
     'This IDS file is too large.',
-    `The limit is ${MAX_IDS_BYTES / 2 ** 20} MB.`,
+    `The limit is ${MAX_IDS_BYTES / 1e6} MB.`,
   );
 }

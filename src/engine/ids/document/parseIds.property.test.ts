@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { createRoot } from '../../model/testing/recordLines';
-import { chunkLengthsArbitrary, createMutationArbitrary, PROPERTY_TEST_OPTIONS, splitIntoChunks } from '../../testing/byteArbitraries';
+import {
+  chunkLengthsArbitrary,
+  createMutationArbitrary,
+  PROPERTY_TEST_OPTIONS,
+  splitIntoChunks,
+} from '../../testing/byteArbitraries';
 import { createModel } from '../../testing/stepFixtures';
 import { UserFacingError } from '../../userFacingError';
 import { XmlTokenizer } from '../../xml/xmlTokenizer';
@@ -10,14 +15,32 @@ import { checkSpecification } from '../checkSpecification';
 import { LazyModelView } from '../view/lazyModelView';
 import { parseIds } from './parseIds';
 
-const IDS_TEXT = readFileSync('src/assets/samples/sample-requirements.ids', 'utf8').replace('Uniclass 2015<', 'Tür &amp; 壁<![CDATA[ <1> ]]><!-- note --><');
-const TOKENS = ['<', '>', '"', '&', '(', '\\', '{99999999}', '<material/>', '<value/>', '<other/>', ' maxOccurs="0" '];
+const IDS_TEXT = readFileSync('src/assets/samples/sample-requirements.ids', 'utf8').replace(
+  'Uniclass 2015<',
+  'Tür &amp; 壁<![CDATA[ <1> ]]><!-- note --><',
+);
+const TOKENS = [
+  '<',
+  '>',
+  '"',
+  '&',
+  '(',
+  '\\',
+  '{99999999}',
+  '<material/>',
+  '<value/>',
+  '<other/>',
+  ' maxOccurs="0" ',
+];
 
 /** Writes the tokens out again, so that text split over several events compares equal. */
 function tokenizeChunks(chunks: Uint8Array[]) {
   const tokens: string[] = [];
   const tokenizer: XmlTokenizer = new XmlTokenizer({
-    openElement: (name, attributes) => tokens.push(JSON.stringify([tokenizer.getLine(), name.local, attributes.map(({ value }) => value)])),
+    openElement: (name, attributes) =>
+      tokens.push(
+        JSON.stringify([tokenizer.getLine(), name.local, attributes.map(({ value }) => value)]),
+      ),
     closeElement: () => tokens.push('</>'),
     acceptsText: () => true,
     addText: (text) => tokens.push(text),
@@ -41,7 +64,9 @@ it('gives a verdict, or a line and a reason, for any mutation of an IDS', () => 
   const describeRun = (bytes: Uint8Array) => {
     try {
       const { specifications } = parseIds(bytes);
-      return specifications.map((item) => checkSpecification(item, model, new LazyModelView(model)).result.state).join();
+      return specifications
+        .map((item) => checkSpecification(item, model, new LazyModelView(model)).result.state)
+        .join();
     } catch (error) {
       if (error instanceof UserFacingError) return error.detail;
       throw error;

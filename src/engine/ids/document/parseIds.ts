@@ -21,6 +21,11 @@ function parseRoot(bytes: Uint8Array): XmlElement {
   }
 }
 
+/** Line breaks in an element's text come from XML formatters, not from the author. */
+function readSingleLine(element: XmlElement | null): string | null {
+  return normalizeProse(element?.text.replace(/\s+/g, ' '));
+}
+
 /** Reads IDS 1.0 or 0.9.x. Throws a `UserFacingError` with the line and reason when it is invalid. */
 export function parseIds(bytes: Uint8Array): IdsDocument {
   const root = parseRoot(bytes);
@@ -35,8 +40,8 @@ export function parseIds(bytes: Uint8Array): IdsDocument {
     ([name, value = '']) => name.endsWith(':schemaLocation') && LEGACY_SCHEMA_LOCATION.test(value),
   );
   return {
-    title: normalizeProse(requireChild(info, 'title').text),
-    description: normalizeProse(findChild(info, 'description')?.text),
+    title: readSingleLine(requireChild(info, 'title')),
+    description: readSingleLine(findChild(info, 'description')),
     specifications: specifications.children.map((child) => parseSpecification(child, isLegacy)),
   };
 }

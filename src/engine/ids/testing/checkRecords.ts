@@ -13,6 +13,11 @@ export function checkRecords(records: string[], parts: SpecificationParts, schem
   const model = createModel(records, schema);
   const [specification] = parseIdsText(createIdsText([parts])).specifications;
   const { result, failures } = checkSpecification(specification, model, new LazyModelView(model));
-  const found = Object.fromEntries(failures.map(({ record, findings }) => [record.id, findings.map((item) => item.found).join('; ')]));
+  const found = Object.fromEntries(
+    failures.map(({ record, findings }) => [
+      record.id,
+      findings.map((item) => item.found).join('; '),
+    ]),
+  );
   return { ...result, found };
 }

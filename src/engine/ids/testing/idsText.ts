@@ -1,11 +1,17 @@
 /** Builders for the XML of small IDS files. A parameter that starts with `<` is used as it is. */
 
 export function createRestriction(limits: Record<string, string | string[]>, base = 'string') {
-  const children = Object.entries(limits).flatMap(([name, values]) => [values].flat().map((value) => `<xs:${name} value="${value}"/>`));
+  const children = Object.entries(limits).flatMap(([name, values]) =>
+    [values].flat().map((value) => `<xs:${name} value="${value}"/>`),
+  );
   return `<xs:restriction base="xs:${base}">${children.join('')}</xs:restriction>`;
 }
 
-export function createFacet(kind: string, parameters: Record<string, string> = {}, attributes = '') {
+export function createFacet(
+  kind: string,
+  parameters: Record<string, string> = {},
+  attributes = '',
+) {
   const children = Object.entries(parameters).map(([name, value]) => {
     const content = value.startsWith('<') ? value : `<simpleValue>${value}</simpleValue>`;
     return `<${name}>${content}</${name}>`;
@@ -28,7 +34,13 @@ export interface SpecificationParts {
 }
 
 /** It applies to IFCWALL unless `applicability` is given. */
-function createSpecification({ name = 'Walls', attributes = '', occurs = '', applicability = createEntityFacet('IFCWALL'), requirements = '' }: SpecificationParts) {
+function createSpecification({
+  name = 'Walls',
+  attributes = '',
+  occurs = '',
+  applicability = createEntityFacet('IFCWALL'),
+  requirements = '',
+}: SpecificationParts) {
   return `<specification name="${name}" ifcVersion="IFC4" ${attributes}>
 <applicability ${occurs}>${applicability}</applicability>
 <requirements>${requirements}</requirements>

@@ -1,6 +1,12 @@
-import { createEntityFacet, createFacet, createIdsText } from '../../../engine/ids/testing/idsText';
-import { aggregateParts, assignMaterial, containElements, createProject, createRoot } from '../../../engine/model/testing/recordLines';
-import { createStepText } from '../../../engine/testing/stepFixtures';
+import { createEntityFacet, createFacet, createIdsText } from './idsText';
+import {
+  aggregateParts,
+  assignMaterial,
+  containElements,
+  createProject,
+  createRoot,
+} from '../../model/testing/recordLines';
+import { createStepText } from '../../testing/stepFixtures';
 
 /** Three unclassified walls, of which only Wall 2 has a material, and one wall of a subtype. */
 export const CLIENT_HOUSE_TEXT = createStepText([
@@ -23,6 +29,14 @@ export const CLIENT_IDS_TEXT = createIdsText([
     attributes: 'instructions="Use the Uniclass tables."',
     requirements: createFacet('classification', { system: 'Uniclass' }) + createFacet('material'),
   },
-  { name: 'Storeys are named', applicability: createEntityFacet('IFCBUILDINGSTOREY'), requirements: createFacet('attribute', { name: 'Name' }) },
-  { name: 'The site is surveyed', applicability: createEntityFacet('IFCPROJECT'), requirements: '<survey/>' },
+  {
+    name: 'Storeys are named',
+    applicability: createEntityFacet('IFCBUILDINGSTOREY'),
+    requirements: createFacet('attribute', { name: 'Name' }),
+  },
+  {
+    name: 'The site is surveyed',
+    applicability: createEntityFacet('IFCPROJECT'),
+    requirements: '<survey/>',
+  },
 ]);
