@@ -21,6 +21,8 @@ export const LIGHT_COLORS = {
   warn: '#FF9800',
   onWarn: '#2B1A00',
   fail: '#CE1C1C',
+  /** A state that is neither good nor bad, and must not be taken for the selection's blue. */
+  accent: '#8442C4',
   passText: '#256A29',
   warnText: '#8A4B00',
   errorText: '#CE1C1C',

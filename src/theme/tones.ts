@@ -42,3 +42,11 @@ export const TONES: Record<Tone, ToneStyle> = {
     icon: 'alert-circle-outline',
   },
 };
+
+/** The tones of a solid badge or tile. */
+export type FillTone = Tone | 'accent';
+
+export const FILL_TONES: Record<FillTone, Pick<ToneStyle, 'fill' | 'onFill'>> = {
+  ...TONES,
+  accent: { fill: 'accent', onFill: 'onFill' },
+};

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { TONES, type Tone } from '../../theme/tones';
+import { FILL_TONES, type FillTone } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface BadgeProps {
   label: string;
-  tone?: Tone | 'neutral';
+  tone?: FillTone | 'neutral';
   icon?: IconName;
 }
 
@@ -16,7 +16,7 @@ const NEUTRAL_COLORS = { fill: 'neutral', onFill: 'primary' } as const;
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, onFill } = tone === 'neutral' ? NEUTRAL_COLORS : TONES[tone];
+  const { fill, onFill } = tone === 'neutral' ? NEUTRAL_COLORS : FILL_TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={onFill} />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { COMMON_TEXT } from '../../constants/text/commonText';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { TONES, type Tone } from '../../theme/tones';
+import { FILL_TONES, type FillTone } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from './AppText';
@@ -9,10 +10,11 @@ import { Touchable } from './Touchable';
 
 interface CountTileProps {
   label: string;
-  count: number;
+  /** Null while it is not known. */
+  count: number | null;
   onPress?: () => void;
   isSelected?: boolean;
-  tone?: Tone;
+  tone?: FillTone;
 }
 
 export function CountTiles({ tiles }: { tiles: readonly CountTileProps[] }): ReactElement {
@@ -33,8 +35,8 @@ function CountTile({
   tone = 'info',
 }: CountTileProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, onFill } = TONES[tone];
-  const figure = formatCount(count);
+  const { fill, onFill } = FILL_TONES[tone];
+  const figure = count === null ? COMMON_TEXT.noValue : formatCount(count);
   const containerProps = {
     'aria-label': `${figure} ${label}`,
     style: [styles.tile, { backgroundColor: colors[fill] }],

@@ -11,6 +11,12 @@ export type Side = (typeof SIDES)[number];
 
 export type ModelPair = Record<Side, string>;
 
+/** An entity of one of the two models. */
+export interface SideEntity {
+  side: Side;
+  id: number;
+}
+
 export interface Comparison {
   id: string;
   modelIds: ModelPair;
@@ -68,4 +74,13 @@ export function mayHaveRenewedGuids(comparison: Comparison): boolean {
 
 export function getOtherSide(side: Side): Side {
   return side === 'A' ? 'B' : 'A';
+}
+
+export function listKindsWithChanges({ counts }: Comparison): ChangeKind[] {
+  return CHANGE_KINDS.filter((kind) => counts[kind] > 0);
+}
+
+/** Null for moved or reshaped elements, until the shapes have been compared. */
+export function getChangeCount({ counts, hasShapes }: Comparison, kind: ChangeKind): number | null {
+  return kind === 'reshaped' && !hasShapes ? null : counts[kind];
 }

@@ -8,20 +8,27 @@ export interface Ancestor {
   isSpatialNode: number;
 }
 
-/** The entity of `otherModelId` with the same GUID. Null unless each model has it exactly once. */
-export async function findCounterpartId(
+interface EntityMatch {
+  /** Only elements are compared. A site or an opening can be selected too. */
+  isElement: boolean;
+  /** The other model's entity of the same GUID. Null unless each model has that GUID once. */
+  counterpartId: number | null;
+}
+
+export async function matchEntity(
   cache: SqlDatabase,
   modelId: string,
   entityId: number,
   otherModelId: string,
-): Promise<number | null> {
-  const row = await cache.getFirstAsync<{ id: number | null }>(
-    `SELECT (SELECT other.id ${selectSameGuid('?3')}
-       AND other.is_element = element.is_element AND NOT other.has_duplicate_guid) AS id
-     FROM entities element WHERE model_id = ?1 AND element.id = ?2 AND ${hasUniqueGuid('element')}`,
+): Promise<EntityMatch> {
+  const row = await cache.getFirstAsync<{ isElement: number; counterpartId: number | null }>(
+    `SELECT is_element AS isElement,
+       (SELECT other.id ${selectSameGuid('?3')} AND other.is_element = element.is_element
+          AND ${hasUniqueGuid('element')} AND ${hasUniqueGuid('other')}) AS counterpartId
+     FROM entities element WHERE model_id = ?1 AND id = ?2`,
     [modelId, entityId, otherModelId],
   );
-  return row?.id ?? null;
+  return { isElement: row?.isElement === 1, counterpartId: row?.counterpartId ?? null };
 }
 
 /** From the top of the entity's parent chain down to the entity itself. */

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Badge } from '../../components/common/Badge';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
@@ -18,7 +18,11 @@ interface TreeRowProps {
   isSelected: boolean;
   onToggle: () => void;
   onOpen: () => void;
-  onShowPlan: (storeyId: number) => void;
+  /** Without it, a storey has no Plan button. */
+  onShowPlan?: (storeyId: number) => void;
+  trailing?: ReactNode;
+  maxLineCount?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Deeper rows share this indent, so that their names keep room on a phone. */
@@ -36,12 +40,15 @@ export function TreeRow({
   onToggle,
   onOpen,
   onShowPlan,
+  trailing,
+  maxLineCount = 3,
+  style,
 }: TreeRowProps): ReactElement {
   const styles = useTreeStyles();
   const { title, storey, target, elementCount } = node;
   const paddingLeft = Math.min(depth, MAX_INDENT_DEPTH) * SPACING.md;
   return (
-    <View style={[styles.row, isSelected && styles.selectedRow, { paddingLeft }]}>
+    <View style={[styles.row, isSelected && styles.selectedRow, { paddingLeft }, style]}>
       {node.loadChildren ? (
         <Touchable
           aria-label={isExpanded ? TREE_TEXT.collapse(title) : TREE_TEXT.expand(title)}
@@ -57,13 +64,14 @@ export function TreeRow({
         aria-expanded={target ? undefined : isExpanded}
         isToggledOn={isSelected || undefined}
         onPress={target ? onOpen : onToggle}
-        style={[styles.body, storey && styles.bodyBeforeButton]}
+        style={[styles.body, storey && onShowPlan && styles.bodyBeforeButton]}
       >
         {node.icon ? <Icon name={node.icon} size={22} /> : <View style={styles.bullet} />}
-        <RowText title={title} subtitle={formatSubtitle(node, units)} maxLineCount={3} />
+        <RowText title={title} subtitle={formatSubtitle(node, units)} maxLineCount={maxLineCount} />
+        {trailing}
         {elementCount !== undefined && <Badge label={formatCount(elementCount)} />}
       </Touchable>
-      {storey && (
+      {storey && onShowPlan && (
         <IconButton
           icon="floor-plan"
           label={TREE_TEXT.plan(title)}

@@ -26,10 +26,11 @@ import type { TreeNode } from './treeNode';
 interface TreeSource {
   cache: SqlDatabase;
   modelId: string;
+  /** The rest of a larger group opens as an element list, which pages. */
+  maxGroupRowCount: number;
 }
 
-/** The rest of a larger group opens as an element list, which pages. */
-const MAX_GROUP_ROW_COUNT = 50;
+const DEFAULT_MAX_GROUP_ROW_COUNT = 50;
 /** Among more siblings than this, only the first starts expanded. */
 const MAX_EXPANDED_SIBLING_COUNT = 8;
 
@@ -98,7 +99,7 @@ function createGroupNode(
       const rows = await listEntityRows(
         source.cache,
         source.modelId,
-        ids.slice(0, MAX_GROUP_ROW_COUNT),
+        ids.slice(0, source.maxGroupRowCount),
       );
       const nodes = rows.map((row) => createEntityNode(source, row));
       return ids.length > rows.length ? [...nodes, showAllNode] : nodes;
@@ -125,8 +126,12 @@ async function loadChildNodes(source: TreeSource, parentId: number): Promise<Tre
   ];
 }
 
-export async function loadRootNodes(cache: SqlDatabase, modelId: string): Promise<TreeNode[]> {
-  const source = { cache, modelId };
+export async function loadRootNodes(
+  cache: SqlDatabase,
+  modelId: string,
+  maxGroupRowCount = DEFAULT_MAX_GROUP_ROW_COUNT,
+): Promise<TreeNode[]> {
+  const source = { cache, modelId, maxGroupRowCount };
   const nodes = await loadSpatialNodes(source, await listRootNodes(cache, modelId));
   const entitySet = createUnassignedSet(modelId);
   const elementCount = await countEntitySet(cache, entitySet);

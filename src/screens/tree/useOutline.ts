@@ -10,15 +10,15 @@ interface Outline {
   togglePath: (path: string) => void;
 }
 
-export function useOutline(modelId: string): Outline {
+export function useOutline(modelId: string, maxGroupRowCount?: number): Outline {
   const { cache } = useServices().databases;
   const [toggledPaths, togglePath] = useToggledSet<string>();
   const rowsQuery = useQuery({
-    queryKey: ['treeOutline', modelId, [...toggledPaths]],
+    queryKey: ['treeOutline', modelId, maxGroupRowCount, [...toggledPaths]],
     queryFn: async ({ client }) => {
       const rootNodes = await client.fetchQuery({
-        queryKey: ['treeRoots', modelId],
-        queryFn: () => loadRootNodes(cache, modelId),
+        queryKey: ['treeRoots', modelId, maxGroupRowCount],
+        queryFn: () => loadRootNodes(cache, modelId, maxGroupRowCount),
         staleTime: Infinity,
       });
       return listOutlineRows(rootNodes, toggledPaths);
