@@ -44,13 +44,14 @@ function getSelectionCard(page: Page): Locator {
 test.describe('on a phone', () => {
   test.use({ viewport: PHONE_VIEWPORT });
 
-  test('acceptance check 7: two revisions show one element added, removed and renamed', async ({
-    page,
-  }) => {
+  test('two revisions show one element added, removed and renamed', async ({ page }) => {
     await openModelFile(page);
     await page.getByRole('tab', { name: 'More' }).click();
     await getButton(page, /^Compare/).click();
-    await chooseFiles(getButton(page, 'Open File'), 'src/assets/samples/sample-house-revision-b.ifc');
+    await chooseFiles(
+      getButton(page, 'Open File'),
+      'src/assets/samples/sample-house-revision-b.ifc',
+    );
     await expect(getButton(page, /^Model B.*revision-b/)).toBeVisible();
     await getButton(page, 'Compare').click();
 
@@ -82,7 +83,10 @@ test.describe('on a phone', () => {
     await page.reload();
     await getButton(page, 'Settings').click();
     await getButton(page, 'Clear Cache').click();
-    await page.getByText(/Cache cleared/i).first().waitFor();
+    await page
+      .getByText(/Cache cleared/i)
+      .first()
+      .waitFor();
     await page.keyboard.press('Escape');
     await getButton(page, 'Compare').click();
     await getButton(page, /1 Added 1 Removed/).click();
@@ -112,7 +116,9 @@ test.describe('on a phone', () => {
     await expect(getButton(page, /^Kitchen door.*Added/)).toBeVisible();
   });
 
-  test('a comparison warns of a file that is cut short, and of unshared GUIDs', async ({ page }) => {
+  test('a comparison warns of a file that is cut short, and of unshared GUIDs', async ({
+    page,
+  }) => {
     const houseText = readFileSync(SAMPLE_HOUSE_PATH, 'utf8');
     const cutFile = { name: 'cut.ifc', content: houseText.slice(0, houseText.length / 2) };
     await page.goto('/');
@@ -133,7 +139,7 @@ test.describe('on a tablet in landscape', () => {
     await getButton(page, 'Side by Side').click();
   });
 
-  test('acceptance check 12: a wall selected in A is highlighted in B', async ({ page }) => {
+  test('a wall selected in A is highlighted in B', async ({ page }) => {
     const [viewportA, viewportB] = ['3D view of A', '3D view of B'].map((name) =>
       getViewport(page, name),
     );

@@ -19,7 +19,9 @@ it('shows the data results while shapes are built, and resumes those after Cance
   const revisionText = createStepText(createBuildingLines([{ name: 'North facade' }]));
   jest
     .spyOn(filePicker, 'pickFiles')
-    .mockResolvedValue([{ name: 'B.ifc', uri: addProvidedFile('B.ifc', revisionText), sizeBytes: null }]);
+    .mockResolvedValue([
+      { name: 'B.ifc', uri: addProvidedFile('B.ifc', revisionText), sizeBytes: null },
+    ]);
   await pressControl('More', 'tab');
   await pressControl(/^Compare/);
   await pressControl('Open File');
