@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FaultKind } from '../database/audit/auditResult';
+import type { SideEntity } from '../database/compare/comparison';
 import type { EntitySet } from '../database/entity-set/entitySet';
 
 interface ModelParams {
@@ -30,7 +31,7 @@ export type RootStackParams = {
   Export: ModelParams & { title?: string; entitySet?: EntitySet };
   Compare: { modelAId?: string };
   Comparison: { comparisonId: string };
-  ComparisonView: { comparisonId: string; layout: 'overlay' | 'split'; guid?: string };
+  ComparisonView: { comparisonId: string; layout: 'overlay' | 'split'; entity?: SideEntity };
   Ids: ModelParams;
   IdsRun: { runId: string };
   IdsSpecification: { runId: string; specificationIndex: number };
