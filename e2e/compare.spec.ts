@@ -143,7 +143,6 @@ test.describe('on a tablet in landscape', () => {
     const [viewportA, viewportB] = ['3D view of A', '3D view of B'].map((name) =>
       getViewport(page, name),
     );
-    await getButton(page, 'Ghost unchanged elements').click();
     await expectPixelCount(page, isModifiedOrange, viewportA).toBeGreaterThan(100);
     await expectPixelCount(page, isSelectionBlue, viewportB).toBe(0);
     const { center } = await findPixels(page, isModifiedOrange, viewportA);
@@ -160,7 +159,6 @@ test.describe('on a tablet in landscape', () => {
   });
 
   test('turning one view turns the other', async ({ page }) => {
-    await getButton(page, 'Ghost unchanged elements').click();
     const findWall = (side: string) =>
       findPixels(page, isModifiedOrange, getViewport(page, `3D view of ${side}`));
     await expect.poll(async () => (await findWall('B')).pixelCount).toBeGreaterThan(100);

@@ -64,8 +64,16 @@ describe('a shape has changed when', () => {
 
 describe('a shape is unchanged when', () => {
   it('a flat face is split in two', async () => {
-    const [firstCorner, ...otherCorners] = SLAB.outline;
-    const splitSlab: Prism = { ...SLAB, outline: [firstCorner, [5, 0], ...otherCorners] };
+    const splitSlab: Prism = {
+      ...SLAB,
+      outline: [
+        [0, 0],
+        [5, 0],
+        [10, 0],
+        [10, 6],
+        [0, 6],
+      ],
+    };
     expect(await listChangedMeasures(SLAB, splitSlab)).toEqual([]);
   });
 

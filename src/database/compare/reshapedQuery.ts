@@ -6,9 +6,9 @@ const LENGTH_TOLERANCE = 0.0009;
 const RELATIVE_TOLERANCE = 0.001;
 /** In metres. Rounded coordinates shift a face by this much, which matters on a thin or small part. */
 const COORDINATE_ROUNDING = 0.00005;
-/** Other facets on a curved face: a 12-sided polygon has 95.5% of its circle's area. */
-const FACETING_TOLERANCE = 0.06;
-/** The same polygon is up to 3.5% narrower than its circle. The limit is in metres. */
+/** A 12-sided polygon has 95.5% of its circle's area, and an elbow is faceted in two directions. */
+const FACETING_TOLERANCE = 0.08;
+/** That polygon is up to 3.5% narrower than its circle. The limit is in metres. */
 const FACETING_SIZE_FRACTION = 0.035;
 const MAX_FACETING_LENGTH = 0.025;
 

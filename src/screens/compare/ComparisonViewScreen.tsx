@@ -27,9 +27,8 @@ export function ComparisonViewScreen({
   const comparisonQuery = useComparison(params.comparisonId);
   const { canSplitView } = useCompareLayout();
   const isSplit = canSplitView && params.layout === 'split';
-  const [chosenGhosting, setChosenGhosting] = useState<boolean | null>(null);
+  const [ghostsUnchanged, setGhostsUnchanged] = useState(true);
   const [showsSpaces, setShowsSpaces] = useState(false);
-  const ghostsUnchanged = chosenGhosting ?? !isSplit;
 
   return (
     <ScreenFrame
@@ -41,7 +40,7 @@ export function ComparisonViewScreen({
             icon="circle-opacity"
             label={COMPARE_TEXT.ghostUnchanged}
             isSelected={ghostsUnchanged}
-            onPress={() => setChosenGhosting(!ghostsUnchanged)}
+            onPress={() => setGhostsUnchanged(!ghostsUnchanged)}
           />
           <IconButton
             icon="floor-plan"

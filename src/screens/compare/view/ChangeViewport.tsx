@@ -28,7 +28,8 @@ const FRAMING_MARGIN = 1.5;
 
 function frameSelection(scene: ModelScene, elements: ModelElements[]): void {
   const { insets } = scene;
-  scene.insets = { ...insets, bottom: SELECTION_CARD_CLEARANCE };
+  const bottom = Math.min(SELECTION_CARD_CLEARANCE, scene.renderer.size.height / 2);
+  scene.insets = { ...insets, bottom };
   scene.frameBoxes([scene.getElementBounds(elements).expandByScalar(FRAMING_MARGIN)]);
   scene.insets = insets;
 }

@@ -35,6 +35,7 @@ export const useViewStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     width: '95%',
     maxWidth: 480,
+    maxHeight: '60%',
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
