@@ -16,7 +16,7 @@ export interface ShapeProblem {
   problem: string;
 }
 
-/** `rowsJson` is a batch from the `buildMeshes` job, with its values in the table's column order. */
+/** `rowsJson` is a batch from the `buildMeshes` job. Its shape index, at 12, is not stored. */
 export async function insertShapeRows(
   cache: SqlDatabase,
   modelId: string,
@@ -25,7 +25,7 @@ export async function insertShapeRows(
   await cache.runAsync(
     `INSERT INTO shapes
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11
+       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 13
      FROM json_each(?)`,
     [modelId, rowsJson],
   );

@@ -15,6 +15,7 @@ CREATE TABLE IF NOT EXISTS shapes (
   is_closed INTEGER NOT NULL,
   triangle_count INTEGER NOT NULL,
   problem TEXT,
+  is_curved INTEGER, -- has curved faces, so its measures depend on the faceting
   PRIMARY KEY (model_id, id)
 ) WITHOUT ROWID;
 

@@ -44,7 +44,8 @@ export const INITIAL_CAMERA: CameraState = {
   target: new Vector3(),
   orientation: getStandardOrientation('corner'),
   distance: 30,
-  fieldOfView: 40,
+  // The narrowest that BCF 2.1 can store.
+  fieldOfView: 45,
   isOrthogonal: false,
 };
 

@@ -67,10 +67,12 @@ void main() {
   surfaceColor = isGhost ? vec4(ghostColor, 1.0) : vec4(ownColor, color.a);
   if (isRecolored) surfaceColor = vec4(isSelected ? selectionColor : state.rgb, max(color.a, 0.55));
   cutColor = isRecolored ? surfaceColor.rgb * 0.72 : capColor;
-  if (shading == ${Shading.ghost}) surfaceColor.a = 0.025;
+  if (shading == ${Shading.ghost}) surfaceColor.a = isRecolored ? 0.06 : 0.025;
   if (shading == ${Shading.coveredSelection}) surfaceColor.a = 0.18;
   if (shading == ${Shading.edge}) {
-    surfaceColor = isGhost ? vec4(surfaceColor.rgb, 0.26) : vec4(surfaceColor.rgb * 0.25, 0.7);
+    surfaceColor = isGhost
+      ? vec4(surfaceColor.rgb, isRecolored ? 0.7 : 0.26)
+      : vec4(surfaceColor.rgb * 0.25, 0.7);
   }
 
   mat4 toView = modelViewMatrix * placement;
