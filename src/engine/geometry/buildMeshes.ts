@@ -12,7 +12,7 @@ import { buildProduct } from './products/buildProduct';
 import { listProductPlans, type ProductPlan } from './products/productPlans';
 import { getShapeProblem, SHAPE_PROBLEMS, ShapeError } from './shapeError';
 
-export interface BuildMeshesInput {
+interface BuildMeshesInput {
   /** A STEP file. */
   file: StoredFile;
   meshPath: string;

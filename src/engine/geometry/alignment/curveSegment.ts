@@ -5,10 +5,10 @@ import { ArcLengthCurve, findParameterAtLength } from '../curves/math/arcLength'
 import { MovedCurve } from '../curves/math/movedCurve';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { Subcurve } from '../curves/math/subcurve';
-import { X_AXIS, getLength } from '../curves/math/vector';
+import { getLength } from '../curves/math/vector';
 import { readCurve } from '../curves/readCurve';
 import { readSpiral } from '../curves/spiral';
-import { normalizeVector } from '../forms/vector';
+import { X_AXIS, normalizeVector } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { readAnyAxisPlacement } from './axisPlacementLinear';
 import { createTangentFrame } from './math/alignment';

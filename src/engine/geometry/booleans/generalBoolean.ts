@@ -6,7 +6,7 @@ import { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { getBooleanKernel } from './booleanKernel';
 
-export type BooleanOperation = 'add' | 'subtract' | 'intersect';
+type BooleanOperation = 'add' | 'subtract' | 'intersect';
 
 /** Runs manifold-3d. Returns null when it is unavailable, or an operand is not a closed solid. */
 export function computeGeneralBoolean(

@@ -5,7 +5,7 @@ import { closeSection } from './closeSection';
 /** In `sourceOffsets`: the edge runs along the plane, and was no part of the face before. */
 export const NEW_EDGE = -1;
 
-export interface ClippedEdges {
+interface ClippedEdges {
   edges: number[];
   /** For each edge, the offset of the edge that it is part of, in the face before any clip. */
   sourceOffsets: number[];
@@ -13,6 +13,8 @@ export interface ClippedEdges {
 
 /** Clips faces of one polyhedron to the back of one plane, and collects the cap that closes them. */
 export class PlaneSection {
+  /** The clipped faces' own edges on the plane. A lone vertex there is an edge of no length. */
+  readonly contactEdges: number[] = [];
   private readonly capEdges: number[] = [];
   /** The two faces at an edge share its crossing vertex, so the result has no cracks. */
   private readonly crossingsByEdge = new Map<number, number>();
@@ -31,7 +33,7 @@ export class PlaneSection {
   /** `inputOffsets` is `sourceOffsets` from the face's previous clip, if it had one. */
   clipFace(inputEdges: readonly number[], inputOffsets: readonly number[] | null): ClippedEdges {
     const { plane, maxKeptDistance } = this;
-    const { positions } = this.solid;
+    const { positions, tolerance } = this.solid;
     const edges: number[] = [];
     const sourceOffsets: number[] = [];
     const exits: number[] = [];
@@ -41,6 +43,9 @@ export class PlaneSection {
       let end = inputEdges[offset + 1];
       const startDistance = measureDistance(plane, positions, start);
       const endDistance = measureDistance(plane, positions, end);
+      if (startDistance <= tolerance && startDistance >= -tolerance) {
+        this.contactEdges.push(start, Math.abs(endDistance) <= tolerance ? end : start);
+      }
       if (startDistance > maxKeptDistance) {
         if (endDistance > maxKeptDistance) continue;
         start = this.findCrossing(end, endDistance, start, startDistance);

@@ -7,7 +7,7 @@ import { CUTTER_FACE, intersectWithConvex, type Fragment } from './subtractConve
 /** With fewer volumes than this, cutting one after another is as quick. */
 const MIN_VOLUME_COUNT = 12;
 
-export interface PunchedHost {
+interface PunchedHost {
   remainder: Polyhedron;
   /** The volumes that are still to be cut. */
   otherVolumes: Polyhedron[];

@@ -1,6 +1,7 @@
 import { vec3 } from 'gl-matrix';
 import type { Bounds } from '../../mesh/meshChunk';
-import { createEmptyBounds, includeBounds } from '../forms/bounds';
+import { measureBounds } from '../forms/bounds';
+import { createDoubleArray } from '../forms/doubleArray';
 import { getVertex, type Vector3 } from '../forms/vector';
 import type { Face, Polyhedron } from './polyhedron';
 
@@ -15,11 +16,25 @@ interface Vertex {
 /**
  * Where a cutter runs along edges of its host, as a fanlight does above a door, the cut leaves
  * coincident vertices and overlapping edges. This merges those of `vertexIndices` that coincide,
- * and splits every edge that passes through one, so that overlaps become twins.
+ * and splits every edge that passes through one, so that overlaps become twins. It does nothing
+ * unless one of `contactEdges` comes near those vertices.
  */
-export function stitchVertices(solid: Polyhedron, vertexIndices: ReadonlySet<number>): Polyhedron {
+export function stitchVertices(
+  solid: Polyhedron,
+  vertexIndices: ReadonlySet<number>,
+  contactEdges: readonly number[],
+): Polyhedron {
   if (vertexIndices.size > MAX_VERTEX_COUNT) return solid;
   const { positions, tolerance } = solid;
+  const coordinates = createDoubleArray();
+  vertexIndices.forEach((index) => coordinates.push(...getVertex(positions, index)));
+  const bounds = measureBounds(coordinates);
+  const hasContact = contactEdges.some(
+    (start, offset) =>
+      offset % 2 === 0 && isEdgeNear(solid, start, contactEdges[offset + 1], bounds),
+  );
+  if (!hasContact) return solid;
+
   const vertices: Vertex[] = [];
   const replacements = new Map<number, number>();
   for (const index of vertexIndices) {
@@ -31,8 +46,6 @@ export function stitchVertices(solid: Polyhedron, vertexIndices: ReadonlySet<num
     else vertices.push({ index, point });
   }
 
-  const bounds = createEmptyBounds();
-  for (const { point } of vertices) includeBounds(bounds, { min: point, max: point });
   const faces = solid.faces.map((face): Face => {
     const edges: number[] = [];
     for (let offset = 0; offset < face.edges.length; offset += 2) {

@@ -12,8 +12,6 @@ export interface Fragment {
   edges: number[];
   /** Null while the fragment is still the whole face. */
   sourceOffsets: number[] | null;
-  /** True once a plane has clipped it through one of its own vertices. */
-  isGrazed: boolean;
 }
 
 /**
@@ -22,7 +20,8 @@ export interface Fragment {
  * So a wall keeps one face a side, with a hole for each window, and other faces stay untouched.
  */
 export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Polyhedron {
-  const fragments = intersectWithConvex(host, planes);
+  const contactEdges: number[] = [];
+  const fragments = intersectWithConvex(host, planes, contactEdges);
   if (fragments.length === 0) return host;
 
   const faces = host.faces.slice();
@@ -35,25 +34,36 @@ export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Poly
     }
   }
   const remainder = { ...host, faces: faces.filter((face) => face.edges.length > 0) };
-  if (!fragments.some((fragment) => fragment.isGrazed)) return remainder;
-  return stitchVertices(remainder, new Set(fragments.flatMap((fragment) => fragment.edges)));
+  if (contactEdges.length === 0) return remainder;
+  const cutVertices = new Set<number>();
+  for (const { edges } of fragments) edges.forEach((vertex) => cutVertices.add(vertex));
+  return stitchVertices(remainder, cutVertices, contactEdges);
 }
 
-export function intersectWithConvex(host: Polyhedron, planes: readonly Plane[]): Fragment[] {
+/** Appends to `contactEdges` the edges that lay on a plane when it clipped their face. */
+export function intersectWithConvex(
+  host: Polyhedron,
+  planes: readonly Plane[],
+  contactEdges: number[] = [],
+): Fragment[] {
   let fragments = host.faces.map(({ edges }, hostFaceIndex): Fragment => ({
     hostFaceIndex,
     edges,
     sourceOffsets: null,
-    isGrazed: false,
   }));
   for (const plane of planes) {
-    fragments = clipFragments(host, fragments, plane);
+    fragments = clipFragments(host, fragments, plane, contactEdges);
   }
   return fragments;
 }
 
 /** A vertex on the plane counts as inside the cutter, which is how flush faces get cut through. */
-function clipFragments(host: Polyhedron, fragments: Fragment[], plane: Plane): Fragment[] {
+function clipFragments(
+  host: Polyhedron,
+  fragments: Fragment[],
+  plane: Plane,
+  contactEdges: number[],
+): Fragment[] {
   const clipped: Fragment[] = [];
   let section: PlaneSection | null = null;
   let allSides = 0;
@@ -65,16 +75,16 @@ function clipFragments(host: Polyhedron, fragments: Fragment[], plane: Plane): F
     else if (sides !== IN_FRONT) {
       section ??= new PlaneSection(host, plane, true);
       const { edges, sourceOffsets } = section.clipFace(fragment.edges, fragment.sourceOffsets);
-      const isGrazed = fragment.isGrazed || (sides & ON_PLANE) !== 0;
       if (edges.length > 0) {
-        clipped.push({ hostFaceIndex: fragment.hostFaceIndex, edges, sourceOffsets, isGrazed });
+        clipped.push({ hostFaceIndex: fragment.hostFaceIndex, edges, sourceOffsets });
       }
     }
   }
   if (!(allSides & BEHIND)) return [];
   if (section) {
+    for (const vertex of section.contactEdges) contactEdges.push(vertex);
     const edges = section.getCapEdges();
-    clipped.push({ hostFaceIndex: CUTTER_FACE, edges, sourceOffsets: null, isGrazed: false });
+    clipped.push({ hostFaceIndex: CUTTER_FACE, edges, sourceOffsets: null });
   }
   return clipped;
 }

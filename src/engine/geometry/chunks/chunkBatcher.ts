@@ -14,10 +14,12 @@ const CHUNK_GROWTH_FACTOR = 4;
 const MAX_CHUNK_VERTEX_COUNT = 300_000;
 
 /** A float resolves 0.06 mm at this distance from its chunk's origin. */
-const MAX_VERTEX_DISTANCE_METRES = 1000;
+const FIRST_VERTEX_DISTANCE_METRES = 1000;
 /** Rounding only shifts an instance as a whole, by half a millimetre at this distance. */
 const MAX_INSTANCE_DISTANCE_METRES = 8000;
 const MAX_OPEN_CHUNK_COUNT = 32;
+/** On a long railway, the distance doubles after each this many chunks, to save draw calls. */
+const CHUNKS_PER_DISTANCE_DOUBLING = 8;
 
 /**
  * An instanced chunk costs draw calls, so each must save more vertices than the one before. That
@@ -63,9 +65,9 @@ export class ChunkBatcher {
 
   private findMergedBuilder(center: Vector3): MergedChunkBuilder {
     const { mergedBuilders } = this;
-    let builder = mergedBuilders.find(({ origin }) =>
-      isWithin(origin, center, MAX_VERTEX_DISTANCE_METRES),
-    );
+    const doublingCount = Math.floor(mergedBuilders.length / CHUNKS_PER_DISTANCE_DOUBLING);
+    const maxDistance = FIRST_VERTEX_DISTANCE_METRES * 2 ** doublingCount;
+    let builder = mergedBuilders.find(({ origin }) => isWithin(origin, center, maxDistance));
     if (!builder) {
       if (mergedBuilders.length === MAX_OPEN_CHUNK_COUNT) this.closeMergedChunk(mergedBuilders[0]);
       builder = new MergedChunkBuilder(center);

@@ -89,20 +89,18 @@ export class ChunkGeometry {
     this.positions.length = length;
   }
 
-  private appendNormals({ normals, isClosed }: DisplayMesh, transform: Transform): void {
+  private appendNormals({ normals, isClosed, isCurved }: DisplayMesh, transform: Transform): void {
     const target = this.normals.reserveItems(normals.length);
     const start = this.normals.length;
     const flag = isClosed ? CLOSED_FLAG : 0;
-    let inverse: Transform | null = null;
-    for (let vertex = 0; vertex < normals.length; vertex++) {
-      let normal = normals[vertex];
-      if (normal !== FLAT_NORMAL) {
-        inverse ??= invertTransform(transform) ?? transform;
-        normal = transformNormal(normal, inverse);
-      }
-      target[start + vertex] = normal | flag;
-    }
     this.normals.length += normals.length;
+    target.fill(flag, start, this.normals.length);
+    const inverse = isCurved ? invertTransform(transform) : null;
+    if (!inverse) return;
+    for (let vertex = 0; vertex < normals.length; vertex++) {
+      const normal = normals[vertex];
+      if (normal !== FLAT_NORMAL) target[start + vertex] |= transformNormal(normal, inverse);
+    }
   }
 
   private appendColors({ colors, normals }: DisplayMesh, color: PackedColor): void {

@@ -6,7 +6,6 @@ import {
   isSimilarity,
   multiplyTransforms,
   transformPositions,
-  type Transform,
 } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import type { PlacedShape } from '../products/shape';
@@ -21,6 +20,7 @@ export interface DrawnShape {
   volume: number;
   area: number;
   isClosed: boolean;
+  isCurved: boolean;
   triangleCount: number;
   vertexCount: number;
 }
@@ -33,6 +33,7 @@ export function createDrawnShape(placed: PlacedShape, context: GeometryContext):
     volume: 0,
     area: 0,
     isClosed: true,
+    isCurved: false,
     triangleCount: 0,
     vertexCount: 0,
   };
@@ -63,6 +64,7 @@ function addPart(drawn: DrawnShape, part: DrawnPart): void {
   drawn.parts.push(part);
   drawn.volume += mesh.volume * volumeScale;
   drawn.isClosed &&= mesh.isClosed;
+  drawn.isCurved ||= mesh.isCurved;
   drawn.triangleCount += mesh.triangles.length / 3;
   drawn.vertexCount += mesh.normals.length;
 }

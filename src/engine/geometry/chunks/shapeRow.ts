@@ -20,6 +20,7 @@ export type ShapeRow = [
   triangleCount: number,
   problem: string | null,
   shapeIndex: number | null,
+  isCurved: 0 | 1,
 ];
 
 export function createShapeRow(
@@ -33,19 +34,21 @@ export function createShapeRow(
   let area = 0;
   let triangleCount = 0;
   let isClosed: 0 | 1 = 1;
+  let isCurved: 0 | 1 = 0;
   for (const shape of shapes) {
     volume += shape.volume;
     area += shape.area;
     triangleCount += shape.triangleCount;
     if (!shape.isClosed) isClosed = 0;
+    if (shape.isCurved) isCurved = 1;
   }
   // prettier-ignore
   return [
     id, min[0], min[1], min[2], max[0], max[1], max[2],
-    volume, area, isClosed, triangleCount, problem, shapeIndex,
+    volume, area, isClosed, triangleCount, problem, shapeIndex, isCurved,
   ];
 }
 
 export function createMissingShapeRow(id: number, problem: string): ShapeRow {
-  return [id, null, null, null, null, null, null, null, null, 0, 0, problem, null];
+  return [id, null, null, null, null, null, null, null, null, 0, 0, problem, null, 0];
 }

@@ -22,6 +22,7 @@ export interface DisplayMesh {
   area: number;
   volume: number;
   isClosed: boolean;
+  isCurved: boolean;
   /** True for a solid whose triangles face inward, and must be reversed when written. */
   isInsideOut: boolean;
 }
@@ -64,6 +65,7 @@ export function createDisplayMesh(
     area,
     volume: Math.abs(volume),
     isClosed,
+    isCurved: creases.hasCurvedFaces,
     isInsideOut: isClosed && volume < 0,
   };
 }

@@ -1,7 +1,7 @@
 import type { Bounds } from '../../mesh/meshChunk';
 import { getCenter, measureBounds } from '../forms/bounds';
 
-export interface Measures {
+interface Measures {
   bounds: Bounds;
   area: number;
   /** The signed sum about the centre of `bounds`: positive for a solid that faces outward. */

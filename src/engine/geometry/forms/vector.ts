@@ -20,7 +20,7 @@ export function normalizeVector(vector: Vector3, minLength = MIN_DIRECTION_LENGT
 }
 
 /** The unit vector nearest to `hint` that is perpendicular to the unit vector `axis`. */
-export function projectPerpendicular(hint: Vector3, axis: Vector3): Vector3 | null {
+function projectPerpendicular(hint: Vector3, axis: Vector3): Vector3 | null {
   const projection: Vector3 = [0, 0, 0];
   vec3.scaleAndAdd(projection, hint, axis, -vec3.dot(hint, axis));
   return normalizeVector(projection);

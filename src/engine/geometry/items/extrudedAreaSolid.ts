@@ -11,7 +11,7 @@ import { getUnitPrism } from './unitPrism';
 
 const Z_COLUMN_OFFSET = 8;
 
-export interface PlacedMesh {
+interface PlacedMesh {
   geometry: SharedMesh;
   transform: Transform;
 }

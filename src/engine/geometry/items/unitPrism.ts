@@ -9,7 +9,7 @@ import { SHAPE_PROBLEMS, ShapeError } from '../shapeError';
 const MAX_CACHED_PRISM_COUNT = 2000;
 
 /** A prism from z = 0 to z = 1. `profileTransform` maps its base onto the profile. */
-export interface UnitPrism {
+interface UnitPrism {
   geometry: SharedMesh;
   profileTransform: Transform;
 }

@@ -9,7 +9,7 @@ import { cutOpenings, type OpeningPart } from './cutOpenings';
 import type { ProductBody, ProductPlan } from './productPlans';
 import { listPlacedParts, placeShape, type PlacedShape } from './shape';
 
-export interface BuiltProduct {
+interface BuiltProduct {
   /** In world coordinates and metres, with openings cut and a colour for every part. */
   shapes: PlacedShape[];
   problem: string | null;

@@ -59,6 +59,14 @@ describe('an opening', () => {
     expectSolid(await file.drawElement(), 2.2, EXACT);
   });
 
+  it('of a whole spares the part that fills it', async () => {
+    const roof = file.addProduct('IfcRoof', []);
+    const skylight = file.addElement('IfcWindow', [addWindow()]);
+    file.addRelationship('IfcRelAggregates', roof, [skylight]);
+    file.addRelationship('IfcRelFillsElement', file.addOpening(roof, addWindow()), skylight);
+    expectSolid(await file.drawElement(), 2, EXACT);
+  });
+
   it('leaves other walls that share the shape whole', async () => {
     const solid = file.addWallSolid();
     file.addOpening(file.addWall(solid), addWindow());

@@ -1,5 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../../limits';
 import { isElementClass, isSpatialClass } from '../../model/elements';
+import { mapFirstTarget, RELATIONSHIPS } from '../../model/relationships';
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { listBodyItemIds } from './bodyItems';
@@ -11,7 +12,6 @@ export interface ProductBody {
 }
 
 export interface ProductPlan extends ProductBody {
-  /** Its own openings, and those of the elements that aggregate it. */
   openings: ProductBody[];
 }
 
@@ -24,16 +24,14 @@ export function listProductPlans(model: IfcModel): ProductPlan[] {
       .filter((ifcClass) => isElementClass(ifcClass) || isSpatialClass(ifcClass)),
   );
   const graph = new ShapeGraph(model);
-  const openingsByHost = groupOpeningsByHost(model, graph);
-  const wholesByPart = openingsByHost.size > 0 ? mapPartsToWholes(model) : null;
+  const listOpenings = createOpeningResolver(model, graph);
 
   const plans: ProductPlan[] = [];
   for (const product of model.listRecords('IfcProduct')) {
     if (!drawnClasses.has(product.ifcClass)) continue;
     const uses = graph.addUses(listBodyItemIds(product));
     if (uses.length === 0) continue;
-    const openings = wholesByPart ? listOpenings(product.id, openingsByHost, wholesByPart) : [];
-    plans.push({ product, uses, openings });
+    plans.push({ product, uses, openings: listOpenings(product.id) });
   }
   return plans;
 }
@@ -62,18 +60,27 @@ function mapPartsToWholes(model: IfcModel): Map<number, number> {
   return wholesByPart;
 }
 
-function listOpenings(
-  productId: number,
-  openingsByHost: Map<number, ProductBody[]>,
-  wholesByPart: Map<number, number>,
-): ProductBody[] {
-  let openings = openingsByHost.get(productId) ?? [];
-  const visitedIds = [productId];
-  let wholeId = wholesByPart.get(productId);
-  while (wholeId !== undefined && !visitedIds.includes(wholeId)) {
-    if (visitedIds.push(wholeId) > MAX_NESTING_DEPTH) break;
-    openings = openings.concat(openingsByHost.get(wholeId) ?? []);
-    wholeId = wholesByPart.get(wholeId);
-  }
-  return openings;
+/** Creates a function that lists the openings of a product and of the elements that aggregate it. */
+function createOpeningResolver(
+  model: IfcModel,
+  graph: ShapeGraph,
+): (productId: number) => ProductBody[] {
+  const openingsByHost = groupOpeningsByHost(model, graph);
+  if (openingsByHost.size === 0) return () => [];
+  const wholesByPart = mapPartsToWholes(model);
+  const filledOpeningIds =
+    wholesByPart.size > 0 ? mapFirstTarget(model, RELATIONSHIPS.filling) : null;
+
+  return (productId) => {
+    let openings = openingsByHost.get(productId) ?? [];
+    const visitedIds = [productId];
+    let wholeId = wholesByPart.get(productId);
+    while (wholeId !== undefined && !visitedIds.includes(wholeId)) {
+      if (visitedIds.push(wholeId) > MAX_NESTING_DEPTH) break;
+      openings = openings.concat(openingsByHost.get(wholeId) ?? []);
+      wholeId = wholesByPart.get(wholeId);
+    }
+    // A skylight can be a part of the roof whose opening it fills.
+    return openings.filter((opening) => opening.product.id !== filledOpeningIds?.get(productId));
+  };
 }

@@ -127,12 +127,10 @@ export class BuildingFile extends ShapeFile {
     this.add(className, null, null, null, null, ...ends);
   }
 
-  addOpening(host: string, item: string, placement?: string): void {
-    this.addRelationship(
-      'IfcRelVoidsElement',
-      host,
-      this.addElement('IfcOpeningElement', [item], placement),
-    );
+  addOpening(host: string, item: string, placement?: string): string {
+    const opening = this.addElement('IfcOpeningElement', [item], placement);
+    this.addRelationship('IfcRelVoidsElement', host, opening);
+    return opening;
   }
 
   async drawModel() {

@@ -11,7 +11,7 @@ interface ChunkRow {
   rowIndex: number;
 }
 
-export interface MeasuredShape {
+interface MeasuredShape {
   id: number;
   min: Point;
   max: Point;

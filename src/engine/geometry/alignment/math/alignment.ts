@@ -1,7 +1,7 @@
 import { MappedCurve } from '../../curves/math/mappedCurve';
 import { findInterval } from '../../curves/math/numeric';
 import type { ParametricCurve } from '../../curves/math/parametricCurve';
-import { X_AXIS, addScaled, rotateVector } from '../../curves/math/vector';
+import { addScaled, rotateVector } from '../../curves/math/vector';
 import {
   createTransform,
   createTranslation,
@@ -9,6 +9,7 @@ import {
   type Transform,
 } from '../../forms/transform';
 import {
+  X_AXIS,
   Z_AXIS,
   crossVectors,
   deriveXAxis,

@@ -2,7 +2,6 @@ import { crossVectors, normalizeVector, type Vector3 } from '../../forms/vector'
 
 export type Vector2 = [number, number];
 
-export const X_AXIS: Vector3 = [1, 0, 0];
 export const Y_AXIS: Vector3 = [0, 1, 0];
 
 export function subtract(a: Vector3, b: Vector3): Vector3 {

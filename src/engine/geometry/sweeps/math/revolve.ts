@@ -1,10 +1,10 @@
 import { countArcSegments } from '../../curves/math/faceting';
 import { FULL_TURN, divideInterval } from '../../curves/math/numeric';
-import { X_AXIS, Y_AXIS, getLength, rotateVector } from '../../curves/math/vector';
+import { Y_AXIS, getLength, rotateVector } from '../../curves/math/vector';
 import type { Mesh } from '../../forms/mesh';
 import type { Profile } from '../../forms/profile';
 import { createTransform, type Transform } from '../../forms/transform';
-import { Z_AXIS } from '../../forms/vector';
+import { X_AXIS, Z_AXIS } from '../../forms/vector';
 import { listRingPoints, listRings, type Tolerances } from '../../profiles/math/rings';
 import {
   findLongestRadial,
