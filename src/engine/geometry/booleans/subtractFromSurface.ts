@@ -1,4 +1,4 @@
-import { difference, FillRule, type Path64 } from 'clipper2-ts';
+import { area, difference, FillRule, type Path64 } from 'clipper2-ts';
 import { areOverlapping, measureBounds } from '../forms/bounds';
 import { chainLoops, listLoopEdges } from '../forms/loop';
 import {
@@ -16,6 +16,9 @@ import type { Face, Polyhedron } from './polyhedron';
 
 /** Clipper works in integers; this many of its steps make one plane tolerance. */
 const STEPS_PER_TOLERANCE = 1000;
+const MAX_SLIVER_WIDTH = 20 * STEPS_PER_TOLERANCE;
+/** An excavation's top follows the ground only to an exporter's rounding, so it is sectioned deeper. */
+const SECTION_DEPTH_TOLERANCES = 20;
 
 /**
  * Removes from each face, in 2D, the section that its plane makes through `volume`. It adds no
@@ -52,7 +55,7 @@ function subtractSection(
 
   const faceLoops = chainLoops(face.edges);
   const facePaths = faceLoops.map((loop) => projectLoop(positions, loop));
-  const sectionPaths = listSectionLoops(volume, plane).map((loop) =>
+  const sectionPaths = listNearSectionLoops(volume, plane).map((loop) =>
     projectLoop(volume.positions, loop),
   );
   // The face keeps its own vertices, so it stays joined to its neighbours.
@@ -62,8 +65,26 @@ function subtractSection(
   );
   const addVertex = (x: number, y: number): number =>
     positions.push(...transformPoint([x, y, 0], gridToModel)) / 3 - 1;
-  return difference(facePaths, sectionPaths, FillRule.NonZero).flatMap((path) =>
-    listLoopEdges(path.map(({ x, y }) => verticesByPoint.get(`${x},${y}`) ?? addVertex(x, y))),
+  return difference(facePaths, sectionPaths, FillRule.NonZero)
+    .filter((path) => !isSliver(path))
+    .flatMap((path) =>
+      listLoopEdges(path.map(({ x, y }) => verticesByPoint.get(`${x},${y}`) ?? addVertex(x, y))),
+    );
+}
+
+function isSliver(path: Path64): boolean {
+  const perimeter = path.reduce((sum, { x, y }, index) => {
+    const next = path[(index + 1) % path.length];
+    return sum + Math.hypot(next.x - x, next.y - y);
+  }, 0);
+  return 2 * Math.abs(area(path)) < perimeter * MAX_SLIVER_WIDTH;
+}
+
+/** The sections just in front of `plane` and just behind it, whichever way the face is wound. */
+function listNearSectionLoops(volume: Polyhedron, { normal, offset }: Plane): number[][] {
+  const depth = SECTION_DEPTH_TOLERANCES * volume.tolerance;
+  return [-depth, depth].flatMap((shift) =>
+    listSectionLoops(volume, { normal, offset: offset + shift }),
   );
 }
 
