@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, jest } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { configure, render, screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 import { readdirSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { EngineWebViews } from './src/services/phone/engine/EngineWebViews';
 import { useWebViewWorkerStore } from './src/services/phone/engine/webViewWorkers';
+import { phoneFileStorage } from './src/services/phone/phoneFileStorage';
 import { openPhoneServices } from './src/services/phone/phoneServices';
 import {
   addInboxFile,
@@ -44,6 +45,11 @@ async function expectOverview() {
   expect(await screen.findByRole('button', { name: '3 Walls' })).toBeTruthy();
   expect(screen.getAllByText('IFC4')).not.toHaveLength(0);
 }
+
+beforeEach(() => {
+  // Updates come from real threads and timers, which `act` cannot enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 afterEach(() => {
   useWebViewWorkerStore.setState({ workers: [] });
@@ -85,6 +91,13 @@ describe('the phone app', () => {
     await launchToEmptyLibrary();
     shareToApp(addProvidedFile('cut.ifczip', 'PK\x03\x04'));
     expect(await screen.findAllByText("This file isn't a readable IFC model.")).not.toHaveLength(0);
+  });
+
+  it('shows the Library when the recovery at launch fails', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(phoneFileStorage, 'removePath').mockRejectedValueOnce(new Error('ENOSPC'));
+    await launchToEmptyLibrary();
+    expect(logError).toHaveBeenCalledTimes(1);
   });
 
   it('keeps its files out of iCloud backups', async () => {

@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { create } from 'zustand';
 import { STARTUP_TEXT } from '../constants/text/startupText';
 import type { AppServices, PlatformServices } from '../services/appServices';
+import { loadEntries } from '../store/library/libraryEntries';
 import { recoverLibrary } from '../store/library/recoverLibrary';
 import { describeError } from '../utils/describeError';
 import { StartupNotice } from './StartupNotice';
@@ -31,7 +32,11 @@ export function startApp({ App, openServices, depthScanner, ServiceViews }: Star
       useStartupStore.setState({ phase: 'blocked' }),
     );
     const services = { ...platformServices, depthScanner };
-    await recoverLibrary(services);
+    await loadEntries(services);
+    // A full disk can fail the recovery, and the user needs the Library to free some space.
+    await recoverLibrary(services).catch((error: unknown) =>
+      console.error('Recovery failed, and runs again at the next launch.', error),
+    );
     useStartupStore.setState({ phase: 'ready', services });
   }
 

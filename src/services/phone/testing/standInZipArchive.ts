@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
+import type { UnzipOptions } from 'react-native-zip-archive';
 import { writeDeviceFile } from './device';
 
 export async function listContents(source: string) {
@@ -11,7 +12,7 @@ export async function listContents(source: string) {
   }));
 }
 
-export async function unzip(source: string, target: string, { entries }: { entries: string[] }) {
+export async function unzip(source: string, target: string, { entries = [] }: UnzipOptions) {
   const contents = unzipSync(readFileSync(source));
   for (const name of entries) writeDeviceFile(`${target}/${name}`, contents[name]);
 }
