@@ -35,7 +35,6 @@ export const LIBRARY_TEXT = {
     waiting: 'Waiting',
     copying: 'Copying the file',
     unpacking: 'Unpacking',
-    converting: 'Reading XML',
     parsing: 'Lines parsed',
   },
   shareModel: (name: string): string => `Share ${name}`,
