@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { CLIENT_HOUSE_TEXT, CLIENT_IDS_TEXT } from '../src/engine/ids/testing/clientHouse';
+import { createWallsText } from '../src/engine/testing/wallsText';
 import { expectAccessible } from './support/accessibility';
 import { getButton, openMoreTile } from './support/depotModel';
 import {
@@ -63,6 +64,15 @@ test('on a phone, a requirement narrows the failures and a failure opens its ele
   await expect(page.getByText('guid-12')).toBeVisible();
 });
 
+test('the search shortcut finds a wall among hundreds of failures', async ({ page }) => {
+  await importIds(page, CLIENT_IDS, { ...HOUSE, content: createWallsText(500) });
+  await getCard(page, 'Wall 9').scrollIntoViewIfNeeded();
+
+  await page.keyboard.press('/');
+  await page.keyboard.type('wall 499');
+  await expect(getButton(page, /Found/)).toHaveText([/^Wall 499/]);
+});
+
 test('a malformed IDS gives its line and reason, and is not kept', async ({ page }) => {
   await importIds(page, {
     ...CLIENT_IDS,
@@ -120,7 +130,7 @@ test("the sample's failures show in 3D", async ({ page }) => {
   await getButton(page, 'Try the Sample').click();
 
   await getButton(page, 'Show in 3D').click();
-  await expect(page.getByText(/Failed: Walls are classified/)).toBeVisible();
+  await expect(page.getByText(/Failed: Doors have a fire rating/)).toBeVisible();
 });
 
 test('the results of a model that is cut short say so', async ({ page }) => {

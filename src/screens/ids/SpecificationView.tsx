@@ -92,7 +92,6 @@ export function SpecificationView({
       data={failuresQuery.data}
       keyExtractor={({ id }) => String(id)}
       contentContainerStyle={[layoutStyles.content, styles.cardList]}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={9}
       onEndReachedThreshold={4}

@@ -57,6 +57,11 @@ describe('a property requirement', () => {
     });
   });
 
+  it('points to the set that an exporter used instead', () => {
+    const { found } = checkHeight('IFCREAL(2.)', createHeightFacet({ propertySet: 'Dimensions' }));
+    expect(found).toEqual({ 10: 'No such property set. The property is in Sizes' });
+  });
+
   it('names a wrong data type', () => {
     const { found } = checkHeight(
       "IFCLABEL('tall')",
@@ -106,7 +111,7 @@ describe('a property requirement', () => {
       propertySet: createRestriction({ pattern: 'Sizes.*' }),
     });
     expect(checkRecords(records, { requirements }).found).toEqual({
-      10: 'Sizes B has no such property',
+      10: 'Missing from Sizes B. The property is in Sizes A',
     });
   });
 

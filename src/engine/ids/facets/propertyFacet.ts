@@ -63,14 +63,23 @@ function checkValues(facet: PropertyFacet, property: Property, view: ModelView):
   return createComparisonResult(matchesValues(facet.value, typedValues, view), describeValues);
 }
 
-function checkSet(facet: PropertyFacet, set: PropertySet, view: ModelView): FacetResult {
-  const results = [...set.ownProperties, ...set.typeProperties]
-    .filter(({ name, isComplexMember }) => !isComplexMember && matchesText(facet.baseName, name))
-    .map((property) => checkValues(facet, property, view));
-  return (
-    selectResult(results, WORST_OUTCOME_FIRST) ??
-    createAbsentResult(`${set.name} has no such property`)
-  );
+function listNamedProperties({ baseName }: PropertyFacet, set: PropertySet): Property[] {
+  return set.ownProperties
+    .concat(set.typeProperties)
+    .filter(({ name, isComplexMember }) => !isComplexMember && matchesText(baseName, name));
+}
+
+/** Names any other set that has the property, since exporters often put it in the wrong one. */
+function createMissingResult(
+  facet: PropertyFacet,
+  sets: PropertySet[],
+  found: string,
+): FacetResult {
+  const describeFound = (): string => {
+    const otherSet = sets.find((set) => listNamedProperties(facet, set).length > 0);
+    return otherSet ? `${found}. The property is in ${otherSet.name}` : found;
+  };
+  return { outcome: 'absent', describeFound };
 }
 
 export function checkProperty(
@@ -78,11 +87,19 @@ export function checkProperty(
   record: IfcRecord,
   view: ModelView,
 ): FacetResult {
-  const results = view
-    .listPropertySets(record)
+  const sets = view.listPropertySets(record);
+  const results = sets
     .filter(({ name }) => matchesText(facet.propertySet, name))
-    .map((set) => checkSet(facet, set, view));
-  return selectResult(results, WORST_OUTCOME_FIRST) ?? createAbsentResult('No such property set');
+    .flatMap((set) => {
+      const properties = listNamedProperties(facet, set);
+      return properties.length > 0
+        ? properties.map((property) => checkValues(facet, property, view))
+        : createMissingResult(facet, sets, `Missing from ${set.name}`);
+    });
+  return (
+    selectResult(results, WORST_OUTCOME_FIRST) ??
+    createMissingResult(facet, sets, 'No such property set')
+  );
 }
 
 function describeExpectedValue({ value, dataType }: PropertyFacet): string {

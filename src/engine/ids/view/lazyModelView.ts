@@ -54,6 +54,7 @@ export class LazyModelView implements ModelView {
   );
   private readonly getUpperCaseName = memoize((name: string) => name.toUpperCase());
   private readonly getMappedClassNames = memoize(listMappedClassNames);
+  private readonly setsByRecordId = new Map<number, PropertySet[]>();
   private readonly valueReader: ValueReader;
   private setResolver?: PropertySetResolver;
   private resourceSetIds?: Map<number | null, number[]>;
@@ -87,10 +88,9 @@ export class LazyModelView implements ModelView {
   }
 
   listPropertySets(record: IfcRecord): PropertySet[] {
-    const resolver = (this.setResolver ??= new PropertySetResolver(this.model));
-    if (record.isA('IfcRoot')) return resolver.listSets(record.id, this.findTypeId(record));
-    this.resourceSetIds ??= mapResourceSetIds(this.model);
-    return (this.resourceSetIds.get(record.id) ?? []).flatMap((id) => resolver.getSet(id) ?? []);
+    const sets = this.setsByRecordId.get(record.id) ?? this.readPropertySets(record);
+    this.setsByRecordId.set(record.id, sets);
+    return sets;
   }
 
   /** An occurrence overrides its type's classification system by system. */
@@ -128,6 +128,13 @@ export class LazyModelView implements ModelView {
   getSchemaSpelling(name: string): string {
     const { schema } = this.model;
     return (schema.findClass(name) ?? schema.findType(name))?.name ?? name;
+  }
+
+  private readPropertySets(record: IfcRecord): PropertySet[] {
+    const resolver = (this.setResolver ??= new PropertySetResolver(this.model));
+    if (record.isA('IfcRoot')) return resolver.listSets(record.id, this.findTypeId(record));
+    this.resourceSetIds ??= mapResourceSetIds(this.model);
+    return (this.resourceSetIds.get(record.id) ?? []).flatMap((id) => resolver.getSet(id) ?? []);
   }
 
   private listTargetIds(sourceId: number | null, relationship: Relationship): number[] {
