@@ -11,6 +11,8 @@ export interface Pointer {
 }
 
 const DRAG_STEP_COUNT = 6;
+/** A finger that lifts while moving starts a fling, and Chromium spends the next tap on ending it. */
+const FLING_TIMEOUT_MS = 150;
 
 function listSteps(start: PagePoint, end: PagePoint): PagePoint[] {
   return Array.from({ length: DRAG_STEP_COUNT }, (_, index) => {
@@ -34,7 +36,7 @@ export async function createTouchPointer(page: Page): Promise<Pointer> {
   return {
     press: (point) => dispatchTouch('touchStart', [point]),
     move: (point) => dispatchTouch('touchMove', [point]),
-    release: () => dispatchTouch('touchEnd', []),
+    release: () => page.waitForTimeout(FLING_TIMEOUT_MS).then(() => dispatchTouch('touchEnd', [])),
     tap: ({ x, y }) => page.touchscreen.tap(x, y),
     activate: (control) => control.tap(),
   };

@@ -21,8 +21,10 @@ export function getExtentAlong(box: Box3, direction: Vector3): { min: number; ma
   return { min: Math.min(...offsets), max: Math.max(...offsets) };
 }
 
-/** Two models of one project are within a few of their own sizes of each other. */
+const SITE_SIZE_METRES = 200;
+
+/** Two models of one project share a site, or lie within a few of their sizes of each other. */
 export function areFarApart(a: Box3, b: Box3): boolean {
   const totalSize = a.min.distanceTo(a.max) + b.min.distanceTo(b.max);
-  return a.min.distanceTo(b.min) > 5 * totalSize;
+  return a.min.distanceTo(b.min) > Math.max(5 * totalSize, SITE_SIZE_METRES);
 }

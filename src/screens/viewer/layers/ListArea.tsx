@@ -15,9 +15,13 @@ export function ListArea({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     if (isLandscape) return undefined;
-    const controls = new CameraControls(scene);
-    controls.slideBy({ x: 0, y: -RAISE_PIXELS });
-    return () => controls.slideBy({ x: 0, y: RAISE_PIXELS });
+    const { camera } = scene;
+    const original = camera.getDestination();
+    new CameraControls(scene).slideBy({ x: 0, y: -RAISE_PIXELS });
+    const raised = camera.getDestination();
+    return () => {
+      if (camera.getDestination() === raised) camera.animateTo(original);
+    };
   }, [scene, isLandscape]);
 
   const rowCount = Math.floor(
