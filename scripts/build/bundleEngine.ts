@@ -21,7 +21,7 @@ async function main(): Promise<void> {
     bundleScript('src/engine/worker/workerMain.ts'),
     bundleScript('src/services/desktop/fileWorkerMain.ts'),
     bundleScript('src/services/phone/engine/hostPageMain.ts'),
-    bundleScript('src/preview/previewMain.ts'),
+    bundleScript('src/preview/previewMain.ts', 'neutral'),
   ]);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const cacheVersion = computeCacheVersion(engineScript);

@@ -1,9 +1,16 @@
-import { build } from 'esbuild';
+import { build, type Platform } from 'esbuild';
 
-/** Returns one self-contained script, with its WebAssembly and fonts inlined. */
-export async function bundleScript(entryPoint: string): Promise<string> {
+/**
+ * Returns one self-contained script, with its WebAssembly and fonts inlined. With `platform`
+ * 'neutral', packages resolve to builds that need no browser globals.
+ */
+export async function bundleScript(
+  entryPoint: string,
+  platform: Platform = 'browser',
+): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPoint],
+    platform,
     bundle: true,
     write: false,
     minify: true,

@@ -11,7 +11,7 @@ let renderBundledPreview: typeof renderPreview;
 
 // A new context has no web or Node globals, like the extension's JavaScriptCore context.
 beforeAll(async () => {
-  const script = await bundleScript('src/preview/previewMain.ts');
+  const script = await bundleScript('src/preview/previewMain.ts', 'neutral');
   renderBundledPreview = runInNewContext(`${script}; renderPreview`);
 });
 

@@ -3,6 +3,7 @@
  * share a temporary directory, SQLite is sql.js, and the web view runs the real bundles.
  */
 import { afterAll, jest } from '@jest/globals';
+import { queryClient } from '../../../utils/queryClient';
 import { deleteDeviceFiles } from './device';
 
 jest.mock('expo-file-system', () => jest.requireActual('./standInFileSystem'));
@@ -19,5 +20,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// The default garbage collection timers would keep Jest from exiting for five minutes.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 afterAll(deleteDeviceFiles);
