@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createBuildingLines } from '../../database/entities/testing/testBuilding';
 import { createStepText } from '../../engine/testing/stepFixtures';
 import { JobCancelledError, type JobOptions } from '../../services/engine/engineHost';
-import { addProvidedFile, deleteDeviceFiles } from '../../services/phone/testing/device';
+import { addInboxFile, deleteDeviceFiles } from '../../services/phone/testing/device';
 import { pressControl, renderBuildingApp } from '../entities/testing/renderBuildingApp';
 
 afterEach(deleteDeviceFiles);
@@ -20,7 +20,7 @@ it('shows the data results while shapes are built, and resumes those after Cance
   jest
     .spyOn(filePicker, 'pickFiles')
     .mockResolvedValue([
-      { name: 'B.ifc', uri: addProvidedFile('B.ifc', revisionText), sizeBytes: null },
+      { name: 'B.ifc', uri: addInboxFile('B.ifc', revisionText), sizeBytes: null },
     ]);
   await pressControl('More', 'tab');
   await pressControl(/^Compare/);
