@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FaultKind } from '../database/audit/auditResult';
 import type { SideEntity } from '../database/compare/comparison';
 import type { EntitySet } from '../database/entity-set/entitySet';
+import type { NoteDraft } from '../screens/notes/noteDraft';
 
 interface ModelParams {
   modelId: string;
@@ -37,7 +38,7 @@ export type RootStackParams = {
   IdsSpecification: { runId: string; specificationIndex: number };
   Notes: ModelParams;
   NoteDetail: ModelParams & { noteId: string };
-  NoteEditor: ModelParams & { noteId?: string };
+  NoteEditor: ModelParams & { noteId?: string; draft?: NoteDraft };
   ScanRoom: undefined;
   SketchRoom: undefined;
 };

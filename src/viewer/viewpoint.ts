@@ -31,4 +31,5 @@ export interface Viewpoint {
   /** The elements whose visibility is the opposite of `isVisibleByDefault`. */
   exceptionIds: number[];
   areSpacesVisible: boolean;
+  isXray: boolean;
 }

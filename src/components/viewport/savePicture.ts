@@ -4,8 +4,10 @@ import type { FileStorage } from '../../services/fileStorage';
 import { listSpaceIds } from '../../database/viewer/viewerDao';
 import { ensureShapes } from '../../store/viewer/meshBuildActions';
 import { LIGHT_SCENE_COLORS } from '../../theme/sceneColors';
+import { convertToPose } from '../../viewer/camera/cameraPose';
 import { ViewCamera } from '../../viewer/camera/viewCamera';
 import { ModelScene } from '../../viewer/modelScene';
+import type { CameraPose } from '../../viewer/viewpoint';
 import { loadMeshes } from './loadMeshes';
 
 const MODEL_PICTURE_SIZE = { width: 1200, height: 750 };
@@ -37,16 +39,17 @@ export async function saveScenePicture(
 
 /**
  * Writes a PNG of a model with no view on screen, and builds its shapes first if need be. With
- * `entityIds`, it frames those and ghosts the rest. Resolves to false when there is no shape.
+ * `entityIds`, it frames those and ghosts the rest. Resolves to the picture's camera, or to null
+ * when there is no shape.
  */
 export async function saveModelPicture(
   services: AppServices,
   modelId: string,
   path: string,
   entityIds: readonly number[] = [],
-): Promise<boolean> {
+): Promise<CameraPose | null> {
   const { shapeCount } = await ensureShapes(services, modelId);
-  if (shapeCount === 0) return false;
+  if (shapeCount === 0) return null;
   const spaceIds = await listSpaceIds(services.databases.cache, modelId);
 
   const gl = await GLView.createContextAsync();
@@ -63,7 +66,7 @@ export async function saveModelPicture(
     await loadMeshes(services.files, scene, [modelId]);
     scene.frameElements([{ modelId, ids: entityIds }]);
     await saveScenePicture(services.files, scene, path);
-    return true;
+    return convertToPose(scene.camera.getState());
   } finally {
     scene.dispose();
     await GLView.destroyContextAsync(gl);

@@ -1,5 +1,9 @@
+import { createNote } from '../../engine/bcf/note';
+import { createTestTopic } from '../../engine/bcf/testing/bcfFixtures';
+import { seedComparison } from '../compare/testing/seedComparison';
 import { seedIdsRun } from '../ids/testing/seedIdsRun';
 import { insertModelFile, updateModelFile } from '../library/libraryDao';
+import { saveNote } from '../notes/notesDao';
 import { saveQuery } from '../query/savedQueryDao';
 import type { SqlDatabase } from '../sqlDatabase';
 
@@ -22,7 +26,9 @@ async function addReadyModel(user: SqlDatabase, name: string) {
 export async function seedUserDatabase(user: SqlDatabase) {
   await addReadyModel(user, 'House A.ifc');
   await addReadyModel(user, 'House B.ifc');
+  await seedComparison(user);
   await seedIdsRun(user, '1');
+  await saveNote(user, '1', createNote(createTestTopic()));
   await saveQuery(user, 'External walls', [
     { type: 'IfcWall', propName: 'IsExternal', operator: 'equals', value: 'true' },
   ]);

@@ -31,19 +31,19 @@ function createDecompressor(compressionMethod: number): DecompressBlock {
   };
 }
 
-/** Streams an entry to `targetPath`. It never writes more than the entry's declared size. */
-export async function extractZipEntry(
+/** Yields an entry's unpacked bytes, and never more than its declared size. */
+export async function* readZipEntryBlocks(
   archive: StoredFile,
   entry: ZipEntry,
-  targetPath: string,
   context: JobContext,
-): Promise<StoredFile> {
+  onProgress?: (fraction: number) => void,
+): AsyncGenerator<Uint8Array> {
   const decompressBlock = createDecompressor(entry.compressionMethod);
   const dataOffset = await findDataOffset(archive, entry, context);
   let sizeBytes = 0;
   let checksum = 0;
-  // An empty entry has no block, and still gets a file.
-  await context.appendToFile(targetPath, new Uint8Array());
+  // An empty entry has no block, and its file must still be created.
+  yield new Uint8Array();
   for (let start = 0; start < entry.compressedBytes; start += BLOCK_BYTES) {
     const end = Math.min(start + BLOCK_BYTES, entry.compressedBytes);
     const block = await context.readRange(archive.path, dataOffset + start, end - start);
@@ -51,11 +51,23 @@ export async function extractZipEntry(
       sizeBytes += bytes.length;
       if (sizeBytes > entry.sizeBytes) throw createDamagedArchiveError();
       checksum = updateCrc32(checksum, bytes);
-      await context.appendToFile(targetPath, bytes);
+      yield bytes;
     }
-    context.reportProgress(end / entry.compressedBytes);
+    onProgress?.(end / entry.compressedBytes);
   }
   if (sizeBytes !== entry.sizeBytes || checksum !== entry.checksum)
     throw createDamagedArchiveError();
-  return { path: targetPath, sizeBytes };
+}
+
+export async function extractZipEntry(
+  archive: StoredFile,
+  entry: ZipEntry,
+  targetPath: string,
+  context: JobContext,
+): Promise<StoredFile> {
+  const blocks = readZipEntryBlocks(archive, entry, context, (fraction) =>
+    context.reportProgress(fraction),
+  );
+  for await (const bytes of blocks) await context.appendToFile(targetPath, bytes);
+  return { path: targetPath, sizeBytes: entry.sizeBytes };
 }

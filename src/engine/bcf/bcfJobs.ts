@@ -1,2 +1,4 @@
-// PLACEHOLDER
-export const bcfJobs = {};
+import { exportBcf } from './exportBcf';
+import { importBcf } from './importBcf';
+
+export const bcfJobs = { importBcf, exportBcf };

@@ -3,6 +3,7 @@ import { AUDIT_TEXT } from '../../constants/text/auditText';
 import { createFaultSet } from '../../database/audit/auditDao';
 import type { FaultKind } from '../../database/audit/auditResult';
 import { ResultPane } from '../entities/ResultPane';
+import { AddNoteButton } from '../notes/AddNoteButton';
 
 interface FaultPaneProps {
   modelId: string;
@@ -11,10 +12,14 @@ interface FaultPaneProps {
 }
 
 export function FaultPane({ modelId, faultKind, hasDetailPane }: FaultPaneProps): ReactElement {
+  const { listTitle, reason } = AUDIT_TEXT.faults[faultKind];
+  const entitySet = createFaultSet(modelId, faultKind);
+  const noteDraft = { title: `${AUDIT_TEXT.title}: ${listTitle}`, description: reason, entitySet };
   return (
     <ResultPane
-      title={AUDIT_TEXT.faults[faultKind].listTitle}
-      entitySet={createFaultSet(modelId, faultKind)}
+      title={listTitle}
+      entitySet={entitySet}
+      actions={<AddNoteButton modelId={modelId} draft={noteDraft} />}
       describeCount={AUDIT_TEXT.faultCount}
       emptyMessage={AUDIT_TEXT.noFaults}
       subtitleKind={faultKind === 'duplicateGuid' ? 'guid' : undefined}

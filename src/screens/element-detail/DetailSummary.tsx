@@ -7,12 +7,15 @@ import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { ELEMENT_DETAIL_TEXT } from '../../constants/text/elementDetailText';
+import { NOTES_TEXT } from '../../constants/text/notesText';
 import type { ElementDetail } from '../../database/element-detail/elementDetail';
+import { createEntitySetOfIds } from '../../database/viewer/viewerDao';
 import { useShowIn3d } from '../../navigation/useShowIn3d';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { getClassIcon } from '../../utils/classIcons';
 import { getClassLabel } from '../../utils/classLabels';
 import { formatEntityName } from '../../utils/formatEntityName';
+import { useStartNote } from '../notes/useStartNote';
 import { useElementDetailStyles } from './elementDetailStyles';
 
 interface DetailSummaryProps {
@@ -24,6 +27,7 @@ interface DetailSummaryProps {
 export function DetailSummary({ modelId, detail, canShowIn3d }: DetailSummaryProps): ReactElement {
   const styles = useElementDetailStyles();
   const { showElement } = useShowIn3d();
+  const startNote = useStartNote();
   const isProduct = detail.isElement === 1 || detail.isSpatial === 1;
   return (
     <>
@@ -51,6 +55,15 @@ export function DetailSummary({ modelId, detail, canShowIn3d }: DetailSummaryPro
             icon="cube-outline"
             label={COMMON_TEXT.showIn3d}
             onPress={() => showElement(modelId, detail.id)}
+            style={styles.action}
+          />
+          <Button
+            icon="note-plus-outline"
+            label={NOTES_TEXT.addNote}
+            variant="quiet"
+            onPress={() =>
+              startNote(modelId, { entitySet: createEntitySetOfIds(modelId, [detail.id]) })
+            }
             style={styles.action}
           />
         </View>

@@ -21,7 +21,9 @@ export interface FileExport {
   writeFile(outputPath: string, options: JobOptions): Promise<unknown>;
 }
 
-const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> = {
+type FileFormat = ExportFormat | 'bcf';
+
+const FILE_TYPES: Record<FileFormat, { extension: string; mimeType: string }> = {
   csv: { extension: 'csv', mimeType: 'text/csv' },
   xlsx: {
     extension: 'xlsx',
@@ -29,11 +31,12 @@ const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> 
   },
   json: { extension: 'json', mimeType: 'application/json' },
   report: { extension: 'html', mimeType: 'text/html' },
+  bcf: { extension: 'bcf', mimeType: 'application/octet-stream' },
 };
 
 /** Names the file after its model and its content: "House - Walls.csv". */
 export function describeExportFile(
-  format: ExportFormat,
+  format: FileFormat,
   modelName: string,
   title?: string,
 ): Pick<FileExport, 'fileName' | 'mimeType'> {

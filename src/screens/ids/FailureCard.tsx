@@ -5,12 +5,15 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
 import { IDS_TEXT } from '../../constants/text/idsText';
+import { NOTES_TEXT } from '../../constants/text/notesText';
 import type { IdsFailure } from '../../database/ids/idsFailureDao';
 import type { SpecificationResult } from '../../engine/ids/idsResult';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useShowIn3d } from '../../navigation/useShowIn3d';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { formatEntityName } from '../../utils/formatEntityName';
+import { AddNoteButton } from '../notes/AddNoteButton';
+import { createFailureDraft } from './createFailureDraft';
 import { useIdsStyles } from './idsStyles';
 
 interface FailureCardProps {
@@ -72,13 +75,20 @@ export const FailureCard = memo(function FailureCard({
       subtitle={[className, storeyName].filter(Boolean).join(' · ')}
       onPress={openDetail}
       actions={
-        hasDetail && (
-          <IconButton
-            icon="cube-outline"
-            label={IDS_TEXT.showElementIn3d(name)}
-            onPress={() => showElement(modelId, id)}
+        <>
+          <AddNoteButton
+            modelId={modelId}
+            label={NOTES_TEXT.addNoteOn(name)}
+            draft={createFailureDraft(modelId, specification, { ...failure, findings })}
           />
-        )
+          {hasDetail && (
+            <IconButton
+              icon="cube-outline"
+              label={IDS_TEXT.showElementIn3d(name)}
+              onPress={() => showElement(modelId, id)}
+            />
+          )}
+        </>
       }
       footer={
         hiddenCount > 0 && (

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { LIBRARY_TEXT } from '../../constants/text/libraryText';
 import type { ModelFile } from '../../database/library/modelFile';
+import { countNotes } from '../../database/notes/notesDao';
 import { useServices } from '../../services/servicesContext';
 import { removeModel } from '../../store/library/libraryActions';
 import { showNotice } from '../../utils/showNotice';
@@ -25,8 +26,7 @@ export function useModelRemoval({ id, name, source }: ModelFile): ModelRemoval {
   });
 
   const request = useMutation({
-    // PLACEHOLDER: count the notes of the model, once they have a DAO.
-    mutationFn: async () => 0,
+    mutationFn: () => countNotes(services.databases.user, id),
     onSuccess: (noteCount) => {
       const warnings = [
         source === 'scanned' && LIBRARY_TEXT.removeCapturedRoom(name),

@@ -9,6 +9,7 @@ import { SegmentedSwitch } from '../../components/common/SegmentedSwitch';
 import { SETTINGS_TEXT as TEXT } from '../../constants/text/settingsText';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
 import { SPACING } from '../../theme/metrics';
+import { AuthorCard } from '../notes/AuthorCard';
 import { StorageCard } from './StorageCard';
 
 export function SettingsScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             onChange={(defaultExportFormat) => updateSettings({ defaultExportFormat })}
           />
         </Card>
+        <AuthorCard />
         <StorageCard />
         {Platform.OS === 'web' && (
           <Card title={TEXT.shortcuts} icon="keyboard-outline">

@@ -7,6 +7,7 @@ import { useServices } from '../../services/servicesContext';
 import { getExportPath } from '../../services/storagePaths';
 import { useModelFile } from '../../store/libraryStore';
 import { showNotice } from '../../utils/showNotice';
+import { AddViewNoteButton } from '../notes/AddViewNoteButton';
 import { resetView } from './viewerCommands';
 import { useViewer } from './viewerContext';
 
@@ -38,6 +39,7 @@ export function ViewerActions(): ReactElement {
         isDisabled={sharePicture.isPending}
         onPress={() => sharePicture.mutate()}
       />
+      <AddViewNoteButton />
     </>
   );
 }

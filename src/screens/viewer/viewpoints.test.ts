@@ -23,6 +23,7 @@ const WHOLE_MODEL: Viewpoint = {
   isVisibleByDefault: true,
   exceptionIds: [],
   areSpacesVisible: false,
+  isXray: false,
 };
 
 let pavilion: MeshedModel;

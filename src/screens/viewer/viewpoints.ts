@@ -27,14 +27,18 @@ export async function readViewpoint(
   const hiddenIds = allHiddenIds.filter((id) => areSpacesVisible || !spaceIds.has(id));
   const isVisibleByDefault = hiddenIds.length <= visibleIds.length;
   const selection = state.selection?.modelId === modelId ? state.selection : null;
+  const highlight = state.highlight?.modelId === modelId ? state.highlight : null;
 
   return {
     camera: convertToPose(scene.camera.getState()),
     clippingPlanes: listClippingPlanes(state),
-    selectedIds: selection?.entityId ? [selection.entityId] : [...(selection?.ids ?? [])],
+    selectedIds: selection?.entityId
+      ? [selection.entityId]
+      : [...((selection ?? highlight)?.ids ?? [])],
     isVisibleByDefault,
     exceptionIds: isVisibleByDefault ? hiddenIds : visibleIds,
     areSpacesVisible,
+    isXray: state.isXray || highlight !== null,
   };
 }
 
@@ -57,6 +61,7 @@ export async function applyViewpoint(
     isolated: viewpoint.isVisibleByDefault ? null : exceptions,
     hiddenElements: viewpoint.isVisibleByDefault && exceptions ? [exceptions] : [],
     hiddenTypeKeys: viewpoint.areSpacesVisible ? [] : [SPACE_TYPE_KEY],
+    isXray: viewpoint.isXray,
     sectionPlanes: viewpoint.clippingPlanes,
   });
 
