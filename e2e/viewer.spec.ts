@@ -12,7 +12,13 @@ import {
   openPavilion,
   test,
 } from './support/pavilionTest';
-import { createMousePointer, dragFingers, dragPointer, offsetPoint } from './support/pointers';
+import {
+  createMousePointer,
+  dragFingers,
+  dragPointer,
+  getCenter,
+  offsetPoint,
+} from './support/pointers';
 import {
   expectPixelCount,
   findPixels,
@@ -122,6 +128,15 @@ test.describe('on a phone', () => {
     await expectPixelCount(page, isWallRed).toBe(0);
     await activate('Clear 1 hidden');
     await expectPixelCount(page, isWallRed).toBe(wall.pixelCount);
+  });
+
+  test('swiping the sheet down clears the selection', async ({ page, pointer }) => {
+    await pointer.tap((await findPixels(page, isWallRed)).center);
+    const name = getSelectionPanel(page).getByText('Front wall');
+    await name.tap({ trial: true });
+    const start = await getCenter(name);
+    await dragPointer(pointer, start, offsetPoint(start, 0, 140));
+    await expectPixelCount(page, isSelectionBlue).toBe(0);
   });
 
   test('an isolated wall is drawn alone, and framed', async ({ page, pointer, activate }) => {

@@ -72,6 +72,8 @@ for (const [device, options] of Object.entries(INPUT_DEVICES)) {
       await expect(page.getByText('40.00 m²')).toBeVisible();
 
       const { left, right, top, bottom, pixelCount } = await findPixels(page, isCutFace);
+      const label = await getCenter(page.getByText('Hall', { exact: true }));
+      expect(Math.abs(label.y - (top + bottom) / 2)).toBeLessThan(20);
       const pixelsPerMetre = (right - left) / 8;
       expect((bottom - top) / (right - left)).toBeCloseTo(6 / 8, 1);
       expect(pixelCount / pixelsPerMetre ** 2 / ((6 + 8) * 0.5)).toBeGreaterThan(0.8);

@@ -9,6 +9,10 @@ export function mergeBoxes(boxes: readonly Box3[]): Box3 {
   return boxes.reduce((union, box) => union.union(box), new Box3());
 }
 
+export function getDiagonal({ min, max }: Box3): number {
+  return min.distanceTo(max);
+}
+
 export function listCorners({ min, max }: Box3): Vector3[] {
   return [min.x, max.x].flatMap((x) =>
     [min.y, max.y].flatMap((y) => [min.z, max.z].map((z) => new Vector3(x, y, z))),
@@ -25,6 +29,6 @@ const SITE_SIZE_METRES = 200;
 
 /** Two models of one project share a site, or lie within a few of their sizes of each other. */
 export function areFarApart(a: Box3, b: Box3): boolean {
-  const totalSize = a.min.distanceTo(a.max) + b.min.distanceTo(b.max);
+  const totalSize = getDiagonal(a) + getDiagonal(b);
   return a.min.distanceTo(b.min) > Math.max(5 * totalSize, SITE_SIZE_METRES);
 }

@@ -1,6 +1,6 @@
 import type { Box3 } from 'three';
 import type { Bounds } from '../engine/mesh/meshChunk';
-import { areFarApart, createBox, mergeBoxes } from './bounds';
+import { areFarApart, createBox, getDiagonal, mergeBoxes } from './bounds';
 import { frameBoxes, NO_INSETS } from './camera/framing';
 import {
   INITIAL_CAMERA,
@@ -107,7 +107,7 @@ export class ModelScene {
   /** The form of all models, without strays and without a model that is far from the first. */
   getOutline(): Box3[] {
     const outlines = [...this.models.values()]
-      .map((model) => model.getOutline())
+      .map((model) => model.getOutline().boxes)
       .filter((boxes) => boxes.length > 0);
     return outlines
       .filter((boxes) => !areFarApart(mergeBoxes(outlines[0]), mergeBoxes(boxes)))
@@ -151,7 +151,7 @@ export class ModelScene {
     const bounds = this.getElementBounds(elements);
     if (bounds.isEmpty()) return;
     const limit = this.getFocusBounds().union(bounds);
-    const margin = bounds.min.distanceTo(bounds.max) / 5;
+    const margin = getDiagonal(bounds) / 5;
     this.frameBoxes([bounds.expandByScalar(margin).intersect(limit)]);
   }
 
@@ -166,7 +166,8 @@ export class ModelScene {
   }
 
   private getStartingCamera(): CameraState {
-    const outline = this.getOutline();
+    const closeUps = [...this.models.values()].map((model) => model.getOutline().closeUp);
+    const outline = closeUps[0] && !closeUps.includes(null) ? [closeUps[0]] : this.getOutline();
     if (outline.length === 0) return INITIAL_CAMERA;
     return frameBoxes(INITIAL_CAMERA, this.renderer.size, outline, this.insets);
   }

@@ -25,7 +25,7 @@ export const useViewerStyles = createThemedStyles((colors) => ({
   dock: { flexShrink: 1, width: '100%', maxWidth: 460, alignSelf: 'center' },
   cornerDock: { width: DOCK_WIDTH, alignSelf: 'flex-start' },
   lowControls: { flexDirection: 'row-reverse' },
-  lowChips: { flex: 1, alignSelf: 'flex-start' },
+  lowChips: { flex: 1, alignSelf: 'flex-start', justifyContent: 'flex-end' },
   lowDock: { maxHeight: '100%', alignSelf: 'flex-end' },
   toolBar: { flexDirection: 'row', padding: SPACING.xs },
   toolButton: {

@@ -7,7 +7,7 @@ import { createChunkObjects, type ChunkObject, type Layer } from './chunkObjects
 import { extractElementGeometry, type ElementGeometry } from './elementGeometry';
 import { ElementStates, type StyleRule } from './elementStates';
 import type { GeometryBudget } from './geometryBudget';
-import { listOutlineBoxes } from './outlineBoxes';
+import { buildModelOutline, type ModelOutline } from './modelOutline';
 
 interface SceneModelHost {
   budget: GeometryBudget;
@@ -34,7 +34,7 @@ export class SceneModel {
   private readonly chunks: LoadedChunk[] = [];
   private readonly shapeIndexById = new Map<number, number>();
   private readonly idByShapeIndex: number[] = [];
-  private outlineBoxes: Box3[] | null = null;
+  private outline: ModelOutline | null = null;
   private loadedBytes = 0;
   private loading = Promise.resolve();
   private lastRead: { source: LoadedChunk; chunk: Promise<MeshChunk> } | null = null;
@@ -59,12 +59,12 @@ export class SceneModel {
 
   /** Called once all chunks are loaded, with the model's bounds less its strays. */
   setFocusBounds(focusBounds: Box3): void {
-    this.outlineBoxes ??= listOutlineBoxes(this.chunks, focusBounds);
+    this.outline ??= buildModelOutline(this.chunks, focusBounds);
   }
 
   /** What a view of the whole model has to show. */
-  getOutline(): Box3[] {
-    return this.outlineBoxes ?? (this.bounds.isEmpty() ? [] : [this.bounds]);
+  getOutline(): ModelOutline {
+    return this.outline ?? { boxes: this.bounds.isEmpty() ? [] : [this.bounds], closeUp: null };
   }
 
   applyRules(rules: readonly StyleRule[]): void {

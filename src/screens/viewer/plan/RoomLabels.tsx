@@ -102,7 +102,7 @@ export function RoomLabels({ plan }: { plan: StoreyPlan }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  room: { position: 'absolute', alignItems: 'center' },
+  room: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   label: {
     maxWidth: '100%',
     alignItems: 'center',
