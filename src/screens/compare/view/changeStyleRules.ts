@@ -7,7 +7,7 @@ export const COLORED_KINDS = ['added', 'removed', 'modified', 'reshaped'] as con
 
 export type ColoredKind = (typeof COLORED_KINDS)[number];
 
-export interface ChangedIds {
+interface ChangedIds {
   kind: ColoredKind;
   ids: Record<Side, number[]>;
 }
