@@ -1,4 +1,4 @@
-import { BEHIND, classifyEdges, IN_FRONT, ON_PLANE, type Plane } from './plane';
+import { BEHIND, classifyEdges, IN_FRONT, type Plane } from './plane';
 import { NEW_EDGE, PlaneSection } from './planeSection';
 import type { Polyhedron } from './polyhedron';
 import { stitchVertices } from './stitchVertices';
