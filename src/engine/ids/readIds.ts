@@ -3,7 +3,7 @@ import type { JobContext, StoredFile } from '../worker/jobContext';
 import { assertIdsSize } from './document/idsErrors';
 import { parseIds } from './document/parseIds';
 
-export interface IdsSummary {
+interface IdsSummary {
   title: string | null;
   description: string | null;
   specificationCount: number;
