@@ -3,7 +3,8 @@
  * share a temporary directory, SQLite is sql.js, and the web view runs the real bundles.
  */
 import { afterAll, jest } from '@jest/globals';
-import { queryClient } from '../../../utils/queryClient';
+import { timeoutManager } from '@tanstack/react-query';
+import timers from 'node:timers';
 import { deleteDeviceFiles } from './device';
 
 jest.mock('expo-file-system', () => jest.requireActual('./standInFileSystem'));
@@ -21,11 +22,12 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// The default garbage collection timers would keep Jest from exiting for five minutes.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
+// Queries set garbage collection timers of minutes, which must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
 });
 
 afterAll(deleteDeviceFiles);
