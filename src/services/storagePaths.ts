@@ -2,7 +2,7 @@
 
 export const MODELS_DIRECTORY = 'models';
 export const SNAPSHOTS_DIRECTORY = 'snapshots';
-export const IDS_DIRECTORY = 'ids';
+const IDS_DIRECTORY = 'ids';
 export const CACHE_DIRECTORY = 'cache';
 export const MODEL_CACHES_DIRECTORY = `${CACHE_DIRECTORY}/models`;
 export const EXPORTS_DIRECTORY = `${CACHE_DIRECTORY}/exports`;
