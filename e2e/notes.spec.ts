@@ -21,7 +21,7 @@ import {
   test,
 } from './support/pavilionTest';
 import { dragPointer, offsetPoint } from './support/pointers';
-import { expectPixelCount, findPixels, findPixelsInPng, isSelectionBlue } from './support/viewer';
+import { findPixels, findPixelsInPng, isSelectionBlue } from './support/viewer';
 
 const OFFICE_BCF = { name: 'office.bcf', content: zipFiles(createBcf21Files()) };
 
@@ -122,7 +122,7 @@ test('a note from Audit has the elements at fault, and asks before it is discard
   await expect(getButton(page, /^(Gable|North) wall/)).toHaveCount(2);
 
   await getField(page, 'Description').fill('Export again');
-  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
   await getButton(page, 'Keep Working').click();
   await expect(getField(page, 'Description')).toHaveValue('Export again');
 });

@@ -60,22 +60,13 @@ export function NoteForm({
     if (isSaved) navigation.goBack();
   }, [navigation, isSaved]);
 
-  const buttonStyle = isWide ? styles.wideFooterButton : layoutStyles.fill;
   const footer = (
-    <>
-      <Button
-        label={COMMON_TEXT.cancel}
-        variant="quiet"
-        onPress={() => navigation.goBack()}
-        style={buttonStyle}
-      />
-      <Button
-        label={COMMON_TEXT.save}
-        isBusy={isSaving || isSaved}
-        onPress={() => void submitForm()}
-        style={buttonStyle}
-      />
-    </>
+    <Button
+      label={COMMON_TEXT.save}
+      isBusy={isSaving || isSaved}
+      onPress={() => void submitForm()}
+      style={isWide ? styles.wideFooterButton : layoutStyles.fill}
+    />
   );
   const columnStyle = [styles.editorColumn, isWide && layoutStyles.fill];
   return (

@@ -38,7 +38,6 @@ function formatExtensionSchema(topics: BcfTopic[]): string {
     TopicType: topics.map(({ type }) => type),
     TopicStatus: topics.map(({ status }) => status),
     TopicLabel: topics.flatMap(({ labels }) => labels),
-    SnippetType: topics.map(({ snippet }) => snippet?.type ?? null),
     Priority: topics.map(({ priority }) => priority),
     UserIdType: userIds,
     Stage: topics.map(({ stage }) => stage),
