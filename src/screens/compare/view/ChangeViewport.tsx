@@ -12,9 +12,10 @@ import type { ScreenPoint } from '../../../viewer/camera/cameraState';
 import type { ViewCamera } from '../../../viewer/camera/viewCamera';
 import type { StyleRule } from '../../../viewer/model/elementStates';
 import type { ModelElements, ModelScene } from '../../../viewer/modelScene';
+import { useCompareLayout } from '../useCompareLayout';
 import { createOverlayRules, createSideRules } from './changeStyleRules';
 import type { ViewState } from './viewState';
-import { SELECTION_CARD_CLEARANCE, useViewStyles } from './viewStyles';
+import { SELECTION_CARD_CLEARANCE, SIDE_CARD_WIDTH, useViewStyles } from './viewStyles';
 
 interface ChangeViewportProps {
   view: ViewState;
@@ -26,10 +27,10 @@ interface ChangeViewportProps {
 /** In metres. It keeps a moved element in sight in the other viewport, which shares the camera. */
 const FRAMING_MARGIN = 1.5;
 
-function frameSelection(scene: ModelScene, elements: ModelElements[]): void {
+function frameSelection(scene: ModelScene, elements: ModelElements[], hasSideCard: boolean): void {
   const { insets } = scene;
-  const bottom = Math.min(SELECTION_CARD_CLEARANCE, scene.renderer.size.height / 2);
-  scene.insets = { ...insets, bottom };
+  const cardInset = hasSideCard ? { left: SIDE_CARD_WIDTH } : { bottom: SELECTION_CARD_CLEARANCE };
+  scene.insets = { ...insets, ...cardInset };
   scene.frameBoxes([scene.getElementBounds(elements).expandByScalar(FRAMING_MARGIN)]);
   scene.insets = insets;
 }
@@ -39,6 +40,7 @@ export function ChangeViewport({ view, camera, side }: ChangeViewportProps): Rea
   const { modelIds } = changeStyle;
   const styles = useViewStyles();
   const { floating } = useViewportStyles();
+  const { isLandscapePhone } = useCompareLayout();
   const sides = useMemo<Side[]>(() => (side ? [side] : ['B', 'A']), [side]);
   // A model can be compared with itself.
   const viewport = useViewport([...new Set(sides.map((shownSide) => modelIds[shownSide]))], camera);
@@ -67,8 +69,8 @@ export function ChangeViewport({ view, camera, side }: ChangeViewportProps): Rea
 
   const shouldFrame = loadState.status === 'ready' && !selection?.isInView;
   useEffect(() => {
-    if (scene && shouldFrame) frameSelection(scene, selectedElements);
-  }, [scene, shouldFrame, selectedElements]);
+    if (scene && shouldFrame) frameSelection(scene, selectedElements, isLandscapePhone);
+  }, [scene, shouldFrame, selectedElements, isLandscapePhone]);
 
   function selectAtPoint(point: ScreenPoint): void {
     const pick = scene?.pickElement(point);

@@ -12,6 +12,7 @@ import { formatEntityName } from '../../../utils/formatEntityName';
 import { ChangeBadge } from '../ChangeBadge';
 import { describeElement } from '../describeChange';
 import { FieldChanges } from '../FieldChanges';
+import { useCompareLayout } from '../useCompareLayout';
 import { useOpenElementDetail } from '../useOpenElementDetail';
 import type { Selection } from './useSyncedSelection';
 import { useViewStyles } from './viewStyles';
@@ -29,6 +30,7 @@ export function SelectionCard({
 }: SelectionCardProps): ReactElement {
   const styles = useViewStyles();
   const { floating } = useViewportStyles();
+  const { isLandscapePhone } = useCompareLayout();
   const { openDetail } = useOpenElementDetail(modelIds[side], id);
   const fields = changes.flatMap((change) => change.fields);
   return (
@@ -36,7 +38,7 @@ export function SelectionCard({
       role="region"
       aria-label={COMPARE_TEXT.selectedElement}
       aria-live="polite"
-      style={[floating, styles.selectionCard]}
+      style={[floating, styles.selectionCard, isLandscapePhone && styles.sideCard]}
     >
       <View style={layoutStyles.row}>
         <RowText

@@ -3,6 +3,8 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 
 /** The height that the selection card covers, which framing and scrolling keep clear of. */
 export const SELECTION_CARD_CLEARANCE = 200;
+/** On a phone in landscape, the card lies at the left instead. */
+export const SIDE_CARD_WIDTH = 300;
 
 export const useViewStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row', gap: 1, backgroundColor: colors.outline },
@@ -42,5 +44,6 @@ export const useViewStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
+  sideCard: { left: SPACING.sm, width: SIDE_CARD_WIDTH, maxHeight: '94%' },
   selectionFields: { maxHeight: 132, paddingRight: SPACING.md },
 }));
