@@ -3,6 +3,8 @@ import { getUserVersion, listTableNames, type JournalMode, type SqlDatabase } fr
 
 const PAGE_SIZE_BYTES = 32 * 1024;
 const PAGE_CACHE_KIB = 64 * 1024;
+/** Without a limit, the write-ahead log keeps the size of the largest model. */
+const JOURNAL_LIMIT_BYTES = 4 * 1024 * 1024;
 
 export async function hasCacheVersion(cache: SqlDatabase, cacheVersion: number): Promise<boolean> {
   return (await getUserVersion(cache)) === cacheVersion;
@@ -26,6 +28,7 @@ export async function configureCacheDatabase(
 ): Promise<void> {
   await cache.execAsync(`
     PRAGMA journal_mode = ${journalMode};
+    PRAGMA journal_size_limit = ${JOURNAL_LIMIT_BYTES};
     PRAGMA synchronous = NORMAL;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -${PAGE_CACHE_KIB};`);

@@ -1,4 +1,5 @@
 import type { IdsTableName, SpecificationResult } from '../../engine/ids/idsResult';
+import { selectCells, WITH_BATCH } from '../rowBatch';
 import type { SqlDatabase } from '../sqlDatabase';
 import type { IdsFile } from './idsFileDao';
 
@@ -66,10 +67,9 @@ export async function insertIdsRows(
   rowsJson: string,
 ): Promise<void> {
   if (!(tableName in CELL_COUNTS)) throw new Error(`tableName "${tableName}" is not an IDS table`);
-  const cellCount = CELL_COUNTS[tableName as IdsTableName];
-  const cells = Array.from({ length: cellCount }, (_, index) => `value ->> ${index}`);
-  await user.runAsync(`INSERT INTO ${tableName} SELECT ?, ${cells.join(', ')} FROM json_each(?)`, [
-    runId,
+  const select = selectCells(CELL_COUNTS[tableName as IdsTableName]);
+  await user.runAsync(`INSERT INTO ${tableName} ${WITH_BATCH} ${select}`, [
+    Number(runId),
     rowsJson,
   ]);
 }

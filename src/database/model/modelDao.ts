@@ -1,24 +1,17 @@
 import type { ModelSummary } from '../../engine/model/modelSummary';
 import type { ModelTableName, PropertyValueType } from '../../engine/model/rows/modelTables';
+import { selectCells, WITH_BATCH } from '../rowBatch';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
-/** Without MATERIALIZED, SQLite renders and parses a row's JSON again for each column. */
-const BATCH = 'WITH batch AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?2))';
-
-/** Selects the cells of rows that hold a table's columns after `model_id`, in order. */
-function selectColumns(columnCount: number): string {
-  const columns = Array.from({ length: columnCount }, (_, index) => `cells ->> ${index}`);
-  return `SELECT ?1, ${columns.join(', ')} FROM batch`;
-}
-
+/** Most rows hold a table's columns after `model_id`, in order. */
 const ROW_SELECTS: Record<ModelTableName, string> = {
-  entities: selectColumns(30),
-  properties: selectColumns(9),
-  property_names: selectColumns(5),
-  property_sets: selectColumns(4),
-  element_quantities: selectColumns(10),
-  entity_materials: selectColumns(5),
-  entity_classifications: selectColumns(6),
+  entities: selectCells(30),
+  properties: selectCells(9),
+  property_names: selectCells(5),
+  property_sets: selectCells(4),
+  element_quantities: selectCells(10),
+  entity_materials: selectCells(5),
+  entity_classifications: selectCells(6),
   // A row is [setId, propertyIds], where the id of a property from the type is negated.
   set_properties: `SELECT ?1, cells ->> 0, member.key, abs(member.value), member.value < 0
     FROM batch, json_each(cells, '$[1]') member`,
@@ -36,7 +29,10 @@ export async function insertModelRows(
 ): Promise<void> {
   if (!(tableName in ROW_SELECTS)) throw new Error(`tableName "${tableName}" is not a model table`);
   const select = ROW_SELECTS[tableName as ModelTableName];
-  await cache.runAsync(`INSERT INTO ${tableName} ${BATCH} ${select}`, [Number(modelId), rowsJson]);
+  await cache.runAsync(`INSERT INTO ${tableName} ${WITH_BATCH} ${select}`, [
+    Number(modelId),
+    rowsJson,
+  ]);
 }
 
 export async function saveModelSummary(
@@ -48,6 +44,36 @@ export async function saveModelSummary(
     modelId,
     JSON.stringify(summary),
   ]);
+}
+
+type InsertRows = (tableName: string, rowsJson: string) => Promise<void>;
+
+/**
+ * Stores the batches and the summary that `parseModel` gives, in one transaction: a commit for each
+ * batch would write most of every index again. One call runs at a time.
+ */
+export async function storeModel(
+  cache: SqlDatabase,
+  modelId: string,
+  parseModel: (insertRows: InsertRows) => Promise<{ summary: ModelSummary }>,
+): Promise<ModelSummary> {
+  let hasBegun = false;
+  try {
+    const { summary } = await parseModel(async (tableName, rowsJson) => {
+      // Not earlier, since the job can wait behind one that writes on the same connection.
+      if (!hasBegun) await cache.execAsync('BEGIN');
+      hasBegun = true;
+      await insertModelRows(cache, modelId, tableName, rowsJson);
+    });
+    await saveModelSummary(cache, modelId, summary);
+    if (hasBegun) await cache.execAsync('COMMIT');
+    return summary;
+  } catch (error) {
+    // A rollback would also undo other writes on the connection, so the caller deletes the rows.
+    // The savepoint keeps COMMIT valid when a full disk has already ended the transaction.
+    if (hasBegun) await cache.execAsync('SAVEPOINT failed_parse; COMMIT');
+    throw error;
+  }
 }
 
 /** Null when the model's rows are not in the cache. */

@@ -5,9 +5,10 @@ export async function* readRowPages<Row>(
   context: JobContext,
   sourceName: string,
 ): AsyncGenerator<Row[]> {
-  for (;;) {
-    const rowsJson = await context.requestRows(sourceName);
-    if (rowsJson === null) return;
+  let nextPage = context.requestRows(sourceName);
+  for (let rowsJson = await nextPage; rowsJson !== null; rowsJson = await nextPage) {
+    // SQLite builds the next page while this one is formatted.
+    nextPage = context.requestRows(sourceName);
     const rows = JSON.parse(rowsJson) as Row[];
     if (rows.length > 0) yield rows;
   }

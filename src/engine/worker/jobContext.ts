@@ -10,7 +10,10 @@ export interface JobContext {
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** The first call for `path` in a job creates or truncates the file. Takes ownership of `bytes`. */
   appendToFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Sends a JSON array of rows, which the host passes to SQLite without parsing it. */
+  /**
+   * Sends a JSON array of rows, which the host passes to SQLite without parsing it. It waits only
+   * for the batch before.
+   */
   sendRows(tableName: string, rowsJson: string): Promise<void>;
   /** Requests the next JSON array of rows that SQLite built for `sourceName`; null after the last. */
   requestRows(sourceName: string): Promise<string | null>;

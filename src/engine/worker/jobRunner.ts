@@ -41,7 +41,9 @@ export function createJobRunner(
     const context = createRemoteJobContext(sendRequest, (fraction) =>
       sendMessage({ type: 'progress', fraction }),
     );
-    sendMessage({ type: 'done', result: await jobTable[name](input as never, context) });
+    const result = await jobTable[name](input as never, context);
+    await context.waitForSentRows();
+    sendMessage({ type: 'done', result });
   }
 
   return (message) => {

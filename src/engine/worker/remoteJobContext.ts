@@ -6,13 +6,19 @@ export const MAX_TRANSFER_BYTES = 4 * 1024 * 1024;
 
 type SendRequest = (request: WorkerRequest<Uint8Array>) => Promise<HostReply<Uint8Array>>;
 
+interface RemoteJobContext extends JobContext {
+  /** Resolves once the host has stored the last batch of `sendRows`. */
+  waitForSentRows(): Promise<unknown>;
+}
+
 /** Creates the context of one job, which performs all input and output through the host. */
 export function createRemoteJobContext(
   sendRequest: SendRequest,
   sendProgress: (fraction: number) => void,
-): JobContext {
+): RemoteJobContext {
   const fileSizesByPath = new Map<string, number>();
   let previousAppend = Promise.resolve();
+  let previousBatch: Promise<unknown> = Promise.resolve();
   let reportedPercent = -1;
 
   async function readPiece(path: string, offset: number, length: number): Promise<Uint8Array> {
@@ -56,8 +62,11 @@ export function createRemoteJobContext(
       return previousAppend;
     },
     async sendRows(tableName, rowsJson) {
-      await sendRequest({ type: 'sendRows', tableName, payload: rowsJson });
+      // The job builds its next batch while the host inserts this one.
+      await previousBatch;
+      previousBatch = sendRequest({ type: 'sendRows', tableName, payload: rowsJson });
     },
+    waitForSentRows: () => previousBatch,
     async requestRows(sourceName) {
       const reply = await sendRequest({ type: 'requestRows', sourceName });
       return reply.type === 'rows' ? reply.payload : null;

@@ -1,7 +1,7 @@
 import { decodeBase64, encodeBase64 } from '../base64';
 import type { FileStorage } from '../fileStorage';
 import { fileWorker, getFile } from './fileWorker';
-import { allowMissing, getDirectoryHandle, getFileHandle } from './opfsHandles';
+import { allowMissing, getDirectoryHandle } from './opfsHandles';
 
 async function listHandles(path: string): Promise<FileSystemHandle[]> {
   const directory = await allowMissing(getDirectoryHandle(path));
@@ -18,6 +18,18 @@ async function measureDirectory(path: string): Promise<number> {
   return sizeBytes;
 }
 
+/** About three times as fast as `response.blob()` with `createWritable`, which copy twice. */
+async function writeStream(path: string, stream: ReadableStream<Uint8Array>): Promise<void> {
+  await fileWorker.writeRange(path, 0, new Uint8Array());
+  const reader = stream.getReader();
+  let offset = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    const { length } = chunk.value;
+    await fileWorker.writeRange(path, offset, chunk.value);
+    offset += length;
+  }
+}
+
 export const desktopFileStorage: FileStorage = {
   readRange: fileWorker.readRange,
   moveFile: fileWorker.moveFile,
@@ -28,12 +40,9 @@ export const desktopFileStorage: FileStorage = {
   async copyIn(source, path) {
     // `uri` is a blob URL, or the URL of an asset that the service worker holds.
     const response = await fetch(source.uri);
-    if (!response.ok) throw new Error(`Reading ${source.uri} gave status ${response.status}.`);
-    const content = await response.blob();
-    await fileWorker.removePath(path);
-    const writable = await (await getFileHandle(path, { create: true })).createWritable();
-    await writable.write(content);
-    await writable.close();
+    if (!response.ok || !response.body)
+      throw new Error(`Reading ${source.uri} gave status ${response.status}.`);
+    await writeStream(path, response.body);
   },
 
   async readBase64(path) {

@@ -1,4 +1,4 @@
-import { insertModelRows, saveModelSummary } from '../../database/model/modelDao';
+import { storeModel } from '../../database/model/modelDao';
 import { assertModelSize } from '../../engine/archive/modelSize';
 import { LARGE_MODEL_BYTES } from '../../engine/limits';
 import type { AppServices } from '../../services/appServices';
@@ -30,23 +30,20 @@ export async function parseModelCopy(
   onProgress(0);
   await updateEntry(services, modelId, { parseStatus: 'parsing', sizeBytes: copy.sizeBytes });
   await deleteModelCache(services, modelId);
-  const { summary } = await services.engine.runJob(
-    'openModel',
-    {
-      file: copy,
-      convertedPath: getConvertedStepPath(modelId),
-      indexPath: getRecordIndexPath(modelId),
-    },
-    {
+  const input = {
+    file: copy,
+    convertedPath: getConvertedStepPath(modelId),
+    indexPath: getRecordIndexPath(modelId),
+  };
+  const { schema, entityCount } = await storeModel(cache, modelId, (onRows) =>
+    services.engine.runJob('openModel', input, {
       signal,
       needsFreshWorker: true,
       onProgress,
-      onRows: (tableName, rowsJson) => insertModelRows(cache, modelId, tableName, rowsJson),
-    },
+      onRows,
+    }),
   );
-  await saveModelSummary(cache, modelId, summary);
   saveCacheStamp(modelId, copy);
-  const { schema, entityCount } = summary;
   await updateEntry(services, modelId, { parseStatus: 'ready', schema, entityCount });
   notifyCacheReset(modelId);
 }

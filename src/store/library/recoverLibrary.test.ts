@@ -59,7 +59,11 @@ describe('the launch after the app was killed', () => {
   });
 
   it('returns a model that was being parsed to pending', async () => {
-    const snapshot = runAfterFirstInsert(services, services.takeDiskSnapshot);
+    const snapshot = runAfterFirstInsert(services, async () => {
+      // The worst case, in which some of the model's rows have reached the disk.
+      await services.databases.cache.execAsync('COMMIT');
+      return services.takeDiskSnapshot();
+    });
     await importContent(services);
     services = await launchApp(await snapshot);
     await expectPendingModelThatOpens();
