@@ -1,12 +1,7 @@
+import { getGroupClass } from '../../engine/model/elements';
 import { foldCase } from '../../engine/model/foldCase';
-import type { EntitySet } from '../entity-set/entitySet';
-import type { SqlDatabase, SqlValue } from '../sqlDatabase';
-
-/** An SQL expression with positional `?` parameters. */
-export interface SqlCondition {
-  sql: string;
-  params: SqlValue[];
-}
+import type { EntitySet, SqlCondition } from '../entity-set/entitySet';
+import type { SqlDatabase } from '../sqlDatabase';
 
 /** Shorter text, such as "wc", occurs in many GUIDs by chance. */
 const MIN_GUID_FRAGMENT_LENGTH = 4;
@@ -27,11 +22,22 @@ export function createElementSet(modelId: string, ...conditions: SqlCondition[])
     idQuery: `SELECT id FROM entities WHERE ${sql}`,
     coveringQuery: `SELECT id, group_class, sort_rank FROM entities WHERE ${sql}`,
     params,
+    elementCondition: { sql, params },
   };
 }
 
 export function createEmptySet(modelId: string): EntitySet {
   return createElementSet(modelId, { sql: 'FALSE', params: [] });
+}
+
+/** Matches `classNames` exactly, so the caller lists the subtypes. */
+export function createClassCondition(classNames: string[]): SqlCondition {
+  const placeholders = classNames.map(() => '?').join(', ');
+  return {
+    // The second term is implied by the first, but it lets the index skip the other classes.
+    sql: `class_name IN (${placeholders}) AND group_class IN (${placeholders})`,
+    params: [...classNames, ...classNames.map(getGroupClass)],
+  };
 }
 
 /** A storey's id, 'none' for the elements that are in no storey, or 'all'. */
@@ -51,8 +57,8 @@ interface Storey {
 /** Lowest first. */
 export function listStoreys(cache: SqlDatabase, modelId: string): Promise<Storey[]> {
   return cache.getAllAsync(
-    `SELECT id, class_name AS className, name FROM entities
-     WHERE model_id = ? AND is_spatial AND class_name = 'IfcBuildingStorey'
+    `SELECT id, class_name AS className, name FROM entities INDEXED BY spatial_entities
+     WHERE model_id = ? AND is_spatial AND is_element = 0 AND class_name = 'IfcBuildingStorey'
      ORDER BY elevation, sort_rank`,
     [modelId],
   );

@@ -1,5 +1,11 @@
 import type { SqlValue } from '../sqlDatabase';
 
+/** An SQL expression with positional `?` parameters. */
+export interface SqlCondition {
+  sql: string;
+  params: SqlValue[];
+}
+
 /**
  * A list of one model's entities, as a query on the cache database. Each feature's DAO creates its
  * own; the element list, the 3D view and the exports accept any of them.
@@ -10,8 +16,10 @@ export interface EntitySet {
   idQuery: string;
   params: SqlValue[];
   /**
-   * The same SELECT with `group_class` and `sort_rank` beside `id`, where an index covers all three.
-   * The element list then reads no table row to group and order the set.
+   * The same SELECT with `group_class` and `sort_rank` beside `id`. The element list then groups
+   * and orders the set without looking up each id.
    */
   coveringQuery?: string;
+  /** Gives the same set through `createElementSet`, so that a search of it is one index scan. */
+  elementCondition?: SqlCondition;
 }

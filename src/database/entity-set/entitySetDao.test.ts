@@ -3,6 +3,7 @@ import { createAllElementsSet } from '../overview/overviewDao';
 import { openTestModel } from '../testing/openTestModel';
 import { listEntityNames } from '../tree/testing/listEntityNames';
 import { HOUSE_IDS, HOUSE_RECORDS } from '../tree/testing/twoStoreyHouse';
+import { createStoreySet } from '../tree/treeDao';
 import { countEntitySet, filterEntitySet, listEntityRows } from './entitySetDao';
 
 const { databases, modelId } = await openTestModel(HOUSE_RECORDS);
@@ -47,4 +48,16 @@ describe('filtering a list', () => {
   it('applies the text and the type together', async () => {
     expect(await listMatches('10', 'IfcWall')).toEqual(['Wall 10']);
   });
+});
+
+it('a search of a list of ids stays within that list', async () => {
+  const entitySet = { modelId, idQuery: 'SELECT ? AS id', params: [HOUSE_IDS.wall2] };
+  expect(await listEntityNames(cache, filterEntitySet(entitySet, 'wall', null))).toEqual([
+    'Wall 2',
+  ]);
+});
+
+it('a search of a storey stays within that storey', async () => {
+  const matches = filterEntitySet(createStoreySet(modelId, HOUSE_IDS.level1), 'wall', null);
+  expect(await listEntityNames(cache, matches)).toEqual(['Wall 2', 'Wall 10']);
 });

@@ -1,6 +1,7 @@
-import { createTextCondition } from '../entities/entitiesDao';
+import { createElementSet, createTextCondition, joinConditions } from '../entities/entitiesDao';
 import type { SqlDatabase } from '../sqlDatabase';
-import type { EntitySet } from './entitySet';
+import type { EntitySet, SqlCondition } from './entitySet';
+import { parseIdList } from './parseIdList';
 
 export interface EntityGroup {
   /** With `…StandardCase` and `…ElementedCase` folded into their supertype. */
@@ -41,15 +42,15 @@ export async function listEntityGroups(
     `SELECT id, group_class, sort_rank FROM entities WHERE id IN (${idQuery}) AND model_id = ?`;
   // SQLite feeds an order-sensitive aggregate in its subquery's order, which an index can supply.
   // An ORDER BY inside the aggregate always sorts, and takes three times as long.
-  const rows = await cache.getAllAsync<{ className: string; idsJson: string }>(
-    `SELECT group_class AS className, json_group_array(id) AS idsJson
+  const rows = await cache.getAllAsync<{ className: string; idList: string }>(
+    `SELECT group_class AS className, group_concat(id) AS idList
      FROM (${members} ORDER BY group_class, sort_rank)
      GROUP BY group_class`,
     coveringQuery ? params : [...params, modelId],
   );
-  return rows.map(({ className, idsJson }) => ({
+  return rows.map(({ className, idList }) => ({
     className,
-    ids: JSON.parse(idsJson) as number[],
+    ids: parseIdList(idList),
   }));
 }
 
@@ -77,14 +78,17 @@ export function filterEntitySet(
   groupClass: string | null,
 ): EntitySet {
   const searchTerm = searchText.trim();
-  if (searchTerm === '' && groupClass === null) return entitySet;
-  const { modelId, idQuery, params } = entitySet;
-  const textCondition = searchTerm ? createTextCondition(searchTerm) : { sql: 'TRUE', params: [] };
+  const conditions: SqlCondition[] = [];
+  if (groupClass !== null) conditions.push({ sql: 'group_class = ?', params: [groupClass] });
+  if (searchTerm) conditions.push(createTextCondition(searchTerm));
+  if (conditions.length === 0) return entitySet;
+
+  const { modelId, idQuery, params, elementCondition } = entitySet;
+  if (elementCondition) return createElementSet(modelId, elementCondition, ...conditions);
+  const filter = joinConditions('AND', conditions);
   return {
     modelId,
-    idQuery: `SELECT id FROM entities
-      WHERE id IN (${idQuery}) AND model_id = ?
-        AND ${textCondition.sql} AND group_class = coalesce(?, group_class)`,
-    params: [...params, modelId, ...textCondition.params, groupClass],
+    idQuery: `SELECT id FROM entities WHERE id IN (${idQuery}) AND model_id = ? AND ${filter.sql}`,
+    params: [...params, modelId, ...filter.params],
   };
 }

@@ -47,7 +47,10 @@ CREATE TABLE IF NOT EXISTS entities (
 ) WITHOUT ROWID;
 CREATE INDEX IF NOT EXISTS entities_by_storey
   ON entities (storey_id, model_id, is_element, group_class, sort_rank);
-CREATE INDEX IF NOT EXISTS entities_by_parent ON entities (parent_id, model_id, is_spatial);
+CREATE INDEX IF NOT EXISTS entities_by_parent
+  ON entities (parent_id, model_id, is_spatial, is_element);
+CREATE INDEX IF NOT EXISTS spatial_entities
+  ON entities (model_id, is_element, is_spatial) WHERE is_spatial;
 CREATE INDEX IF NOT EXISTS entities_by_guid ON entities (guid, model_id);
 -- Covers search and queries, in the order of their lists. Only a bare "AND is_element" selects it.
 CREATE INDEX IF NOT EXISTS elements_in_list_order ON entities

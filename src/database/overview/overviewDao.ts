@@ -1,23 +1,13 @@
+import { createClassCondition, createElementSet } from '../entities/entitiesDao';
 import type { EntitySet } from '../entity-set/entitySet';
 
 export function createAllElementsSet(modelId: string): EntitySet {
-  return {
-    modelId,
-    idQuery: 'SELECT id FROM entities WHERE model_id = ? AND is_element = 1',
-    coveringQuery: `SELECT id, group_class, sort_rank FROM entities INDEXED BY entities_by_storey
-      WHERE model_id = ? AND is_element = 1`,
-    params: [modelId],
-  };
+  return createElementSet(modelId);
 }
 
-/** Matches `classNames` exactly, so the caller lists the subtypes. */
+/** The elements of exactly `classNames`. */
 export function createClassSet(modelId: string, classNames: string[]): EntitySet {
-  return {
-    modelId,
-    idQuery: `SELECT id FROM entities
-      WHERE model_id = ? AND class_name IN (SELECT value FROM json_each(?))`,
-    params: [modelId, JSON.stringify(classNames)],
-  };
+  return createElementSet(modelId, createClassCondition(classNames));
 }
 
 export function createMaterialSet(modelId: string, materialName: string): EntitySet {

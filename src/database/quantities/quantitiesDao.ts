@@ -1,10 +1,5 @@
-import {
-  createStoreyCondition,
-  joinConditions,
-  type SqlCondition,
-  type StoreyFilter,
-} from '../entities/entitiesDao';
-import type { EntitySet } from '../entity-set/entitySet';
+import { createStoreyCondition, joinConditions, type StoreyFilter } from '../entities/entitiesDao';
+import type { EntitySet, SqlCondition } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
 import {
   mergeQuantityGroups,
@@ -80,9 +75,11 @@ function createQuantitySet(
     createStoreyCondition(storey),
     ...conditions,
   ]);
+  const source = `${ELEMENTS_WITH_QUANTITIES} WHERE ${sql}`;
   return {
     modelId,
-    idQuery: `SELECT element.id FROM ${ELEMENTS_WITH_QUANTITIES} WHERE ${sql}`,
+    idQuery: `SELECT id FROM ${source}`,
+    coveringQuery: `SELECT id, group_class, sort_rank FROM ${source}`,
     params: [basis, ...params],
   };
 }

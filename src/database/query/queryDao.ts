@@ -1,8 +1,7 @@
-import { getGroupClass } from '../../engine/model/elements';
 import { foldCase } from '../../engine/model/foldCase';
 import { listClassCounts, type ClassCount } from '../../engine/model/modelSummary';
-import { createElementSet, joinConditions, type SqlCondition } from '../entities/entitiesDao';
-import type { EntitySet } from '../entity-set/entitySet';
+import { createClassCondition, createElementSet, joinConditions } from '../entities/entitiesDao';
+import type { EntitySet, SqlCondition } from '../entity-set/entitySet';
 import type { QueryRow } from './queryRow';
 import { parseTypedNumber } from './typedNumber';
 
@@ -91,13 +90,7 @@ function createPropertyConditions(modelId: string, row: QueryRow): SqlCondition[
 
 function createClassConditions(classCounts: ClassCount[], row: QueryRow): SqlCondition[] {
   if (!row.type) return [];
-  const classNames = listClassCounts(classCounts, row.type).map(({ name }) => name);
-  const placeholders = classNames.map(() => '?').join(', ');
-  return [
-    { sql: `class_name IN (${placeholders})`, params: classNames },
-    // Implied by the first, but it lets the index skip the other classes.
-    { sql: `group_class IN (${placeholders})`, params: classNames.map(getGroupClass) },
-  ];
+  return [createClassCondition(listClassCounts(classCounts, row.type).map(({ name }) => name))];
 }
 
 /** The elements that meet every one of the validated `rows`. */

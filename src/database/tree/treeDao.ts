@@ -1,3 +1,4 @@
+import { createStoreyCondition } from '../entities/entitiesDao';
 import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
 
@@ -55,6 +56,7 @@ export function createStoreySet(modelId: string, storeyId: number): EntitySet {
     idQuery: `SELECT id ${source}`,
     coveringQuery: `SELECT id, group_class, sort_rank ${source}`,
     params: [storeyId, modelId],
+    elementCondition: createStoreyCondition(storeyId),
   };
 }
 
@@ -77,10 +79,12 @@ export function createDescendantSet(modelId: string, ancestorId: number): Entity
 
 /** The direct children that are not spatial nodes: elements, and the openings that hold some. */
 export function createChildSet(modelId: string, parentId: number): EntitySet {
+  const source = `FROM entities INDEXED BY entities_by_parent
+    WHERE parent_id = ? AND model_id = ? AND (is_element = 1 OR is_spatial = 0)`;
   return {
     modelId,
-    idQuery: `SELECT id FROM entities INDEXED BY entities_by_parent
-      WHERE parent_id = ? AND model_id = ? AND (is_element = 1 OR is_spatial = 0)`,
+    idQuery: `SELECT id ${source}`,
+    coveringQuery: `SELECT id, group_class, sort_rank ${source}`,
     params: [parentId, modelId],
   };
 }

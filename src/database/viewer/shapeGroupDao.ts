@@ -1,5 +1,7 @@
 import { foldCase } from '../../engine/model/foldCase';
+import { parseIdList } from '../entity-set/parseIdList';
 import type { SqlDatabase } from '../sqlDatabase';
+import { listIds } from './viewerDao';
 
 export type Grouping =
   { kind: 'type' | 'storey' | 'material' } | { kind: 'property'; name: string };
@@ -19,28 +21,43 @@ export interface ShapeGroup {
 
 interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
   valueType: string | null;
-  ids: string;
+  idList: string | null;
 }
 
-/** Each gives at most one row for an entity. With `max()`, SQLite takes the rest from that row. */
-const VALUE_QUERIES: Record<Grouping['kind'], string> = {
-  type: `SELECT id, group_class, NULL, NULL, NULL, NULL, NULL FROM entities WHERE model_id = ?1`,
+const SPATIAL_NODES = `entities node INDEXED BY spatial_entities
+  WHERE model_id = ?1 AND is_spatial AND is_element = 0`;
+
+/**
+ * Each gives a row for each value, and puts an entity in one row at most. With `max()`, SQLite takes
+ * the other columns from the row of the maximum.
+ */
+const GROUP_QUERIES: Record<Grouping['kind'], string> = {
+  type: `
+    SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id)
+    FROM entities WHERE model_id = ?1 AND is_element GROUP BY group_class
+    UNION ALL
+    SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id)
+    FROM ${SPATIAL_NODES} GROUP BY group_class`,
   storey: `
-    SELECT e.id, coalesce(storey.name, storey.long_name, '#' || storey.id), NULL, NULL, NULL,
-      storey.elevation, NULL
-    FROM entities e
-    CROSS JOIN entities storey ON storey.model_id = e.model_id AND storey.id = e.storey_id
-    WHERE e.model_id = ?1`,
+    SELECT coalesce(name, long_name, '#' || id), NULL, NULL, NULL, elevation,
+      (SELECT group_concat(id) FROM entities INDEXED BY entities_by_storey
+       WHERE storey_id = node.id AND model_id = ?1)
+    FROM ${SPATIAL_NODES} ORDER BY elevation`,
   // The thickest layer, or else the first material.
   material: `
-    SELECT entity_id, name, NULL, NULL, NULL, NULL, max(coalesce(thickness, -position))
-    FROM entity_materials WHERE model_id = ?1 GROUP BY entity_id`,
+    SELECT name, NULL, NULL, NULL, NULL, group_concat(entity_id)
+    FROM (
+      SELECT entity_id, name, max(coalesce(thickness, -position)) FROM entity_materials
+      WHERE model_id = ?1 GROUP BY entity_id)
+    GROUP BY name`,
   property: `
-    SELECT entity_id, value, value_type, unit, measure,
-      iif(value_type = 'number', coalesce(si_value, value), NULL), max(-set_id)
-    FROM entities_with_property
-    WHERE model_id = ?1 AND folded_name = ?2 AND value <> ''
-    GROUP BY entity_id`,
+    SELECT value, value_type, unit, measure,
+      min(iif(value_type = 'number', coalesce(si_value, value), NULL)), group_concat(entity_id)
+    FROM (
+      SELECT entity_id, value, value_type, unit, measure, si_value, max(-set_id)
+      FROM entities_with_property
+      WHERE model_id = ?1 AND folded_name = ?2 AND value <> '' GROUP BY entity_id)
+    GROUP BY value, value_type, unit`,
 };
 
 export async function listShapeGroups(
@@ -48,27 +65,26 @@ export async function listShapeGroups(
   modelId: string,
   grouping: Grouping,
 ): Promise<ShapeGroup[]> {
-  const rows = await cache.getAllAsync<ShapeGroupRow>(
-    `WITH valued (id, value, value_type, unit, measure, magnitude, priority) AS MATERIALIZED (
-       ${VALUE_QUERIES[grouping.kind]}
-     )
-     SELECT value, value_type AS valueType, unit, measure, min(magnitude) AS magnitude,
-       json_group_array(s.id) AS ids
-     FROM valued CROSS JOIN shapes s ON s.model_id = ?1 AND s.id = valued.id
-     WHERE s.triangle_count > 0
-     GROUP BY value, value_type, unit
-     UNION ALL
-     SELECT NULL, NULL, NULL, NULL, NULL, json_group_array(id) FROM shapes
-     WHERE model_id = ?1 AND triangle_count > 0 AND id NOT IN (SELECT id FROM valued)
-     GROUP BY model_id`,
-    grouping.kind === 'property' ? [modelId, foldCase(grouping.name)] : [modelId],
-  );
-  return rows.map(({ valueType, value, ids, ...group }) => ({
+  const [drawnIds, rows] = await Promise.all([
+    listIds(cache, 'SELECT id FROM shapes WHERE model_id = ? AND triangle_count > 0', [modelId]),
+    cache.getAllAsync<ShapeGroupRow>(
+      `WITH shape_group (value, valueType, unit, measure, magnitude, idList)
+       AS (${GROUP_QUERIES[grouping.kind]}) SELECT * FROM shape_group`,
+      grouping.kind === 'property' ? [modelId, foldCase(grouping.name)] : [modelId],
+    ),
+  ]);
+  // A join with `shapes` would search it once for each element, which takes several times as long.
+  const ungroupedIds = new Set(drawnIds);
+  const groups = rows.map(({ valueType, value, idList, ...group }) => ({
     ...group,
     modelId,
     value: valueType === 'boolean' ? value === 1 : value,
-    ids: JSON.parse(ids) as number[],
+    ids: parseIdList(idList).filter((id) => ungroupedIds.delete(id)),
   }));
+  const noValue = { value: null, unit: null, magnitude: null, measure: null };
+  return [...groups, { ...noValue, modelId, ids: [...ungroupedIds] }].filter(
+    ({ ids }) => ids.length > 0,
+  );
 }
 
 /** The names of the properties that some element of the models has. */

@@ -42,8 +42,9 @@ const IN_STOREY = 'e.model_id = ?1 AND e.storey_id = ?2 AND e.is_element = 1';
 /** The storeys that have shapes, lowest first. */
 export function listPlanStoreys(cache: SqlDatabase, modelId: string): Promise<PlanStorey[]> {
   return cache.getAllAsync<PlanStorey>(
-    `SELECT id, coalesce(name, long_name, '#' || id) AS name, elevation FROM entities storey
-     WHERE model_id = ? AND is_spatial AND EXISTS (
+    `SELECT id, coalesce(name, long_name, '#' || id) AS name, elevation
+     FROM entities storey INDEXED BY spatial_entities
+     WHERE model_id = ? AND is_spatial AND is_element = 0 AND EXISTS (
        SELECT 1 FROM ${STOREY_SHAPES}
        WHERE e.storey_id = storey.id AND e.model_id = storey.model_id AND e.is_element = 1
      )
@@ -95,8 +96,12 @@ async function getStoreyBounds(
   const [row] = await cache.getAllAsync<Record<string, number>>(
     `SELECT min(min_x) AS minX, min(min_y) AS minY, min(min_z) AS minZ,
        max(max_x) AS maxX, max(max_y) AS maxY, max(max_z) AS maxZ,
-       e.group_class IN (SELECT value FROM json_each(?3)) AS isFloorStanding
-     FROM ${STOREY_SHAPES} WHERE ${IN_STOREY}
+       group_class IN (SELECT value FROM json_each(?3)) AS isFloorStanding
+     FROM (
+       -- The index is in class order, so this sorts nothing.
+       SELECT group_class, min(min_x) AS min_x, min(min_y) AS min_y, min(min_z) AS min_z,
+         max(max_x) AS max_x, max(max_y) AS max_y, max(max_z) AS max_z
+       FROM ${STOREY_SHAPES} WHERE ${IN_STOREY} GROUP BY group_class)
      GROUP BY isFloorStanding
      ORDER BY (maxX - minX) * (maxY - minY) * iif(isFloorStanding, 25, 1) DESC`,
     [modelId, storeyId, JSON.stringify(FLOOR_STANDING_CLASSES)],

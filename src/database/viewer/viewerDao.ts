@@ -1,4 +1,5 @@
 import type { EntitySet } from '../entity-set/entitySet';
+import { parseIdList } from '../entity-set/parseIdList';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
 interface ElementCaption {
@@ -10,19 +11,24 @@ interface ElementCaption {
   storeyName: string | null;
 }
 
-/** One JSON array crosses from SQLite far faster than a row for each id. */
-async function listIds(cache: SqlDatabase, idQuery: string, params: SqlValue[]): Promise<number[]> {
-  const row = await cache.getFirstAsync<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM (${idQuery})`,
+/** One string crosses from SQLite far faster than a row for each id. */
+export async function listIds(
+  cache: SqlDatabase,
+  idQuery: string,
+  params: SqlValue[],
+): Promise<number[]> {
+  const row = await cache.getFirstAsync<{ ids: string | null }>(
+    `SELECT group_concat(id) AS ids FROM (${idQuery})`,
     params,
   );
-  return JSON.parse(row?.ids ?? '[]') as number[];
+  return parseIdList(row?.ids ?? null);
 }
 
 export function listSpaceIds(cache: SqlDatabase, modelId: string): Promise<number[]> {
   return listIds(
     cache,
-    'SELECT id FROM entities WHERE model_id = ? AND is_spatial AND is_element',
+    `SELECT id FROM entities INDEXED BY spatial_entities
+     WHERE model_id = ? AND is_spatial AND is_element = 1`,
     [modelId],
   );
 }
@@ -41,9 +47,9 @@ export function listIdsWithParts(
        SELECT id FROM (${idQuery})
        UNION
        SELECT part.id FROM shown
-       CROSS JOIN entities whole ON whole.model_id = ? AND whole.id = shown.id
        CROSS JOIN entities part INDEXED BY entities_by_parent
-         ON part.parent_id = whole.id AND part.model_id = whole.model_id
+         ON part.parent_id = shown.id AND part.model_id = ?
+       CROSS JOIN entities whole ON whole.model_id = part.model_id AND whole.id = shown.id
        WHERE NOT (whole.is_element AND whole.is_spatial) AND part.is_element <> part.is_spatial
      )
      SELECT id FROM shown`,

@@ -14,6 +14,7 @@ import {
 } from '../../database/entity-set/entitySetDao';
 import type { SqlDatabase } from '../../database/sqlDatabase';
 import { useServices } from '../../services/servicesContext';
+import { TaskQueue } from '../../services/taskQueue';
 import { compareByClassLabel } from '../../utils/classLabels';
 import type { ListGroup } from './listLayout';
 
@@ -29,6 +30,8 @@ export interface ElementOrder {
 const PAGE_SIZE = 100;
 const PAGE_RETENTION_MS = 60_000;
 
+/** A search runs at each keystroke. One that is replaced while it waits here never reaches SQLite. */
+const orderQueue = new TaskQueue();
 let nextOrderKey = 0;
 
 async function loadElementOrder(cache: SqlDatabase, entitySet: EntitySet): Promise<ElementOrder> {
@@ -65,8 +68,8 @@ export function useElementOrder(entitySet: EntitySet): UseQueryResult<ElementOrd
   const { cache } = useServices().databases;
   return useQuery({
     queryKey: ['elementOrder', entitySet],
-    queryFn: async ({ client }) => {
-      const order = await loadElementOrder(cache, entitySet);
+    queryFn: async ({ client, signal }) => {
+      const order = await orderQueue.enqueue(() => loadElementOrder(cache, entitySet), signal);
       await client.fetchQuery(createPageQuery(cache, order, 0));
       return order;
     },

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { EntitySet } from '../../database/entity-set/entitySet';
 import { filterEntitySet } from '../../database/entity-set/entitySetDao';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useElementOrder } from './elementListQueries';
 import type { ListGroup } from './listLayout';
 
@@ -20,10 +19,9 @@ export interface ListFilter {
 export function useListFilter(entitySet: EntitySet): ListFilter {
   const [searchText, setSearchText] = useState('');
   const [className, setClassName] = useState<string | null>(null);
-  const debouncedText = useDebouncedValue(searchText);
   const filteredSet = useMemo(
-    () => filterEntitySet(entitySet, debouncedText, className),
-    [entitySet, debouncedText, className],
+    () => filterEntitySet(entitySet, searchText, className),
+    [entitySet, searchText, className],
   );
   const groups = useElementOrder(entitySet).data?.groups ?? [];
   const matchCount = useElementOrder(filteredSet).data?.ids.length;

@@ -8,7 +8,6 @@ import { createSearchSet } from '../../database/entities/entitiesDao';
 import { useModelId } from '../../navigation/useModelId';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useModelSummary } from '../../store/useModelSummary';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { ClassBrowser } from './ClassBrowser';
 import { useEntitiesStyles } from './entitiesStyles';
 import { ResultPane } from './ResultPane';
@@ -23,7 +22,7 @@ export function EntitiesScreen(): ReactElement {
   const [filter, setFilter] = useState(NO_SEARCH_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
-  const text = useDebouncedValue(typedText.trim());
+  const text = typedText.trim();
   const isFilterActive = filter.groupClass !== null || filter.storey !== 'all';
 
   return (
