@@ -1,4 +1,4 @@
-import type { SchemaTable } from '../../src/engine/schema/schemaTable';
+import { getRowKey, type SchemaTable } from '../../src/engine/schema/schemaTable';
 import type { ExpressEntity, ExpressSchema, ExpressType, ExpressTypeUse } from './parseExpress';
 
 function formatTypeUse(type: ExpressTypeUse): string {
@@ -24,9 +24,13 @@ function formatType(type: ExpressType): string {
   return [type.name, type.kind, definition].join('|');
 }
 
+function joinSortedRows(rows: string[]): string {
+  return rows.sort((first, second) => (getRowKey(first) < getRowKey(second) ? -1 : 1)).join('\n');
+}
+
 export function formatTable(schema: ExpressSchema): SchemaTable {
   return {
-    classes: schema.entities.map(formatEntity).join('\n'),
-    types: schema.types.map(formatType).join('\n'),
+    classes: joinSortedRows(schema.entities.map(formatEntity)),
+    types: joinSortedRows(schema.types.map(formatType)),
   };
 }

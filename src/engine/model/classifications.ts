@@ -51,6 +51,7 @@ export function createClassificationResolver(
   const getClassification = memoize((id: number) => readClassification(model.getRecord(id)));
 
   return (objectId, typeId) => {
+    if (referenceIds.size === 0) return [];
     const ownIds = referenceIds.get(objectId) ?? [];
     const typeIds = (typeId !== null && referenceIds.get(typeId)) || [];
     if (ownIds.length + typeIds.length === 0) return [];

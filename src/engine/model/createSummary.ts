@@ -1,4 +1,3 @@
-import type { IfcClass } from '../schema/ifcClass';
 import { addFileProblem, describeFileProblem } from '../step/fileProblems';
 import type { IfcModel } from '../step/ifcModel';
 import { isElementClass } from './elements';
@@ -11,11 +10,6 @@ import {
   type ModelSummary,
 } from './modelSummary';
 import type { ResolvedModel } from './resolveModel';
-import { readProjectUnits } from './units/projectUnits';
-
-function listSupertypes({ supertype }: IfcClass): string[] {
-  return supertype ? [supertype.name, ...listSupertypes(supertype)] : [];
-}
 
 function compareNames(first: { name: string }, second: { name: string }): number {
   return first.name < second.name ? -1 : 1;
@@ -26,7 +20,7 @@ function countClasses(model: IfcModel): ClassCount[] {
     .listClassCounts()
     .map(({ ifcClass, count }) => ({
       name: ifcClass.name,
-      supertypes: listSupertypes(ifcClass),
+      supertypes: ifcClass.listSupertypeNames(),
       count,
       isElement: isElementClass(ifcClass),
     }))
@@ -52,7 +46,10 @@ function countMaterials({ nodes, materialAssignments }: ResolvedModel): Material
 }
 
 function listProblems({ model, cycleIds }: ResolvedModel): FileProblem[] {
-  const problems = structuredClone(model.problems);
+  const problems = model.problems.map((problem) => ({
+    ...problem,
+    examples: [...problem.examples],
+  }));
   for (const id of cycleIds) addFileProblem(problems, 'cycles', `#${id}`);
   return problems.map((problem) => ({
     kind: problem.kind,
@@ -98,7 +95,7 @@ function readProject(model: IfcModel): ModelSummary['project'] {
 export function createSummary(resolvedModel: ResolvedModel): ModelSummary {
   const { model, nodes } = resolvedModel;
   const classCounts = countClasses(model);
-  const lengthUnit = readProjectUnits(model).get('LENGTHUNIT');
+  const lengthUnit = resolvedModel.setResolver.valueReader.projectUnits.get('LENGTHUNIT');
   const problems = listProblems(resolvedModel);
   return {
     schema: model.schemaName,

@@ -63,10 +63,10 @@ export function createMaterialResolver(
   const readMaterialsOnce = memoize((id: number) => readMaterials(model.getRecord(id)));
 
   /** Exporters write a layer set usage for each wall, so its materials are cached by layer set. */
-  function getDefinitionMaterials(id: number): Material[] {
+  const getDefinitionMaterials = memoize((id: number): Material[] => {
     const layerSet = model.getRecord(id)?.getRecord('ForLayerSet');
     return readMaterialsOnce(layerSet?.id ?? model.findIdenticalId(id));
-  }
+  });
 
   function listMaterials(objectId: number): Material[] {
     const ids = definitionIds.get(objectId);

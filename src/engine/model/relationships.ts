@@ -1,3 +1,4 @@
+import { FieldReader } from '../step/fields/fieldReader';
 import type { IfcModel } from '../step/ifcModel';
 
 /** An objectified relationship, read from the objects that it applies to. */
@@ -16,18 +17,19 @@ export const RELATIONSHIPS = {
   classification: ['IfcRelAssociatesClassification', 'RelatedObjects', 'RelatingClassification'],
 } as const;
 
-function forEachLink(
+/** Visits each target that exists, with the sources that it applies to. */
+function forEachTarget(
   model: IfcModel,
   [className, sourceAttribute, targetAttribute]: Relationship,
-  visitLink: (sourceId: number, targetId: number) => void,
+  visitTarget: (targetId: number, sourceIds: number[]) => void,
 ): void {
-  model.forEachRecord(className, (record) => {
-    const sourceIds = record.getReferenceIds(sourceAttribute);
-    const targetIds = record.getReferenceIds(targetAttribute);
-    for (let targetIndex = 0; targetIndex < targetIds.length; targetIndex++) {
-      const targetId = targetIds[targetIndex];
-      if (!model.getClass(targetId)) continue;
-      for (let index = 0; index < sourceIds.length; index++) visitLink(sourceIds[index], targetId);
+  const reader = new FieldReader(model, {
+    from: ['referenceIds', sourceAttribute],
+    to: ['referenceIds', targetAttribute],
+  } as const);
+  reader.forEachRow(model.listRows(className), ({ from, to }) => {
+    for (let index = 0; index < to.length; index++) {
+      if (model.hasRecord(to[index])) visitTarget(to[index], from);
     }
   });
 }
@@ -35,10 +37,12 @@ function forEachLink(
 /** Maps each source id to all of its targets that exist, in file order. */
 export function mapAllTargets(model: IfcModel, relationship: Relationship): Map<number, number[]> {
   const targetIdsBySource = new Map<number, number[]>();
-  forEachLink(model, relationship, (sourceId, targetId) => {
-    const targetIds = targetIdsBySource.get(sourceId);
-    if (targetIds) targetIds.push(targetId);
-    else targetIdsBySource.set(sourceId, [targetId]);
+  forEachTarget(model, relationship, (targetId, sourceIds) => {
+    for (let index = 0; index < sourceIds.length; index++) {
+      const targetIds = targetIdsBySource.get(sourceIds[index]);
+      if (targetIds) targetIds.push(targetId);
+      else targetIdsBySource.set(sourceIds[index], [targetId]);
+    }
   });
   return targetIdsBySource;
 }
@@ -50,8 +54,11 @@ export function mapFirstTarget(
 ): Map<number, number> {
   const targetIdBySource = new Map<number, number>();
   for (const relationship of relationships) {
-    forEachLink(model, relationship, (sourceId, targetId) => {
-      if (!targetIdBySource.has(sourceId)) targetIdBySource.set(sourceId, targetId);
+    forEachTarget(model, relationship, (targetId, sourceIds) => {
+      for (let index = 0; index < sourceIds.length; index++) {
+        const sourceId = sourceIds[index];
+        if (!targetIdBySource.has(sourceId)) targetIdBySource.set(sourceId, targetId);
+      }
     });
   }
   return targetIdBySource;

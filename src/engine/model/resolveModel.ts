@@ -1,5 +1,7 @@
+import { FieldReader } from '../step/fields/fieldReader';
 import type { IfcModel } from '../step/ifcModel';
-import { findDuplicateGuidIds, findEmptySetIds, findMaterialCoverage } from './auditFacts';
+import { findMaterialCoverage } from './auditFacts';
+import { findDuplicateGuidIds } from './duplicateGuids';
 import { createMaterialResolver, type MaterialAssignment } from './materials';
 import { PropertySetResolver } from './properties/propertySetResolver';
 import { mapFirstTarget, RELATIONSHIPS } from './relationships';
@@ -12,6 +14,10 @@ export interface ResolvedModel {
   model: IfcModel;
   nodes: EntityNode[];
   /** In the order of `nodes`. */
+  rows: Int32Array;
+  /** In the order of `nodes`. */
+  names: (string | null)[];
+  /** In the order of `nodes`. */
   sortRanks: Int32Array;
   /** In the order of `nodes`. */
   materialAssignments: MaterialAssignment[];
@@ -23,22 +29,31 @@ export interface ResolvedModel {
   cycleIds: number[];
 }
 
+function readNames(model: IfcModel, rows: Int32Array): (string | null)[] {
+  const names: (string | null)[] = [];
+  const reader = new FieldReader(model, { name: ['text', 'Name'] } as const);
+  reader.forEachRow(rows, ({ name }) => names.push(name));
+  return names;
+}
+
 export function resolveModel(model: IfcModel): ResolvedModel {
   const structure = readStructure(model);
   const typeIds = mapFirstTarget(model, RELATIONSHIPS.type);
   const setResolver = new PropertySetResolver(model);
   const duplicateGuidIds = findDuplicateGuidIds(model);
-  const emptySetIds = findEmptySetIds(model, setResolver);
+  const { emptySetIds } = setResolver;
   const nodes = buildEntityTree(model, structure, [...duplicateGuidIds, ...emptySetIds]);
+  const rows = new Int32Array(nodes.map(({ row }) => row));
+  const names = readNames(model, rows);
   const resolveMaterials = createMaterialResolver(model);
-  const materialAssignments = nodes.map(({ record }) =>
-    resolveMaterials(record.id, typeIds.get(record.id) ?? null),
-  );
+  const materialAssignments = nodes.map(({ id }) => resolveMaterials(id, typeIds.get(id) ?? null));
   const assignedNodes = nodes.filter((_, index) => materialAssignments[index].materials.length > 0);
   return {
     model,
     nodes,
-    sortRanks: rankNaturally(nodes.map(({ name }) => name)),
+    rows,
+    names,
+    sortRanks: rankNaturally(names),
     materialAssignments,
     nodesWithMaterial: findMaterialCoverage(nodes, assignedNodes),
     typeIds,

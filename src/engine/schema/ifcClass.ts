@@ -13,11 +13,12 @@ export interface IfcInverseAttribute {
   readonly attributeName: string;
 }
 
+const ATTRIBUTE_NAMES = /\b\w+(?=:)/g;
+
 export class IfcClass {
-  /** Explicit attributes in STEP order, inherited ones first. */
-  readonly attributeNames: readonly string[];
   private readonly ancestorNames: Set<string>;
   private readonly attributeIndexes = new Map<string, number>();
+  private parsedAttributeNames: readonly string[] | null = null;
   private parsedAttributes: readonly IfcAttribute[] | null = null;
 
   /** The cells are those of a `SchemaTable` row. */
@@ -29,14 +30,17 @@ export class IfcClass {
     private readonly derivedCell = '',
     private readonly inverseCell = '',
   ) {
-    const ownNames = splitItems(attributeCell).map((item) => item.slice(0, item.indexOf(':')));
-    this.attributeNames = supertype ? supertype.attributeNames.concat(ownNames) : ownNames;
     this.ancestorNames = new Set(supertype?.ancestorNames).add(name);
   }
 
   /** True for `className` itself and for its subtypes. */
   isA(className: string): boolean {
     return this.ancestorNames.has(className);
+  }
+
+  /** Nearest first. */
+  listSupertypeNames(): string[] {
+    return [...this.ancestorNames].reverse().slice(1);
   }
 
   /** Returns -1 when the class has no such attribute. */
@@ -48,6 +52,14 @@ export class IfcClass {
       this.attributeIndexes.set(attributeName, index);
     }
     return index;
+  }
+
+  /** Explicit attributes in STEP order, inherited ones first. */
+  get attributeNames(): readonly string[] {
+    this.parsedAttributeNames ??= (this.supertype?.attributeNames ?? []).concat(
+      this.attributeCell.match(ATTRIBUTE_NAMES) ?? [],
+    );
+    return this.parsedAttributeNames;
   }
 
   /** In the order of `attributeNames`. */

@@ -1,5 +1,5 @@
 import { IfcClass } from './ifcClass';
-import { indexRows, parseTypeUse, splitItems, type SchemaTable } from './schemaTable';
+import { findRow, getRowKey, parseTypeUse, splitItems, type SchemaTable } from './schemaTable';
 
 export type { IfcClass };
 
@@ -22,8 +22,8 @@ export type IfcType =
   | { kind: 'select'; name: string; memberNames: string[] };
 
 export class IfcSchema {
-  private readonly classRows: Map<string, string>;
-  private typeRows: Map<string, string> | null = null;
+  private readonly classRows: string[];
+  private typeRows: string[] | null = null;
   private readonly classes = new Map<string, IfcClass>();
   private readonly types = new Map<string, IfcType>();
 
@@ -32,7 +32,7 @@ export class IfcSchema {
     private readonly table: SchemaTable,
     private readonly fallback: IfcSchema | null = null,
   ) {
-    this.classRows = indexRows(table.classes);
+    this.classRows = table.classes.split('\n');
   }
 
   /** Case-insensitive. */
@@ -40,8 +40,8 @@ export class IfcSchema {
     const key = className.toUpperCase();
     const cachedClass = this.classes.get(key);
     if (cachedClass) return cachedClass;
-    const row = this.classRows.get(key);
-    if (row === undefined) return this.fallback?.findClass(key) ?? null;
+    const row = findRow(this.classRows, key);
+    if (row === null) return this.fallback?.findClass(key) ?? null;
     const [name, supertypeName, attributeCell, derivedCell, inverseCell] = row.split('|');
     const supertype = supertypeName === '' ? null : this.findClass(supertypeName);
     const ifcClass = new IfcClass(name, supertype, attributeCell, derivedCell, inverseCell);
@@ -49,14 +49,21 @@ export class IfcSchema {
     return ifcClass;
   }
 
+  /** Like `findClass`, but prefers the fallback's class when only that has `attributeCount`. */
+  findClassVariant(className: string, attributeCount: number): IfcClass | null {
+    const variants = [this.findClass(className), this.fallback?.findClass(className)];
+    const match = variants.find((variant) => variant?.attributeNames.length === attributeCount);
+    return match ?? this.findClass(className);
+  }
+
   /** Finds a defined type, an enumeration or a select. Case-insensitive. */
   findType(typeName: string): IfcType | null {
     const cachedType = this.types.get(typeName);
     if (cachedType) return cachedType;
     const key = typeName.toUpperCase();
-    this.typeRows ??= indexRows(this.table.types);
-    const row = this.typeRows.get(key);
-    if (row === undefined) return this.fallback?.findType(key) ?? null;
+    this.typeRows ??= this.table.types.split('\n');
+    const row = findRow(this.typeRows, key);
+    if (row === null) return this.fallback?.findType(key) ?? null;
     const type = this.types.get(key) ?? this.parseType(row);
     this.types.set(key, type).set(type.name, type);
     return type;
@@ -71,7 +78,7 @@ export class IfcSchema {
   }
 
   listClasses(): IfcClass[] {
-    const keys = new Set([...this.classRows.keys(), ...(this.fallback?.classRows.keys() ?? [])]);
+    const keys = new Set(this.classRows.concat(this.fallback?.classRows ?? []).map(getRowKey));
     return [...keys].flatMap((key) => this.findClass(key) ?? []);
   }
 

@@ -34,11 +34,21 @@ export function splitItems(cell: string): string[] {
   return cell === '' ? [] : cell.split(' ');
 }
 
-/** Maps each row's upper-case name to the row. */
-export function indexRows(rows: string): Map<string, string> {
-  const rowsByName = new Map<string, string>();
-  for (const row of rows.split('\n')) {
-    rowsByName.set(row.slice(0, row.indexOf('|')).toUpperCase(), row);
+/** The row's name in upper case, by which a table is sorted. */
+export function getRowKey(row: string): string {
+  return row.slice(0, row.indexOf('|')).toUpperCase();
+}
+
+/** A binary search, since a file uses too few of the rows to repay building a map. */
+export function findRow(rows: string[], key: string): string | null {
+  let start = 0;
+  let end = rows.length;
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    const middleKey = getRowKey(rows[middle]);
+    if (middleKey === key) return rows[middle];
+    if (middleKey < key) start = middle + 1;
+    else end = middle;
   }
-  return rowsByName;
+  return null;
 }

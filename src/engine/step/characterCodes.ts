@@ -30,8 +30,15 @@ export const enum Char {
   UpperI = 0x49,
   UpperS = 0x53,
   UpperT = 0x54,
+  OpenBracket = 0x5b,
   Backslash = 0x5c,
+  CloseBracket = 0x5d,
 }
+
+export const DIGITS = '0123456789';
+export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+export const WORD = `${LETTERS}${DIGITS}_`;
+export const WHITESPACE = ' \t\r\n';
 
 /** Returns a lookup table that holds 1 for each byte whose character matches `pattern`. */
 export function createByteTable(pattern: RegExp): Uint8Array {

@@ -1,30 +1,36 @@
-import { Char } from './characterCodes';
 import type { RecordIndex } from './recordIndex';
-import type { RecordStore } from './recordStore';
-import { skipValue } from './stepTokens';
+import { Page, type RecordStore } from './recordStore';
 import { HASH_MULTIPLIER } from './textCache';
 
-const SLOT_BITS = 16;
-const MAX_HASHED_LENGTH = 512;
+const enum Cache {
+  MaxSlotBits = 16,
+  WordLength = 4,
+}
 
-/** A lone parenthesis inside a string only costs a cache miss: a match compares every byte. */
-function hashParameters(bytes: Uint8Array, start: number, seed: number): number {
-  const limit = Math.min(start + MAX_HASHED_LENGTH, bytes.length);
-  let hash = seed;
-  let depth = 1;
-  for (let position = start + 1; depth > 0 && position < limit; position++) {
-    const code = bytes[position];
-    hash = Math.imul(hash ^ code, HASH_MULTIPLIER);
-    if (code === Char.OpenParenthesis) depth++;
-    else if (code === Char.CloseParenthesis) depth--;
+/** `length` is at least one word. The last word may overlap the one before it. */
+function hashWords(view: DataView, start: number, length: number, seed: number): number {
+  const multiplier = HASH_MULTIPLIER;
+  const lastPosition = start + length - Cache.WordLength;
+  let hash = seed ^ view.getInt32(lastPosition, true);
+  for (let position = start; position <= lastPosition; position += Cache.WordLength) {
+    hash = Math.imul(hash ^ (hash >>> 15) ^ view.getInt32(position, true), multiplier);
   }
   return hash;
 }
 
-function findParametersEnd(bytes: Uint8Array, start: number): number {
-  let position = start;
-  while (bytes[position] !== Char.CloseParenthesis) position = skipValue(bytes, position + 1);
-  return position + 1;
+function hasSameWords(
+  first: DataView,
+  firstStart: number,
+  second: DataView,
+  secondStart: number,
+  length: number,
+): boolean {
+  let difference = first.getInt32(firstStart, true) ^ second.getInt32(secondStart, true);
+  for (let offset = length - Cache.WordLength; offset > 0; offset -= Cache.WordLength) {
+    difference |=
+      first.getInt32(firstStart + offset, true) ^ second.getInt32(secondStart + offset, true);
+  }
+  return difference === 0;
 }
 
 /**
@@ -32,38 +38,39 @@ function findParametersEnd(bytes: Uint8Array, start: number): number {
  * a direct-mapped cache, so its size does not grow with the file.
  */
 export class IdenticalRecords {
-  private readonly rows = new Int32Array(1 << SLOT_BITS);
-  /** The length of the parameters of the row in each slot; 0 for an empty slot. */
-  private readonly lengths = new Int32Array(1 << SLOT_BITS);
+  /** By slot: a row plus 1. */
+  private readonly slots: Int32Array;
+  private readonly hashShift: number;
 
   constructor(
     private readonly index: RecordIndex,
     private readonly store: RecordStore,
-  ) {}
+    expectedRowCount: number,
+  ) {
+    this.hashShift = Math.max(Math.clz32(expectedRowCount) - 3, 32 - Cache.MaxSlotBits);
+    this.slots = new Int32Array(2 ** (32 - this.hashShift));
+  }
 
   /** Returns a row passed earlier that has the same class and parameters, or else `row`. */
   findIdenticalRow(row: number): number {
-    const { addresses, classIndexes } = this.index;
-    const bytes = this.store.getPage(addresses[row]);
-    const start = this.store.getPosition(addresses[row]);
-    const hash = hashParameters(bytes, start, classIndexes[row]);
-    const slot = hash >>> (32 - SLOT_BITS);
-    const earlierRow = this.rows[slot];
-    const hasSameClass = this.lengths[slot] > 0 && classIndexes[earlierRow] === classIndexes[row];
-    if (hasSameClass && this.matchesSlot(slot, bytes, start)) return earlierRow;
-    this.rows[slot] = row;
-    this.lengths[slot] = findParametersEnd(bytes, start) - start;
-    return row;
-  }
-
-  private matchesSlot(slot: number, bytes: Uint8Array, start: number): boolean {
-    const address = this.index.addresses[this.rows[slot]];
-    const earlierBytes = this.store.getPage(address);
-    const earlierStart = this.store.getPosition(address);
-    const length = this.lengths[slot];
-    for (let offset = 0; offset < length; offset++) {
-      if (bytes[start + offset] !== earlierBytes[earlierStart + offset]) return false;
+    const { addresses, classIndexes, ordinaryLengths } = this.index;
+    const length = ordinaryLengths[row];
+    if (length < Cache.WordLength) return row;
+    const { pageViews } = this.store;
+    const view = pageViews[addresses[row] >>> Page.Bits];
+    const start = addresses[row] & Page.PositionMask;
+    const slot = hashWords(view, start, length, classIndexes[row]) >>> this.hashShift;
+    const earlierRow = this.slots[slot] - 1;
+    if (
+      earlierRow >= 0 &&
+      ordinaryLengths[earlierRow] === length &&
+      classIndexes[earlierRow] === classIndexes[row]
+    ) {
+      const earlierView = pageViews[addresses[earlierRow] >>> Page.Bits];
+      const earlierStart = addresses[earlierRow] & Page.PositionMask;
+      if (hasSameWords(view, start, earlierView, earlierStart, length)) return earlierRow;
     }
-    return true;
+    this.slots[slot] = row + 1;
+    return row;
   }
 }

@@ -1,9 +1,11 @@
 import type { IfcClass } from '../schema/ifcClass';
 import type { IfcSchema, SchemaName } from '../schema/ifcSchema';
 import { getSchemaName } from '../schema/schemaName';
+import type { BlockStatistics } from './blockStatistics';
 import { Char } from './characterCodes';
 import type { RecordLocation } from './fetchRecords';
 import type { FileProblem } from './fileProblems';
+import { hashGuid, hashPlainGuid } from './guidHash';
 import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
 import { IfcRecord } from './ifcRecord';
@@ -19,6 +21,20 @@ export interface FileClass {
   ifcClass: IfcClass;
   /** Records of exactly this class. */
   count: number;
+  /** Their rows in the index, or none when `skipGeometry` left them out of memory. */
+  rows: Int32Array;
+}
+
+/** The rows of `classes` that are in memory, in file order. */
+export function mergeRows(classes: FileClass[]): Int32Array {
+  if (classes.length === 1) return classes[0].rows;
+  const allRows = new Int32Array(classes.reduce((total, { rows }) => total + rows.length, 0));
+  let rowCount = 0;
+  for (const { rows } of classes) {
+    allRows.set(rows, rowCount);
+    rowCount += rows.length;
+  }
+  return allRows.sort();
 }
 
 const coordinateBuffer = new Float64Array(3);
@@ -27,7 +43,6 @@ const coordinateBuffer = new Float64Array(3);
 export class IfcModel {
   readonly schemaName: SchemaName;
   private readonly identicalRecords: IdenticalRecords;
-  private rowsByClass: Int32Array[] | null = null;
 
   constructor(
     readonly header: StepHeader,
@@ -36,11 +51,12 @@ export class IfcModel {
     /** By class index. */
     readonly classes: FileClass[],
     readonly index: RecordIndex,
-    private readonly lookup: IdLookup,
-    private readonly store: RecordStore,
+    readonly store: RecordStore,
+    private readonly idLookup: IdLookup,
+    readonly blocks: BlockStatistics,
   ) {
     this.schemaName = getSchemaName(header.schemaIdentifier);
-    this.identicalRecords = new IdenticalRecords(index, store);
+    this.identicalRecords = new IdenticalRecords(index, store, index.storedCount);
   }
 
   get recordCount(): number {
@@ -50,22 +66,25 @@ export class IfcModel {
   /** Returns null for a missing record, and for one that `skipGeometry` left out of memory. */
   getRecord(id: number): IfcRecord | null {
     const row = this.findRowInMemory(id);
-    return row < 0 ? null : this.createRecord(row);
+    return row < 0 ? null : this.getRecordAt(row);
+  }
+
+  hasRecord(id: number): boolean {
+    return this.idLookup.findRow(id) >= 0;
   }
 
   getClass(id: number): IfcClass | null {
-    const row = this.lookup.findIndex(id);
-    return row < 0 ? null : this.classes[this.index.classIndexes[row]].ifcClass;
+    const row = this.idLookup.findRow(id);
+    return row < 0 ? null : this.getClassAt(row);
   }
 
   locateRecord(id: number): RecordLocation | null {
-    const row = this.lookup.findIndex(id);
+    const row = this.idLookup.findRow(id);
     if (row < 0) return null;
     const { index } = this;
-    const { ifcClass } = this.classes[index.classIndexes[row]];
     return {
       id,
-      ifcClass,
+      ifcClass: this.getClassAt(row),
       startOffset: index.fileOffsets[row],
       endOffset: index.getEndOffset(row),
     };
@@ -86,7 +105,7 @@ export class IfcModel {
   /** Visits the records of `listRecords(className)` without holding them all in memory. */
   forEachRecord(className: string, visitRecord: (record: IfcRecord) => void): void {
     const rows = this.listRows(className);
-    for (let index = 0; index < rows.length; index++) visitRecord(this.createRecord(rows[index]));
+    for (let index = 0; index < rows.length; index++) visitRecord(this.getRecordAt(rows[index]));
   }
 
   /** The ids of `listRecords(className)`. */
@@ -105,7 +124,7 @@ export class IfcModel {
 
   /**
    * Writes the x, y and z (0 when absent) of a point or direction record. Returns false when the
-   * record is missing or does not start with a list of valid numbers.
+   * record is missing or does not start with a list of up to three valid numbers.
    */
   readCoordinates(id: number, target: Float64Array | number[], targetOffset: number): boolean {
     const row = this.findRowInMemory(id);
@@ -119,6 +138,7 @@ export class IfcModel {
       position = parseNumber(bytes, skipTrivia(bytes, position + 1), coordinateBuffer, axis);
       if (Number.isNaN(coordinateBuffer[axis])) return false;
     }
+    if (bytes[position] !== Char.CloseParenthesis) return false;
     target[targetOffset] = coordinateBuffer[0];
     target[targetOffset + 1] = coordinateBuffer[1];
     target[targetOffset + 2] = coordinateBuffer[2];
@@ -137,8 +157,40 @@ export class IfcModel {
 
   /** The record's position in `index`, or -1 where `getRecord` returns null. */
   findRowInMemory(id: number): number {
-    const row = this.lookup.findIndex(id);
+    const row = this.idLookup.findRow(id);
     return row < 0 || this.index.addresses[row] === NO_ADDRESS ? -1 : row;
+  }
+
+  getClassAt(row: number): IfcClass {
+    return this.classes[this.index.classIndexes[row]].ifcClass;
+  }
+
+  /** `row` is in memory. */
+  getRecordAt(row: number): IfcRecord {
+    const { index, store } = this;
+    const address = index.addresses[row];
+    return new IfcRecord(
+      index.ids[row],
+      this.getClassAt(row),
+      store.getPage(address),
+      store.getPosition(address),
+      this,
+    );
+  }
+
+  /** A 32-bit hash of an IfcRoot's GUID, however it is escaped. A usual one is not decoded. */
+  hashGuidAt(row: number): number {
+    const { store } = this;
+    const address = this.index.addresses[row];
+    return (
+      hashPlainGuid(store.getPage(address), store.getPosition(address) + 1) ||
+      hashGuid(this.getRecordAt(row).getString('GlobalId') ?? '')
+    );
+  }
+
+  /** The rows of `listRecords(className)`. */
+  listRows(className: string): Int32Array {
+    return mergeRows(this.classes.filter(({ ifcClass }) => ifcClass.isA(className)));
   }
 
   private readLeadingList(id: number, hasReferences: boolean): number[] {
@@ -152,51 +204,8 @@ export class IfcModel {
       hasReferences,
     );
     if (items) return items;
-    const record = this.createRecord(row);
+    const record = this.getRecordAt(row);
     const [name] = record.ifcClass.attributeNames;
     return hasReferences ? record.getReferenceIds(name) : record.getNumbers(name);
-  }
-
-  private listRows(className: string): Int32Array {
-    this.rowsByClass ??= this.groupRowsByClass();
-    const groups = this.rowsByClass.filter((_, classIndex) =>
-      this.classes[classIndex].ifcClass.isA(className),
-    );
-    if (groups.length === 1) return groups[0];
-    const rows = new Int32Array(groups.reduce((total, group) => total + group.length, 0));
-    let rowCount = 0;
-    for (const group of groups) {
-      rows.set(group, rowCount);
-      rowCount += group.length;
-    }
-    return rows.sort();
-  }
-
-  private createRecord(row: number): IfcRecord {
-    const { index, store } = this;
-    const address = index.addresses[row];
-    const { ifcClass } = this.classes[index.classIndexes[row]];
-    return new IfcRecord(
-      index.ids[row],
-      ifcClass,
-      store.getPage(address),
-      store.getPosition(address),
-      this,
-    );
-  }
-
-  /** Sorts the rows of the records in memory by class, with one counting pass. */
-  private groupRowsByClass(): Int32Array[] {
-    const { classIndexes, addresses, count } = this.index;
-    const starts = new Int32Array(this.classes.length + 1);
-    this.classes.forEach(
-      (fileClass, index) => (starts[index + 1] = starts[index] + fileClass.count),
-    );
-    const ends = starts.slice();
-    const rows = new Int32Array(count);
-    for (let row = 0; row < count; row++) {
-      if (addresses[row] !== NO_ADDRESS) rows[ends[classIndexes[row]]++] = row;
-    }
-    return this.classes.map((_, index) => rows.subarray(starts[index], ends[index]));
   }
 }

@@ -49,11 +49,6 @@ export class IfcRecord {
     return this.seekSimpleValue(attributeName) ? cursor.readString() : null;
   }
 
-  /** A 32-bit hash of `getString`, which for a GUID is computed without decoding it. */
-  hashString(attributeName: string): number {
-    return this.seekSimpleValue(attributeName) ? cursor.hashString() : 0;
-  }
-
   getNumber(attributeName: string): number | null {
     return this.seekSimpleValue(attributeName) ? cursor.readNumber() : null;
   }

@@ -1,13 +1,16 @@
 import { getSchema } from '../schema/getSchema';
 import { IfcClass } from '../schema/ifcClass';
+import { resolveAlignmentClass } from './alignmentClass';
+import { BlockStatistics } from './blockStatistics';
+import { MAX_CLASS_COUNT } from './classNameTable';
+import { invalidateDecimalCommas } from './decimalCommas';
 import { addFileProblem, type FileProblem } from './fileProblems';
 import { IdLookup } from './idLookup';
 import { IfcModel, type FileClass } from './ifcModel';
 import { checkPlacementChains } from './placementChains';
-import type { RecordBatch } from './recordBatch';
-import { RecordIndex } from './recordIndex';
+import { Capacity, type RecordBatch } from './recordBatch';
+import { MAX_ORDINARY_LENGTH, RecordIndex } from './recordIndex';
 import { RecordStore } from './recordStore';
-import { ReferenceTracker } from './referenceTracker';
 import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
@@ -40,10 +43,14 @@ export interface BuildOptions {
 
 /** Collects the records that a `StepScanner` finds into an `IfcModel`. */
 export class ModelBuilder implements RecordSink {
-  private readonly classes: (FileClass & { isKept: boolean })[] = [];
+  private readonly classes: IfcClass[] = [];
+  /** By class index: 1 when its records stay in memory. */
+  private readonly storedFlags = new Uint8Array(MAX_CLASS_COUNT);
+  private readonly decimalCommaIds: number[] = [];
   private readonly index: RecordIndex;
   private readonly store: RecordStore;
-  private readonly references: ReferenceTracker | null;
+  private idLookup: IdLookup;
+  private blocks = new BlockStatistics();
   private schemaIdentifier = '';
 
   constructor(
@@ -52,7 +59,7 @@ export class ModelBuilder implements RecordSink {
   ) {
     this.index = new RecordIndex(fileSizeBytes);
     this.store = new RecordStore(fileSizeBytes > TIGHT_STORE_FILE_BYTES ? 0 : MAX_KEPT_GAP_LENGTH);
-    this.references = options.skipChecks ? null : new ReferenceTracker(fileSizeBytes);
+    this.idLookup = new IdLookup(fileSizeBytes);
   }
 
   startRecords(header: StepHeader): void {
@@ -61,10 +68,13 @@ export class ModelBuilder implements RecordSink {
 
   addBatch(batch: RecordBatch, windowBytes: Uint8Array, classNames: string[]): void {
     if (classNames.length > this.classes.length) this.addClasses(classNames);
+    const firstRow = this.index.count;
+    this.checkDecimalCommas(batch, windowBytes);
     this.index.reserveRows(batch.recordCount);
-    const maxId = this.storeRecords(batch, windowBytes, this.index.count);
-    this.index.addBatch(batch, maxId);
-    this.references?.addBatch(batch);
+    this.storeRecords(batch, windowBytes, firstRow);
+    this.index.addBatch(batch);
+    if (batch.recordCount > 0) this.addLookupRows(firstRow, this.index.count);
+    if (!this.options.skipChecks) this.idLookup.addReferences(batch);
   }
 
   releaseWindow(windowBytes: Uint8Array): void {
@@ -72,37 +82,34 @@ export class ModelBuilder implements RecordSink {
   }
 
   buildModel({ header, problems }: ScanSummary): IfcModel {
-    const { classes, index, store } = this;
-    index.trim();
-    const lookup = this.buildLookup(problems);
-    for (const id of this.references?.listMissingIds(lookup) ?? []) {
+    for (const id of this.decimalCommaIds) addFileProblem(problems, 'invalidNumbers', `#${id}`);
+    this.finishIdLookup();
+    for (const id of this.idLookup.listMissingIds()) {
       addFileProblem(problems, 'missingRecords', `#${id}`);
     }
+    if (this.idLookup.replacedRows.length > 0) this.removeReplacedRows(problems);
+    const { index, store, idLookup, blocks } = this;
+    const classes = this.finishClasses();
     const schema = getSchema(this.schemaIdentifier);
-    const model = new IfcModel(header, schema, problems, classes, index, lookup, store);
+    const model = new IfcModel(header, schema, problems, classes, index, store, idLookup, blocks);
+    resolveAlignmentClass(model);
     resolveUnknownClasses(model);
     if (!this.options.skipChecks) checkPlacementChains(model);
     return model;
   }
 
-  /** Returns the largest id of the batch. */
-  private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): number {
-    const { classes, store } = this;
-    const { addresses } = this.index;
-    let maxId = 0;
-    for (let row = 0; row < batch.recordCount; row++) {
-      if (batch.ids[row] > maxId) maxId = batch.ids[row];
-      const fileClass = classes[batch.classIndexes[row]];
-      fileClass.count++;
-      if (fileClass.isKept) {
-        addresses[firstRow + row] = store.addRange(
-          bytes,
-          batch.parameterStarts[row],
-          batch.ends[row],
-        );
-      }
+  private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): void {
+    const { storedFlags, store, index } = this;
+    const { addresses, ordinaryLengths, storedRows } = index;
+    const { recordCount, classIndexes, parameterStarts, ends } = batch;
+    for (let row = 0; row < recordCount; row++) {
+      if (storedFlags[classIndexes[row]] === 0) continue;
+      const start = parameterStarts[row];
+      const length = ends[row] - start;
+      storedRows[index.storedCount++] = firstRow + row;
+      addresses[firstRow + row] = store.addRange(bytes, start, start + length);
+      ordinaryLengths[firstRow + row] = length <= MAX_ORDINARY_LENGTH ? length : 0;
     }
-    return maxId;
   }
 
   private addClasses(allNames: string[]): void {
@@ -112,20 +119,57 @@ export class ModelBuilder implements RecordSink {
       const ifcClass = schema.findClass(name) ?? new IfcClass(name, null);
       const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
       const isSkipped = skipGeometry && isGeometry && !isClassRequired?.(ifcClass);
-      this.classes.push({ ifcClass, count: 0, isKept: !isSkipped });
+      this.storedFlags[this.classes.length] = isSkipped ? 0 : 1;
+      this.classes.push(ifcClass);
     }
   }
 
-  /** Of several records with one id, only the last stays in the index. */
-  private buildLookup(problems: FileProblem[]): IdLookup {
-    const { index } = this;
-    const lookup = new IdLookup(index.ids, index.maxId);
-    if (lookup.replacedIndexes.length === 0) return lookup;
-    for (const row of lookup.replacedIndexes) {
-      addFileProblem(problems, 'duplicateIds', `#${index.ids[row]}`);
-      this.classes[index.classIndexes[row]].count--;
+  private checkDecimalCommas(batch: RecordBatch, bytes: Uint8Array): void {
+    for (const { row, id, hasInvalidNumber } of batch.irregularRecords) {
+      const { attributeNames } = this.classes[batch.classIndexes[row]];
+      // An unknown class has no attribute names.
+      const maxValueCount = attributeNames.length || Infinity;
+      const hasComma = invalidateDecimalCommas(bytes, batch.parameterStarts[row], maxValueCount);
+      // The scanner has counted a record with another invalid number.
+      if (hasComma && !hasInvalidNumber) this.decimalCommaIds.push(id);
     }
-    index.removeRows(lookup.replacedIndexes);
-    return new IdLookup(index.ids, index.maxId);
+  }
+
+  private addLookupRows(firstRow: number, endRow: number): void {
+    this.idLookup.addRows(this.index.ids, firstRow, endRow);
+    this.blocks.addRows(this.index, firstRow, endRow);
+  }
+
+  private finishIdLookup(): void {
+    this.index.trimIds();
+    this.idLookup.finishRows(this.index.ids, Math.max(...this.blocks.maxIds));
+  }
+
+  private finishClasses(): FileClass[] {
+    const counts = this.classes.map((_, classIndex) => this.blocks.countClass(classIndex));
+    const starts = new Int32Array(counts.length + 1);
+    counts.forEach(
+      (count, index) => (starts[index + 1] = starts[index] + count * this.storedFlags[index]),
+    );
+    const rows = this.index.groupStoredRows(starts.slice());
+    return this.classes.map((ifcClass, index) => ({
+      ifcClass,
+      count: counts[index],
+      rows: rows.subarray(starts[index], starts[index + 1]),
+    }));
+  }
+
+  /** Of several records with one id, only the last stays in the index. */
+  private removeReplacedRows(problems: FileProblem[]): void {
+    const { index } = this;
+    const { replacedRows } = this.idLookup;
+    for (const row of replacedRows) addFileProblem(problems, 'duplicateIds', `#${index.ids[row]}`);
+    index.removeRows(replacedRows);
+    this.idLookup = new IdLookup(index.fileSizeBytes);
+    this.blocks = new BlockStatistics();
+    for (let firstRow = 0; firstRow < index.count; firstRow += Capacity.Records) {
+      this.addLookupRows(firstRow, Math.min(firstRow + Capacity.Records, index.count));
+    }
+    this.finishIdLookup();
   }
 }

@@ -8,30 +8,38 @@ import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton
 import type { RecordBatch } from './recordBatch';
 
 const NOT_ORDINARY = -1;
+const MAX_ID_DIGITS = 9;
 const SEPARATOR_BYTES = createByteTable(/[; \t\r\n]/);
 
 /** Writes the digits at `start` to `target[targetIndex]`, and returns the position after them. */
 function readId(
   bytes: Uint8Array,
   start: number,
-  target: Float64Array,
+  target: Uint32Array,
   targetIndex: number,
 ): number {
   let position = start;
   let id = 0;
   for (let code = bytes[position]; code >= Char.Zero && code <= Char.Nine; code = bytes[position]) {
-    id = id * 10 + (code - Char.Zero);
+    id = (id * 10 + (code - Char.Zero)) | 0;
     position++;
   }
   target[targetIndex] = id;
-  return position > start && id <= Number.MAX_SAFE_INTEGER ? position : NOT_ORDINARY;
+  return position > start && position - start <= MAX_ID_DIGITS ? position : NOT_ORDINARY;
 }
 
-function skipSpaces(bytes: Uint8Array, start: number): number {
-  let position = start - 1;
-  do position++;
-  while (bytes[position] === Char.Space);
-  return position;
+/** Skips one `=` and the spaces around it. */
+function skipEqualsSign(bytes: Uint8Array, start: number): number {
+  let position = start;
+  let signCount = 0;
+  for (
+    let code = bytes[position];
+    code === Char.Equals || code === Char.Space;
+    code = bytes[++position]
+  ) {
+    if (code === Char.Equals) signCount++;
+  }
+  return signCount === 1 ? position : NOT_ORDINARY;
 }
 
 /** Reads `#id=NAME` into the batch's next row, and returns the position of the `(` after it. */
@@ -43,17 +51,16 @@ function readHeading(
 ): number {
   const idEnd = readId(bytes, start + 1, batch.ids, batch.recordCount);
   if (idEnd === NOT_ORDINARY) return NOT_ORDINARY;
-  const equalsPosition = skipSpaces(bytes, idEnd);
-  if (bytes[equalsPosition] !== Char.Equals) return NOT_ORDINARY;
+  const nameStart = skipEqualsSign(bytes, idEnd);
+  if (nameStart === NOT_ORDINARY) return NOT_ORDINARY;
 
   const codes = KEYWORD_CODES;
-  const nameStart = skipSpaces(bytes, equalsPosition + 1);
   let nameEnd = nameStart;
   let hash = 0;
   for (let code = codes[bytes[nameEnd]]; code !== 0; code = codes[bytes[++nameEnd]]) {
     hash = Math.imul(hash ^ code, Hash.Multiplier);
   }
-  const parametersStart = skipSpaces(bytes, nameEnd);
+  const parametersStart = nameEnd + (bytes[nameEnd] === Char.Space ? 1 : 0);
   if (bytes[parametersStart] !== Char.OpenParenthesis) return NOT_ORDINARY;
 
   const classIndex = classNames.findClassIndex(hash);
@@ -88,11 +95,13 @@ function readParameters(bytes: Uint8Array, start: number, batch: RecordBatch): n
 
 /**
  * Adds the flawless, ordinary records from `start` on to `batch` until it is full. Returns the
- * position of the first statement that it did not add. `bytes` must end in null bytes.
+ * position of the first statement that it did not add. `bytes` must end in null bytes, and
+ * `windowOffset` is their offset in the file.
  */
 export function scanOrdinaryRecords(
   bytes: Uint8Array,
   start: number,
+  windowOffset: number,
   classNames: ClassNameTable,
   batch: RecordBatch,
 ): number {
@@ -102,7 +111,7 @@ export function scanOrdinaryRecords(
     if (parametersStart === NOT_ORDINARY) break;
     const end = readParameters(bytes, parametersStart, batch);
     if (end === NOT_ORDINARY) break;
-    batch.finishRecord(position, parametersStart, end);
+    batch.finishRecord(windowOffset + position, parametersStart, end);
     position = end;
     while (SEPARATOR_BYTES[bytes[position]] === 1) position++;
   }

@@ -1,9 +1,20 @@
 import { MAX_NESTING_DEPTH } from '../limits';
+import { FieldReader } from './fields/fieldReader';
 import { addFileProblem } from './fileProblems';
 import type { IfcModel } from './ifcModel';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
 
 const IN_CURRENT_CHAIN = -1;
+const PLACEMENT_FIELDS = { parentId: ['referenceId', 'PlacementRelTo'] } as const;
+
+function collectParentIds(model: IfcModel): Set<number | null> {
+  const parentIds = new Set<number | null>();
+  new FieldReader(model, PLACEMENT_FIELDS).forEachRow(
+    model.listRows('IfcObjectPlacement'),
+    ({ parentId }) => parentIds.add(parentId),
+  );
+  return parentIds;
+}
 
 /** Reports each cycle of placements once, and refuses a chain deeper than `MAX_NESTING_DEPTH`. */
 export function checkPlacementChains(model: IfcModel): void {
@@ -11,7 +22,7 @@ export function checkPlacementChains(model: IfcModel): void {
     model.getRecord(id)?.getReferenceId('PlacementRelTo') ?? null;
   const depthsById = new Map<number | null, number>([[null, 0]]);
   // Most placements are no parent of another, so they cannot be part of a cycle.
-  for (const parentId of new Set(model.listIds('IfcObjectPlacement').map(getParentId))) {
+  for (const parentId of collectParentIds(model)) {
     const chainIds: number[] = [];
     let id = parentId;
     for (; id !== null && !depthsById.has(id); id = getParentId(id)) {

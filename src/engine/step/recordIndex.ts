@@ -1,11 +1,13 @@
 import type { IdArray } from './idLookup';
 import type { RecordBatch } from './recordBatch';
+import { NO_ADDRESS } from './recordStore';
 
+export const MAX_ORDINARY_LENGTH = 0xffff;
 const MAX_UINT32 = 0xffffffff;
 /** Real files average 45 to 90 bytes, so the index seldom has to grow. */
 const ESTIMATED_BYTES_PER_RECORD = 40;
 
-function copyInto<Column extends IdArray | Uint16Array>(
+function copyInto<Column extends IdArray | Int32Array | Uint16Array>(
   target: Column,
   source: ArrayLike<number>,
 ): Column {
@@ -16,13 +18,20 @@ function copyInto<Column extends IdArray | Uint16Array>(
 /** One row for each record, in file order, as columns of typed arrays. */
 export class RecordIndex {
   count = 0;
-  maxId = 0;
   ids: IdArray;
   classIndexes: Uint16Array;
   /** The offset of the record's `#` in the file. */
   fileOffsets: Uint32Array;
   /** The `RecordStore` address of the record's parameters. */
   addresses: Uint32Array;
+  /**
+   * The byte length of the parameters of a record in memory. 0 for a long record, and for one that is
+   * not ordinary (see parameterAutomaton.ts).
+   */
+  ordinaryLengths: Uint16Array;
+  /** The first `storedCount` items are the rows that have an address. */
+  storedRows: Int32Array;
+  storedCount = 0;
 
   constructor(readonly fileSizeBytes: number) {
     const capacity = Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD);
@@ -30,22 +39,26 @@ export class RecordIndex {
     this.classIndexes = new Uint16Array(capacity);
     this.fileOffsets = new Uint32Array(capacity);
     this.addresses = new Uint32Array(capacity);
+    this.ordinaryLengths = new Uint16Array(capacity);
+    this.storedRows = new Int32Array(capacity);
   }
 
   reserveRows(rowCount: number): void {
     if (this.count + rowCount > this.addresses.length) this.grow(2 * (this.count + rowCount));
   }
 
-  /** Fills reserved rows, apart from their addresses. */
-  addBatch({ recordCount, ids, classIndexes, fileOffsets }: RecordBatch, maxId: number): void {
+  /** Completes reserved rows whose addresses and lengths are set. */
+  addBatch(batch: RecordBatch): void {
+    const { recordCount } = batch;
     const firstRow = this.count;
-    if (maxId > MAX_UINT32 && this.maxId <= MAX_UINT32) {
-      this.ids = this.copyIds(maxId, this.ids.length);
+    this.ids.set(batch.ids.subarray(0, recordCount), firstRow);
+    this.classIndexes.set(batch.classIndexes.subarray(0, recordCount), firstRow);
+    this.fileOffsets.set(batch.fileOffsets.subarray(0, recordCount), firstRow);
+    for (const { row, id } of batch.irregularRecords) {
+      if (id > MAX_UINT32 && this.ids instanceof Uint32Array) this.ids = new Float64Array(this.ids);
+      this.ids[firstRow + row] = id;
+      this.ordinaryLengths[firstRow + row] = 0;
     }
-    this.ids.set(ids.subarray(0, recordCount), firstRow);
-    this.classIndexes.set(classIndexes.subarray(0, recordCount), firstRow);
-    this.fileOffsets.set(fileOffsets.subarray(0, recordCount), firstRow);
-    this.maxId = Math.max(this.maxId, maxId);
     this.count += recordCount;
   }
 
@@ -54,34 +67,44 @@ export class RecordIndex {
     return row + 1 < this.count ? this.fileOffsets[row + 1] : this.fileSizeBytes;
   }
 
-  /** Shortens the columns to `count`. */
-  trim(): void {
+  /** Shortens `ids` to `count`. */
+  trimIds(): void {
     this.ids = this.ids.subarray(0, this.count);
-    this.classIndexes = this.classIndexes.subarray(0, this.count);
-    this.fileOffsets = this.fileOffsets.subarray(0, this.count);
-    this.addresses = this.addresses.subarray(0, this.count);
+  }
+
+  /** Returns the stored rows by class. `nextPositions` holds where each class starts, and is used up. */
+  groupStoredRows(nextPositions: Int32Array): Int32Array {
+    const { classIndexes, storedRows, storedCount } = this;
+    const groupedRows = new Int32Array(storedCount);
+    for (let index = 0; index < storedCount; index++) {
+      const row = storedRows[index];
+      groupedRows[nextPositions[classIndexes[row]]++] = row;
+    }
+    return groupedRows;
   }
 
   removeRows(rows: number[]): void {
     const sortedRows = Uint32Array.from(rows).sort();
-    for (const column of [this.ids, this.classIndexes, this.fileOffsets, this.addresses]) {
+    const { ids, classIndexes, fileOffsets, addresses, ordinaryLengths } = this;
+    for (const column of [ids, classIndexes, fileOffsets, addresses, ordinaryLengths]) {
       sortedRows.forEach((row, removedCount) => {
         column.copyWithin(row - removedCount, row + 1, sortedRows[removedCount + 1] ?? this.count);
       });
     }
     this.count -= rows.length;
-    this.trim();
-  }
-
-  private copyIds(maxId: number, capacity: number): IdArray {
-    const ids = maxId > MAX_UINT32 ? new Float64Array(capacity) : new Uint32Array(capacity);
-    return copyInto(ids, this.ids.subarray(0, this.count));
+    this.storedCount = 0;
+    for (let row = 0; row < this.count; row++) {
+      if (addresses[row] !== NO_ADDRESS) this.storedRows[this.storedCount++] = row;
+    }
   }
 
   private grow(capacity: number): void {
-    this.ids = this.copyIds(this.maxId, capacity);
+    const IdColumn = this.ids instanceof Uint32Array ? Uint32Array : Float64Array;
+    this.ids = copyInto(new IdColumn(capacity), this.ids);
     this.classIndexes = copyInto(new Uint16Array(capacity), this.classIndexes);
     this.fileOffsets = copyInto(new Uint32Array(capacity), this.fileOffsets);
     this.addresses = copyInto(new Uint32Array(capacity), this.addresses);
+    this.ordinaryLengths = copyInto(new Uint16Array(capacity), this.ordinaryLengths);
+    this.storedRows = copyInto(new Int32Array(capacity), this.storedRows);
   }
 }

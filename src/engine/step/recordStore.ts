@@ -1,6 +1,7 @@
-const enum Page {
+export const enum Page {
   Bits = 16,
   Length = 1 << Bits,
+  PositionMask = Length - 1,
 }
 
 /** The address of a record that is not in memory. */
@@ -12,7 +13,9 @@ export const NO_ADDRESS = 0;
  * a view that runs on to the end of its segment, so a record never has to be joined.
  */
 export class RecordStore {
-  private readonly pages: Uint8Array[] = [new Uint8Array(0)];
+  readonly pages: Uint8Array[] = [new Uint8Array(0)];
+  /** The same pages, for reading a word at a time. */
+  readonly pageViews: DataView[] = [new DataView(new ArrayBuffer(0))];
   /** Bytes already moved to the front of the window, which become the next segment. */
   private compactedLength = 0;
   private runStart = 0;
@@ -37,6 +40,7 @@ export class RecordStore {
     const segment = windowBytes.slice(0, this.compactedLength);
     for (let start = 0; start < segment.length; start += Page.Length) {
       this.pages.push(segment.subarray(start));
+      this.pageViews.push(new DataView(segment.buffer, start));
     }
     this.compactedLength = this.runStart = this.runEnd = 0;
   }
@@ -46,7 +50,7 @@ export class RecordStore {
   }
 
   getPosition(address: number): number {
-    return address & (Page.Length - 1);
+    return address & Page.PositionMask;
   }
 
   private compactRun(windowBytes: Uint8Array): void {

@@ -10,11 +10,9 @@ import {
   skipValue,
 } from './stepTokens';
 import { StepEnum, StepReference, StepTypedValue, type StepValue } from './stepValue';
-import { decodeAscii, hashBytes } from './textCache';
+import { decodeAscii } from './textCache';
 
 const NON_NUMBER_START_BYTES = createByteTable(/['"#$*(),]/);
-const GUID_BYTES = createByteTable(/[\w$]/);
-const utf8Encoder = new TextEncoder();
 const numberBuffer = new Float64Array(1);
 
 /** Decodes values from the parameters of a record that the scanner accepted. */
@@ -66,19 +64,6 @@ export class StepCursor {
     }
     this.position = skipString(bytes, position);
     return unescapeStepString(decodeUtf8(bytes, position + 1, this.position - 1));
-  }
-
-  /** Equal strings give equal hashes, however they are escaped. Any other value gives 0. */
-  hashString(): number {
-    const { bytes, position } = this;
-    if (bytes[position] !== Char.Apostrophe) return 0;
-    let end = position + 1;
-    while (GUID_BYTES[bytes[end]] === 1) end++;
-    if (bytes[end] === Char.Apostrophe && isDelimiter(bytes[end + 1])) {
-      return hashBytes(bytes, position + 1, end);
-    }
-    const decodedBytes = utf8Encoder.encode(this.readString() ?? '');
-    return hashBytes(decodedBytes, 0, decodedBytes.length);
   }
 
   readNumber(): number | null {

@@ -32,6 +32,8 @@ export interface ScanSummary {
 const STATEMENT_KEYWORD_BYTES = createByteTable(/[-\w\xef\xbb\xbf]/);
 /** A token that ends this close to the end of the window may continue in the next chunk. */
 const LOOKAHEAD_LENGTH = 2;
+/** A window of this length stays in the processor's cache. */
+const SLICE_LENGTH = 256 * 1024;
 const INCOMPLETE = -1;
 
 /**
@@ -40,7 +42,7 @@ const INCOMPLETE = -1;
  */
 export class StepScanner {
   private readonly window = new ByteWindow();
-  private readonly record = new RecordScanner((id) => this.addReference(id));
+  private readonly record = new RecordScanner((id) => this.batch.irregularReferencedIds.push(id));
   private readonly batch = new RecordBatch();
   private readonly classNames = new ClassNameTable();
   private readonly headerEntries = new Map<string, StepValue[]>();
@@ -55,7 +57,23 @@ export class StepScanner {
   constructor(private readonly sink?: RecordSink) {}
 
   write(chunk: Uint8Array): void {
-    this.window.append(chunk);
+    for (let start = 0; start < chunk.length; start += SLICE_LENGTH) {
+      this.writeSlice(chunk.subarray(start, start + SLICE_LENGTH));
+    }
+  }
+
+  finish(): ScanSummary {
+    this.scanWindow(this.window.length);
+    if (this.window.fileOffset === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.empty);
+    const header = this.header ?? this.finishHeader();
+    const { recordCount, problems } = this;
+    if (recordCount === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.noRecords);
+    if (this.isInDataSection()) addFileProblem(problems, 'cutShort', null);
+    return { header, recordCount, problems };
+  }
+
+  private writeSlice(slice: Uint8Array): void {
+    this.window.append(slice);
     if (this.window.length < this.minimumScanLength) return;
     const { bytes, length } = this.window;
     // Stopping at the last semicolon spares the slow path the record that the chunk cuts.
@@ -68,16 +86,6 @@ export class StepScanner {
     // An unfinished record is scanned again from its start. Waiting until the window has doubled
     // keeps the total time linear for a record that spans many chunks.
     this.minimumScanLength = 2 * this.window.length;
-  }
-
-  finish(): ScanSummary {
-    this.scanWindow(this.window.length);
-    if (this.window.fileOffset === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.empty);
-    const header = this.header ?? this.finishHeader();
-    const { recordCount, problems } = this;
-    if (recordCount === 0) throw createUnreadableModelError(UNREADABLE_CAUSES.noRecords);
-    if (this.isInDataSection()) addFileProblem(problems, 'cutShort', null);
-    return { header, recordCount, problems };
   }
 
   /** Consumes every statement that ends at or before `limit`. */
@@ -100,15 +108,14 @@ export class StepScanner {
     this.flushBatch();
     this.sink?.releaseWindow(bytes);
     this.window.consume(position);
-    this.batch.windowOffset = this.window.fileOffset;
   }
 
   private scanRecord(start: number, limit: number): number {
     const { batch, classNames, record } = this;
-    const { bytes, length } = this.window;
+    const { bytes, length, fileOffset } = this.window;
     this.header ??= this.finishHeader();
     if (batch.isFull()) this.flushBatch();
-    const ordinaryEnd = scanOrdinaryRecords(bytes, start, classNames, batch);
+    const ordinaryEnd = scanOrdinaryRecords(bytes, start, fileOffset, classNames, batch);
     if (ordinaryEnd > start) return ordinaryEnd;
 
     const end = record.scanRecord(bytes, start, length);
@@ -119,25 +126,20 @@ export class StepScanner {
       if (end < length) this.reportDamage(id === null ? null : `#${id}`);
       return end;
     }
-    if (flaws & RecordFlaw.InvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
+    const hasInvalidNumber = (flaws & RecordFlaw.InvalidNumber) !== 0;
+    if (hasInvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
     if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
-    batch.ids[batch.recordCount] = id;
     batch.classIndexes[batch.recordCount] = classNames.addName(bytes, nameStart, nameEnd);
-    batch.finishRecord(start, parametersStart, end);
+    batch.irregularRecords.push({ row: batch.recordCount, id, hasInvalidNumber });
+    batch.finishRecord(fileOffset + start, parametersStart, end);
     return end;
-  }
-
-  private addReference(id: number): void {
-    const { batch } = this;
-    if (batch.isFull()) this.flushBatch();
-    batch.referencedIds[batch.referenceCount++] = id;
   }
 
   private flushBatch(): void {
     const { batch } = this;
     this.sink?.addBatch(batch, this.window.bytes, this.classNames.names);
     this.flushedRecordCount += batch.recordCount;
-    batch.recordCount = batch.referenceCount = 0;
+    batch.clear();
   }
 
   private get recordCount(): number {

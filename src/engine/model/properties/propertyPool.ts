@@ -1,7 +1,5 @@
 import { HASH_MULTIPLIER } from '../../step/textCache';
-import { hashNumber, hashText } from '../contentHash';
-import { hashProperty } from './hashProperty';
-import { InternTable } from './internTable';
+import { memoize } from '../memoize';
 import type { Property, PropertySet, PropertyValue } from './property';
 
 /** A distinct property. Ids count up from 1. */
@@ -9,34 +7,50 @@ export interface PooledProperty extends Property {
   id: number;
   /** Equal for equal names. Counts up from 0. */
   nameId: number;
-  /** See `hashProperty`. */
-  hash: number;
+  /** An earlier property with the same name and key. */
+  previous: PooledProperty | undefined;
 }
 
 /** A distinct set. Ids count up from 1. */
 export interface PooledSet extends PropertySet {
   id: number;
+  nameId: number;
   ownProperties: PooledProperty[];
   typeProperties: PooledProperty[];
+  /** An earlier set with the same key. */
+  previous: PooledSet | undefined;
+}
+
+interface PooledName {
+  id: number;
+  text: string;
+  lastPropertiesByKey: Map<PropertyValue['value'], PooledProperty>;
 }
 
 function areValuesEqual(first: PropertyValue | null, second: PropertyValue | null): boolean {
+  if (!first || !second) return first === second;
+  if (first.value !== second.value || first.typeName !== second.typeName) return false;
   return (
-    first?.value === second?.value &&
-    first?.typeName === second?.typeName &&
-    first?.unit?.label === second?.unit?.label &&
-    first?.unit?.factor === second?.unit?.factor
+    first.unit === second.unit ||
+    (first.unit?.label === second.unit?.label && first.unit?.factor === second.unit?.factor)
   );
 }
 
-function arePropertiesEqual(first: PooledProperty, second: PooledProperty): boolean {
-  return (
-    first.nameId === second.nameId &&
-    first.kind === second.kind &&
-    first.isComplexMember === second.isComplexMember &&
-    first.values.length === second.values.length &&
-    first.values.every((value, index) => areValuesEqual(value, second.values[index]))
-  );
+function hasSameContent(
+  first: PooledProperty,
+  { kind, isComplexMember, values }: Property,
+): boolean {
+  if (first.kind !== kind || first.isComplexMember !== isComplexMember) return false;
+  if (first.values.length !== values.length) return false;
+  for (let index = 0; index < values.length; index++) {
+    if (!areValuesEqual(first.values[index], values[index])) return false;
+  }
+  return true;
+}
+
+function getValuesKey(values: Property['values']): PropertyValue['value'] {
+  if (values.length === 1 && values[0]) return values[0].value;
+  return values.map((item) => item?.value).join();
 }
 
 function hashIds(properties: PooledProperty[], seed: number): number {
@@ -57,7 +71,7 @@ function hasSameItems(first: PooledProperty[], second: PooledProperty[]): boolea
 
 function areSetsEqual(first: PooledSet, second: PooledSet): boolean {
   return (
-    first.name === second.name &&
+    first.nameId === second.nameId &&
     first.kind === second.kind &&
     hasSameItems(first.ownProperties, second.ownProperties) &&
     hasSameItems(first.typeProperties, second.typeProperties)
@@ -66,33 +80,37 @@ function areSetsEqual(first: PooledSet, second: PooledSet): boolean {
 
 /** Keeps one object for each distinct property and set, however often a file repeats it. */
 export class PropertyPool {
-  private readonly nameIds = new Map<string, number>();
-  private readonly properties = new InternTable(arePropertiesEqual);
-  private readonly sets = new InternTable(areSetsEqual);
-  /** By name id. */
-  private readonly nameHashes: number[] = [];
+  private readonly properties: PooledProperty[] = [];
+  private readonly sets: PooledSet[] = [];
+  private readonly lastSetsByKey = new Map<number, PooledSet>();
+  private readonly internName = memoize((text: string) => this.createName(text));
+  /** By name id: where `addSetByName` last put a set of that name. */
+  private readonly lastSetIndexes: number[] = [];
   /** By name id: the last pass of `removeOverridden` that met the name. */
   private readonly lastPasses: number[] = [];
   private pass = 0;
 
   getProperty(id: number): PooledProperty {
-    return this.properties.getItem(id);
+    return this.properties[id - 1];
   }
 
   getSet(id: number): PooledSet {
-    return this.sets.getItem(id);
+    return this.sets[id - 1];
   }
 
   internProperty(property: Property): PooledProperty {
-    const { name, kind, isComplexMember, values } = property;
-    const nameId = this.internName(name);
-    const hash = hashProperty(property, this.nameHashes[nameId]);
-    const id = this.properties.size + 1;
-    const candidate = { id, nameId, hash, name, kind, isComplexMember, values };
-    // `hash` ignores rounding noise, which would put thousands of distinct values on one key.
-    const firstValue = values[0]?.value;
-    const key = typeof firstValue === 'number' ? hashNumber(firstValue, hash) : hash;
-    return this.properties.internItem(candidate, key | 0);
+    const { id: nameId, text: name, lastPropertiesByKey } = this.internName(property.name);
+    const key = getValuesKey(property.values);
+    const previous = lastPropertiesByKey.get(key);
+    for (let candidate = previous; candidate; candidate = candidate.previous) {
+      if (hasSameContent(candidate, property)) return candidate;
+    }
+    const { kind, isComplexMember, values } = property;
+    const id = this.properties.length + 1;
+    const pooledProperty = { id, nameId, name, kind, isComplexMember, values, previous };
+    this.properties.push(pooledProperty);
+    lastPropertiesByKey.set(key, pooledProperty);
+    return pooledProperty;
   }
 
   /** Of properties with one name, an own one wins over the type's, and a later over an earlier. */
@@ -105,20 +123,46 @@ export class PropertyPool {
     this.pass++;
     const ownProperties = this.removeOverridden(ownCandidates);
     const typeProperties = this.removeOverridden(typeCandidates);
-    const candidate = { id: this.sets.size + 1, name, kind, ownProperties, typeProperties };
-    const key = hashIds(typeProperties, hashIds(ownProperties, this.internName(name)));
-    return this.sets.internItem(candidate, key);
+    const nameId = this.internName(name).id;
+    // The shift keeps the key a small integer, which needs no memory of its own.
+    const key = hashIds(typeProperties, hashIds(ownProperties, nameId)) >> 2;
+    const previous = this.lastSetsByKey.get(key);
+    const set = {
+      id: this.sets.length + 1,
+      nameId,
+      name,
+      kind,
+      ownProperties,
+      typeProperties,
+      previous,
+    };
+    for (let candidate = previous; candidate; candidate = candidate.previous) {
+      if (areSetsEqual(candidate, set)) return candidate;
+    }
+    this.sets.push(set);
+    this.lastSetsByKey.set(key, set);
+    return set;
   }
 
-  private internName(name: string): number {
-    let nameId = this.nameIds.get(name);
-    if (nameId === undefined) {
-      nameId = this.nameIds.size;
-      this.nameIds.set(name, nameId);
-      this.nameHashes.push(hashText(name, 0));
-      this.lastPasses.push(0);
+  /** Appends `set`, or merges it into the set of its name. Only one list can be built at a time. */
+  addSetByName(sets: PooledSet[], set: PooledSet): void {
+    const index = this.lastSetIndexes[set.nameId];
+    if (index < sets.length && sets[index].nameId === set.nameId) {
+      sets[index] = this.mergeSets(sets[index], set);
+    } else {
+      this.lastSetIndexes[set.nameId] = sets.push(set) - 1;
     }
-    return nameId;
+  }
+
+  private mergeSets(earlierSet: PooledSet, laterSet: PooledSet): PooledSet {
+    const { name, ownProperties, typeProperties } = earlierSet;
+    const kind = earlierSet.kind === laterSet.kind ? laterSet.kind : 'property';
+    return this.internSet(name, kind, ownProperties.concat(laterSet.ownProperties), typeProperties);
+  }
+
+  private createName(text: string): PooledName {
+    this.lastSetIndexes.push(0);
+    return { id: this.lastPasses.push(0) - 1, text, lastPropertiesByKey: new Map() };
   }
 
   /** Keeps the last property of each name that the current pass has not met yet. */

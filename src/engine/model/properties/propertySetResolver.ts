@@ -1,3 +1,5 @@
+import { FieldReader } from '../../step/fields/fieldReader';
+import { IdenticalRecords } from '../../step/identicalRecords';
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoize } from '../memoize';
@@ -5,21 +7,28 @@ import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';
 import { readAttributeProperties, readComplexMembers, readSimpleProperty } from './readProperties';
+import { createScalarPropertyReader } from './scalarProperties';
 import { ValueReader } from './valueReader';
 
 const NO_PROPERTIES: PooledProperty[] = [];
+const NO_SETS: PooledSet[] = [];
 
-/** Where each class of set lists its members. */
-const MEMBER_ATTRIBUTES = new Map([
-  ['IfcPropertySet', 'HasProperties'],
-  ['IfcElementQuantity', 'Quantities'],
-  ['IfcMaterialProperties', 'Properties'],
-  ['IfcProfileProperties', 'Properties'],
-  ['IfcExtendedMaterialProperties', 'ExtendedProperties'],
-]);
+const SET_CLASSES = [
+  { className: 'IfcPropertySet', memberAttribute: 'HasProperties', kind: 'property' },
+  { className: 'IfcElementQuantity', memberAttribute: 'Quantities', kind: 'quantity' },
+  { className: 'IfcMaterialProperties', memberAttribute: 'Properties', kind: 'property' },
+  { className: 'IfcProfileProperties', memberAttribute: 'Properties', kind: 'property' },
+  {
+    className: 'IfcExtendedMaterialProperties',
+    memberAttribute: 'ExtendedProperties',
+    kind: 'property',
+  },
+] as const;
 
 /** Resolves the sets of objects. Equal sets are one object, and so are equal properties. */
 export class PropertySetResolver {
+  /** The property and quantity sets that have no member, whether or not an object uses them. */
+  readonly emptySetIds = new Set<number>();
   /**
    * By record row: the pooled id of a set, the negated pooled id of a simple property, or 0 until the
    * record is read. For millions of records this is faster and much smaller than a Map.
@@ -28,17 +37,16 @@ export class PropertySetResolver {
   private readonly getComplexMembers = memoize((id: number) => this.readComplexMembers(id));
   private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
   private readonly pool = new PropertyPool();
-  private readonly valueReader: ValueReader;
+  readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;
 
   constructor(private readonly model: IfcModel) {
     this.pooledIds = new Int32Array(model.recordCount);
     this.valueReader = new ValueReader(model);
     this.setIdsByObject = mapAllTargets(model, RELATIONSHIPS.properties);
-    for (const type of model.listRecords('IfcTypeObject')) {
-      const relatedIds = this.setIdsByObject.get(type.id) ?? [];
-      this.setIdsByObject.set(type.id, type.getReferenceIds('HasPropertySets').concat(relatedIds));
-    }
+    this.addTypeSetIds();
+    this.readScalarProperties();
+    for (const setClass of SET_CLASSES) this.readSets(setClass);
   }
 
   /** The set that one record defines; null when the record is missing or is no set. */
@@ -46,32 +54,25 @@ export class PropertySetResolver {
     const row = this.model.findRowInMemory(setId);
     if (row < 0) return null;
     if (this.pooledIds[row] > 0) return this.pool.getSet(this.pooledIds[row]);
-    const set = this.readSet(setId);
+    const set = this.readPredefinedSet(this.model.getRecordAt(row));
     if (set) this.pooledIds[row] = set.id;
     return set;
   }
 
   /** The sets of an object and of its type. Sets of one name merge, and the object's values win. */
   listSets(objectId: number, typeId: number | null): PooledSet[] {
-    const typeSets = typeId === null ? [] : this.getTypeSets(typeId);
+    const hasTypeSets = typeId !== null && this.setIdsByObject.has(typeId);
+    const typeSets = hasTypeSets ? this.getTypeSets(typeId) : NO_SETS;
     const setIds = this.setIdsByObject.get(objectId);
     if (!setIds) return typeSets;
-    const setsByName = new Map<string, PooledSet>();
-    typeSets.forEach((set) => setsByName.set(set.name, set));
-    setIds.forEach((setId) => {
-      const set = this.getSet(setId);
-      if (!set) return;
-      const earlierSet = setsByName.get(set.name);
-      setsByName.set(set.name, earlierSet ? this.mergeSets(earlierSet, set) : set);
-    });
-    return [...setsByName.values()];
-  }
-
-  private mergeSets(earlierSet: PooledSet, laterSet: PooledSet): PooledSet {
-    const { name, ownProperties, typeProperties } = earlierSet;
-    const kind = earlierSet.kind === laterSet.kind ? laterSet.kind : 'property';
-    const mergedProperties = ownProperties.concat(laterSet.ownProperties);
-    return this.pool.internSet(name, kind, mergedProperties, typeProperties);
+    const { pool } = this;
+    const sets: PooledSet[] = [];
+    for (let index = 0; index < typeSets.length; index++) pool.addSetByName(sets, typeSets[index]);
+    for (let index = 0; index < setIds.length; index++) {
+      const set = this.getSet(setIds[index]);
+      if (set) pool.addSetByName(sets, set);
+    }
+    return sets;
   }
 
   private readTypeSets(typeId: number): PooledSet[] {
@@ -80,15 +81,44 @@ export class PropertySetResolver {
     );
   }
 
-  private readSet(setId: number): PooledSet | null {
-    const record = this.model.getRecord(setId);
-    if (!record) return null;
-    const memberAttribute = MEMBER_ATTRIBUTES.get(record.className);
-    if (!memberAttribute) return this.readPredefinedSet(record);
-    const name = record.getString('Name') ?? '';
-    const properties = this.listMembers(record.getReferenceIds(memberAttribute));
-    const kind = memberAttribute === 'Quantities' ? 'quantity' : 'property';
-    return this.pool.internSet(name, kind, properties, NO_PROPERTIES);
+  private addTypeSetIds(): void {
+    const { model, setIdsByObject } = this;
+    const reader = new FieldReader(model, { setIds: ['referenceIds', 'HasPropertySets'] } as const);
+    reader.forEachRow(model.listRows('IfcTypeObject'), ({ setIds }, row) => {
+      if (setIds.length === 0) return;
+      const typeId = model.index.ids[row];
+      setIdsByObject.set(typeId, setIds.concat(setIdsByObject.get(typeId) ?? []));
+    });
+  }
+
+  private readScalarProperties(): void {
+    const { model, pool, pooledIds } = this;
+    for (const { ifcClass, rows } of model.classes) {
+      const readRows = createScalarPropertyReader(model, ifcClass, this.valueReader);
+      if (!readRows) continue;
+      const records = new IdenticalRecords(model.index, model.store, rows.length);
+      const firstRows = rows.map((row) => records.findIdenticalRow(row));
+      const distinctRows = rows.filter((row, index) => row === firstRows[index]);
+      readRows(
+        distinctRows,
+        (property, row) => (pooledIds[row] = -pool.internProperty(property).id),
+      );
+      rows.forEach((row, index) => (pooledIds[row] = pooledIds[firstRows[index]]));
+    }
+  }
+
+  private readSets({ className, memberAttribute, kind }: (typeof SET_CLASSES)[number]): void {
+    const { model } = this;
+    const rows = model.classes.find(({ ifcClass }) => ifcClass.name === className)?.rows;
+    if (!rows) return;
+    const fields = { name: ['text', 'Name'], ids: ['referenceIds', memberAttribute] } as const;
+    new FieldReader(model, fields).forEachRow(rows, ({ name, ids }, row) => {
+      const members = this.listMembers(ids);
+      this.pooledIds[row] = this.pool.internSet(name ?? '', kind, members, NO_PROPERTIES).id;
+      if (members.length === 0 && model.getClassAt(row).isA('IfcRoot')) {
+        this.emptySetIds.add(model.index.ids[row]);
+      }
+    });
   }
 
   private listMembers(memberIds: number[]): PooledProperty[] {

@@ -9,6 +9,18 @@ type ValuesReader = (record: IfcRecord, reader: ValueReader) => Property['values
 /** The attributes of IfcRoot, which come before those that a predefined set holds as properties. */
 const ROOT_ATTRIBUTE_COUNT = 4;
 
+/** The classes that hold one value, and the attribute that holds it. */
+export const SCALAR_PROPERTY_CLASSES = new Map<
+  string,
+  { kind: PropertyKind; attributeName: string }
+>([
+  ['IfcPropertySingleValue', { kind: 'single', attributeName: 'NominalValue' }],
+  ...['Length', 'Area', 'Volume', 'Count', 'Weight', 'Time', 'Number'].map(
+    (measure) =>
+      [`IfcQuantity${measure}`, { kind: 'quantity', attributeName: `${measure}Value` }] as const,
+  ),
+]);
+
 function createAttributeReader(attributeName: string): ValuesReader {
   return (record, reader) => reader.readValues(record, attributeName);
 }
@@ -35,7 +47,6 @@ const readTableValues: ValuesReader = (record, reader) => {
 };
 
 const SIMPLE_PROPERTY_CLASSES = new Map<string, { kind: PropertyKind; read: ValuesReader }>([
-  ['IfcPropertySingleValue', { kind: 'single', read: createAttributeReader('NominalValue') }],
   ['IfcPropertyListValue', { kind: 'list', read: createAttributeReader('ListValues') }],
   ['IfcPropertyEnumeratedValue', { kind: 'enumerated', read: readEnumeratedValues }],
   ['IfcPropertyBoundedValue', { kind: 'bounded', read: readBoundedValues }],
@@ -44,12 +55,9 @@ const SIMPLE_PROPERTY_CLASSES = new Map<string, { kind: PropertyKind; read: Valu
     'IfcPropertyReferenceValue',
     { kind: 'reference', read: createAttributeReader('PropertyReference') },
   ],
-  ...['Length', 'Area', 'Volume', 'Count', 'Weight', 'Time', 'Number'].map(
-    (measure) =>
-      [
-        `IfcQuantity${measure}`,
-        { kind: 'quantity', read: createAttributeReader(`${measure}Value`) },
-      ] as const,
+  ...[...SCALAR_PROPERTY_CLASSES].map(
+    ([className, { kind, attributeName }]) =>
+      [className, { kind, read: createAttributeReader(attributeName) }] as const,
   ),
 ]);
 

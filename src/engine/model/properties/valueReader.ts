@@ -1,3 +1,4 @@
+import type { IfcClass } from '../../schema/ifcClass';
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { StepEnum, StepTypedValue, type StepValue } from '../../step/stepValue';
@@ -7,20 +8,37 @@ import { readUnit, type Unit } from '../units/readUnit';
 import { describeRecord } from './describeRecord';
 import type { PropertyValue } from './property';
 
+/** In upper case, as a file writes a type. */
+export function getDeclaredTypeName(ifcClass: IfcClass, attributeName: string): string {
+  return ifcClass.attributes[ifcClass.getAttributeIndex(attributeName)].typeName.toUpperCase();
+}
+
 /** Reads attribute values with their type and unit: their own, or else the project's. */
 export class ValueReader {
+  readonly projectUnits: Map<string, Unit>;
   private readonly getProjectUnit: (typeName: string) => Unit | null;
   private readonly getUnit: (unitId: number) => Unit | null;
 
   constructor(private readonly model: IfcModel) {
-    const unitsByType = readProjectUnits(model);
+    this.projectUnits = readProjectUnits(model);
     this.getProjectUnit = memoize(
-      (typeName) => unitsByType.get(getUnitType(typeName) ?? '') ?? null,
+      (typeName) => this.projectUnits.get(getUnitType(typeName) ?? '') ?? null,
     );
-    this.getUnit = memoize((unitId) => {
+    const readUnitOnce = memoize((unitId: number) => {
       const record = model.getRecord(unitId);
       return record && readUnit(record);
     });
+    this.getUnit = memoize((unitId) => readUnitOnce(model.findIdenticalId(unitId)));
+  }
+
+  createValue(
+    value: PropertyValue['value'],
+    typeName: string,
+    unitId: number | null,
+  ): PropertyValue {
+    const ownUnit = unitId === null ? null : this.getUnit(unitId);
+    const unit = ownUnit ?? (typeof value === 'number' ? this.getProjectUnit(typeName) : null);
+    return { value, typeName, unit };
   }
 
   /** An unset attribute has no values, and a list has one for each of its items. */
@@ -28,24 +46,18 @@ export class ValueReader {
     const value = record.getValue(valueAttribute);
     if (value === null) return [];
     const unitId = record.getReferenceId(unitAttribute);
-    const ownUnit = unitId === null ? null : this.getUnit(this.model.findIdenticalId(unitId));
-    if (value instanceof StepTypedValue) return this.convertValue(value, '', ownUnit);
-    const { ifcClass } = record;
-    const { typeName } = ifcClass.attributes[ifcClass.getAttributeIndex(valueAttribute)];
-    return this.convertValue(value, typeName.toUpperCase(), ownUnit);
+    if (value instanceof StepTypedValue) return this.convertValue(value, '', unitId);
+    return this.convertValue(value, getDeclaredTypeName(record.ifcClass, valueAttribute), unitId);
   }
 
-  private convertValue(value: StepValue, typeName: string, ownUnit: Unit | null): PropertyValue[] {
+  private convertValue(value: StepValue, typeName: string, unitId: number | null): PropertyValue[] {
     if (value === null) return [];
-    if (typeof value === 'number') {
-      return [{ value, typeName, unit: ownUnit ?? this.getProjectUnit(typeName) }];
-    }
-    if (typeof value !== 'object') return [{ value, typeName, unit: ownUnit }];
+    if (typeof value !== 'object') return [this.createValue(value, typeName, unitId)];
     if (value instanceof StepTypedValue) {
-      return this.convertValue(value.value, value.typeName, ownUnit);
+      return this.convertValue(value.value, value.typeName, unitId);
     }
     if (Array.isArray(value)) {
-      return value.flatMap((item) => this.convertValue(item, typeName, ownUnit));
+      return value.flatMap((item) => this.convertValue(item, typeName, unitId));
     }
     if (value instanceof StepEnum) {
       return [{ value: value.name === 'U' ? 'UNKNOWN' : value.name, typeName, unit: null }];

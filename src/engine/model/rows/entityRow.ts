@@ -1,7 +1,19 @@
+import type { FieldValues } from '../../step/fields/fields';
 import { foldCase } from '../foldCase';
-import { readPredefinedType } from '../predefinedType';
+import { PREDEFINED_TYPE_FIELDS, resolvePredefinedType } from '../predefinedType';
 import { findWholeOfSameClass, type EntityNode } from '../structure/entityTree';
 import type { Row } from './rowBuffer';
+
+export const ENTITY_FIELDS = {
+  guid: ['text', 'GlobalId'],
+  ownerId: ['referenceId', 'OwnerHistory'],
+  description: ['text', 'Description'],
+  longName: ['text', 'LongName'],
+  tag: ['text', 'Tag'],
+  ...PREDEFINED_TYPE_FIELDS,
+} as const;
+
+export type EntityAttributes = FieldValues<typeof ENTITY_FIELDS>;
 
 export interface EntityType {
   id: number;
@@ -11,6 +23,8 @@ export interface EntityType {
 
 /** What an entity's row holds beside its own attributes and its place in the hierarchy. */
 interface EntityFacts {
+  name: string | null;
+  hasOwner: boolean;
   type: EntityType | null;
   sortRank: number;
   elevation: number | null;
@@ -23,40 +37,41 @@ interface EntityFacts {
 }
 
 /** Creates a row of the `entities` table. */
-export function createEntityRow(node: EntityNode, facts: EntityFacts): Row {
-  const { record, traits, name } = node;
-  const guid = record.getString('GlobalId') || null;
-  const hasOwner = record.getRecord('OwnerHistory') !== null;
-  const description = record.getString('Description');
-  const longName = record.getString('LongName');
-  const tag = record.getString('Tag');
+export function createEntityRow(
+  node: EntityNode,
+  attributes: EntityAttributes,
+  facts: EntityFacts,
+): Row {
+  const { traits } = node;
+  const { guid, description, longName, tag } = attributes;
+  const { name } = facts;
   return [
-    record.id,
-    Number(traits.isElement),
-    Number(traits.isSpatial),
-    record.className,
+    node.id,
+    traits.isElement ? 1 : 0,
+    traits.isSpatial ? 1 : 0,
+    traits.className,
     traits.groupClass,
     facts.sortRank,
     node.parentId,
     node.storeyId,
     node.containerId,
-    findWholeOfSameClass(node)?.record.id ?? null,
+    findWholeOfSameClass(node)?.id ?? null,
     node.childCount,
-    Number(hasOwner),
-    Number(node.isInTree),
-    Number(name !== null && name.trim() !== ''),
-    Number(facts.hasPropertySet),
+    facts.hasOwner ? 1 : 0,
+    node.isInTree ? 1 : 0,
+    name !== null && name.trim() !== '' ? 1 : 0,
+    facts.hasPropertySet ? 1 : 0,
     traits.isSpace ? null : Number(facts.hasMaterial),
-    Number(facts.hasClassification),
-    Number(facts.hasDuplicateGuid),
-    Number(facts.isEmptySet),
+    facts.hasClassification ? 1 : 0,
+    facts.hasDuplicateGuid ? 1 : 0,
+    facts.isEmptySet ? 1 : 0,
     foldCase(`${name ?? ''}\n${longName ?? ''}\n${tag ?? ''}\n${guid ?? ''}`),
-    guid,
+    guid || null,
     name,
     longName,
     tag,
     description,
-    readPredefinedType(record) ?? facts.type?.predefinedType ?? null,
+    resolvePredefinedType(attributes) ?? facts.type?.predefinedType ?? null,
     facts.type?.id ?? null,
     facts.type?.name ?? null,
     facts.elevation,

@@ -1,6 +1,7 @@
 import { foldCase } from '../foldCase';
 import { addHashes, hashText } from '../contentHash';
 import { memoize } from '../memoize';
+import { hashProperty } from '../properties/hashProperty';
 import type { PooledProperty, PooledSet } from '../properties/propertyPool';
 import {
   chooseQuantities,
@@ -30,13 +31,15 @@ interface NameUsage {
 /** Writes each distinct set and property when an entity first uses it. */
 export class PropertyRowWriter {
   private readonly writtenSets = new Map<PooledSet, WrittenSet>();
-  private readonly writtenPropertyIds = new Set<number>();
+  /** By the id of each written property. */
+  private readonly propertyHashes = new Map<number, number>();
+  private readonly hashName = memoize((name: string) => hashText(name, 0));
   private readonly readQuantities = createQuantityReader();
   private readonly foldName = memoize((name: string) => foldCase(name.trim()));
 
   constructor(private readonly buffer: RowBuffer) {}
 
-  writeEntitySets({ record, traits }: EntityNode, sets: PooledSet[]): SetDigest {
+  writeEntitySets({ id, traits }: EntityNode, sets: PooledSet[]): SetDigest {
     const setIds: number[] = [];
     let hash = 0;
     let quantities = NO_QUANTITIES;
@@ -47,7 +50,7 @@ export class PropertyRowWriter {
       hash = addHashes(hash, writtenSet.hash);
       quantities = chooseQuantities(quantities, writtenSet.quantities);
     }
-    if (sets.length > 0) this.buffer.addRow('entity_property_sets', [record.id, setIds]);
+    if (sets.length > 0) this.buffer.addRow('entity_property_sets', [id, setIds]);
     return { hash, quantities };
   }
 
@@ -80,9 +83,9 @@ export class PropertyRowWriter {
     let membersHash = 0;
     for (let index = 0; index < properties.length; index++) {
       const property = properties[index];
-      if (!this.writtenPropertyIds.has(property.id)) this.writeProperty(property);
+      const propertyHash = this.propertyHashes.get(property.id) ?? this.writeProperty(property);
       signedIds.push(index < set.ownProperties.length ? property.id : -property.id);
-      membersHash = addHashes(membersHash, property.hash);
+      membersHash = addHashes(membersHash, propertyHash);
     }
     const hash = hashText(set.name, membersHash);
     this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
@@ -92,7 +95,8 @@ export class PropertyRowWriter {
     return writtenSet;
   }
 
-  private writeProperty(property: PooledProperty): void {
+  /** Returns the property's hash. */
+  private writeProperty(property: PooledProperty): number {
     const { id, name } = property;
     const { valueType, value, siValue, foldedValue, unit } = createPropertyCells(property);
     this.buffer.addRow('properties', [
@@ -106,6 +110,8 @@ export class PropertyRowWriter {
       unit?.label || null,
       siValue === null ? null : (unit?.measure ?? null),
     ]);
-    this.writtenPropertyIds.add(id);
+    const hash = hashProperty(property, this.hashName(name));
+    this.propertyHashes.set(id, hash);
+    return hash;
   }
 }

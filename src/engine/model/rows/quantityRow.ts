@@ -24,7 +24,7 @@ export function createQuantityRow(
   const area = quantities?.area?.[basis];
   const volume = quantities?.volume?.[basis];
   return [
-    node.record.id,
+    node.id,
     basis,
     area?.value ?? null,
     area?.unit ?? null,

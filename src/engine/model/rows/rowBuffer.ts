@@ -3,53 +3,24 @@ import type { ModelTableName } from './modelTables';
 
 export type Row = (string | number | null | number[])[];
 
-/** The host relays a batch of this size, and SQLite inserts it, without a long task. */
-const BATCH_BYTES = 768 * 1024;
+/**
+ * All tables are sent together once their JSON is this long, so that no text waits long enough for the
+ * garbage collector to promote it. The host relays and inserts this much without a long task.
+ */
+const MAX_PENDING_JSON_LENGTH = 768 * 1024;
 const GROUP_ROW_COUNT = 128;
 
-const encoder = new TextEncoder();
-const decoder = new TextDecoder();
-
-/**
- * The pending rows of one table. They wait as JSON in a reused byte array, since rows or strings that
- * wait on the heap are promoted by the garbage collector and then raise the peak memory.
- */
-class PendingRows {
-  private readonly bytes = new Uint8Array(BATCH_BYTES);
-  private byteCount = 0;
-  private group: Row[] = [];
-
-  /** Returns the JSON of the earlier rows when they fill a batch. */
-  addRow(row: Row): string | null {
-    const isFull = this.group.length === GROUP_ROW_COUNT && !this.encodeGroup();
-    const batchJson = isFull ? this.takeJson() : null;
-    this.group.push(row);
-    return batchJson;
-  }
-
-  takeJson(): string {
-    const encodedRows = decoder.decode(this.bytes.subarray(0, this.byteCount));
-    const json = `[${encodedRows}${JSON.stringify(this.group).slice(1)}`;
-    this.byteCount = 0;
-    this.group = [];
-    return json;
-  }
-
-  /** Moves the group into `bytes`, with a comma after it. Returns false when it does not fit. */
-  private encodeGroup(): boolean {
-    const text = `${JSON.stringify(this.group).slice(1, -1)},`;
-    const { read, written } = encoder.encodeInto(text, this.bytes.subarray(this.byteCount));
-    if (read < text.length) return false;
-    this.byteCount += written;
-    this.group = [];
-    return true;
-  }
+/** The rows of one table. They wait as JSON, which takes less memory than their arrays. */
+interface PendingRows {
+  groupJsons: string[];
+  group: Row[];
 }
 
 /** Collects rows, and sends them to the host in batches of bounded size. */
 export class RowBuffer<TableName extends string = ModelTableName> {
   private readonly pendingRowsByTable = new Map<TableName, PendingRows>();
   private readonly fullBatches: { tableName: TableName; json: string }[] = [];
+  private pendingJsonLength = 0;
 
   constructor(private readonly context: JobContext) {}
 
@@ -60,11 +31,12 @@ export class RowBuffer<TableName extends string = ModelTableName> {
   addRow(tableName: TableName, row: Row): void {
     let pendingRows = this.pendingRowsByTable.get(tableName);
     if (!pendingRows) {
-      pendingRows = new PendingRows();
+      pendingRows = { groupJsons: [], group: [] };
       this.pendingRowsByTable.set(tableName, pendingRows);
     }
-    const json = pendingRows.addRow(row);
-    if (json !== null) this.fullBatches.push({ tableName, json });
+    if (pendingRows.group.push(row) < GROUP_ROW_COUNT) return;
+    this.encodeGroup(pendingRows);
+    if (this.pendingJsonLength >= MAX_PENDING_JSON_LENGTH) this.finishBatches();
   }
 
   async sendFullBatches(): Promise<void> {
@@ -74,10 +46,23 @@ export class RowBuffer<TableName extends string = ModelTableName> {
   }
 
   async sendAllBatches(): Promise<void> {
-    this.pendingRowsByTable.forEach((pendingRows, tableName) => {
-      this.fullBatches.push({ tableName, json: pendingRows.takeJson() });
-    });
-    this.pendingRowsByTable.clear();
+    this.finishBatches();
     await this.sendFullBatches();
+  }
+
+  private encodeGroup(pendingRows: PendingRows): void {
+    const json = JSON.stringify(pendingRows.group).slice(1, -1);
+    pendingRows.groupJsons.push(json);
+    pendingRows.group = [];
+    this.pendingJsonLength += json.length;
+  }
+
+  private finishBatches(): void {
+    for (const [tableName, pendingRows] of this.pendingRowsByTable) {
+      if (pendingRows.group.length > 0) this.encodeGroup(pendingRows);
+      this.fullBatches.push({ tableName, json: `[${pendingRows.groupJsons.join()}]` });
+    }
+    this.pendingRowsByTable.clear();
+    this.pendingJsonLength = 0;
   }
 }

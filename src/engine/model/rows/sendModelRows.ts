@@ -1,21 +1,33 @@
+import { FieldReader } from '../../step/fields/fieldReader';
 import type { IfcModel } from '../../step/ifcModel';
 import type { JobContext } from '../../worker/jobContext';
 import { createClassificationResolver } from '../classifications';
-import { memoize } from '../memoize';
-import { readPredefinedType } from '../predefinedType';
+import { PREDEFINED_TYPE_FIELDS, resolvePredefinedType } from '../predefinedType';
 import type { ElementQuantities } from '../quantities';
 import type { ResolvedModel } from '../resolveModel';
 import type { EntityNode } from '../structure/entityTree';
-import { createEntityRow, type EntityType } from './entityRow';
+import {
+  createEntityRow,
+  ENTITY_FIELDS,
+  type EntityAttributes,
+  type EntityType,
+} from './entityRow';
 import { PropertyRowWriter } from './propertyRowWriter';
 import { createQuantityRow } from './quantityRow';
 import { RowBuffer } from './rowBuffer';
 
-function readEntityType(model: IfcModel, id: number): EntityType | null {
-  const record = model.getRecord(id);
-  return (
-    record && { id, name: record.getString('Name'), predefinedType: readPredefinedType(record) }
-  );
+const TYPE_FIELDS = { name: ['text', 'Name'], ...PREDEFINED_TYPE_FIELDS } as const;
+/** Full batches are sent after this many entities. */
+const ENTITY_GROUP_LENGTH = 512;
+
+function readEntityTypes(model: IfcModel, typeIds: Set<number>): Map<number | null, EntityType> {
+  const typesById = new Map<number | null, EntityType>();
+  const rows = [...typeIds].map((id) => model.findRowInMemory(id)).filter((row) => row >= 0);
+  new FieldReader(model, TYPE_FIELDS).forEachRow(new Int32Array(rows), (values, row) => {
+    const id = model.index.ids[row];
+    typesById.set(id, { id, name: values.name, predefinedType: resolvePredefinedType(values) });
+  });
+  return typesById;
 }
 
 /** Sends every row of the parsed tables. `onProgress` receives the fraction of entities done. */
@@ -26,14 +38,15 @@ export async function sendModelRows(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const { model, nodes, typeIds, setResolver } = resolvedModel;
-  const getType = memoize((typeId: number) => readEntityType(model, typeId));
+  const typesById = readEntityTypes(model, new Set(typeIds.values()));
   const resolveClassifications = createClassificationResolver(model);
   const buffer = new RowBuffer(context);
   const propertyWriter = new PropertyRowWriter(buffer);
   const quantitiesByNode = new Map<EntityNode, ElementQuantities>();
 
-  function writeEntity(node: EntityNode, nodeIndex: number): void {
-    const { id } = node.record;
+  function writeEntity(attributes: EntityAttributes, nodeIndex: number): void {
+    const node = nodes[nodeIndex];
+    const { id } = node;
     const typeId = typeIds.get(id) ?? null;
 
     const sets = setResolver.listSets(id, typeId);
@@ -54,8 +67,10 @@ export async function sendModelRows(
       buffer.addRow('entity_classifications', row);
     });
 
-    const entityRow = createEntityRow(node, {
-      type: typeId === null ? null : getType(typeId),
+    const entityRow = createEntityRow(node, attributes, {
+      name: resolvedModel.names[nodeIndex],
+      hasOwner: attributes.ownerId !== null && model.hasRecord(attributes.ownerId),
+      type: typesById.get(typeId) ?? null,
       sortRank: resolvedModel.sortRanks[nodeIndex],
       elevation: elevationsByStorey.get(id) ?? null,
       propertiesHash: hash,
@@ -68,8 +83,10 @@ export async function sendModelRows(
     buffer.addRow('entities', entityRow);
   }
 
-  for (let index = 0; index < nodes.length; index++) {
-    writeEntity(nodes[index], index);
+  const entityReader = new FieldReader(model, ENTITY_FIELDS);
+  for (let index = 0; index < nodes.length;) {
+    const rows = resolvedModel.rows.subarray(index, index + ENTITY_GROUP_LENGTH);
+    entityReader.forEachRow(rows, (attributes) => writeEntity(attributes, index++));
     if (!buffer.hasFullBatches) continue;
     await buffer.sendFullBatches();
     onProgress(index / nodes.length);

@@ -2,7 +2,9 @@
 export function breakCycles(parentIds: Map<number, number>): number[] {
   const startIdByVisitedId = new Map<number, number>();
   const detachedIds: number[] = [];
-  for (const startId of parentIds.keys()) {
+  parentIds.forEach((startParentId, startId) => {
+    // The chain of a visited parent is known to end.
+    if (startIdByVisitedId.has(startParentId)) return;
     let id: number | undefined = startId;
     while (id !== undefined && !startIdByVisitedId.has(id)) {
       startIdByVisitedId.set(id, startId);
@@ -13,6 +15,6 @@ export function breakCycles(parentIds: Map<number, number>): number[] {
       }
       id = parentId;
     }
-  }
+  });
   return detachedIds;
 }

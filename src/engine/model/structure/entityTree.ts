@@ -1,7 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../../limits';
 import type { IfcClass } from '../../schema/ifcClass';
-import type { IfcModel } from '../../step/ifcModel';
-import type { IfcRecord } from '../../step/ifcRecord';
+import { mergeRows, type IfcModel } from '../../step/ifcModel';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
 import { getGroupClass, isElementClass, isSpatialClass } from '../elements';
 import { memoize } from '../memoize';
@@ -13,14 +12,16 @@ interface ClassTraits {
   isSpace: boolean;
   isStorey: boolean;
   isProject: boolean;
+  className: string;
   groupClass: string;
 }
 
 /** A record with its place in the model's hierarchy. */
 export interface EntityNode {
-  record: IfcRecord;
+  id: number;
+  /** The record's row in the model's index. */
+  row: number;
   traits: ClassTraits;
-  name: string | null;
   parentId: number | null;
   storeyId: number | null;
   /** The nearest spatial element above it. */
@@ -40,6 +41,7 @@ function readClassTraits(ifcClass: IfcClass): ClassTraits {
     isSpace: ifcClass.isA('IfcSpace'),
     isStorey: ifcClass.isA('IfcBuildingStorey'),
     isProject: ifcClass.isA('IfcProject'),
+    className: ifcClass.name,
     groupClass: getGroupClass(ifcClass.name),
   };
 }
@@ -55,14 +57,19 @@ function checkAssemblyDepth(node: EntityNode): void {
   for (let depth = 1, { whole } = node; whole; depth++, whole = whole.whole) checkDepth(depth);
 }
 
-function createNode(record: IfcRecord, traits: ClassTraits, parent: EntityNode | null): EntityNode {
+function createNode(
+  id: number,
+  row: number,
+  traits: ClassTraits,
+  parent: EntityNode | null,
+): EntityNode {
   return {
-    record,
+    id,
+    row,
     traits,
-    name: record.getString('Name'),
-    parentId: parent && parent.record.id,
-    storeyId: parent && (parent.traits.isStorey ? parent.record.id : parent.storeyId),
-    containerId: parent && (parent.traits.isSpatial ? parent.record.id : parent.containerId),
+    parentId: parent && parent.id,
+    storeyId: parent && (parent.traits.isStorey ? parent.id : parent.storeyId),
+    containerId: parent && (parent.traits.isSpatial ? parent.id : parent.containerId),
     whole: null,
     depth: parent ? parent.depth + 1 : 0,
     childCount: 0,
@@ -82,12 +89,12 @@ export function buildEntityTree(
   function addNode(id: number, recursionDepth: number): EntityNode | null {
     const existingNode = nodesById.get(id);
     if (existingNode) return existingNode;
-    const record = model.getRecord(id);
-    if (!record) return null;
+    const row = model.findRowInMemory(id);
+    if (row < 0) return null;
     checkDepth(recursionDepth);
     const parentId = parentIds.get(id);
     const parent = parentId === undefined ? null : addNode(parentId, recursionDepth + 1);
-    const node = createNode(record, getTraits(record.ifcClass), parent);
+    const node = createNode(id, row, getTraits(model.getClassAt(row)), parent);
     checkDepth(node.depth);
     if (parent) parent.childCount++;
     nodesById.set(id, node);
@@ -95,10 +102,11 @@ export function buildEntityTree(
   }
 
   for (const id of model.listIds('IfcProject')) addNode(id, 0);
-  model.forEachRecord('IfcProduct', ({ id, ifcClass }) => {
-    const { isElement, isSpatial } = getTraits(ifcClass);
-    if (isElement || isSpatial) addNode(id, 0);
+  const listedClasses = model.classes.filter(({ ifcClass }) => {
+    const traits = ifcClass.isA('IfcProduct') && getTraits(ifcClass);
+    return traits && (traits.isElement || traits.isSpatial);
   });
+  mergeRows(listedClasses).forEach((row) => addNode(model.index.ids[row], 0));
   wholeIds.forEach((wholeId, id) => {
     const node = nodesById.get(id);
     if (node) node.whole = nodesById.get(wholeId) ?? null;
@@ -106,8 +114,8 @@ export function buildEntityTree(
   nodesById.forEach(checkAssemblyDepth);
   // These get no parent, so that a fault in an opening or a grid does not add it to the Tree.
   for (const id of extraIds) {
-    const record = nodesById.has(id) ? null : model.getRecord(id);
-    if (record) nodesById.set(id, createNode(record, getTraits(record.ifcClass), null));
+    const row = nodesById.has(id) ? -1 : model.findRowInMemory(id);
+    if (row >= 0) nodesById.set(id, createNode(id, row, getTraits(model.getClassAt(row)), null));
   }
   return [...nodesById.values()];
 }

@@ -5,6 +5,13 @@ const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NUMBER = /0*(\d+)/g;
 
+/** The names that have one sort key. */
+interface NameGroup {
+  key: string;
+  count: number;
+  nextRank: number;
+}
+
 /** Prefixes a number with its length, so that comparing text compares magnitudes first. */
 function encodeNumber(_match: string, digits: string): string {
   return `0${String.fromCharCode(digits.length)}${digits}`;
@@ -23,12 +30,20 @@ function createSortKey(name: string): string {
  * faster than an `Intl.Collator` comparator, and does not depend on the device's locale.
  */
 export function rankNaturally(names: (string | null)[]): Int32Array {
-  const keys = names.map(memoize((name) => createSortKey(name ?? '') || LAST_KEY));
-  // The sort is stable, so equal names keep their order.
-  const sortedIndexes = Array.from(keys.keys()).sort((first, second) =>
-    keys[first] === keys[second] ? 0 : keys[first] < keys[second] ? -1 : 1,
+  const groups: NameGroup[] = [];
+  const getGroupOfKey = memoize((key: string) => {
+    const group = { key, count: 0, nextRank: 0 };
+    groups.push(group);
+    return group;
+  });
+  const getGroup = memoize((name: string | null) =>
+    getGroupOfKey(createSortKey(name ?? '') || LAST_KEY),
   );
-  const ranks = new Int32Array(names.length);
-  sortedIndexes.forEach((index, rank) => (ranks[index] = rank));
-  return ranks;
+  const groupsOfNames = names.map(getGroup);
+  groupsOfNames.forEach((group) => group.count++);
+  groups.sort((first, second) => (first.key < second.key ? -1 : 1));
+  for (let index = 1; index < groups.length; index++) {
+    groups[index].nextRank = groups[index - 1].nextRank + groups[index - 1].count;
+  }
+  return new Int32Array(groupsOfNames.map((group) => group.nextRank++));
 }

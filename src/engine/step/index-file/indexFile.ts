@@ -27,8 +27,9 @@ export class IndexFile {
     const schema = getSchema(directory.schemaIdentifier);
     this.schema = schema;
     this.classes = directory.classes.map(
-      ({ name, supertypeName }) =>
-        schema.findClass(name) ?? new IfcClass(name, schema.findClass(supertypeName)),
+      ({ name, supertypeName, attributeCount }) =>
+        schema.findClassVariant(name, attributeCount) ??
+        new IfcClass(name, schema.findClass(supertypeName)),
     );
   }
 

@@ -20,7 +20,7 @@ export interface BlockEntry {
 export interface IndexDirectory {
   schemaIdentifier: string;
   /** By class index. The supertype restores the attributes of a class that the schema lacks. */
-  classes: { name: string; supertypeName: string }[];
+  classes: { name: string; supertypeName: string; attributeCount: number }[];
   bytesPerId: number;
   blocks: BlockEntry[];
 }

@@ -9,33 +9,11 @@ import {
   type IndexDirectory,
 } from './indexFileFormat';
 
-const RECORDS_PER_BLOCK = 32_768;
-
-function describeBlock(model: IfcModel, firstRow: number, byteOffset: number): BlockEntry {
-  const { ids, classIndexes, count } = model.index;
-  const endRow = Math.min(firstRow + RECORDS_PER_BLOCK, count);
-  const classCounts = new Int32Array(model.classes.length);
-  let minId = ids[firstRow];
-  let maxId = minId;
-  for (let row = firstRow; row < endRow; row++) {
-    classCounts[classIndexes[row]]++;
-    if (ids[row] < minId) minId = ids[row];
-    if (ids[row] > maxId) maxId = ids[row];
-  }
-  return {
-    byteOffset,
-    recordCount: endRow - firstRow,
-    minId,
-    maxId,
-    classCounts: Array.from(classCounts),
-  };
-}
-
 function encodeBlock(index: RecordIndex, firstRow: number, recordCount: number): Uint8Array {
+  const endRow = firstRow + recordCount;
   const bytesPerId = index.ids.BYTES_PER_ELEMENT;
   const buffer = new ArrayBuffer(getBlockByteLength(recordCount, bytesPerId));
   const { ids, fileOffsets, classIndexes } = getBlockColumns(buffer, recordCount, bytesPerId);
-  const endRow = firstRow + recordCount;
   ids.set(index.ids.subarray(firstRow, endRow));
   classIndexes.set(index.classIndexes.subarray(firstRow, endRow));
   fileOffsets.set(index.fileOffsets.subarray(firstRow, endRow));
@@ -58,15 +36,24 @@ export async function writeRecordIndex(
   context: JobContext,
 ): Promise<void> {
   const bytesPerId = model.index.ids.BYTES_PER_ELEMENT;
-  const blockByteLength = getBlockByteLength(RECORDS_PER_BLOCK, bytesPerId);
-  const blocks = Array.from(
-    { length: Math.ceil(model.recordCount / RECORDS_PER_BLOCK) },
-    (_, blockIndex) =>
-      describeBlock(model, blockIndex * RECORDS_PER_BLOCK, blockIndex * blockByteLength),
-  );
+  const { firstRows, minIds, maxIds, classCounts } = model.blocks;
+  let endOffset = 0;
+  const blocks = firstRows.map((firstRow, block): BlockEntry => {
+    const recordCount = (firstRows.at(block + 1) ?? model.recordCount) - firstRow;
+    const byteOffset = endOffset;
+    endOffset += getBlockByteLength(recordCount, bytesPerId);
+    return {
+      byteOffset,
+      recordCount,
+      minId: minIds[block],
+      maxId: maxIds[block],
+      classCounts: [...classCounts[block].subarray(0, model.classes.length)],
+    };
+  });
   const classes = model.classes.map(({ ifcClass }) => ({
     name: ifcClass.name,
     supertypeName: ifcClass.supertype?.name ?? '',
+    attributeCount: ifcClass.attributeNames.length,
   }));
   const { schemaIdentifier } = model.header;
   await context.appendToFile(
@@ -76,7 +63,7 @@ export async function writeRecordIndex(
   for (const [blockIndex, { recordCount }] of blocks.entries()) {
     await context.appendToFile(
       indexPath,
-      encodeBlock(model.index, blockIndex * RECORDS_PER_BLOCK, recordCount),
+      encodeBlock(model.index, firstRows[blockIndex], recordCount),
     );
   }
 }

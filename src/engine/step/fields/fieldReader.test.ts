@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createMutationArbitrary, PROPERTY_TEST_OPTIONS } from '../../testing/byteArbitraries';
+import { createModel } from '../../testing/stepFixtures';
+import type { IfcModel } from '../ifcModel';
+import { FieldReader } from './fieldReader';
+import { FIELD_GETTERS } from './fields';
+
+// prettier-ignore
+const VALUES = [
+  '$', '*', '', "''", "'Tür 壁'", `'12" door, (8'')'`, String.raw`'\X2\00E9\X0\ C:\\ \S\d'`,
+  '0', '-0.', '007', '+1.5', '1.E-05', '-2.50e+3', '.T.', '.U.', '.SHEAR.', '"0FF"',
+  '#1', '#01', '()', '(#1, #20)', '(#1,$)', '((#1),(#2))', "IFCLABEL('a''b')", 'IFCREAL(3.)',
+  'IFCBOOLEAN(.T.)', 'IFCBOOLEAN(.F.)', 'IFCLOGICAL(.U.)', 'IFCCOMPLEXNUMBER((1.,2.))', ' IFCINTEGER ( 4 ) ',
+];
+const KINDS = Object.keys(FIELD_GETTERS) as (keyof typeof FIELD_GETTERS)[];
+
+function expectSameAsGetters(model: IfcModel, kind: (typeof KINDS)[number]): void {
+  const values: unknown[] = [];
+  const fields = {
+    name: [kind, 'Name'],
+    type: [kind, 'ObjectType'],
+    absent: [kind, 'Radius'],
+  } as const;
+  new FieldReader(model, fields).forEachRow(model.listRows('IfcWall'), (item) => values.push(item));
+  const getValue = FIELD_GETTERS[kind];
+  expect(values).toEqual(
+    model.listRecords('IfcWall').map((wall) => ({
+      name: getValue(wall, 'Name'),
+      type: getValue(wall, 'ObjectType'),
+      absent: getValue(wall, 'Radius'),
+    })),
+  );
+}
+
+describe.each(KINDS)('a field of kind %s reads as its getter does', (kind) => {
+  it('for every form of value, wherever it stands', () => {
+    const lines = VALUES.map(
+      (value, index) => `#${index + 1}=IFCWALL(${Array(5).fill(value).join()});`,
+    );
+    expectSameAsGetters(createModel(lines), kind);
+  });
+
+  it('in a record that ends early', () => {
+    expectSameAsGetters(
+      createModel(['#1=IFCWALL();', "#2=IFCWALL($,$,'a');", '#3=IFCWALL($,$,1);']),
+      kind,
+    );
+  });
+
+  it('in very long records', () => {
+    const lines = [30_000, 65_000, 70_000].map(
+      (length) => `#${length}=IFCWALL($,$,'${'"'.repeat(length)}',$,$);`,
+    );
+    expectSameAsGetters(createModel(lines), kind);
+  });
+
+  it('after any mutation of a value', () => {
+    const tokens = [...'\'"#(),.\\$ -E09', '/**/'];
+    const valueArbitrary = fc.oneof(
+      ...VALUES.map((value) => createMutationArbitrary(`${value},`, tokens)),
+    );
+    fc.assert(
+      fc.property(valueArbitrary, (bytes) => {
+        const value = new TextDecoder().decode(bytes);
+        expectSameAsGetters(
+          createModel(['#1=IFCWALL();', `#2=IFCWALL($,${value}${value}$,$);`]),
+          kind,
+        );
+      }),
+      PROPERTY_TEST_OPTIONS,
+    );
+  });
+});
