@@ -14,6 +14,7 @@ export const ROOM_TEXT = {
   scanStartHint: 'Point the camera at a wall and move slowly.',
   scanOpenHint: 'Keep going until the walls close the room.',
   scanClosedHint: 'The room is closed. Finish when every door and window shows.',
+  scanCrossedHint: 'Two walls cross each other. Point the camera at them again, or start again.',
   restartScan: 'Start Again',
   scanFailed: 'The scan stopped.',
   cameraRefused: 'Lintel needs the camera to scan a room.',

@@ -22,6 +22,7 @@ export type OpeningProblem =
 
 /** Used when the thickness was not measured: a room is captured from the inside only. */
 export const DEFAULT_WALL_THICKNESS = 0.15;
+export const MIN_OPENING_SIZE = 0.1;
 
 /** Absorbs floating-point error, so an opening may end exactly at a corner or at the ceiling. */
 const FIT_TOLERANCE = 1e-6;

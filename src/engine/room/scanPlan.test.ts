@@ -7,6 +7,7 @@ import {
   type PlanPoint,
 } from '../writer/planGeometry';
 import { layOutWalls } from '../writer/wallLayout';
+import { buildScanOutline } from './scanOutline';
 import { buildPlanFromScan, type DetectedOpening, type DetectedWall } from './scanPlan';
 
 const WALLS = detectWalls(createRectangle([0, 0], [4, 3]));
@@ -47,6 +48,47 @@ describe('a scanned room', () => {
       ...otherWalls,
     ]);
     expect(plan.corners[1]).toEqual([expect.closeTo(4), expect.closeTo(3)]);
+  });
+
+  it('trims walls that run past their corner', () => {
+    const [top, right, ...otherWalls] = WALLS;
+    const plan = buildClosedPlan([
+      { ...top, end: [4.3, 3] },
+      { ...right, start: [4, 3.2] },
+      ...otherWalls,
+    ]);
+    expect(plan.corners[1]).toEqual([expect.closeTo(4), expect.closeTo(3)]);
+  });
+
+  it('omits a wall that its neighbours reduce to a point', () => {
+    const chamfer: DetectedWall = { start: [3.95, 3.05], end: [4.05, 2.95], height: 2.5 };
+    const [top, right, ...otherWalls] = WALLS;
+    const plan = buildClosedPlan([
+      { ...top, end: [3.8, 3] },
+      chamfer,
+      { ...right, start: [4, 2.8] },
+      ...otherWalls,
+    ]);
+    expect(plan.corners).toHaveLength(4);
+  });
+
+  // prettier-ignore
+  it.each<[string, PlanPoint[]]>([
+    ['two walls cross', [[0, 0], [6, 4], [6, -2], [0, 2]]],
+    ['a corner touches the opposite wall', [[0, 0], [0, 3], [2, 0], [4, 3], [4, 0]]],
+    ['a wall doubles back', [[0, 0], [0, 3], [6, 3], [4, 3], [4, 0]]],
+  ])('is self-intersecting when %s', (_description, corners) => {
+    expect(buildScanOutline(detectWalls(corners)).state).toBe('selfIntersecting');
+  });
+
+  it('ignores a door of the next room', () => {
+    expect(buildClosedPlan(WALLS, [{ ...DOOR, start: [1, 5], end: [2, 5] }]).openings).toEqual([]);
+  });
+
+  it('ignores an open door leaf, which stands across the wall', () => {
+    expect(buildClosedPlan(WALLS, [{ ...DOOR, start: [1, 3], end: [1.02, 2.1] }]).openings).toEqual(
+      [],
+    );
   });
 
   it('projects a door onto the nearest wall', () => {

@@ -68,3 +68,12 @@ export function createRectangle([minX, minY]: PlanPoint, [maxX, maxY]: PlanPoint
     [minX, minY],
   ];
 }
+
+export function getMidpoint(segment: PlanSegment): PlanPoint {
+  return toPlanPoint(segment, getLength(segment) / 2);
+}
+
+export function getDistanceToSegment(segment: PlanSegment, point: PlanPoint): number {
+  const { along, across } = toSegmentCoordinates(segment, point);
+  return Math.hypot(across, Math.max(0, -along, along - getLength(segment)));
+}

@@ -56,7 +56,7 @@ export function ScanRoomScreen({ navigation }: RootScreenProps<'ScanRoom'>): Rea
         </>
       }
     >
-      <ScanView scan={scan} isRoomClosed={plan !== null} />
+      <ScanView scan={scan} />
       <DiscardGuard
         title={ROOM_TEXT.discardScan}
         hasUnsavedChanges={scan.detection.walls.length > 0 && !saveRoom.isSuccess}

@@ -5,19 +5,15 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { CountTiles } from '../../components/common/CountTiles';
 import { ROOM_TEXT } from '../../constants/text/roomText';
+import { buildScanOutline } from '../../engine/room/scanOutline';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { PlanView, type PlanLine } from './PlanView';
 import { useRoomStyles } from './roomStyles';
 import type { RoomScan } from './useRoomScan';
 
-interface ScanViewProps {
-  scan: RoomScan;
-  isRoomClosed: boolean;
-}
-
-function ScanStatus({ scan, isRoomClosed }: ScanViewProps): ReactElement {
+function ScanStatus({ scan }: { scan: RoomScan }): ReactElement {
+  const restartButton = <Button label={ROOM_TEXT.restartScan} onPress={scan.restartScan} />;
   if (scan.error) {
-    const restartButton = <Button label={ROOM_TEXT.restartScan} onPress={scan.restartScan} />;
     return (
       <Banner
         tone="fail"
@@ -27,12 +23,20 @@ function ScanStatus({ scan, isRoomClosed }: ScanViewProps): ReactElement {
       />
     );
   }
-  if (isRoomClosed) return <Banner tone="pass" message={ROOM_TEXT.scanClosedHint} />;
-  const hasWalls = scan.detection.walls.length > 0;
-  return <Banner message={hasWalls ? ROOM_TEXT.scanOpenHint : ROOM_TEXT.scanStartHint} />;
+  const { walls } = scan.detection;
+  switch (buildScanOutline(walls).state) {
+    case 'closed':
+      return <Banner tone="pass" message={ROOM_TEXT.scanClosedHint} />;
+    case 'selfIntersecting':
+      return <Banner tone="warn" message={ROOM_TEXT.scanCrossedHint} action={restartButton} />;
+    case 'open':
+      return (
+        <Banner message={walls.length > 0 ? ROOM_TEXT.scanOpenHint : ROOM_TEXT.scanStartHint} />
+      );
+  }
 }
 
-export function ScanView({ scan, isRoomClosed }: ScanViewProps): ReactElement {
+export function ScanView({ scan }: { scan: RoomScan }): ReactElement {
   const styles = useRoomStyles();
   const { walls, openings } = scan.detection;
   const wallLines = walls.map((wall): PlanLine => ({ ...wall, kind: 'wall' }));
@@ -52,7 +56,7 @@ export function ScanView({ scan, isRoomClosed }: ScanViewProps): ReactElement {
         />
       )}
       <View style={[layoutStyles.content, styles.scanOverlay]}>
-        <ScanStatus scan={scan} isRoomClosed={isRoomClosed} />
+        <ScanStatus scan={scan} />
         <View style={styles.scanPlanCard}>
           <PlanView lines={[...wallLines, ...openings]} />
           <CountTiles tiles={tiles} />

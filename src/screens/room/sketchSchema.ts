@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { ROOM_ERROR_TEXT } from '../../constants/text/roomText';
+import { MIN_OPENING_SIZE } from '../../engine/room/roomPlan';
 import { formatMetres } from './formatMetres';
 import { parseLength } from './parseLength';
 
@@ -28,8 +29,8 @@ export const openingSchema = z.object({
   kind: z.enum(['door', 'window']),
   wallIndex: z.number(),
   offset: createLengthSchema(0, 100),
-  width: createLengthSchema(0.1, 30),
-  height: heightSchema,
+  width: createLengthSchema(MIN_OPENING_SIZE, 30),
+  height: createLengthSchema(MIN_OPENING_SIZE, 30),
   sillHeight: createLengthSchema(0, 30),
 });
 

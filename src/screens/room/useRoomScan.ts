@@ -16,16 +16,18 @@ export function useRoomScan(isEnabled: boolean): RoomScan {
   const { depthScanner } = useServices();
   const [detection, setDetection] = useState(EMPTY_DETECTION);
   const [error, setError] = useState<Error | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
   const isScanning = isEnabled && error === null;
 
   useEffect(() => {
     if (!isScanning) return undefined;
     return depthScanner?.startScan({ onDetection: setDetection, onError: setError });
-  }, [depthScanner, isScanning]);
+  }, [depthScanner, isScanning, restartCount]);
 
   const restartScan = (): void => {
     setDetection(EMPTY_DETECTION);
     setError(null);
+    setRestartCount(restartCount + 1);
   };
   return { detection, error, reportError: setError, restartScan };
 }
