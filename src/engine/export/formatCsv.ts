@@ -4,8 +4,11 @@ import type { OutputChunks } from './writeChunks';
 
 const LINE_BREAK = '\r\n';
 
-/** Papa Parse's own pattern misses a formula that holds a line break or follows white space. */
-const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+/**
+ * Papa Parse's own pattern misses a formula that holds a line break or follows white space, and
+ * matches a plain negative number, such as the storey name "-1".
+ */
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@]|[\t\r])/;
 
 function formatRows(rows: TableCell[][]): string {
   return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;

@@ -76,8 +76,12 @@ describe('CSV', () => {
     );
   });
 
-  it.each(['+A1', '-A1', '@SUM(A1)', '=1+1\nsecond line', ' =1+1'])(
-    'defuses the formula %j',
+  it('leaves a name that is a negative number unescaped', async () => {
+    expect(readCsvColumn(await exportElements('csv', [{ name: '-1' }]), 'name')).toEqual(['-1']);
+  });
+
+  it.each(['+A1', '-A1', '@SUM(A1)', '=1+1\nsecond line', ' =1+1', '-1+1', '-1\n+1'])(
+    'escapes the formula %j',
     async (name) => {
       expect(readCsvColumn(await exportElements('csv', [{ name }]), 'name')).toEqual([`'${name}`]);
     },
