@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { CutShortBanner } from '../../components/common/CutShortBanner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryState } from '../../components/common/QueryState';
@@ -80,7 +81,7 @@ export function QuantitiesScreen({
         <IconButton
           icon="export-variant"
           label={QUANTITIES_TEXT.exportTable}
-          isDisabled={table.lines.length === 0}
+          isDisabled={table.lines.length === 0 || quantitiesQuery.isPlaceholderData}
           onPress={() => setIsExportOpen(true)}
         />
       }
@@ -88,6 +89,7 @@ export function QuantitiesScreen({
       <QueryState query={quantitiesQuery}>
         {({ hasShapes }) => (
           <ScrollView contentContainerStyle={[layoutStyles.content, styles.content]}>
+            <CutShortBanner modelId={modelId} />
             <QuantityControls
               modelId={modelId}
               table={table}

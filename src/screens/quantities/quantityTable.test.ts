@@ -40,6 +40,12 @@ describe('the quantity table', () => {
     expect(createQuantityTable([createRow({})], MILLIMETRE, null).shareMeasure).toBe('count');
   });
 
+  it('takes shares of the count on a storey that lacks the chosen measured volume', () => {
+    expect(createQuantityTable([createRow({})], MILLIMETRE, 'measuredVolume').shareMeasure).toBe(
+      'count',
+    );
+  });
+
   it('takes a share within its own unit, and says so', () => {
     const rows = [createRow({ area: 10 }), createRow({ area: 100, areaUnit: 'ft²' })];
     const { lines } = createQuantityTable(rows, MILLIMETRE, 'area');

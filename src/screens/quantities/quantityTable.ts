@@ -88,7 +88,7 @@ function calculateShare(figure: Figure | null, columnFigures: Figure[]): Quantit
   };
 }
 
-/** Without a `chosenMeasure`, shares are of the volume where there is one, or else of the count. */
+/** Shares are of `chosenMeasure` if it is a column, or else of a volume, or else of the count. */
 export function createQuantityTable(
   rows: QuantityRow[],
   lengthUnit: LengthUnit,
@@ -102,7 +102,9 @@ export function createQuantityTable(
   const measures: Measure[] = ['count', 'area', 'volume'];
   if (hasFigures('measuredVolume')) measures.push('measuredVolume');
   const shareMeasure =
-    chosenMeasure ?? (['volume', 'measuredVolume'] as const).find(hasFigures) ?? 'count';
+    measures.find((measure) => measure === chosenMeasure) ??
+    (['volume', 'measuredVolume'] as const).find(hasFigures) ??
+    'count';
   const shareFigures = listFigures(shareMeasure);
 
   const lines = rows.map((row, index) => ({
