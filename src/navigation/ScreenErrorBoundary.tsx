@@ -4,6 +4,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { COMMON_TEXT } from '../constants/text/commonText';
+import { getErrorMessage } from '../engine/errorMessage';
 
 interface BoundaryState {
   errorMessage: string | null;
@@ -14,7 +15,7 @@ export class ScreenErrorBoundary extends Component<PropsWithChildren, BoundarySt
   override state: BoundaryState = { errorMessage: null };
 
   static getDerivedStateFromError(error: unknown): BoundaryState {
-    return { errorMessage: error instanceof Error ? error.message : String(error) };
+    return { errorMessage: getErrorMessage(error) };
   }
 
   override render(): ReactNode {

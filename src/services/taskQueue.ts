@@ -10,13 +10,13 @@ export class TaskQueue {
   }
 
   /** Aborting `signal` while the task waits rejects at once. A running task handles it itself. */
-  async enqueue<Result>(run: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+  async enqueue<Result>(runTask: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
     if (signal?.aborted) throw new JobCancelledError();
     if (this.hasRunningTask) await this.waitForPredecessors(signal);
     this.hasRunningTask = true;
     try {
       if (signal?.aborted) throw new JobCancelledError();
-      return await run();
+      return await runTask();
     } finally {
       this.startNextTask();
     }
@@ -24,22 +24,22 @@ export class TaskQueue {
 
   private waitForPredecessors(signal: AbortSignal | undefined): Promise<void> {
     return new Promise((resolve, reject) => {
-      const start = (): void => {
-        signal?.removeEventListener('abort', cancel);
+      const startTask = (): void => {
+        signal?.removeEventListener('abort', cancelTask);
         resolve();
       };
-      const cancel = (): void => {
-        this.waitingTasks.delete(start);
+      const cancelTask = (): void => {
+        this.waitingTasks.delete(startTask);
         reject(new JobCancelledError());
       };
-      signal?.addEventListener('abort', cancel);
-      this.waitingTasks.add(start);
+      signal?.addEventListener('abort', cancelTask);
+      this.waitingTasks.add(startTask);
     });
   }
 
   private startNextTask(): void {
-    const [start] = this.waitingTasks;
-    this.hasRunningTask = this.waitingTasks.delete(start);
-    if (this.hasRunningTask) start();
+    const [startTask] = this.waitingTasks;
+    this.hasRunningTask = this.waitingTasks.delete(startTask);
+    if (this.hasRunningTask) startTask();
   }
 }

@@ -23,3 +23,7 @@ export const useSettingsStore = create<Settings>()(
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
+
+export function useIsMetric(): boolean {
+  return useSettingsStore((settings) => settings.lengthUnit === 'metric');
+}

@@ -1,4 +1,5 @@
 import { COMMON_TEXT } from '../constants/text/commonText';
+import { getErrorMessage } from '../engine/errorMessage';
 import { UserFacingError } from '../engine/userFacingError';
 
 interface ErrorDescription {
@@ -8,6 +9,5 @@ interface ErrorDescription {
 
 export function describeError(error: unknown): ErrorDescription {
   if (error instanceof UserFacingError) return { message: error.message, detail: error.detail };
-  const detail = error instanceof Error ? error.message : String(error);
-  return { message: COMMON_TEXT.unexpectedError, detail };
+  return { message: COMMON_TEXT.unexpectedError, detail: getErrorMessage(error) };
 }

@@ -72,7 +72,7 @@ export function checkSpecification(
 ): { result: SpecificationResult; failures: Failure[] } {
   const { name, description, instructions, cardinality, applicability, skippedFacets } =
     specification;
-  // Without all of its applicability, a specification would blame elements that it is not about.
+  // Without all of its applicability, a specification would fail elements outside its scope.
   const isScopeKnown = !skippedFacets.some(({ isApplicability }) => isApplicability);
   const records = isScopeKnown ? listApplicableRecords(applicability, model, view) : [];
   const { requirements, failures } =

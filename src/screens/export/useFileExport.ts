@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { EXPORT_TEXT } from '../../constants/text/exportText';
 import { JobCancelledError } from '../../services/engine/engineHost';
 import { useServices } from '../../services/servicesContext';
 import { getExportPath } from '../../services/storagePaths';
 import { showNotice } from '../../utils/showNotice';
+import { useCancellation } from '../../utils/useCancellation';
 import type { FileExport } from './fileExport';
 
 export interface FileExportState {
@@ -19,19 +20,15 @@ export interface FileExportState {
 export function useFileExport(): FileExportState {
   const { files, sharing } = useServices();
   const [fraction, setFraction] = useState(0);
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createController, cancelRun } = useCancellation();
 
   const mutation = useMutation({
     mutationFn: async ({ fileName, mimeType, writeFile }: FileExport): Promise<void> => {
       const outputPath = getExportPath(fileName);
-      controllerRef.current = new AbortController();
+      const { signal } = createController();
       setFraction(0);
       try {
-        await writeFile(outputPath, {
-          signal: controllerRef.current.signal,
-          onProgress: setFraction,
-        });
+        await writeFile(outputPath, { signal, onProgress: setFraction });
       } catch (error) {
         await files.removePath(outputPath);
         if (error instanceof JobCancelledError) return;
@@ -49,6 +46,6 @@ export function useFileExport(): FileExportState {
     isExporting: mutation.isPending,
     fraction,
     startExport: (fileExport, onDone) => mutation.mutate(fileExport, { onSettled: onDone }),
-    cancelExport: () => controllerRef.current?.abort(),
+    cancelExport: cancelRun,
   };
 }

@@ -1,50 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/common/IconButton';
-import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import type { ReactElement } from 'react';
+import { DeleteButton, type DeleteButtonProps } from '../../components/dialogs/DeleteButton';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { refreshIdsFilesAndRuns } from './idsQueries';
 
-interface RemoveButtonProps {
-  label: string;
-  dialogTitle: string;
-  dialogMessage: string;
-  isDisabled?: boolean;
+interface RemoveButtonProps extends Omit<DeleteButtonProps, 'confirmLabel' | 'onConfirm'> {
   onRemove: () => Promise<void>;
 }
 
 /** Removes an IDS file or a run once the user has confirmed it. */
-export function RemoveButton({
-  label,
-  dialogTitle,
-  dialogMessage,
-  isDisabled,
-  onRemove,
-}: RemoveButtonProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+export function RemoveButton({ onRemove, ...buttonProps }: RemoveButtonProps): ReactElement {
   const removal = useMutation({ mutationFn: onRemove, onSettled: refreshIdsFilesAndRuns });
-  const confirmRemoval = (): void => {
-    setIsConfirming(false);
-    removal.mutate();
-  };
   return (
-    <>
-      <IconButton
-        icon="trash-can-outline"
-        label={label}
-        isDisabled={isDisabled}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={dialogTitle}
-          message={dialogMessage}
-          confirmLabel={COMMON_TEXT.remove}
-          isDestructive
-          onConfirm={confirmRemoval}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      {...buttonProps}
+      confirmLabel={COMMON_TEXT.remove}
+      onConfirm={() => removal.mutate()}
+    />
   );
 }

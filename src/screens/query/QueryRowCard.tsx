@@ -50,7 +50,7 @@ export function QueryRowCard({
   // Not reset on blur, which would remove a suggestion before the press on it lands.
   const [suggestedField, setSuggestedField] = useState<'propName' | 'value' | null>(null);
 
-  // An error in one field can be mended in another, such as the operator.
+  // An error in one field can be resolved in another, such as the operator.
   const revalidateForm = (): void => {
     if (formState.isSubmitted) void trigger();
   };

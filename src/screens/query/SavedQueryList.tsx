@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryState } from '../../components/common/QueryState';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DeleteButton } from '../../components/dialogs/DeleteButton';
 import { QUERY_TEXT } from '../../constants/text/queryText';
 import {
   deleteSavedQuery,
@@ -26,8 +26,8 @@ function SavedQueryCard({
   onRun,
 }: SavedQueryListProps & { query: SavedQuery }): ReactElement {
   const changeSavedQueries = useChangeSavedQueries();
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  const closeDialog = (): void => setDialog(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const closeDialog = (): void => setIsRenaming(false);
   const description = describeQuery(query.rows);
   return (
     <>
@@ -40,35 +40,25 @@ function SavedQueryCard({
             <IconButton
               icon="pencil-outline"
               label={QUERY_TEXT.renameQuery(query.name)}
-              onPress={() => setDialog('rename')}
+              onPress={() => setIsRenaming(true)}
             />
-            <IconButton
-              icon="trash-can-outline"
+            <DeleteButton
               label={QUERY_TEXT.deleteQuery(query.name)}
-              onPress={() => setDialog('delete')}
+              dialogTitle={QUERY_TEXT.deleteTitle}
+              dialogMessage={QUERY_TEXT.deleteMessage(query.name)}
+              confirmLabel={QUERY_TEXT.delete}
+              onConfirm={() => changeSavedQueries((user) => deleteSavedQuery(user, query.id))}
             />
           </>
         }
       />
-      {dialog === 'rename' && (
+      {isRenaming && (
         <QueryNameDialog
           title={QUERY_TEXT.renameTitle}
           initialName={query.name}
           queryId={query.id}
           onSubmit={(name) =>
             changeSavedQueries((user) => renameSavedQuery(user, query.id, name), closeDialog)
-          }
-          onCancel={closeDialog}
-        />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          title={QUERY_TEXT.deleteTitle}
-          message={QUERY_TEXT.deleteMessage(query.name)}
-          confirmLabel={QUERY_TEXT.delete}
-          isDestructive
-          onConfirm={() =>
-            changeSavedQueries((user) => deleteSavedQuery(user, query.id), closeDialog)
           }
           onCancel={closeDialog}
         />

@@ -13,7 +13,10 @@ export function useSavedQueries(): UseQueryResult<SavedQuery[]> {
 }
 
 /** Applies a change and refreshes the list. A failure shows as a notice, and skips `onSuccess`. */
-export function useChangeSavedQueries(): (change: SavedQueryChange, onSuccess: () => void) => void {
+export function useChangeSavedQueries(): (
+  change: SavedQueryChange,
+  onSuccess?: () => void,
+) => void {
   const { user } = useServices().databases;
   const queryClient = useQueryClient();
   const { mutate } = useMutation({

@@ -29,16 +29,16 @@ export class JobQueue<Bytes> {
     if (options.needsFreshWorker && this.isWorkerUsed) this.worker?.terminate();
     const worker = this.ensureWorker();
     const session = new JobSession(this.platform, worker, options);
-    const cancel = (): void => session.fail(new JobCancelledError());
+    const cancelJob = (): void => session.fail(new JobCancelledError());
     this.session = session;
     // Interactive jobs are too small to leave memory behind.
     this.isWorkerUsed ||= !options.isInteractive;
-    options.signal?.addEventListener('abort', cancel);
+    options.signal?.addEventListener('abort', cancelJob);
     try {
       worker.sendMessage({ type: 'start', name, input });
       return await session.completion;
     } finally {
-      options.signal?.removeEventListener('abort', cancel);
+      options.signal?.removeEventListener('abort', cancelJob);
       this.session = null;
     }
   }
@@ -46,7 +46,7 @@ export class JobQueue<Bytes> {
   private startWorker(): WorkerConnection<Bytes> {
     // Messages that were already on their way can still arrive after termination.
     let isTerminated = false;
-    const terminate = (): void => {
+    const terminateWorker = (): void => {
       if (isTerminated) return;
       isTerminated = true;
       this.worker = null;
@@ -59,9 +59,12 @@ export class JobQueue<Bytes> {
       },
       onCrash: (error) => {
         if (!isTerminated) this.session?.fail(error);
-        terminate();
+        terminateWorker();
       },
     });
-    return { sendMessage: (message) => connection.sendMessage(message), terminate };
+    return {
+      sendMessage: (message) => connection.sendMessage(message),
+      terminate: terminateWorker,
+    };
   }
 }

@@ -1,5 +1,6 @@
 import { STORAGE_TEXT } from '../../constants/text/storageText';
 import type { ModelFile } from '../../database/library/modelFile';
+import { getErrorMessage } from '../../engine/errorMessage';
 import { UserFacingError } from '../../engine/userFacingError';
 import type { AppServices } from '../../services/appServices';
 import { EngineOutOfMemoryError, JobCancelledError } from '../../services/engine/engineHost';
@@ -22,8 +23,7 @@ function describeFailure(error: unknown): UserFacingError {
   if (error instanceof EngineOutOfMemoryError) {
     return new UserFacingError(STORAGE_TEXT.outOfMemory, STORAGE_TEXT.outOfMemoryAdvice);
   }
-  const detail = error instanceof Error ? error.message : String(error);
-  return new UserFacingError(STORAGE_TEXT.unexpectedFailure, detail);
+  return new UserFacingError(STORAGE_TEXT.unexpectedFailure, getErrorMessage(error));
 }
 
 async function markFailed(services: AppServices, modelId: string, error: unknown): Promise<void> {
