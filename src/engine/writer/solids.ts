@@ -1,6 +1,6 @@
 import type { StepReference } from '../step/stepValue';
 import type { IfcWriter } from './ifcWriter';
-import { createRectangle, type PlanPoint } from './planGeometry';
+import { createRectangle, getSignedArea, type PlanPoint } from './planGeometry';
 
 export type Point3 = [number, number, number];
 
@@ -54,17 +54,27 @@ export function addAxes(writer: IfcWriter, axes: Axes = {}): StepReference {
   });
 }
 
-function addClosedPolyline(writer: IfcWriter, polygon: PlanPoint[]): StepReference {
-  const points = polygon.map((point) => writer.add('IfcCartesianPoint', { Coordinates: point }));
+/** Some readers add a void's volume unless it winds the opposite way to its outer curve. */
+function addClosedPolyline(
+  writer: IfcWriter,
+  polygon: PlanPoint[],
+  winding: 'clockwise' | 'counterClockwise',
+): StepReference {
+  const currentWinding = getSignedArea(polygon) < 0 ? 'clockwise' : 'counterClockwise';
+  const vertices = currentWinding === winding ? polygon : [...polygon].reverse();
+  const points = vertices.map((point) => writer.add('IfcCartesianPoint', { Coordinates: point }));
   return writer.add('IfcPolyline', { Points: [...points, points[0]] });
 }
 
 function addProfile(writer: IfcWriter, { outline, holes }: Prism): StepReference {
-  const attributes = { ProfileType: 'AREA', OuterCurve: addClosedPolyline(writer, outline) };
+  const attributes = {
+    ProfileType: 'AREA',
+    OuterCurve: addClosedPolyline(writer, outline, 'counterClockwise'),
+  };
   if (!holes) return writer.add('IfcArbitraryClosedProfileDef', attributes);
   return writer.add('IfcArbitraryProfileDefWithVoids', {
     ...attributes,
-    InnerCurves: holes.map((hole) => addClosedPolyline(writer, hole)),
+    InnerCurves: holes.map((hole) => addClosedPolyline(writer, hole, 'clockwise')),
   });
 }
 
