@@ -15,6 +15,8 @@ const ELEMENTS: TestElement[] = [
       FireRating: "IFCLABEL('REI 90')",
       Finishes: "(IFCLABEL('Render'),IFCLABEL('Paint'))",
       AssetNumber: 'IFCINTEGER(12345678)',
+      Room: "IFCLABEL('1.1')",
+      Status: `IFCTEXT(${formatStepString('Not\napproved')})`,
     },
   },
   {
@@ -24,6 +26,8 @@ const ELEMENTS: TestElement[] = [
       Length: 'IFCLENGTHMEASURE(2.5)',
       FireRating: "IFCLABEL('60')",
       AssetNumber: 'IFCINTEGER(12345679)',
+      Room: "IFCLABEL('1.10')",
+      Status: "IFCTEXT('Approved ')",
     },
   },
   { name: 'Parapet' },
@@ -93,6 +97,9 @@ describe('equals', () => {
     ['reads a decimal comma', 'Length', '2,5', ['Partition']],
     ['keeps consecutive large numbers apart', 'AssetNumber', '12345678', ['Facade']],
     ['matches digits that are stored as text', 'FireRating', '60', ['Partition']],
+    ['keeps the room numbers 1.1 and 1.10 apart', 'Room', '1.10', ['Partition']],
+    ['reads a decimal comma for digits that are stored as text', 'Room', '1,1', ['Facade']],
+    ['needs every line of a text', 'Status', 'approved', ['Partition']],
     ['matches one item of a list', 'Finishes', 'paint', ['Facade']],
   ])('%s', async (_description, propName, value, expectedNames) => {
     expect(await queryNames([{ propName, value }])).toEqual(expectedNames);
@@ -103,6 +110,7 @@ describe('the other operators', () => {
   it.each([
     ['is not needs the property', 'isNot', 'IsExternal', 'true', ['Partition']],
     ['contains matches part of a value', 'contains', 'FireRating', 'ei 9', ['Facade']],
+    ['contains reads a decimal comma', 'contains', 'Length', '2,5', ['Partition']],
     ['contains has no wildcard', 'contains', 'FireRating', '%', []],
     ['> compares numbers as numbers', 'gt', 'Length', '900', ['Facade']],
     ['> reads text that is only a number', 'gt', 'FireRating', '30', ['Partition']],
