@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createSearchSet, type Search } from './entitiesDao';
+import { aggregateParts, createRoot } from '../../engine/model/testing/recordLines';
+import { openTestModel } from '../testing/openTestModel';
+import { createSearchSet, listStoreys, type Search } from './entitiesDao';
 import { HOSTILE_NAMES } from './testing/hostileNames';
 import { LEVEL_2, openTestBuilding, type TestElement } from './testing/testBuilding';
 
@@ -35,6 +37,14 @@ describe('search', () => {
     expect(await searchNames({ text: 'wc' })).toEqual(['1.04']);
   });
 
+  it('finds a GUID of two characters', async () => {
+    const elements = [
+      { name: 'North', guid: 'G1' },
+      { name: 'South', guid: 'G10' },
+    ];
+    expect(await searchNames({ text: 'g1' }, elements)).toEqual(['North']);
+  });
+
   it('leaves out storeys, which are not elements', async () => {
     expect(await searchNames({ text: 'level' })).toEqual([]);
   });
@@ -54,5 +64,22 @@ describe('search', () => {
   it.each(HOSTILE_NAMES)('treats %s as text', async (text) => {
     const elements = HOSTILE_NAMES.map((name) => ({ name }));
     expect(await searchNames({ text }, elements)).toEqual([text]);
+  });
+});
+
+describe('the storey filter', () => {
+  it('gives the building of each storey', async () => {
+    const { databases, modelId } = await openTestModel(
+      [
+        createRoot(1, 'IFCBUILDING', 'Block A'),
+        createRoot(2, 'IFCBUILDING', 'Block B'),
+        createRoot(3, 'IFCBUILDINGSTOREY', 'Ground floor'),
+        createRoot(4, 'IFCBUILDINGSTOREY', 'Ground floor'),
+        aggregateParts(1, 3),
+        aggregateParts(2, 4),
+      ].join('\n'),
+    );
+    const storeys = await listStoreys(databases.cache, modelId);
+    expect(storeys.map(({ parentName }) => parentName)).toEqual(['Block A', 'Block B']);
   });
 });

@@ -52,14 +52,18 @@ interface Storey {
   id: number;
   className: string;
   name: string | null;
+  /** Usually that of its building. */
+  parentName: string | null;
 }
 
 /** Lowest first. */
 export function listStoreys(cache: SqlDatabase, modelId: string): Promise<Storey[]> {
   return cache.getAllAsync(
-    `SELECT id, class_name AS className, name FROM entities INDEXED BY spatial_entities
+    `SELECT id, class_name AS className, name,
+       (SELECT name FROM entities WHERE model_id = storey.model_id AND id = storey.parent_id) AS parentName
+     FROM entities storey INDEXED BY spatial_entities
      WHERE model_id = ? AND is_spatial AND is_element = 0 AND class_name = 'IfcBuildingStorey'
-     ORDER BY elevation, sort_rank`,
+     ORDER BY elevation NULLS LAST, sort_rank`,
     [modelId],
   );
 }
@@ -72,11 +76,15 @@ export interface Search {
 
 /** Matches a name, Tag, LongName or GUID. `instr` has no wildcards, unlike LIKE. */
 export function createTextCondition(text: string): SqlCondition {
-  const params = [foldCase(text)];
-  if (text.length >= MIN_GUID_FRAGMENT_LENGTH) return { sql: 'instr(search_text, ?)', params };
-  // The GUID is the last line of search_text.
-  const sql = 'instr(search_text, ?) BETWEEN 1 AND length(search_text) - ifnull(length(guid), 0)';
-  return { sql, params };
+  const foldedText = foldCase(text);
+  if (text.length >= MIN_GUID_FRAGMENT_LENGTH)
+    return { sql: 'instr(search_text, ?)', params: [foldedText] };
+  // The GUID is the last line of search_text. It still matches whole, as some files have short ones.
+  return {
+    sql: `(instr(search_text, ?) BETWEEN 1 AND length(search_text) - ifnull(length(guid), 0)
+      OR guid = ? COLLATE NOCASE)`,
+    params: [foldedText, text],
+  };
 }
 
 export function createSearchSet(modelId: string, search: Search): EntitySet {

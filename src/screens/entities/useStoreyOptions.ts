@@ -13,9 +13,14 @@ export function useStoreyOptions(modelId: string): SelectOption<StoreyFilter>[] 
     staleTime: Infinity,
     throwOnError: true,
   });
+  const hasSeveralBuildings = new Set(storeys.map(({ parentName }) => parentName)).size > 1;
   return [
     { value: 'all', label: ENTITIES_TEXT.allStoreys },
-    ...storeys.map((storey) => ({ value: storey.id, label: formatEntityName(storey) })),
+    ...storeys.map((storey) => ({
+      value: storey.id,
+      label: formatEntityName(storey),
+      description: (hasSeveralBuildings && storey.parentName) || undefined,
+    })),
     { value: 'none', label: ENTITIES_TEXT.noStorey },
   ];
 }
