@@ -23,3 +23,8 @@ export interface EntitySet {
   /** Gives the same set through `createElementSet`, so that a search of it is one index scan. */
   elementCondition?: SqlCondition;
 }
+
+/** `idsJson` is a JSON array of entity ids. */
+export function createEntitySetOfJsonIds(modelId: string, idsJson: string): EntitySet {
+  return { modelId, idQuery: 'SELECT value AS id FROM json_each(?)', params: [idsJson] };
+}

@@ -1,8 +1,12 @@
 import type { Finding } from '../../engine/ids/idsResult';
-import { createTextCondition } from '../entities/entitiesDao';
-import type { EntitySet } from '../entity-set/entitySet';
+import { createTextCondition, joinConditions } from '../entities/entitiesDao';
+import {
+  createEntitySetOfJsonIds,
+  type EntitySet,
+  type SqlCondition,
+} from '../entity-set/entitySet';
 import { createSqlRowSource, type RowSource } from '../export/rowSource';
-import type { SqlDatabase, SqlValue } from '../sqlDatabase';
+import type { SqlDatabase } from '../sqlDatabase';
 import type { IdsRun } from './idsRunDao';
 
 export interface IdsFailure {
@@ -27,11 +31,6 @@ export interface FailureFilter {
   searchText?: string;
 }
 
-interface SqlFragment {
-  sql: string;
-  params: SqlValue[];
-}
-
 type FailureRow = Omit<IdsFailure, 'hasDetail' | 'findings'> & {
   hasDetail: number;
   findings: string;
@@ -40,10 +39,10 @@ type FailureRow = Omit<IdsFailure, 'hasDetail' | 'findings'> & {
 const FINDINGS_OF_FAILURE = `ids_findings finding
   WHERE finding.run_id = failure.run_id AND finding.finding_list_id = failure.finding_list_id`;
 
-function createFromClause(runId: string, filter: FailureFilter): SqlFragment {
+function createFromClause(runId: string, filter: FailureFilter): SqlCondition {
   const { specificationIndex, requirementIndex } = filter;
   const searchText = filter.searchText?.trim();
-  const conditions: SqlFragment[] = [{ sql: 'failure.run_id = ?', params: [runId] }];
+  const conditions: SqlCondition[] = [{ sql: 'failure.run_id = ?', params: [runId] }];
   if (specificationIndex !== undefined) {
     conditions.push({ sql: 'specification_index = ?', params: [specificationIndex] });
   }
@@ -54,10 +53,10 @@ function createFromClause(runId: string, filter: FailureFilter): SqlFragment {
     });
   }
   if (searchText) conditions.push(createTextCondition(searchText));
+  const { sql, params } = joinConditions('AND', conditions);
   return {
-    sql: `FROM ids_failures failure CROSS JOIN ids_elements USING (run_id, entity_id)
-      WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}`,
-    params: conditions.flatMap(({ params }) => params),
+    sql: `FROM ids_failures failure CROSS JOIN ids_elements USING (run_id, entity_id) WHERE ${sql}`,
+    params,
   };
 }
 
@@ -95,11 +94,7 @@ export async function createFailureSet(
     `SELECT json_group_array(DISTINCT entity_id) AS idsJson ${sql} AND has_detail`,
     params,
   );
-  return {
-    modelId: run.modelId,
-    idQuery: 'SELECT value AS id FROM json_each(?)',
-    params: [idsJson],
-  };
+  return createEntitySetOfJsonIds(run.modelId, idsJson);
 }
 
 /**

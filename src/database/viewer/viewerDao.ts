@@ -1,4 +1,4 @@
-import type { EntitySet } from '../entity-set/entitySet';
+import { createEntitySetOfJsonIds, type EntitySet } from '../entity-set/entitySet';
 import { parseIdList } from '../entity-set/parseIdList';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
@@ -58,11 +58,7 @@ export function listIdsWithParts(
 }
 
 export function createEntitySetOfIds(modelId: string, ids: readonly number[]): EntitySet {
-  return {
-    modelId,
-    idQuery: 'SELECT value AS id FROM json_each(?)',
-    params: [JSON.stringify(ids)],
-  };
+  return createEntitySetOfJsonIds(modelId, JSON.stringify(ids));
 }
 
 export function getElementCaption(
