@@ -60,8 +60,8 @@ describe('matching by GUID', () => {
   });
 
   it('cannot compare any element whose GUID one of the models repeats', async () => {
-    const twins = [...createWall(), ...createWall({ name: 'Copy' })];
-    const { comparison } = await compareRevisions(twins, createWall({ name: 'Renamed' }));
+    const duplicates = [...createWall(), ...createWall({ name: 'Copy' })];
+    const { comparison } = await compareRevisions(duplicates, createWall({ name: 'Renamed' }));
     expect(listKindsWithChanges(comparison)).toEqual(['notComparable']);
     expect(comparison.counts.notComparable).toBe(3);
   });
@@ -129,6 +129,7 @@ describe('a modified element', () => {
     ["IFCLABEL('oak')", "IFCLABEL('Oak')", 'oak', 'Oak'],
     ['IFCLENGTHMEASURE(3000.)', 'IFCLENGTHMEASURE(3000.006)', 3000, 3000.006],
     ['IFCREAL(2.E-12)', 'IFCREAL(3.E-12)', 2e-12, 3e-12],
+    ['IFCINTEGER(12345678)', 'IFCINTEGER(12345679)', 12345678, 12345679],
     ['$', 'IFCINTEGER(0)', null, 0],
     ["(IFCLABEL('a'),IFCLABEL('b'))", "(IFCLABEL('a'),IFCLABEL('c'))", 'a, b', 'a, c'],
   ])('finds a change from %s to %s', async (oldStep, newStep, oldValue, newValue) => {
@@ -137,6 +138,7 @@ describe('a modified element', () => {
 
   it.each([
     ['IFCLENGTHMEASURE(3000.)', 'IFCLENGTHMEASURE(3000.002)'],
+    ['IFCLENGTHMEASURE(5000000.)', 'IFCLENGTHMEASURE(5000001.)'],
     ['IFCLENGTHMEASURE(0.)', 'IFCLENGTHMEASURE(-2.1E-13)'],
     ["IFCLABEL('B\\X\\E9ton')", "IFCTEXT('B\\X2\\00E9\\X0\\ton')"],
     ['$', "IFCLABEL('')"],
