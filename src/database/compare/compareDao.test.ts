@@ -88,6 +88,15 @@ describe('reading changes', () => {
     expect(changes.map(({ name }) => name)).toEqual(['TÜR']);
   });
 
+  it('does not match two letters that a GUID holds by chance', async () => {
+    const { user, id } = await compareRevisions(
+      [],
+      [{ name: 'Guest WC' }, { name: 'Wall', guid: '2O2Fr$t4X7Zf8NOew3FLwc' }],
+    );
+    const changes = await listChanges(user, id, { kind: 'added', searchTerm: 'wc' });
+    expect(changes.map(({ name }) => name)).toEqual(['Guest WC']);
+  });
+
   it('keeps any name as text', async () => {
     const { listNames } = await compareRevisions([], createWalls(...HOSTILE_NAMES, '[1]'));
     expect((await listNames('added')).sort()).toEqual([...HOSTILE_NAMES, '[1]'].sort());

@@ -1,3 +1,4 @@
+import { createTextCondition } from '../entities/entitiesDao';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 import { CHANGE_COLUMNS, decodeChange, STORED_CHANGES } from './changeJson';
 import type { ChangeKind, Comparison, ElementChange, ModelPair, Side } from './comparison';
@@ -18,7 +19,7 @@ interface ComparisonRow {
 
 interface ChangeFilter {
   kind: ChangeKind;
-  /** Case-folded. It matches a name, a LongName, a Tag or a GUID. */
+  /** Matches a name, a LongName, a Tag or a GUID. */
   searchTerm?: string;
   offset?: number;
   limit?: number;
@@ -169,11 +170,11 @@ export function listChanges(
   comparisonId: string,
   { kind, searchTerm = '', offset = 0, limit = NO_LIMIT }: ChangeFilter,
 ): Promise<ElementChange[]> {
+  const { sql, params } = createTextCondition(searchTerm, CHANGE_COLUMNS);
   return selectChanges(
     user,
-    `page.kind = ?2 AND (?3 = '' OR instr(${CHANGE_COLUMNS.searchText}, ?3))
-     ORDER BY page.id, change.key LIMIT ?4 OFFSET ?5`,
-    [comparisonId, kind, searchTerm, limit, offset],
+    `page.kind = ? AND ${sql} ORDER BY page.id, change.key LIMIT ? OFFSET ?`,
+    [comparisonId, kind, ...params, limit, offset],
   );
 }
 

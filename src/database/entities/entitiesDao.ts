@@ -75,22 +75,26 @@ export interface Search {
 }
 
 /** Matches a name, Tag, LongName or GUID. `instr` has no wildcards, unlike LIKE. */
-export function createTextCondition(text: string): SqlCondition {
+export function createTextCondition(
+  typedText: string,
+  { searchText, guid } = { searchText: 'search_text', guid: 'guid' },
+): SqlCondition {
+  const text = typedText.trim();
+  if (text === '') return { sql: 'TRUE', params: [] };
+
+  const matchPosition = `instr(${searchText}, ?)`;
   const foldedText = foldCase(text);
-  if (text.length >= MIN_GUID_FRAGMENT_LENGTH)
-    return { sql: 'instr(search_text, ?)', params: [foldedText] };
-  // The GUID is the last line of search_text. It still matches whole, as some files have short ones.
+  if (text.length >= MIN_GUID_FRAGMENT_LENGTH) return { sql: matchPosition, params: [foldedText] };
+  // The GUID is the last line of searchText. It still matches whole, as some files have short ones.
   return {
-    sql: `(instr(search_text, ?) BETWEEN 1 AND length(search_text) - ifnull(length(guid), 0)
-      OR guid = ? COLLATE NOCASE)`,
+    sql: `(${matchPosition} BETWEEN 1 AND length(${searchText}) - ifnull(length(${guid}), 0)
+      OR ${guid} = ? COLLATE NOCASE)`,
     params: [foldedText, text],
   };
 }
 
 export function createSearchSet(modelId: string, search: Search): EntitySet {
-  const text = search.text.trim();
   const conditions = [createStoreyCondition(search.storey)];
   if (search.groupClass) conditions.push({ sql: 'group_class = ?', params: [search.groupClass] });
-  if (text) conditions.push(createTextCondition(text));
-  return createElementSet(modelId, ...conditions);
+  return createElementSet(modelId, ...conditions, createTextCondition(search.text));
 }

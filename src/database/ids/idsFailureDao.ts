@@ -40,8 +40,7 @@ const FINDINGS_OF_FAILURE = `ids_findings finding
   WHERE finding.run_id = failure.run_id AND finding.finding_list_id = failure.finding_list_id`;
 
 function createFromClause(runId: string, filter: FailureFilter): SqlCondition {
-  const { specificationIndex, requirementIndex } = filter;
-  const searchText = filter.searchText?.trim();
+  const { specificationIndex, requirementIndex, searchText } = filter;
   const conditions: SqlCondition[] = [{ sql: 'failure.run_id = ?', params: [runId] }];
   if (specificationIndex !== undefined) {
     conditions.push({ sql: 'specification_index = ?', params: [specificationIndex] });

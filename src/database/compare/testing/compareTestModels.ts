@@ -29,16 +29,16 @@ export async function compareRevisions(A: Revision, B: Revision, givenDatabases?
   const databases = await openRevisions(A, B, givenDatabases);
   const id = await compareModels(databases, MODEL_IDS);
   await compareShapes(databases, { id, modelIds: MODEL_IDS });
-  const list = (kind: ChangeKind) => listChanges(databases.user, id, { kind });
+  const listChangesOfKind = (kind: ChangeKind) => listChanges(databases.user, id, { kind });
   return {
     ...databases,
     id,
     comparison: (await getComparison(databases.user, id)) as Comparison,
-    listChanges: list,
-    listNames: async (kind: ChangeKind) => (await list(kind)).map(({ name }) => name),
+    listChanges: listChangesOfKind,
+    listNames: async (kind: ChangeKind) => (await listChangesOfKind(kind)).map(({ name }) => name),
     /** Each changed field as `[name, oldValue, newValue]`. */
     listFields: async (kind: ChangeKind) =>
-      (await list(kind))
+      (await listChangesOfKind(kind))
         .flatMap(({ fields }) => fields)
         .map(({ name, oldValue, newValue }) => [name, oldValue.value, newValue.value]),
   };
