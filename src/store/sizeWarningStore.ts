@@ -19,13 +19,13 @@ export function confirmLargeModel(
 ): Promise<boolean> {
   if (signal.aborted) return Promise.resolve(false);
   return new Promise((resolve) => {
-    const decline = (): void => respond(false);
+    const declineWarning = (): void => respond(false);
     function respond(shouldContinue: boolean): void {
-      signal.removeEventListener('abort', decline);
+      signal.removeEventListener('abort', declineWarning);
       useSizeWarningStore.setState({ warning: null });
       resolve(shouldContinue);
     }
-    signal.addEventListener('abort', decline);
+    signal.addEventListener('abort', declineWarning);
     useSizeWarningStore.setState({ warning: { name, sizeBytes, respond } });
   });
 }

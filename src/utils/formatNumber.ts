@@ -34,6 +34,10 @@ export function appendUnit(figure: string, unit: string | null): string {
   return unit === '°' ? `${figure}°` : `${figure} ${unit}`;
 }
 
+export function formatMetres(length: number): string {
+  return appendUnit(formatNumber(length), 'm');
+}
+
 /** Gives two decimals, so that totals align in a column. */
 export function formatQuantity(value: number, unit: string | null): string {
   const isSmall = value !== 0 && Math.abs(value) < SMALL_NUMBER_LIMIT;

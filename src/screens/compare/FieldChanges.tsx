@@ -4,9 +4,9 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { COMPARE_TEXT } from '../../constants/text/compareText';
 import type { FieldChange } from '../../database/compare/comparison';
+import { useIsMetric } from '../../store/settingsStore';
 import { useCompareStyles } from './compareStyles';
 import { describeField } from './describeChange';
-import { useIsMetric } from './useIsMetric';
 
 /** The old and new value of each field, under the name of its property set. */
 export function FieldChanges({ fields }: { fields: FieldChange[] }): ReactElement {

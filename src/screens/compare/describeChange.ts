@@ -12,7 +12,7 @@ import {
 } from '../../database/compare/comparison';
 import { getClassLabel } from '../../utils/classLabels';
 import { formatPropertyValue } from '../../utils/formatMeasure';
-import { appendUnit, formatNumber } from '../../utils/formatNumber';
+import { appendUnit, formatMetres } from '../../utils/formatNumber';
 import { listDistinctTexts } from '../../utils/listDistinctTexts';
 
 const SUMMARY_FIELD_COUNT = 3;
@@ -55,7 +55,7 @@ export function summarizeChange(
     const offsets = fields.map(
       ({ oldValue, newValue }) => Number(newValue.value) - Number(oldValue.value),
     );
-    return COMPARE_TEXT.movedBy(appendUnit(formatNumber(Math.hypot(...offsets)), 'm'));
+    return COMPARE_TEXT.movedBy(formatMetres(Math.hypot(...offsets)));
   }
   if (fields.length === 1) return COMPARE_TEXT.fieldSummary(...describeField(fields[0], isMetric));
   const labels = fields.slice(0, SUMMARY_FIELD_COUNT).map(getFieldLabel);

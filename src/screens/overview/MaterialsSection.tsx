@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { PercentBar } from '../../components/common/PercentBar';
 import { Touchable } from '../../components/common/Touchable';
 import { OVERVIEW_TEXT as TEXT } from '../../constants/text/overviewText';
 import { createMaterialSet } from '../../database/overview/overviewDao';
@@ -54,9 +55,7 @@ export function MaterialsSection({
               {formatCount(usageCount)}
             </AppText>
           </View>
-          <View style={styles.usageTrack}>
-            <View style={[styles.usageBar, { width: `${(100 * usageCount) / maxUsageCount}%` }]} />
-          </View>
+          <PercentBar percent={(100 * usageCount) / maxUsageCount} height={4} />
         </Touchable>
       ))}
       {nextPageSize > 0 && (

@@ -20,7 +20,5 @@ export const useOverviewStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  usageTrack: { borderRadius: 2, backgroundColor: colors.quiet },
-  usageBar: { minWidth: 4, height: 4, borderRadius: 2, backgroundColor: colors.primary },
   emptyMessage: { padding: SPACING.lg },
 }));

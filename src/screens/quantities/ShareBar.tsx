@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { PercentBar } from '../../components/common/PercentBar';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useQuantitiesStyles } from './quantitiesStyles';
 import type { QuantityLine } from './quantityTable';
@@ -10,9 +11,7 @@ export function ShareBar({ share }: Pick<QuantityLine, 'share'>): ReactElement |
   if (!share) return null;
   return (
     <View style={layoutStyles.wrappingRow}>
-      <View style={styles.barTrack}>
-        <View style={[styles.bar, { width: `${share.percent}%` }]} />
-      </View>
+      <PercentBar percent={share.percent} height={8} style={styles.bar} />
       <AppText variant="caption" color="textSecondary" style={styles.barLabel}>
         {share.text}
       </AppText>

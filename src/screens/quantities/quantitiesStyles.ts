@@ -2,7 +2,6 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 const TABLE_MAX_WIDTH = 1120;
-const BAR_HEIGHT = 8;
 
 export const useQuantitiesStyles = createThemedStyles((colors) => ({
   content: { maxWidth: TABLE_MAX_WIDTH },
@@ -33,13 +32,6 @@ export const useQuantitiesStyles = createThemedStyles((colors) => ({
   shareCell: { flex: 4, marginLeft: SPACING.md },
   numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 
-  barTrack: {
-    flex: 1,
-    minWidth: 40,
-    overflow: 'hidden',
-    borderRadius: BAR_HEIGHT / 2,
-    backgroundColor: colors.quiet,
-  },
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, backgroundColor: colors.primary },
+  bar: { flex: 1, minWidth: 40 },
   barLabel: { minWidth: 38, textAlign: 'right' },
 }));

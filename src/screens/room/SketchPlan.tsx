@@ -4,8 +4,7 @@ import { ROOM_TEXT } from '../../constants/text/roomText';
 import { getWallName } from '../../engine/room/roomLabels';
 import { getLength, getSignedArea, listEdges, toPlanPoint } from '../../engine/writer/planGeometry';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { formatQuantity } from '../../utils/formatNumber';
-import { formatMetres } from './formatMetres';
+import { formatMetres, formatQuantity } from '../../utils/formatNumber';
 import { PlanView, type PlanLine } from './PlanView';
 import type { SketchDraft } from './sketchDraft';
 

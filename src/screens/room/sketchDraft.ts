@@ -6,7 +6,7 @@ import {
   type RoomPlan,
 } from '../../engine/room/roomPlan';
 import { createRoomCorners } from '../../engine/room/roomShapes';
-import { formatMetres } from './formatMetres';
+import { formatMetres } from '../../utils/formatNumber';
 import {
   heightSchema,
   isNotchTooWide,

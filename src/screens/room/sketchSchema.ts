@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { ROOM_ERROR_TEXT } from '../../constants/text/roomText';
 import { MIN_OPENING_SIZE } from '../../engine/room/roomPlan';
-import { formatMetres } from './formatMetres';
+import { formatMetres } from '../../utils/formatNumber';
 import { parseLength } from './parseLength';
 
 const MIN_WALL_LENGTH = 0.05;

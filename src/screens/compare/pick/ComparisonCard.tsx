@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Badge } from '../../../components/common/Badge';
 import { BadgeRow } from '../../../components/common/BadgeRow';
 import { Card } from '../../../components/common/Card';
-import { IconButton } from '../../../components/common/IconButton';
-import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
+import { DeleteButton } from '../../../components/dialogs/DeleteButton';
 import { COMPARE_TEXT } from '../../../constants/text/compareText';
 import { deleteComparison } from '../../../database/compare/compareDao';
 import { listKindsWithChanges, SIDES, type Comparison } from '../../../database/compare/comparison';
@@ -25,50 +24,38 @@ export function ComparisonCard({ comparison, onOpen }: ComparisonCardProps): Rea
   const { id, createdAt, counts, hasShapes } = comparison;
   const styles = useCompareStyles();
   const { user } = useServices().databases;
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: () => deleteComparison(user, id),
-    onMutate: () => setIsConfirming(false),
     onSuccess: refreshComparisons,
   });
   const kinds = listKindsWithChanges(comparison);
 
   return (
-    <>
-      <Card
-        title={formatDateTime(createdAt)}
-        onPress={onOpen}
-        style={styles.growing}
-        actions={
-          <IconButton
-            icon="trash-can-outline"
-            label={COMPARE_TEXT.deleteComparison(formatPairName(comparison))}
-            onPress={() => setIsConfirming(true)}
-          />
-        }
-      >
-        {SIDES.map((side) => (
-          <ModelName key={side} comparison={comparison} side={side} />
-        ))}
-        <BadgeRow>
-          {kinds.map((kind) => (
-            <ChangeBadge key={kind} kind={kind} count={counts[kind]} />
-          ))}
-          {kinds.length === 0 && (
-            <Badge label={hasShapes ? COMPARE_TEXT.noChanges : COMPARE_TEXT.noDataChanges} />
-          )}
-        </BadgeRow>
-      </Card>
-      {isConfirming && (
-        <ConfirmDialog
-          title={COMPARE_TEXT.deleteTitle}
-          message={COMPARE_TEXT.deleteMessage}
+    <Card
+      title={formatDateTime(createdAt)}
+      onPress={onOpen}
+      style={styles.growing}
+      actions={
+        <DeleteButton
+          label={COMPARE_TEXT.deleteComparison(formatPairName(comparison))}
+          dialogTitle={COMPARE_TEXT.deleteTitle}
+          dialogMessage={COMPARE_TEXT.deleteMessage}
           confirmLabel={COMPARE_TEXT.delete}
-          isDestructive
           onConfirm={() => deletion.mutate()}
-          onCancel={() => setIsConfirming(false)}
         />
-      )}
-    </>
+      }
+    >
+      {SIDES.map((side) => (
+        <ModelName key={side} comparison={comparison} side={side} />
+      ))}
+      <BadgeRow>
+        {kinds.map((kind) => (
+          <ChangeBadge key={kind} kind={kind} count={counts[kind]} />
+        ))}
+        {kinds.length === 0 && (
+          <Badge label={hasShapes ? COMPARE_TEXT.noChanges : COMPARE_TEXT.noDataChanges} />
+        )}
+      </BadgeRow>
+    </Card>
   );
 }

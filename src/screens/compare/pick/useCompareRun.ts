@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { compareModels } from '../../../database/compare/compareModels';
 import type { ModelPair } from '../../../database/compare/comparison';
 import { useServices } from '../../../services/servicesContext';
+import { useCancellation } from '../../../utils/useCancellation';
 import { runPairTask, showErrorUnlessCancelled } from '../pairTasks';
-import { useCancellation } from '../useCancellation';
 import { refreshComparisons } from '../useComparison';
 
 interface CompareRun {

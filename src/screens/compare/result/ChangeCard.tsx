@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
+import { useIsMetric } from '../../../store/settingsStore';
 import { getClassIcon } from '../../../utils/classIcons';
 import { formatEntityName } from '../../../utils/formatEntityName';
 import { describeElement, summarizeChange } from '../describeChange';
 import { FieldChanges } from '../FieldChanges';
-import { useIsMetric } from '../useIsMetric';
 import { ChangeActions, type ChangeProps } from './ChangeActions';
 import { ChangeBadgeRow } from './ChangeBadgeRow';
 

@@ -1,7 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { listChanges } from '../../../database/compare/compareDao';
 import type { ChangeKind, ElementChange } from '../../../database/compare/comparison';
-import { foldCase } from '../../../engine/model/foldCase';
 import { useServices } from '../../../services/servicesContext';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { COMPARISONS_KEY } from '../useComparison';
@@ -14,7 +13,7 @@ export function useChanges(
   searchText: string,
 ): UseInfiniteQueryResult<ElementChange[]> {
   const { user } = useServices().databases;
-  const searchTerm = foldCase(useDebouncedValue(searchText).trim());
+  const searchTerm = useDebouncedValue(searchText);
   return useInfiniteQuery({
     queryKey: [COMPARISONS_KEY, comparisonId, 'changes', kind, searchTerm],
     initialPageParam: 0,

@@ -4,8 +4,8 @@ import { compareShapes } from '../../../database/compare/compareModels';
 import type { Comparison } from '../../../database/compare/comparison';
 import { useServices } from '../../../services/servicesContext';
 import { cancelMeshBuild, ensureShapes } from '../../../store/viewer/meshBuildActions';
+import { useCancellation } from '../../../utils/useCancellation';
 import { runPairTask } from '../pairTasks';
-import { useCancellation } from '../useCancellation';
 import { refreshComparisons } from '../useComparison';
 
 export interface ShapeComparison {
