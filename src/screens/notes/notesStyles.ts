@@ -2,7 +2,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ACTION_BUTTON_CLEARANCE, RADIUS, SPACING } from '../../theme/metrics';
 
 export const useNotesStyles = createThemedStyles((colors) => ({
-  listHeader: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  listHeader: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.xs },
   list: {
     flexGrow: 1,
     gap: SPACING.md,

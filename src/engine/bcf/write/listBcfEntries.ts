@@ -19,7 +19,7 @@ function formatProject(topics: BcfTopic[]): string {
 
 function formatEnumeration(typeName: string, values: (string | null)[]): string {
   const items = [...new Set(values)]
-    .filter(Boolean)
+    .filter((value) => value !== null)
     .map((value) => formatElement('xs:enumeration', { value }));
   return formatElement('xs:simpleType', { name: typeName }, [
     formatElement('xs:restriction', { base: typeName }, items),
@@ -36,9 +36,9 @@ function formatExtensionSchema(topics: BcfTopic[]): string {
   ]);
   const valuesByType = {
     TopicType: topics.map(({ type }) => type),
-    TopicStatus: topics.map(({ status }) => status),
+    TopicStatus: topics.map(({ status }) => status || null),
     TopicLabel: topics.flatMap(({ labels }) => labels),
-    Priority: topics.map(({ priority }) => priority),
+    Priority: topics.map(({ priority }) => priority || null),
     UserIdType: userIds,
     Stage: topics.map(({ stage }) => stage),
   };
