@@ -8,6 +8,7 @@ import { createEngineHost } from '../engine/createEngineHost';
 import type { FileSharing } from '../fileExchange';
 import { openSqliteDatabases } from '../sqliteDatabases';
 import { phoneEnginePlatform } from './engine/phoneEnginePlatform';
+import { installHermesPolyfills } from './hermesPolyfills';
 import { phoneArchiveExtractor } from './phoneArchiveExtractor';
 import { phoneFileStorage } from './phoneFileStorage';
 import { phoneIncomingFiles } from './phoneIncomingFiles';
@@ -22,6 +23,7 @@ const phoneSharing: FileSharing = {
 };
 
 export async function openPhoneServices(): Promise<PlatformServices> {
+  installHermesPolyfills();
   // On Android, `allowBackup` in the app's configuration does the same.
   if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(BlobUtil.fs.dirs.DocumentDir);
   for (const directory of STAGING_DIRECTORIES) {

@@ -17,11 +17,11 @@ export async function pressControl(name: string | RegExp, role: 'button' | 'tab'
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
-/** Renders the phone app on its own services, and shares the building to it. */
-export async function renderBuildingApp(elements: TestElement[]) {
+/** Renders the phone app on its own services, and shares the model to it. */
+export async function renderModelApp(stepText: string) {
   const services = { ...(await openPhoneServices()), depthScanner: null };
   await recoverLibrary(services);
-  shareToApp(addProvidedFile('Depot.ifc', createStepText(createBuildingLines(elements))));
+  shareToApp(addProvidedFile('Depot.ifc', stepText));
   render(
     <>
       <App services={services} />
@@ -29,4 +29,8 @@ export async function renderBuildingApp(elements: TestElement[]) {
     </>,
   );
   return services;
+}
+
+export function renderBuildingApp(elements: TestElement[]) {
+  return renderModelApp(createStepText(createBuildingLines(elements)));
 }

@@ -8,6 +8,7 @@ import timers from 'node:timers';
 import { deleteDeviceFiles } from './device';
 
 jest.mock('expo-file-system', () => jest.requireActual('./standInFileSystem'));
+jest.mock('expo-gl', () => jest.requireActual('./standInGl'));
 jest.mock('expo-linking', () => jest.requireActual('./standInLinking'));
 jest.mock('expo-sharing', () => jest.requireActual('./standInSharing'));
 jest.mock('expo-sqlite', () => jest.requireActual('./standInSqlite'));
