@@ -5,12 +5,14 @@ import documentTypes from './plugins/documentTypes.json';
 const APPLICATION_ID = 'app.lintel.viewer';
 const ICONS_DIRECTORY = './src/assets/icons';
 
-// Android has no MIME type for IFC, so most apps send a model under a generic one.
+// Most apps send a model under a generic type. Debian's MIME table gives .ifc application/p21.
 const ANDROID_MIME_TYPES = [
   ...documentTypes.map((type) => type.mimeType),
   'application/ifc',
+  'application/p21',
   'application/octet-stream',
   'application/zip',
+  'application/x-zip-compressed',
   'application/xml',
   'text/xml',
 ];
@@ -83,6 +85,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: `${ICONS_DIRECTORY}/favicon.png` },
   plugins: [
     './plugins/withOfflineAndroid',
+    './plugins/withFreshLaunchIntent',
     '@bacons/apple-targets',
     [
       'expo-camera',

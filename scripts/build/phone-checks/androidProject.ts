@@ -33,6 +33,13 @@ function checkIntentFilters(manifest: Manifest): void {
   }
 }
 
+async function checkMainActivity(projectDirectory: string): Promise<void> {
+  const { contents } = await AndroidConfig.Paths.getMainActivityAsync(projectDirectory);
+  assert.match(contents, /^import android\.content\.Intent$/m);
+  assert.match(contents, /override fun onNewIntent\(/);
+  assert.match(contents, /fun onCreate\([^]*LAUNCHED_FROM_HISTORY[^]*super\.onCreate\(/);
+}
+
 /** Merges as Gradle does: all that any manifest declares, less what any of them removes. */
 function listMergedPermissions(manifests: Manifest[]): string[] {
   const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
@@ -54,6 +61,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const [mainManifest] = manifests;
 
   checkIntentFilters(mainManifest);
+  await checkMainActivity(projectDirectory);
   assert.deepEqual(listMergedPermissions(manifests), ['android.permission.CAMERA']);
   assert(
     listMergedPermissions([mainManifest]).includes('android.permission.INTERNET'),
