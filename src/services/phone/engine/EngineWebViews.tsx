@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import engineBundle from '../../../../generated/engine.json';
@@ -16,9 +16,15 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, pointerEvents: 'none' },
 });
 
+/** Android unmounts the tree when it destroys the activity, while the jobs' promises live on. */
+function reportUnmountToWorkers(): void {
+  useWebViewWorkerStore.getState().workers.forEach(({ relay }) => relay.reportUnmount());
+}
+
 /** Hosts the engine's workers, which need the JIT compiler and WebAssembly that Hermes lacks. */
 export function EngineWebViews(): ReactNode {
   const workers = useWebViewWorkerStore((state) => state.workers);
+  useEffect(() => reportUnmountToWorkers, []);
   return workers.map(({ key, webViewRef, relay }) => (
     <View key={key} style={styles.container} aria-hidden>
       <WebView

@@ -1,5 +1,5 @@
 import type { HostMessage } from '../../../engine/worker/protocol';
-import { EngineOutOfMemoryError } from '../../engine/engineHost';
+import { EngineOutOfMemoryError, JobCancelledError } from '../../engine/engineHost';
 import type { WorkerListener } from '../../engine/enginePlatform';
 import { decodeBridgeText, encodeBridgeText, type PageMessage } from './bridgeText';
 
@@ -33,6 +33,10 @@ export class PageRelay {
 
   reportFailure(description: string): void {
     this.listener.onCrash(new Error(description));
+  }
+
+  reportUnmount(): void {
+    this.listener.onCrash(new JobCancelledError());
   }
 
   /** The system ends a web view's process when it uses too much memory. */

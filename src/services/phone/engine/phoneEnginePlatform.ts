@@ -9,6 +9,25 @@ const { fs } = BlobUtil;
 
 let nextSliceNumber = 0;
 
+/** On iOS, `slice` ignores a failed write, so a full disk would drop bytes from the model. */
+async function writeSlice(
+  path: string,
+  slicePath: string,
+  offset: number,
+  length: number,
+): Promise<void> {
+  const source = await fs.stat(toAbsolutePath(path));
+  const expectedLength = Math.max(0, Math.min(length, source.size - offset));
+  createParentDirectory(slicePath);
+  await fs.slice(toAbsolutePath(path), toAbsolutePath(slicePath), offset, offset + expectedLength);
+  const slice = await fs.stat(toAbsolutePath(slicePath));
+  if (slice.size !== expectedLength) {
+    throw new Error(
+      `The slice of ${path} at offset ${offset} has ${slice.size} of ${expectedLength} bytes.`,
+    );
+  }
+}
+
 /** File data stays base64 on the React Native thread: native code encodes and decodes it. */
 export const phoneEnginePlatform: EnginePlatform<string> = {
   startWorker: startWebViewWorker,
@@ -17,9 +36,8 @@ export const phoneEnginePlatform: EnginePlatform<string> = {
   // blob-util's `readStream` has no back-pressure or cancel, and `slice` can only write to a file.
   async readRange(path, offset, length) {
     const slicePath = getTemporaryPath(`slice-${nextSliceNumber++}`);
-    createParentDirectory(slicePath);
     try {
-      await fs.slice(toAbsolutePath(path), toAbsolutePath(slicePath), offset, offset + length);
+      await writeSlice(path, slicePath, offset, length);
       return await phoneFileStorage.readBase64(slicePath);
     } finally {
       await phoneFileStorage.removePath(slicePath);
