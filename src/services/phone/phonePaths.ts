@@ -1,11 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
-/** Copies of external files that wait to be copied in. expo-document-picker writes the second. */
 export const INCOMING_DIRECTORY = new Directory(Paths.cache, 'incoming');
+/** Files that wait to be copied in: ours, expo-document-picker's, and expo-gl's snapshots. */
 export const STAGING_DIRECTORIES = [
   INCOMING_DIRECTORY,
   new Directory(Paths.cache, 'DocumentPicker'),
+  new Directory(Paths.cache, 'GLView'),
 ];
 
 /** blob-util and zip-archive take plain paths, where Expo's modules take URIs. */
