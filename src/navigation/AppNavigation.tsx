@@ -8,6 +8,7 @@ import { useTheme } from '../theme/useTheme';
 import { IncomingFileReceiver } from './IncomingFileReceiver';
 import { navigationRef } from './modelNavigation';
 import { RootStack } from './RootStack';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 const DOCUMENT_TITLE = { formatter: (): string => COMMON_TEXT.appName };
 
@@ -15,6 +16,7 @@ export function AppNavigation(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
+  useAndroidBackButton();
   return (
     <NavigationContainer
       ref={navigationRef}
