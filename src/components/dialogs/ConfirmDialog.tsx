@@ -12,6 +12,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isAtRoot?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = COMMON_TEXT.cancel,
   isDestructive = false,
+  isAtRoot,
   onConfirm,
   onCancel,
   children,
@@ -31,6 +33,7 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       onClose={onCancel}
+      isAtRoot={isAtRoot}
       actions={
         <>
           <Button label={cancelLabel} variant="quiet" onPress={onCancel} style={styles.button} />

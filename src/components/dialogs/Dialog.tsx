@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -7,24 +7,22 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { SurfaceContext } from '../../theme/surfaceContext';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DialogHost, type DialogHostProps } from './DialogHost';
 
-interface DialogProps {
-  title: string;
-  /** Called on Escape, on Android's back button, and on a tap outside the dialog. */
-  onClose: () => void;
+interface DialogProps extends DialogHostProps {
   /** Adds a button that calls `onClose`, before any `actions`. */
   closeLabel?: string;
   /** Buttons, in a row under the content. */
   actions?: ReactNode;
   /** Unset it when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
-  children?: ReactNode;
 }
 
-/** Visible while mounted. React Native's Modal traps the keyboard focus, which Paper's does not. */
+/** Visible while mounted. */
 export function Dialog({
   title,
   onClose,
+  isAtRoot,
   closeLabel,
   actions,
   isScrollable = true,
@@ -34,14 +32,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <DialogHost title={title} onClose={onClose} isAtRoot={isAtRoot}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={StyleSheet.absoluteFill}
@@ -86,7 +77,7 @@ export function Dialog({
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogHost>
   );
 }
 

@@ -9,6 +9,7 @@ export function SizeWarningDialog(): ReactElement | null {
   if (!warning) return null;
   return (
     <ConfirmDialog
+      isAtRoot
       title={LIBRARY_TEXT.sizeWarningTitle}
       message={LIBRARY_TEXT.sizeWarning(warning.name, formatFileSize(warning.sizeBytes))}
       confirmLabel={LIBRARY_TEXT.sizeWarningConfirm}
