@@ -3,7 +3,8 @@ const LOCALE = 'en-US';
 const INTEGER_FORMAT = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 0 });
 const ONE_DECIMAL_FORMAT = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 1 });
 const DECIMAL_FORMAT = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 3 });
-const SMALL_NUMBER_FORMAT = new Intl.NumberFormat(LOCALE, { maximumSignificantDigits: 3 });
+// Not maximumSignificantDigits: on iOS, Hermes never sets the formatter's usesSignificantDigits.
+const SMALL_NUMBER_FORMAT = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 8 });
 const QUANTITY_FORMAT = new Intl.NumberFormat(LOCALE, {
   minimumFractionDigits: 2,
   maximumFractionDigits: 2,
@@ -26,7 +27,8 @@ export function formatNumber(value: number): string {
   const magnitude = Math.abs(value);
   if (magnitude === 0) return '0';
   if (magnitude < EXPONENT_NOTATION_LIMIT) return value.toExponential(2);
-  return (magnitude < SMALL_NUMBER_LIMIT ? SMALL_NUMBER_FORMAT : DECIMAL_FORMAT).format(value);
+  if (magnitude >= SMALL_NUMBER_LIMIT) return DECIMAL_FORMAT.format(value);
+  return SMALL_NUMBER_FORMAT.format(Number(value.toPrecision(3)));
 }
 
 export function appendUnit(figure: string, unit: string | null): string {
