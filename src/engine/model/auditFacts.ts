@@ -1,24 +1,24 @@
 import type { EntityNode } from './structure/entityTree';
 
-/** `assignedNodes`, which have a material, and each whole all of whose parts are covered. */
-export function findMaterialCoverage(
+function getWhole({ traits, whole }: EntityNode): EntityNode | null {
+  return whole && traits.isElement && !traits.isSpace ? whole : null;
+}
+
+/** The wholes all of whose parts have a material, or are such wholes themselves. */
+export function findCoveredWholes(
   nodes: EntityNode[],
-  assignedNodes: EntityNode[],
+  hasMaterial: (nodeIndex: number) => boolean,
 ): Set<EntityNode> {
-  const getWhole = ({ traits, whole }: EntityNode): EntityNode | null =>
-    traits.isElement && !traits.isSpace ? whole : null;
-  const uncoveredPartCounts = new Map<EntityNode, number>();
-  for (const whole of nodes.map(getWhole)) {
-    if (whole) uncoveredPartCounts.set(whole, (uncoveredPartCounts.get(whole) ?? 0) + 1);
-  }
-  const coveredNodes = new Set(assignedNodes);
-  // A Set's iteration also visits what is added on the way, which carries coverage upwards.
-  for (const node of coveredNodes) {
+  const unassignedPartsByWhole = new Map<EntityNode, EntityNode[]>();
+  nodes.forEach((node, nodeIndex) => {
     const whole = getWhole(node);
-    if (!whole) continue;
-    const uncoveredPartCount = (uncoveredPartCounts.get(whole) ?? 0) - 1;
-    uncoveredPartCounts.set(whole, uncoveredPartCount);
-    if (uncoveredPartCount === 0) coveredNodes.add(whole);
-  }
-  return coveredNodes;
+    if (!whole) return;
+    const unassignedParts = unassignedPartsByWhole.get(whole) ?? [];
+    if (!hasMaterial(nodeIndex)) unassignedParts.push(node);
+    unassignedPartsByWhole.set(whole, unassignedParts);
+  });
+  // Assemblies have no cycles, and a bounded depth.
+  const isCovered = (node: EntityNode): boolean =>
+    unassignedPartsByWhole.get(node)?.every(isCovered) ?? false;
+  return new Set([...unassignedPartsByWhole.keys()].filter(isCovered));
 }

@@ -46,12 +46,13 @@ export async function openModel(
     onProgress: createReporter(indexingStart, PROGRESS.indexed),
   });
   await writeRecordIndex(model, indexPath, context);
-
-  const resolvedModel = resolveModel(model);
   const elevationsByStorey = await readStoreyElevations(
     model,
     memoize((id) => fetchRecord(model, id, stepFile, context)),
   );
+  model.index.releaseFileOffsets();
+
+  const resolvedModel = resolveModel(model);
   const onRowProgress = createReporter(PROGRESS.indexed, PROGRESS.sent);
   await sendModelRows(resolvedModel, elevationsByStorey, context, onRowProgress);
   context.reportProgress(PROGRESS.sent);

@@ -1,6 +1,6 @@
 import { FieldReader } from '../step/fields/fieldReader';
 import type { IfcModel } from '../step/ifcModel';
-import { findMaterialCoverage } from './auditFacts';
+import { findCoveredWholes } from './auditFacts';
 import { findDuplicateGuidIds } from './duplicateGuids';
 import { createMaterialResolver, type MaterialAssignment } from './materials';
 import { PropertySetResolver } from './properties/propertySetResolver';
@@ -21,7 +21,8 @@ export interface ResolvedModel {
   sortRanks: Int32Array;
   /** In the order of `nodes`. */
   materialAssignments: MaterialAssignment[];
-  nodesWithMaterial: Set<EntityNode>;
+  /** The wholes that have a material through their parts. */
+  coveredWholes: Set<EntityNode>;
   typeIds: Map<number, number>;
   setResolver: PropertySetResolver;
   duplicateGuidIds: Set<number>;
@@ -37,17 +38,17 @@ function readNames(model: IfcModel, rows: Int32Array): (string | null)[] {
 }
 
 export function resolveModel(model: IfcModel): ResolvedModel {
+  // First, so that its large table is freed before the heap grows.
+  const duplicateGuidIds = findDuplicateGuidIds(model);
   const structure = readStructure(model);
   const typeIds = mapFirstTarget(model, RELATIONSHIPS.type);
   const setResolver = new PropertySetResolver(model);
-  const duplicateGuidIds = findDuplicateGuidIds(model);
   const { emptySetIds } = setResolver;
   const nodes = buildEntityTree(model, structure, [...duplicateGuidIds, ...emptySetIds]);
   const rows = new Int32Array(nodes.map(({ row }) => row));
   const names = readNames(model, rows);
   const resolveMaterials = createMaterialResolver(model);
   const materialAssignments = nodes.map(({ id }) => resolveMaterials(id, typeIds.get(id) ?? null));
-  const assignedNodes = nodes.filter((_, index) => materialAssignments[index].materials.length > 0);
   return {
     model,
     nodes,
@@ -55,7 +56,10 @@ export function resolveModel(model: IfcModel): ResolvedModel {
     names,
     sortRanks: rankNaturally(names),
     materialAssignments,
-    nodesWithMaterial: findMaterialCoverage(nodes, assignedNodes),
+    coveredWholes: findCoveredWholes(
+      nodes,
+      (index) => materialAssignments[index].materials.length > 0,
+    ),
     typeIds,
     setResolver,
     duplicateGuidIds,

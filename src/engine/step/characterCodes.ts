@@ -30,6 +30,7 @@ export const enum Char {
   UpperI = 0x49,
   UpperS = 0x53,
   UpperT = 0x54,
+  UpperZ = 0x5a,
   OpenBracket = 0x5b,
   Backslash = 0x5c,
   CloseBracket = 0x5d,

@@ -1,3 +1,4 @@
+import { Char } from './characterCodes';
 import type { RecordIndex } from './recordIndex';
 import { Page, type RecordStore } from './recordStore';
 import { HASH_MULTIPLIER } from './textCache';
@@ -5,6 +6,8 @@ import { HASH_MULTIPLIER } from './textCache';
 const enum Cache {
   MaxSlotBits = 16,
   WordLength = 4,
+  /** From a record's `(` to the apostrophe after a GUID of 22 characters. */
+  GuidEndOffset = 24,
 }
 
 /** `length` is at least one word. The last word may overlap the one before it. */
@@ -51,26 +54,40 @@ export class IdenticalRecords {
     this.slots = new Int32Array(2 ** (32 - this.hashShift));
   }
 
-  /** Returns a row passed earlier that has the same class and parameters, or else `row`. */
-  findIdenticalRow(row: number): number {
+  /**
+   * Returns a row passed earlier that has the same class and parameters, or else `row`. The first
+   * `skippedLength` bytes do not count, and must be the same number for each row.
+   */
+  findIdenticalRow(row: number, skippedLength: number): number {
     const { addresses, classIndexes, ordinaryLengths } = this.index;
-    const length = ordinaryLengths[row];
+    const length = ordinaryLengths[row] - skippedLength;
     if (length < Cache.WordLength) return row;
     const { pageViews } = this.store;
     const view = pageViews[addresses[row] >>> Page.Bits];
-    const start = addresses[row] & Page.PositionMask;
+    const start = (addresses[row] & Page.PositionMask) + skippedLength;
     const slot = hashWords(view, start, length, classIndexes[row]) >>> this.hashShift;
     const earlierRow = this.slots[slot] - 1;
     if (
       earlierRow >= 0 &&
-      ordinaryLengths[earlierRow] === length &&
+      ordinaryLengths[earlierRow] === ordinaryLengths[row] &&
       classIndexes[earlierRow] === classIndexes[row]
     ) {
       const earlierView = pageViews[addresses[earlierRow] >>> Page.Bits];
-      const earlierStart = addresses[earlierRow] & Page.PositionMask;
+      const earlierStart = (addresses[earlierRow] & Page.PositionMask) + skippedLength;
       if (hasSameWords(view, start, earlierView, earlierStart, length)) return earlierRow;
     }
     this.slots[slot] = row + 1;
     return row;
+  }
+
+  /** Like `findIdenticalRow`, for an IfcRoot record that may differ in its GUID. */
+  findIdenticalRowAfterGuid(row: number): number {
+    const address = this.index.addresses[row];
+    const start = address & Page.PositionMask;
+    const bytes = this.store.getPage(address);
+    const startsWithGuid =
+      bytes[start + 1] === Char.Apostrophe &&
+      bytes.indexOf(Char.Apostrophe, start + 2) === start + Cache.GuidEndOffset;
+    return startsWithGuid ? this.findIdenticalRow(row, Cache.GuidEndOffset) : row;
   }
 }

@@ -119,7 +119,7 @@ export class IfcModel {
   /** Returns an id passed recently whose record has the same class and bytes, or else `id`. */
   findIdenticalId(id: number): number {
     const row = this.findRowInMemory(id);
-    return row < 0 ? id : this.index.ids[this.identicalRecords.findIdenticalRow(row)];
+    return row < 0 ? id : this.index.ids[this.identicalRecords.findIdenticalRow(row, 0)];
   }
 
   /**

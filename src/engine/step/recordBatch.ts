@@ -1,6 +1,6 @@
 export const enum Capacity {
   Records = 1024,
-  References = 65_536,
+  References = 32_768,
 }
 
 /** The records and references that a scanner has found, as columns. Positions index its window. */

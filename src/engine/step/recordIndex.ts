@@ -67,12 +67,17 @@ export class RecordIndex {
     return row + 1 < this.count ? this.fileOffsets[row + 1] : this.fileSizeBytes;
   }
 
+  /** Frees a column that only `locateRecord` and the cached index need. */
+  releaseFileOffsets(): void {
+    this.fileOffsets = new Uint32Array(0);
+  }
+
   /** Shortens `ids` to `count`. */
   trimIds(): void {
     this.ids = this.ids.subarray(0, this.count);
   }
 
-  /** Returns the stored rows by class. `nextPositions` holds where each class starts, and is used up. */
+  /** Moves `storedRows` into an array by class. `nextPositions` holds where each class starts. */
   groupStoredRows(nextPositions: Int32Array): Int32Array {
     const { classIndexes, storedRows, storedCount } = this;
     const groupedRows = new Int32Array(storedCount);
@@ -80,6 +85,7 @@ export class RecordIndex {
       const row = storedRows[index];
       groupedRows[nextPositions[classIndexes[row]]++] = row;
     }
+    this.storedRows = new Int32Array(0);
     return groupedRows;
   }
 

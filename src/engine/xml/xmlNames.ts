@@ -11,6 +11,13 @@ const ASCII_NAME_CHARACTERS = createByteTable(/[-\w:.]/);
 const MAX_ASCII_CODE = 0x7f;
 const SLOT_MASK = 0xfff;
 
+/** Several times faster than `startsWith`, which V8 does not inline. */
+export function isNameAt(text: string, start: number, name: string): boolean {
+  let offset = name.length - 1;
+  while (offset >= 0 && text.charCodeAt(start + offset) === name.charCodeAt(offset)) offset--;
+  return offset < 0;
+}
+
 /** Reads names, and reuses their strings: a document repeats a few names millions of times. */
 export class XmlNames {
   private readonly slots = new Array<XmlName>(SLOT_MASK + 1).fill({ qualified: '', local: '' });
@@ -25,18 +32,19 @@ export class XmlNames {
       hash = (hash * 31 + code) & SLOT_MASK;
     }
     const { qualified } = this.slots[hash];
-    if (qualified.length !== end - start || !text.endsWith(qualified, end)) {
+    if (qualified.length !== end - start || !isNameAt(text, start, qualified)) {
       this.slots[hash] = createName(text.slice(start, end));
     }
     return this.slots[hash];
   }
 }
 
-/** Copies the characters: a substring is slow to compare, and keeps its whole chunk in memory. */
+/** A property key compares by identity, and unlike a substring keeps no chunk in memory. */
+function internString(text: string): string {
+  return Object.keys({ [text]: true })[0];
+}
+
 function createName(substring: string): XmlName {
-  const characters = substring.split('');
-  return {
-    qualified: characters.join(''),
-    local: characters.slice(substring.indexOf(':') + 1).join(''),
-  };
+  const local = substring.slice(substring.indexOf(':') + 1);
+  return { qualified: internString(substring), local: internString(local) };
 }

@@ -1,6 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../limits';
 import { Char } from '../step/characterCodes';
-import { XmlNames, type XmlName } from './xmlNames';
+import { isNameAt, XmlNames, type XmlName } from './xmlNames';
 import { XmlSource } from './xmlSource';
 
 export interface XmlAttribute {
@@ -139,7 +139,7 @@ export class XmlTokenizer {
     const isMatch =
       end < text.length &&
       text.charCodeAt(end) === Char.GreaterThan &&
-      text.endsWith(expectedName, nameEnd);
+      isNameAt(text, start + 2, expectedName);
     if (!isMatch || expectedName === '') {
       if (!text.includes('>', start)) return INCOMPLETE;
       const tag = `</${this.names.readName(text, start + 2).qualified}>`;

@@ -80,7 +80,7 @@ function areSetsEqual(first: PooledSet, second: PooledSet): boolean {
 
 /** Keeps one object for each distinct property and set, however often a file repeats it. */
 export class PropertyPool {
-  private readonly properties: PooledProperty[] = [];
+  readonly properties: PooledProperty[] = [];
   private readonly sets: PooledSet[] = [];
   private readonly lastSetsByKey = new Map<number, PooledSet>();
   private readonly internName = memoize((text: string) => this.createName(text));

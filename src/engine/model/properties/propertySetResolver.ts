@@ -1,6 +1,6 @@
 import { FieldReader } from '../../step/fields/fieldReader';
 import { IdenticalRecords } from '../../step/identicalRecords';
-import type { IfcModel } from '../../step/ifcModel';
+import type { FileClass, IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoize } from '../memoize';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
@@ -36,7 +36,7 @@ export class PropertySetResolver {
   private readonly pooledIds: Int32Array;
   private readonly getComplexMembers = memoize((id: number) => this.readComplexMembers(id));
   private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
-  private readonly pool = new PropertyPool();
+  readonly pool = new PropertyPool();
   readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;
 
@@ -91,33 +91,54 @@ export class PropertySetResolver {
     });
   }
 
+  /** `readRows` gets the rows that repeat no earlier one, and the others share their pooled ids. */
+  private readOnce(
+    { ifcClass, rows }: FileClass,
+    readRows: (distinctRows: Int32Array) => void,
+  ): void {
+    const { model, pooledIds } = this;
+    const records = new IdenticalRecords(model.index, model.store, rows.length);
+    const hasGuid = ifcClass.isA('IfcRoot');
+    const distinctRows: number[] = [];
+    const firstRows = rows.map((row) => {
+      const firstRow = hasGuid
+        ? records.findIdenticalRowAfterGuid(row)
+        : records.findIdenticalRow(row, 0);
+      if (firstRow === row) distinctRows.push(row);
+      return firstRow;
+    });
+    readRows(new Int32Array(distinctRows));
+    rows.forEach((row, index) => (pooledIds[row] = pooledIds[firstRows[index]]));
+  }
+
   private readScalarProperties(): void {
     const { model, pool, pooledIds } = this;
-    for (const { ifcClass, rows } of model.classes) {
-      const readRows = createScalarPropertyReader(model, ifcClass, this.valueReader);
-      if (!readRows) continue;
-      const records = new IdenticalRecords(model.index, model.store, rows.length);
-      const firstRows = rows.map((row) => records.findIdenticalRow(row));
-      const distinctRows = rows.filter((row, index) => row === firstRows[index]);
-      readRows(
-        distinctRows,
-        (property, row) => (pooledIds[row] = -pool.internProperty(property).id),
-      );
-      rows.forEach((row, index) => (pooledIds[row] = pooledIds[firstRows[index]]));
+    const addProperty = (property: Property, row: number): void => {
+      pooledIds[row] = -pool.internProperty(property).id;
+    };
+    for (const fileClass of model.classes) {
+      const readRows = createScalarPropertyReader(model, fileClass.ifcClass, this.valueReader);
+      if (readRows) this.readOnce(fileClass, (rows) => readRows(rows, addProperty));
     }
   }
 
   private readSets({ className, memberAttribute, kind }: (typeof SET_CLASSES)[number]): void {
-    const { model } = this;
-    const rows = model.classes.find(({ ifcClass }) => ifcClass.name === className)?.rows;
-    if (!rows) return;
+    const { model, pool, pooledIds } = this;
+    const fileClass = model.classes.find(({ ifcClass }) => ifcClass.name === className);
+    if (!fileClass) return;
     const fields = { name: ['text', 'Name'], ids: ['referenceIds', memberAttribute] } as const;
-    new FieldReader(model, fields).forEachRow(rows, ({ name, ids }, row) => {
-      const members = this.listMembers(ids);
-      this.pooledIds[row] = this.pool.internSet(name ?? '', kind, members, NO_PROPERTIES).id;
-      if (members.length === 0 && model.getClassAt(row).isA('IfcRoot')) {
-        this.emptySetIds.add(model.index.ids[row]);
-      }
+    let hasEmptySet = false;
+    this.readOnce(fileClass, (rows) =>
+      new FieldReader(model, fields).forEachRow(rows, ({ name, ids }, row) => {
+        const members = this.listMembers(ids);
+        hasEmptySet ||= members.length === 0;
+        pooledIds[row] = pool.internSet(name ?? '', kind, members, NO_PROPERTIES).id;
+      }),
+    );
+    if (!hasEmptySet || !fileClass.ifcClass.isA('IfcRoot')) return;
+    fileClass.rows.forEach((row) => {
+      const isEmpty = pool.getSet(pooledIds[row]).ownProperties.length === 0;
+      if (isEmpty) this.emptySetIds.add(model.index.ids[row]);
     });
   }
 

@@ -2,7 +2,7 @@ import { foldCase } from '../foldCase';
 import { addHashes, hashText } from '../contentHash';
 import { memoize } from '../memoize';
 import { hashProperty } from '../properties/hashProperty';
-import type { PooledProperty, PooledSet } from '../properties/propertyPool';
+import type { PooledProperty, PooledSet, PropertyPool } from '../properties/propertyPool';
 import {
   chooseQuantities,
   NO_QUANTITIES,
@@ -31,13 +31,18 @@ interface NameUsage {
 /** Writes each distinct set and property when an entity first uses it. */
 export class PropertyRowWriter {
   private readonly writtenSets = new Map<PooledSet, WrittenSet>();
-  /** By the id of each written property. */
-  private readonly propertyHashes = new Map<number, number>();
+  /** By property id. Unset until the property is written. */
+  private readonly propertyHashes: (number | undefined)[];
   private readonly hashName = memoize((name: string) => hashText(name, 0));
   private readonly readQuantities = createQuantityReader();
   private readonly foldName = memoize((name: string) => foldCase(name.trim()));
 
-  constructor(private readonly buffer: RowBuffer) {}
+  constructor(
+    private readonly buffer: RowBuffer,
+    pool: PropertyPool,
+  ) {
+    this.propertyHashes = new Array<number | undefined>(pool.properties.length + 1);
+  }
 
   writeEntitySets({ id, traits }: EntityNode, sets: PooledSet[]): SetDigest {
     const setIds: number[] = [];
@@ -78,13 +83,15 @@ export class PropertyRowWriter {
   }
 
   private writeSet(set: PooledSet): WrittenSet {
-    const properties = set.ownProperties.concat(set.typeProperties);
+    const { ownProperties, typeProperties } = set;
+    const properties =
+      typeProperties.length > 0 ? [...ownProperties, ...typeProperties] : ownProperties;
     const signedIds: number[] = [];
     let membersHash = 0;
     for (let index = 0; index < properties.length; index++) {
       const property = properties[index];
-      const propertyHash = this.propertyHashes.get(property.id) ?? this.writeProperty(property);
-      signedIds.push(index < set.ownProperties.length ? property.id : -property.id);
+      const propertyHash = this.propertyHashes[property.id] ?? this.writeProperty(property);
+      signedIds.push(index < ownProperties.length ? property.id : -property.id);
       membersHash = addHashes(membersHash, propertyHash);
     }
     const hash = hashText(set.name, membersHash);
@@ -111,7 +118,7 @@ export class PropertyRowWriter {
       siValue === null ? null : (unit?.measure ?? null),
     ]);
     const hash = hashProperty(property, this.hashName(name));
-    this.propertyHashes.set(id, hash);
+    this.propertyHashes[id] = hash;
     return hash;
   }
 }

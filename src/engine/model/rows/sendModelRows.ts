@@ -41,7 +41,7 @@ export async function sendModelRows(
   const typesById = readEntityTypes(model, new Set(typeIds.values()));
   const resolveClassifications = createClassificationResolver(model);
   const buffer = new RowBuffer(context);
-  const propertyWriter = new PropertyRowWriter(buffer);
+  const propertyWriter = new PropertyRowWriter(buffer, setResolver.pool);
   const quantitiesByNode = new Map<EntityNode, ElementQuantities>();
 
   function writeEntity(attributes: EntityAttributes, nodeIndex: number): void {
@@ -75,7 +75,7 @@ export async function sendModelRows(
       elevation: elevationsByStorey.get(id) ?? null,
       propertiesHash: hash,
       hasPropertySet: sets.some(({ kind }) => kind === 'property'),
-      hasMaterial: resolvedModel.nodesWithMaterial.has(node),
+      hasMaterial: materials.length > 0 || resolvedModel.coveredWholes.has(node),
       hasClassification: classifications.length > 0,
       hasDuplicateGuid: resolvedModel.duplicateGuidIds.has(id),
       isEmptySet: resolvedModel.emptySetIds.has(id),

@@ -5,11 +5,11 @@ const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NUMBER = /0*(\d+)/g;
 
-/** The names that have one sort key. */
-interface NameGroup {
+interface DistinctName {
   key: string;
   count: number;
-  nextRank: number;
+  /** The first rank of the names with this key. */
+  firstRank: number;
 }
 
 /** Prefixes a number with its length, so that comparing text compares magnitudes first. */
@@ -30,20 +30,23 @@ function createSortKey(name: string): string {
  * faster than an `Intl.Collator` comparator, and does not depend on the device's locale.
  */
 export function rankNaturally(names: (string | null)[]): Int32Array {
-  const groups: NameGroup[] = [];
-  const getGroupOfKey = memoize((key: string) => {
-    const group = { key, count: 0, nextRank: 0 };
-    groups.push(group);
-    return group;
+  const distinctNames: DistinctName[] = [];
+  const getDistinctName = memoize((name: string | null) => {
+    const distinctName = { key: createSortKey(name ?? '') || LAST_KEY, count: 0, firstRank: 0 };
+    distinctNames.push(distinctName);
+    return distinctName;
   });
-  const getGroup = memoize((name: string | null) =>
-    getGroupOfKey(createSortKey(name ?? '') || LAST_KEY),
+  const items = names.map(getDistinctName);
+  items.forEach((item) => item.count++);
+  distinctNames.sort((first, second) =>
+    first.key < second.key ? -1 : first.key === second.key ? 0 : 1,
   );
-  const groupsOfNames = names.map(getGroup);
-  groupsOfNames.forEach((group) => group.count++);
-  groups.sort((first, second) => (first.key < second.key ? -1 : 1));
-  for (let index = 1; index < groups.length; index++) {
-    groups[index].nextRank = groups[index - 1].nextRank + groups[index - 1].count;
-  }
-  return new Int32Array(groupsOfNames.map((group) => group.nextRank++));
+  let rank = 0;
+  distinctNames.forEach((item, index) => {
+    const hasPreviousKey = index > 0 && distinctNames[index - 1].key === item.key;
+    item.firstRank = hasPreviousKey ? distinctNames[index - 1].firstRank : rank;
+    rank += item.count;
+  });
+  const usedCounts = new Int32Array(names.length);
+  return new Int32Array(items.map(({ firstRank }) => firstRank + usedCounts[firstRank]++));
 }

@@ -1,3 +1,4 @@
+import { Char } from '../../step/characterCodes';
 import type { XmlAttribute } from '../xmlTokenizer';
 
 /** The attributes that ISO 10303-28 and XML Schema add to an element. IFC's own start in capitals. */
@@ -24,7 +25,7 @@ export function readControlAttributes(attributes: XmlAttribute[]): ControlAttrib
   };
   for (const { name, value } of attributes) {
     const localName = name.local;
-    if (localName[0] <= 'Z') {
+    if (localName.charCodeAt(0) <= Char.UpperZ) {
       controls.hasIfcAttributes = true;
       continue;
     }

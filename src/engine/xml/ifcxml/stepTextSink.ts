@@ -1,18 +1,15 @@
-import { ByteWindow } from '../../step/byteWindow';
 import type { StepHeader } from '../../step/stepHeader';
 import type { ClassLayout } from './classLayout';
 import { formatHeaderLines } from './ifcXmlHeader';
-import { formatRecord, type XmlRecord, type XmlRecordSink } from './xmlRecord';
+import { Utf8Buffer } from './utf8Buffer';
+import { writeStepRecord, type XmlRecord, type XmlRecordSink } from './xmlRecord';
 
-/** Text is encoded soon, so that its many small strings die before a garbage collection. */
-const MAX_PENDING_LENGTH = 16_384;
 /** STEP literals hold no line break. */
 const VALUE_SEPARATOR = '\n';
 
 /** Writes the records of an ifcXML file as STEP text, numbered in order of first mention. */
 export class StepTextSink implements XmlRecordSink {
-  private pendingText = '';
-  private readonly output = new ByteWindow();
+  private readonly output = new Utf8Buffer();
   private lastId = 0;
   private readonly idsByXmlId = new Map<string, number>();
   private readonly backReferences = new Map<
@@ -24,7 +21,7 @@ export class StepTextSink implements XmlRecordSink {
     [];
 
   startRecords(header: StepHeader): void {
-    this.pendingText += `${formatHeaderLines(header).join('\n')}\n`;
+    this.output.appendText(`${formatHeaderLines(header).join('\n')}\n`);
   }
 
   getRecordId(xmlId: string | null): number {
@@ -58,26 +55,17 @@ export class StepTextSink implements XmlRecordSink {
     for (const { id, layout, joinedValues } of this.deferredRecords) {
       this.writeRecord({ id, isShared: true, layout, values: joinedValues.split(VALUE_SEPARATOR) });
     }
-    if (isComplete) this.pendingText += 'ENDSEC;\nEND-ISO-10303-21;\n';
+    if (isComplete) this.output.appendText('ENDSEC;\nEND-ISO-10303-21;\n');
   }
 
   /** Returns the text written since the last call. */
   takeBytes(): Uint8Array {
-    this.encodePendingText();
-    const bytes = this.output.bytes.slice(0, this.output.length);
-    this.output.consume(bytes.length);
-    return bytes;
-  }
-
-  private encodePendingText(): void {
-    this.output.append(new TextEncoder().encode(this.pendingText));
-    this.pendingText = '';
+    return this.output.takeBytes();
   }
 
   private writeRecord(record: XmlRecord): void {
     if (this.backReferences.has(record.id)) this.applyBackReferences(record);
-    this.pendingText += formatRecord(record);
-    if (this.pendingText.length > MAX_PENDING_LENGTH) this.encodePendingText();
+    writeStepRecord(record, this.output);
   }
 
   private applyBackReferences({ id, layout, values }: XmlRecord): void {

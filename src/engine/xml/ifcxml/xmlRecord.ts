@@ -1,6 +1,7 @@
 import type { StepHeader } from '../../step/stepHeader';
 import type { ClassLayout } from './classLayout';
 import { groupIntoRows, UNSET } from './stepLiterals';
+import type { Utf8Buffer } from './utf8Buffer';
 
 export interface XmlRecord {
   id: number;
@@ -29,21 +30,29 @@ function getSurfaceRowLength({ layout, values }: XmlRecord): number {
   return multiplicities.reduce((sum, count) => sum + count) - Number(getText('VDegree')) - 1;
 }
 
-function formatAttribute(record: XmlRecord, index: number): string {
+function writeAttribute(record: XmlRecord, index: number, output: Utf8Buffer): void {
   const { isDerived, fixedSize } = record.layout.ifcClass.attributes[index];
   const { aggregateDepth } = record.layout.explicitMembers[index];
   const value = record.values[index];
-  if (isDerived) return '*';
-  if (value === '') return UNSET;
-  if (aggregateDepth === 0) return value;
-  if (aggregateDepth === 1 || value.startsWith('(')) return `(${value})`;
-  return `(${groupIntoRows(value.split(','), fixedSize ?? getSurfaceRowLength(record))})`;
+  if (isDerived || value === '' || aggregateDepth === 0) {
+    output.appendText(isDerived ? '*' : value || UNSET);
+    return;
+  }
+  const lacksRows = aggregateDepth > 1 && !value.startsWith('(');
+  output.appendText('(');
+  output.appendText(
+    lacksRows ? groupIntoRows(value.split(','), fixedSize ?? getSurfaceRowLength(record)) : value,
+  );
+  output.appendText(')');
 }
 
-export function formatRecord(record: XmlRecord): string {
-  let text = `#${record.id}=${record.layout.stepName}(`;
+export function writeStepRecord(record: XmlRecord, output: Utf8Buffer): void {
+  output.appendText(`#${record.id}=`);
+  output.appendText(record.layout.stepName);
+  output.appendText('(');
   for (let index = 0; index < record.values.length; index++) {
-    text += index === 0 ? formatAttribute(record, index) : `,${formatAttribute(record, index)}`;
+    if (index > 0) output.appendText(',');
+    writeAttribute(record, index, output);
   }
-  return `${text});\n`;
+  output.appendText(');\n');
 }
