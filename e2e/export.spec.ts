@@ -59,7 +59,9 @@ test('XLSX is a workbook that holds the elements', async ({ page }) => {
 
   const { content } = await captureDownload(getButton(page, 'Export XLSX'));
 
-  expect(new TextDecoder().decode(unzipSync(content)['xl/sharedStrings.xml'])).toContain('HAUSTÜR');
+  expect(new TextDecoder().decode(unzipSync(content)['xl/worksheets/sheet1.xml'])).toContain(
+    'HAUSTÜR',
+  );
 });
 
 test.describe('the report', () => {

@@ -1,4 +1,4 @@
-import writeXlsxFile, { type Row } from 'write-excel-file/universal-single-thread';
+import { writeXlsxStream } from 'hucre/xlsx';
 import { UserFacingError } from '../userFacingError';
 import type { Table, TableCell } from './table';
 import type { OutputChunks } from './writeChunks';
@@ -8,41 +8,52 @@ const MAX_ROW_COUNT = 1_048_576;
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_CELL_LENGTH = 32_767;
 
-const WIDTH_SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_WIDTH = 60;
-const FILTER_BUTTON_WIDTH = 4;
+const COLUMN_PADDING = 4;
 
-function truncateCell(cell: TableCell): TableCell {
-  if (typeof cell !== 'string' || cell.length <= MAX_CELL_LENGTH) return cell;
-  return `${cell.slice(0, MAX_CELL_LENGTH - 1)}…`;
+/** Excel reads `_x0041_` as "A" unless its underscore is escaped (ECMA-376 Part 1, ST_Xstring). */
+const ESCAPE_SEQUENCE_START = /_(?=x[\dA-Fa-f]{4}_)/g;
+
+function createLimitError(subject: string): UserFacingError {
+  return new UserFacingError(`${subject} is too large for Excel.`, 'Export it as CSV or JSON.');
+}
+
+function encodeCell(cell: TableCell, header: string): TableCell {
+  if (typeof cell !== 'string') return cell;
+  if (cell.length > MAX_CELL_LENGTH) throw createLimitError(`A text in the column “${header}”`);
+  return cell.replace(ESCAPE_SEQUENCE_START, '_x005F_');
 }
 
 function measureColumnWidth(sampleRows: TableCell[][], columnIndex: number): number {
   const lengths = sampleRows.map((cells) => String(cells[columnIndex] ?? '').length);
-  return Math.min(Math.max(...lengths) + FILTER_BUTTON_WIDTH, MAX_COLUMN_WIDTH);
+  return Math.min(Math.max(...lengths) + COLUMN_PADDING, MAX_COLUMN_WIDTH);
 }
 
-/** One worksheet with a frozen, filterable header row. A string cell is never a formula. */
+/** WebKit's streams are not async iterable. */
+async function* readChunks(stream: ReadableStream<Uint8Array>): OutputChunks {
+  const reader = stream.getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) yield chunk.value;
+}
+
+/** Streams one worksheet with a frozen header row. A string cell is never a formula. */
 export async function* formatXlsx({ sheetName, headers, rowCount, pages }: Table): OutputChunks {
   if (rowCount + 1 > MAX_ROW_COUNT || headers.length > MAX_COLUMN_COUNT) {
-    throw new UserFacingError('This table is too large for Excel.', 'Export it as CSV or JSON.');
+    throw createLimitError('This table');
   }
 
-  const rows: TableCell[][] = [];
-  for await (const page of pages) {
-    for (const cells of page) rows.push(cells.map(truncateCell));
+  // Column widths precede the rows in the file, so the first page decides them.
+  const firstPage = await pages.next();
+  const firstRows = firstPage.done ? [headers] : [headers, ...firstPage.value];
+  const columns = headers.map((_, index) => ({ width: measureColumnWidth(firstRows, index) }));
+
+  const encodeRow = (cells: TableCell[]): TableCell[] =>
+    cells.map((cell, index) => encodeCell(cell, headers[index]));
+  async function* readRows(): AsyncGenerator<TableCell[]> {
+    yield* firstRows.map(encodeRow);
+    for await (const rows of pages) yield* rows.map(encodeRow);
   }
 
-  const headerRow: Row = headers.map((value) => ({ value, fontWeight: 'bold' }));
-  const sampleRows = [headers, ...rows.slice(0, WIDTH_SAMPLE_ROW_COUNT)];
-  const workbook = await writeXlsxFile([headerRow, ...rows], {
-    sheet: sheetName,
-    stickyRowsCount: 1,
-    autoFilter: {
-      from: { row: 1, column: 1 },
-      to: { row: rows.length + 1, column: headers.length },
-    },
-    columns: headers.map((_, index) => ({ width: measureColumnWidth(sampleRows, index) })),
-  }).toArrayBuffer();
-  yield new Uint8Array(workbook);
+  yield* readChunks(
+    writeXlsxStream(readRows(), { name: sheetName, columns, freezePane: { rows: 1 } }),
+  );
 }

@@ -7,5 +7,5 @@ export interface Table {
   sheetName: string;
   headers: string[];
   rowCount: number;
-  pages: AsyncIterable<TableCell[][]>;
+  pages: AsyncGenerator<TableCell[][]>;
 }
