@@ -21,8 +21,8 @@ export function splitIntoChunks(bytes: Uint8Array, chunkLengths: number[]): Uint
 
 /** The bytes of `text` after a few deletions, truncations, and insertions of `tokens` or any byte. */
 export function createMutationArbitrary(text: string, tokens: string[]): fc.Arbitrary<Uint8Array> {
-  const encode = (content: string): number[] => [...new TextEncoder().encode(content)];
-  const originalBytes = encode(text);
+  const encodeText = (content: string): number[] => [...new TextEncoder().encode(content)];
+  const originalBytes = encodeText(text);
   const editArbitrary = fc.record({
     position: fc.noBias(fc.nat(originalBytes.length)),
     deleteCount: fc.oneof(
@@ -30,7 +30,7 @@ export function createMutationArbitrary(text: string, tokens: string[]): fc.Arbi
       { weight: 1, arbitrary: fc.constant(Infinity) },
     ),
     insertedBytes: fc.oneof(
-      fc.constantFrom(...tokens).map(encode),
+      fc.constantFrom(...tokens).map(encodeText),
       fc.array(fc.nat(255), { maxLength: 1 }),
     ),
   });

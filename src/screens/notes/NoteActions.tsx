@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '../../components/common/IconButton';
-import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DeleteButton } from '../../components/dialogs/DeleteButton';
 import { NOTES_TEXT } from '../../constants/text/notesText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { removeNote, type NoteKey } from '../../store/notes/noteActions';
@@ -15,9 +15,7 @@ interface NoteActionsProps {
 export function NoteActions({ noteKey, onDeleted }: NoteActionsProps): ReactElement {
   const navigation = useRootNavigation();
   const title = useNote(noteKey).data?.topic.title || NOTES_TEXT.untitled;
-  const [isConfirming, setIsConfirming] = useState(false);
   const removal = useNoteMutation(async (services) => {
-    setIsConfirming(false);
     await removeNote(services, noteKey);
     showNotice('info', NOTES_TEXT.deleted);
     onDeleted?.();
@@ -29,22 +27,14 @@ export function NoteActions({ noteKey, onDeleted }: NoteActionsProps): ReactElem
         label={NOTES_TEXT.editNote}
         onPress={() => navigation.navigate('NoteEditor', noteKey)}
       />
-      <IconButton
-        icon="trash-can-outline"
+      <DeleteButton
         label={NOTES_TEXT.deleteNote}
+        dialogTitle={NOTES_TEXT.deleteTitle}
+        dialogMessage={NOTES_TEXT.deleteMessage(title)}
+        confirmLabel={NOTES_TEXT.delete}
         isDisabled={removal.isPending}
-        onPress={() => setIsConfirming(true)}
+        onConfirm={() => removal.mutate()}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title={NOTES_TEXT.deleteTitle}
-          message={NOTES_TEXT.deleteMessage(title)}
-          confirmLabel={NOTES_TEXT.delete}
-          isDestructive
-          onConfirm={() => removal.mutate()}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }
