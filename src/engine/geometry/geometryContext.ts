@@ -50,14 +50,29 @@ export function memoizeByContext<Result extends object>(
   };
 }
 
-/** Makes `compute` run once for each record. Callers share the result and must not mutate it. */
-export function memoizeByRecord<Result>(
-  compute: (record: IfcRecord, context: GeometryContext) => Result,
-): (record: IfcRecord, context: GeometryContext) => Result {
-  const getResults = memoizeByContext(() => new Map<number, Result>());
+type RecordFunction<Result> = (record: IfcRecord, context: GeometryContext) => Result;
+
+/**
+ * Makes `compute` run once for all records with the same key. The cache is emptied when it holds
+ * `maxResultCount` results. Callers share a result and must not mutate it.
+ */
+export function memoizeByKey<Result>(
+  getKey: (record: IfcRecord) => number | string,
+  compute: RecordFunction<Result>,
+  maxResultCount = Infinity,
+): RecordFunction<Result> {
+  const getResults = memoizeByContext(() => new Map<number | string, Result>());
   return (record, context) => {
     const results = getResults(context);
-    if (!results.has(record.id)) results.set(record.id, compute(record, context));
-    return results.get(record.id) as Result;
+    const key = getKey(record);
+    if (results.has(key)) return results.get(key) as Result;
+    const result = compute(record, context);
+    if (results.size >= maxResultCount) results.clear();
+    results.set(key, result);
+    return result;
   };
+}
+
+export function memoizeByRecord<Result>(compute: RecordFunction<Result>): RecordFunction<Result> {
+  return memoizeByKey((record) => record.id, compute);
 }

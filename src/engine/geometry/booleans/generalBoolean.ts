@@ -1,8 +1,9 @@
 import type { Manifold, ManifoldToplevel, Vec2 } from 'manifold-3d';
-import { measureTriangles } from '../display/measureTriangles';
+import { measureFaces } from '../display/measureFaces';
 import { repairMesh } from '../display/repairMesh';
 import { computeLoopNormal, projectVertices } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
+import { getVertex } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { getBooleanKernel } from './booleanKernel';
 
@@ -22,8 +23,8 @@ export function computeGeneralBoolean(
 
   const solids: Manifold[] = [];
   try {
-    solids.push(createManifold(kernel, first));
-    solids.push(createManifold(kernel, second));
+    solids.push(createManifold(kernel, first, context));
+    solids.push(createManifold(kernel, second, context));
     solids.push(solids[0][operation](solids[1]));
     const result = readManifold(solids[2]);
     result.isSmooth = first.isSmooth || second.isSmooth;
@@ -37,12 +38,14 @@ export function computeGeneralBoolean(
   }
 }
 
-function createManifold(kernel: ManifoldToplevel, mesh: Mesh): Manifold {
+function createManifold(kernel: ManifoldToplevel, mesh: Mesh, context: GeometryContext): Manifold {
+  const { faceNormals } = repairMesh(mesh, context.pointTolerance);
+  const { volume } = measureFaces(mesh, faceNormals, getVertex(mesh.positions, 0));
   const triangles: number[] = [];
   for (let face = 0; face < mesh.faceCount; face++) {
     for (const vertex of triangulateExactly(kernel, mesh, face)) triangles.push(vertex);
   }
-  if (measureTriangles(mesh.positions, triangles).volume < 0) triangles.reverse();
+  if (volume < 0) triangles.reverse();
   return new kernel.Manifold(
     new kernel.Mesh64({
       numProp: 3,

@@ -1,6 +1,5 @@
 import { vec3 } from 'gl-matrix';
 import { repairMesh } from '../display/repairMesh';
-import { COLLAPSED_EDGE } from '../display/topology';
 import { chainLoops, computeLoopNormal, containsLoop } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
 import type { Vector3 } from '../forms/vector';
@@ -25,14 +24,14 @@ export interface Polyhedron {
 }
 
 export function createPolyhedron(mesh: Mesh, context: GeometryContext): Polyhedron {
-  const { twins, nextCorners, borderCount } = repairMesh(mesh, context.pointTolerance);
+  const { nextCorners, borderCount } = repairMesh(mesh, context.pointTolerance);
   const { corners, loopStarts, faceStarts, faceCount } = mesh;
   const faces: Face[] = [];
   for (let face = 0; face < faceCount; face++) {
     const edges: number[] = [];
     const end = loopStarts[faceStarts[face + 1]];
     for (let edge = loopStarts[faceStarts[face]]; edge < end; edge++) {
-      if (twins[edge] !== COLLAPSED_EDGE) edges.push(corners[edge], corners[nextCorners[edge]]);
+      edges.push(corners[edge], corners[nextCorners[edge]]);
     }
     faces.push({ edges, color: mesh.faceColors?.[face] });
   }

@@ -46,12 +46,8 @@ export class ChunkGeometry {
       this.appendPositions(mesh.positions, transform, origin);
       this.appendNormals(mesh, transform);
       this.appendColors(mesh, color);
-      this.appendTriangles(
-        mesh.triangles,
-        firstVertex,
-        isMirroring(transform) !== mesh.isInsideOut,
-      );
-      this.appendEdges(mesh.edges, firstVertex);
+      this.appendTriangles(parts[index], firstVertex);
+      appendIndices(edgeIndices, mesh.edges, firstVertex, false);
     }
     return {
       opaque: { start: opaqueStart, count: opaqueIndices.length - opaqueStart },
@@ -111,34 +107,35 @@ export class ChunkGeometry {
     colors?.forEach((faceColor, vertex) => (target[start + vertex] = faceColor ?? color));
   }
 
-  private appendTriangles(
-    triangles: readonly number[],
-    firstVertex: number,
-    isReversed: boolean,
-  ): void {
-    const colors = this.colors.reserveItems(0);
-    const opaque = this.opaqueIndices.reserveItems(triangles.length);
-    const transparent = this.transparentIndices.reserveItems(triangles.length);
-    const second = isReversed ? 2 : 1;
-    for (let index = 0; index < triangles.length; index += 3) {
-      const vertex = firstVertex + triangles[index];
-      const list = isOpaque(colors[vertex]) ? this.opaqueIndices : this.transparentIndices;
-      const target = list === this.opaqueIndices ? opaque : transparent;
-      const { length } = list;
-      target[length] = vertex;
-      target[length + 1] = firstVertex + triangles[index + second];
-      target[length + 2] = firstVertex + triangles[index + 3 - second];
-      list.length = length + 3;
+  private appendTriangles({ mesh, transform, color }: DrawnPart, firstVertex: number): void {
+    const { opaqueIndices, transparentIndices } = this;
+    const { triangles, colors } = mesh;
+    const isReversed = isMirroring(transform) !== mesh.isInsideOut;
+    if (!colors) {
+      const list = isOpaque(color) ? opaqueIndices : transparentIndices;
+      appendIndices(list, triangles, firstVertex, isReversed);
+      return;
     }
+    // The three vertices of a triangle have one colour.
+    const opaque = triangles.filter((vertex) => isOpaque(colors[vertex] ?? color));
+    const transparent = triangles.filter((vertex) => !isOpaque(colors[vertex] ?? color));
+    appendIndices(opaqueIndices, opaque, firstVertex, isReversed);
+    appendIndices(transparentIndices, transparent, firstVertex, isReversed);
   }
+}
 
-  private appendEdges(edges: readonly number[], firstVertex: number): void {
-    const target = this.edgeIndices.reserveItems(edges.length);
-    const start = this.edgeIndices.length;
-    for (let index = 0; index < edges.length; index++)
-      target[start + index] = firstVertex + edges[index];
-    this.edgeIndices.length += edges.length;
-  }
+function appendIndices(
+  list: GrowableArray<Uint32Array>,
+  indices: readonly number[],
+  firstVertex: number,
+  isReversed: boolean,
+): void {
+  const count = indices.length;
+  const target = list.reserveItems(count);
+  const start = list.length;
+  list.length += count;
+  for (let index = 0; index < count; index++) target[start + index] = firstVertex + indices[index];
+  if (isReversed) target.subarray(start, start + count).reverse();
 }
 
 /** Multiplies a packed normal by the transpose of `inverse`, which is right under uneven scale too. */

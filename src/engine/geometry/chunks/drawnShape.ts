@@ -1,12 +1,7 @@
 import type { Bounds } from '../../mesh/meshChunk';
-import { measureTriangles } from '../display/measureTriangles';
-import { createEmptyBounds, includeBounds } from '../forms/bounds';
-import {
-  getDeterminant,
-  isSimilarity,
-  multiplyTransforms,
-  transformPositions,
-} from '../forms/transform';
+import { measureTransformedArea } from '../display/measureFaces';
+import { createEmptyBounds } from '../forms/bounds';
+import { getDeterminant, isSimilarity, multiplyTransforms } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import type { PlacedShape } from '../products/shape';
 import type { DrawnPart } from './chunkGeometry';
@@ -51,16 +46,10 @@ export function createDrawnShape(placed: PlacedShape, context: GeometryContext):
 function addPart(drawn: DrawnShape, part: DrawnPart): void {
   const { mesh, transform } = part;
   const volumeScale = Math.abs(getDeterminant(transform));
-  if (isSimilarity(transform)) {
-    includeMeshBounds(drawn.bounds, mesh, transform, drawn.placed.useCount);
-    drawn.area += mesh.area * Math.cbrt(volumeScale * volumeScale);
-  } else {
-    const positions = mesh.positions.slice();
-    transformPositions(positions, transform);
-    const { bounds, area } = measureTriangles(positions, mesh.triangles);
-    includeBounds(drawn.bounds, bounds);
-    drawn.area += area;
-  }
+  includeMeshBounds(drawn.bounds, mesh, transform, drawn.placed.useCount);
+  drawn.area += isSimilarity(transform)
+    ? mesh.area * Math.cbrt(volumeScale * volumeScale)
+    : measureTransformedArea(mesh.faceNormals, transform);
   drawn.parts.push(part);
   drawn.volume += mesh.volume * volumeScale;
   drawn.isClosed &&= mesh.isClosed;

@@ -22,6 +22,10 @@ export function includeMeshBounds(
   transform: Transform,
   useCount: number,
 ): void {
+  if (isAxisAligned(transform)) {
+    includePositions(bounds, mesh.extremes, transform);
+    return;
+  }
   if (
     useCount < MIN_USE_COUNT ||
     useCount * mesh.positions.length < MIN_REPEATED_COORDINATE_COUNT
@@ -38,6 +42,17 @@ export function includeMeshBounds(
     blocks[index] = blocks[index >> 1];
     blocks[index >> 1] = block;
   }
+}
+
+/** True when each world coordinate follows one local axis, so that bounds map to bounds. */
+function isAxisAligned(m: Transform): boolean {
+  for (let row = 0; row < 3; row++) {
+    const x = m[row];
+    const y = m[row + 4];
+    const z = m[row + 8];
+    if (x * y !== 0 || y * z !== 0 || z * x !== 0) return false;
+  }
+  return true;
 }
 
 function createBlocks(mesh: DisplayMesh): VertexBlock[] {

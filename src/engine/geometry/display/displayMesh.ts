@@ -1,10 +1,11 @@
+import { getCenter, measureBounds } from '../forms/bounds';
 import { createDoubleArray } from '../forms/doubleArray';
 import type { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { isClosedMesh } from './closedness';
 import { computeCornerNormals } from './cornerNormals';
 import { findCreases } from './creases';
-import { measureTriangles } from './measureTriangles';
+import { measureFaces } from './measureFaces';
 import { repairMesh } from './repairMesh';
 import { createScratchArray } from './scratchArray';
 import type { Topology } from './topology';
@@ -19,6 +20,10 @@ export interface DisplayMesh {
   colors: (number | undefined)[] | null;
   triangles: number[];
   edges: number[];
+  /** As in `Topology`. */
+  faceNormals: Float64Array;
+  /** The lowest and the highest corner of the bounds, in the layout of `positions`. */
+  extremes: number[];
   area: number;
   volume: number;
   isClosed: boolean;
@@ -53,7 +58,8 @@ export function createDisplayMesh(
   for (let face = 0; face < faceCount; face++) {
     triangulateFace(mesh, face, topology.faceNormals, cornerVertices, triangles);
   }
-  const { area, volume } = measureTriangles(positions, triangles);
+  const bounds = measureBounds(positions);
+  const { area, volume } = measureFaces(mesh, topology.faceNormals, getCenter(bounds));
   const hasThickness = Math.abs(volume) > area * context.pointTolerance;
   const isClosed = hasThickness && isClosedMesh(mesh, topology, area);
   return {
@@ -62,6 +68,8 @@ export function createDisplayMesh(
     colors,
     triangles,
     edges: listFeatureEdges(mesh.corners.length, topology, creases.creaseFlags, cornerVertices),
+    faceNormals: topology.faceNormals.slice(0, faceCount * 4),
+    extremes: bounds.min.concat(bounds.max),
     area,
     volume: Math.abs(volume),
     isClosed,

@@ -1,4 +1,5 @@
 import type { Mesh } from '../forms/mesh';
+import type { Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import { createDisplayMesh, type DisplayMesh } from './displayMesh';
 
@@ -11,4 +12,9 @@ export class SharedMesh {
   getDisplayMesh(context: GeometryContext): DisplayMesh {
     return (this.displayMesh ??= createDisplayMesh(this.mesh, context));
   }
+}
+
+export interface PlacedMesh {
+  geometry: SharedMesh;
+  transform: Transform;
 }

@@ -3,8 +3,6 @@ import { createScratchArray } from './scratchArray';
 
 /** In `twins`: no face lies across this edge. */
 export const BORDER_EDGE = -1;
-/** In `twins`: both ends of this edge are the same vertex. */
-export const COLLAPSED_EDGE = -2;
 const END_OF_LIST = -1;
 
 /**
@@ -93,8 +91,6 @@ function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Ar
   for (let edge = 0; edge < corners.length; edge++) {
     const start = corners[edge];
     const end = corners[nextCorners[edge]];
-    twins[edge] = start === end ? COLLAPSED_EDGE : BORDER_EDGE;
-    if (start === end) continue;
 
     let previous = END_OF_LIST;
     let twin = heads[end];
@@ -103,6 +99,7 @@ function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Ar
       twin = links[twin];
     }
     if (twin === END_OF_LIST) {
+      twins[edge] = BORDER_EDGE;
       links[edge] = heads[start];
       heads[start] = edge;
       topology.borderCount++;

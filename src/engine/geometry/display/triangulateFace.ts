@@ -2,6 +2,9 @@ import earcut, { lastDeviation } from 'earcut';
 import { projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
 
+const NO_APEX = -1;
+/** In radians. A smaller turn is an exporter's rounding of a straight edge. */
+const MAX_STRAIGHT_ANGLE = 1e-6;
 const MAX_AREA_DEVIATION = 1e-9;
 /** The fine grid removes floating-point noise, and the coarse one an exporter's rounding. */
 const GRID_SIZES = [2 ** 24, 2 ** 14];
@@ -22,9 +25,12 @@ export function triangulateFace(
   const end = loopStarts[endLoop];
 
   const hasHoles = endLoop - firstLoop > 1;
-  if (!hasHoles && (end - start === 3 || isConvex(mesh, start, end, faceNormals, face * 4))) {
-    for (let corner = start + 2; corner < end; corner++) {
-      triangles.push(cornerVertices[start], cornerVertices[corner - 1], cornerVertices[corner]);
+  let apex = hasHoles ? NO_APEX : start;
+  if (!hasHoles && end - start > 3) apex = findFanApex(mesh, start, end, faceNormals, face * 4);
+  if (apex !== NO_APEX) {
+    for (let corner = start, previous = end - 1; corner < end; previous = corner++) {
+      if (corner === apex || previous === apex) continue;
+      triangles.push(cornerVertices[apex], cornerVertices[previous], cornerVertices[corner]);
     }
   } else {
     const offsets = clipEars(mesh, face, faceNormals);
@@ -34,13 +40,15 @@ export function triangulateFace(
   }
 }
 
-function isConvex(
+/** A corner that sees the whole loop: any of a convex loop, or the only reflex one. */
+function findFanApex(
   { positions, corners }: Mesh,
   start: number,
   end: number,
   normals: Float64Array,
   normalOffset: number,
-): boolean {
+): number {
+  let reflexCorner = NO_APEX;
   let a = corners[end - 2] * 3;
   let b = corners[end - 1] * 3;
   for (let corner = start; corner < end; corner++) {
@@ -55,13 +63,15 @@ function isConvex(
       (uy * vz - uz * vy) * normals[normalOffset] +
       (uz * vx - ux * vz) * normals[normalOffset + 1] +
       (ux * vy - uy * vx) * normals[normalOffset + 2];
-    // A repeated or doubled-back vertex can hide a reflex corner.
-    const isAdvancing = ux * vx + uy * vy + uz * vz > 0;
-    if (turn < 0 || (turn === 0 && !isAdvancing)) return false;
+    const advance = ux * vx + uy * vy + uz * vz;
+    if (turn <= (advance > 0 ? -advance * MAX_STRAIGHT_ANGLE : 0)) {
+      if (reflexCorner !== NO_APEX) return NO_APEX;
+      reflexCorner = corner === start ? end - 1 : corner - 1;
+    }
     a = b;
     b = c;
   }
-  return true;
+  return reflexCorner === NO_APEX ? start : reflexCorner;
 }
 
 /** Returns triangles as offsets from the face's first corner. */
@@ -71,7 +81,7 @@ function clipEars(mesh: Mesh, face: number, faceNormals: Float64Array): number[]
   const vertices = corners.slice(start, loopStarts[faceStarts[face + 1]]);
   const holeOffsets: number[] = [];
   for (let loop = faceStarts[face] + 1; loop < faceStarts[face + 1]; loop++) {
-    holeOffsets.push(loopStarts[loop] - start);
+    if (loopStarts[loop] < loopStarts[loop + 1]) holeOffsets.push(loopStarts[loop] - start);
   }
   const offset = face * 4;
   const points = projectVertices(positions, vertices, [

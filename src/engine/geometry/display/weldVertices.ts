@@ -10,7 +10,8 @@ const borrowHashTable = createScratchArray(Int32Array);
 const borrowReplacements = createScratchArray(Int32Array);
 
 /** Points every corner at the first vertex in its grid cell of size `tolerance`. */
-export function weldVertices({ positions, corners }: Mesh, tolerance: number): void {
+export function weldVertices(mesh: Mesh, tolerance: number): void {
+  const { positions } = mesh;
   const vertexCount = positions.length / 3;
   const slotMask = (1 << (33 - Math.clz32(vertexCount))) - 1;
   const table = borrowHashTable(slotMask + 1).fill(EMPTY_SLOT, 0, slotMask + 1);
@@ -32,7 +33,23 @@ export function weldVertices({ positions, corners }: Mesh, tolerance: number): v
     if (table[slot] === EMPTY_SLOT) table[slot] = vertex;
     replacements[vertex] = table[slot];
   }
-  for (let corner = 0; corner < corners.length; corner++) {
-    corners[corner] = replacements[corners[corner]];
+  replaceCorners(mesh, replacements);
+}
+
+/** Drops each corner that repeats the one before it, so that no edge has zero length. */
+function replaceCorners({ corners, loopStarts }: Mesh, replacements: Int32Array): void {
+  let keptCount = 0;
+  let corner = 0;
+  for (let loop = 1; loop < loopStarts.length; loop++) {
+    const start = keptCount;
+    let previous = EMPTY_SLOT;
+    for (const end = loopStarts[loop]; corner < end; corner++) {
+      const vertex = replacements[corners[corner]];
+      if (vertex !== previous) corners[keptCount++] = vertex;
+      previous = vertex;
+    }
+    if (keptCount > start && corners[start] === previous) keptCount--;
+    loopStarts[loop] = keptCount;
   }
+  if (keptCount < corners.length) corners.length = keptCount;
 }

@@ -1,19 +1,21 @@
-import { mat4, vec3 } from 'gl-matrix';
+import { mat4 } from 'gl-matrix';
 import { createDoubleArray } from './doubleArray';
 import type { Vector3 } from './vector';
 
 /** An affine 4×4 matrix of doubles, in gl-matrix's column-major order. Never mutated. */
 export type Transform = number[];
 
+export const IDENTITY: Transform = createDoubleArray();
+IDENTITY.push(1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1);
+
 export function createTransform(x: Vector3, y: Vector3, z: Vector3, origin: Vector3): Transform {
-  const transform = createDoubleArray();
-  // prettier-ignore
-  transform.push(
-    x[0], x[1], x[2], 0,
-    y[0], y[1], y[2], 0,
-    z[0], z[1], z[2], 0,
-    origin[0], origin[1], origin[2], 1,
-  );
+  const transform = IDENTITY.slice();
+  for (let axis = 0; axis < 3; axis++) {
+    transform[axis] = x[axis];
+    transform[4 + axis] = y[axis];
+    transform[8 + axis] = z[axis];
+    transform[12 + axis] = origin[axis];
+  }
   return transform;
 }
 
@@ -28,8 +30,6 @@ export function createTranslation(offset: Vector3): Transform {
   transform[14] = offset[2];
   return transform;
 }
-
-export const IDENTITY = createScaling(1, 1, 1);
 
 /** The transform that applies `inner` first and `outer` second. */
 export function multiplyTransforms(outer: Transform, inner: Transform): Transform {
@@ -76,9 +76,11 @@ export function getColumn(transform: Transform, columnIndex: 0 | 1 | 2 | 3): Vec
   return [transform[offset], transform[offset + 1], transform[offset + 2]];
 }
 
-export function transformPoint(point: Vector3, transform: Transform): Vector3 {
-  const result: Vector3 = [0, 0, 0];
-  vec3.transformMat4(result, point, transform);
+export function transformPoint(point: Vector3, m: Transform): Vector3 {
+  const result = transformDirection(point, m);
+  result[0] += m[12];
+  result[1] += m[13];
+  result[2] += m[14];
   return result;
 }
 

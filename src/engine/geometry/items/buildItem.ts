@@ -10,6 +10,7 @@ import { buildBoundingBox } from './boundingBox';
 import { buildExtrudedAreaSolid } from './extrudedAreaSolid';
 import { buildFaceSet } from './faceSet';
 import { buildFacetedBrep, buildFacetedBrepWithVoids } from './facetedBrep';
+import { requireFinitePositions } from './finitePositions';
 import { buildPolygonalFaceSet, buildTriangulatedFaceSet } from './tessellatedFaceSet';
 
 const ITEM_BUILDERS: Record<string, ItemBuilder> = {
@@ -43,16 +44,8 @@ export function buildItem(item: IfcRecord, context: GeometryContext): Mesh {
 
   activeItemIds.push(item.id);
   try {
-    const mesh = buildMesh(item, context);
-    if (!areAllFinite(mesh.positions)) throw new ShapeError(SHAPE_PROBLEMS.notANumber);
-    return mesh;
+    return requireFinitePositions(buildMesh(item, context));
   } finally {
     activeItemIds.pop();
   }
-}
-
-function areAllFinite(values: readonly number[]): boolean {
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index];
-  return Number.isFinite(sum);
 }

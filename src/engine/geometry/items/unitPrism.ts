@@ -1,44 +1,58 @@
-import { SharedMesh } from '../display/sharedMesh';
+import type { IfcRecord } from '../../step/ifcRecord';
+import { requireNumber } from '../attributes';
+import { readPosition } from '../curves/curveAttributes';
+import { shareMesh } from '../display/movedCopies';
+import { SharedMesh, type PlacedMesh } from '../display/sharedMesh';
 import { extrudePolygon, extrudeProfile } from '../forms/prism';
 import type { Profile } from '../forms/profile';
-import { createTransform, IDENTITY, type Transform } from '../forms/transform';
-import { memoizeByContext, type GeometryContext } from '../geometryContext';
-import { SHAPE_PROBLEMS, ShapeError } from '../shapeError';
+import { createTransform, multiplyTransforms, type Transform } from '../forms/transform';
+import { Z_AXIS } from '../forms/vector';
+import { memoizeByContext, memoizeByKey, type GeometryContext } from '../geometryContext';
+import { buildUnplacedProfile } from '../profiles/buildProfile';
+import { requireFinitePositions } from './finitePositions';
 
 /** Bounds the memory that a model with very many distinct profiles can hold. */
 const MAX_CACHED_PRISM_COUNT = 2000;
+/** The dimensions of an IfcParameterizedProfileDef follow its type, name and position. */
+const FIRST_DIMENSION_INDEX = 3;
 
-/** A prism from z = 0 to z = 1. `profileTransform` maps its base onto the profile. */
-interface UnitPrism {
-  geometry: SharedMesh;
-  profileTransform: Transform;
+const getCube = memoizeByContext(() => new SharedMesh(extrudePolygon([0, 0, 1, 0, 1, 1, 0, 1], 1)));
+
+/** The prism of an IfcProfileDef, from z = 0 to z = 1. */
+export const getUnitPrism = memoizeByKey(
+  (profile) => profile.id,
+  (profile, context): PlacedMesh => {
+    if (!profile.isA('IfcParameterizedProfileDef')) return createPrism(profile, context);
+    const { geometry, transform } =
+      profile.className === 'IfcRectangleProfileDef'
+        ? createRectanglePrism(profile, context)
+        : getParameterizedPrism(profile, context);
+    return { geometry, transform: multiplyTransforms(readPosition(profile, context), transform) };
+  },
+  MAX_CACHED_PRISM_COUNT,
+);
+
+/** Exporters repeat a section's record for each pipe or beam. */
+const getParameterizedPrism = memoizeByKey(describeSection, createPrism, MAX_CACHED_PRISM_COUNT);
+
+function describeSection(profile: IfcRecord): string {
+  const names = profile.ifcClass.attributeNames.slice(FIRST_DIMENSION_INDEX);
+  return profile.className + names.map((name) => profile.getNumber(name)).join();
 }
 
-interface CachedPrism extends UnitPrism {
-  profile: Profile;
+/** The commonest profile by far needs no outline. */
+function createRectanglePrism(profile: IfcRecord, context: GeometryContext): PlacedMesh {
+  const x = requireNumber(profile, 'XDim');
+  const y = requireNumber(profile, 'YDim');
+  const transform = createTransform([x, 0, 0], [0, y, 0], Z_AXIS, [-x / 2, -y / 2, 0]);
+  return { geometry: getCube(context), transform };
 }
 
-const getCache = memoizeByContext(() => ({
-  cube: new SharedMesh(extrudePolygon([0, 0, 1, 0, 1, 1, 0, 1], 1)),
-  prismsByChecksum: new Map<number, CachedPrism>(),
-}));
-
-/** Every parallelogram shares one cube, and profiles with equal points share one prism. */
-export function getUnitPrism(profile: Profile, context: GeometryContext): UnitPrism {
-  const { cube, prismsByChecksum } = getCache(context);
-  const squareTransform = mapUnitSquare(profile, context.pointTolerance);
-  if (squareTransform) return { geometry: cube, profileTransform: squareTransform };
-
-  const checksum = computeChecksum(listCoordinates(profile));
-  if (!Number.isFinite(checksum)) throw new ShapeError(SHAPE_PROBLEMS.notANumber);
-  const cached = prismsByChecksum.get(checksum);
-  if (cached && areEqualProfiles(cached.profile, profile)) return cached;
-
-  if (prismsByChecksum.size === MAX_CACHED_PRISM_COUNT) prismsByChecksum.clear();
-  const geometry = new SharedMesh(extrudeProfile(profile, 1));
-  const prism = { geometry, profileTransform: IDENTITY, profile };
-  prismsByChecksum.set(checksum, prism);
-  return prism;
+function createPrism(record: IfcRecord, context: GeometryContext): PlacedMesh {
+  const profile = buildUnplacedProfile(record, context);
+  const transform = mapUnitSquare(profile, context.pointTolerance);
+  if (transform) return { geometry: getCube(context), transform };
+  return shareMesh(requireFinitePositions(extrudeProfile(profile, 1)), context);
 }
 
 /** The transform from the unit square to `profile`, if that is a parallelogram. */
@@ -53,34 +67,7 @@ function mapUnitSquare({ regions, isOpen }: Profile, tolerance: number): Transfo
   return createTransform(
     [points[2] - points[0], points[3] - points[1], 0],
     [points[6] - points[0], points[7] - points[1], 0],
-    [0, 0, 1],
+    Z_AXIS,
     [points[0], points[1], 0],
-  );
-}
-
-function listCoordinates({ regions }: Profile): number[] {
-  let coordinates: number[] = [];
-  for (const { outer, holes } of regions) {
-    coordinates = coordinates.concat(outer.points, ...holes.map((hole) => hole.points));
-  }
-  return coordinates;
-}
-
-function computeChecksum(coordinates: readonly number[]): number {
-  let checksum = 0;
-  for (let index = 0; index < coordinates.length; index++)
-    checksum += coordinates[index] / (index + 1);
-  return checksum;
-}
-
-function areEqualProfiles(a: Profile, b: Profile): boolean {
-  if (a === b) return true;
-  const first = listCoordinates(a);
-  const second = listCoordinates(b);
-  return (
-    a.isOpen === b.isOpen &&
-    a.regions.length === b.regions.length &&
-    first.length === second.length &&
-    first.every((coordinate, index) => coordinate === second[index])
   );
 }

@@ -1,8 +1,8 @@
 import type { Bounds } from '../../mesh/meshChunk';
 import { subtractCutters, type Cutter } from '../booleans/subtractCutters';
-import { SharedMesh } from '../display/sharedMesh';
+import { shareMesh } from '../display/movedCopies';
 import { areOverlapping, measureBounds } from '../forms/bounds';
-import { IDENTITY, invertTransform, multiplyTransforms, type Transform } from '../forms/transform';
+import { invertTransform, multiplyTransforms, type Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import type { PlacedShape, ShapePart } from './shape';
 
@@ -27,7 +27,8 @@ export function cutOpenings(
     const mesh = subtractCutters(host, cutters, context);
     problem ??= mesh.problem;
     isCut = true;
-    return { geometry: new SharedMesh(mesh), transform: IDENTITY, color: part.color };
+    const { geometry, transform } = shareMesh(mesh, context);
+    return { geometry, transform, color: part.color };
   });
   if (!isCut) return placed;
   return {

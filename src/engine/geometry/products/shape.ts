@@ -1,7 +1,8 @@
 import { findItemColor } from '../colors/itemColors';
 import type { PackedColor } from '../colors/packedColor';
-import { SharedMesh } from '../display/sharedMesh';
-import { IDENTITY, multiplyTransforms, type Transform } from '../forms/transform';
+import { shareMesh } from '../display/movedCopies';
+import type { PlacedMesh } from '../display/sharedMesh';
+import { multiplyTransforms, type Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
 import { buildItem } from '../items/buildItem';
 import { placeExtrudedAreaSolid } from '../items/extrudedAreaSolid';
@@ -13,9 +14,7 @@ import type { ShapeNode, ShapeUse } from './shapeGraph';
 /** Maps of maps multiply, so a small file can stand for more parts than memory holds. */
 const MAX_PART_COUNT = 200_000;
 
-export interface ShapePart {
-  geometry: SharedMesh;
-  transform: Transform;
+export interface ShapePart extends PlacedMesh {
   color: PackedColor | undefined;
 }
 
@@ -73,7 +72,7 @@ function buildShape(node: ShapeNode, context: GeometryContext): Shape {
     const { geometry, transform } =
       node.record.className === 'IfcExtrudedAreaSolid'
         ? placeExtrudedAreaSolid(node.record, context)
-        : { geometry: new SharedMesh(buildItem(node.record, context)), transform: IDENTITY };
+        : shareMesh(buildItem(node.record, context), context);
     return { parts: [{ geometry, transform, color }], problem: geometry.mesh.problem };
   }
 

@@ -46,11 +46,15 @@ const profileBuilders: Record<string, ProfileBuilder> = {
   IfcZShapeProfileDef: buildZShapeProfile,
 };
 
+/** Any IfcProfileDef, in the coordinates of its own Position. */
+export function buildUnplacedProfile(record: IfcRecord, context: GeometryContext): Profile {
+  return requireClassEntry(profileBuilders, record)(record, context);
+}
+
 /** Any IfcProfileDef, with its Position applied. */
-export const buildProfile: ProfileBuilder = memoizeByRecord((record, context) => {
-  const profile = requireClassEntry(profileBuilders, record)(record, context);
-  return transformProfile(profile, readPosition(record, context));
-});
+export const buildProfile: ProfileBuilder = memoizeByRecord((record, context) =>
+  transformProfile(buildUnplacedProfile(record, context), readPosition(record, context)),
+);
 
 export function requireProfile(
   record: IfcRecord,

@@ -1,5 +1,5 @@
 import { createDisplayMesh } from '../display/displayMesh';
-import { measureTriangles } from '../display/measureTriangles';
+import { measureTriangles } from './measureTriangles';
 import type { Mesh } from '../forms/mesh';
 
 /** Measures a mesh in metres as it would be drawn. `volume` is negative when it is inside out. */

@@ -2,7 +2,7 @@ import { decodeChunk, readChunkByteLength } from '../../mesh/chunkCodec';
 import { countChunkElements, readChunkElement, type IndexRange } from '../../mesh/chunkElement';
 import type { MeshChunk, Point } from '../../mesh/meshChunk';
 import type { ShapeRow } from '../chunks/shapeRow';
-import { measureTriangles } from '../display/measureTriangles';
+import { measureTriangles } from './measureTriangles';
 import { createTranslation, multiplyTransforms, transformPoint } from '../forms/transform';
 import { getVertex } from '../forms/vector';
 
