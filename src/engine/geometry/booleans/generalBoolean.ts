@@ -7,28 +7,26 @@ import { getVertex } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { getBooleanKernel } from './booleanKernel';
 
-type BooleanOperation = 'add' | 'subtract' | 'intersect';
+type BooleanOperation = 'union' | 'difference' | 'intersection';
 
 /** Runs manifold-3d. Returns null when it is unavailable, or an operand is not a closed solid. */
 export function computeGeneralBoolean(
   operation: BooleanOperation,
-  first: Mesh,
-  second: Mesh,
+  operands: Mesh[],
   context: GeometryContext,
 ): Mesh | null {
   const isWatertight = (mesh: Mesh): boolean =>
     repairMesh(mesh, context.pointTolerance).borderCount === 0;
-  const kernel = isWatertight(first) && isWatertight(second) ? getBooleanKernel() : null;
+  const kernel = operands.every(isWatertight) ? getBooleanKernel() : null;
   if (!kernel) return null;
 
   const solids: Manifold[] = [];
   try {
-    solids.push(createManifold(kernel, first, context));
-    solids.push(createManifold(kernel, second, context));
-    solids.push(solids[0][operation](solids[1]));
-    const result = readManifold(solids[2]);
-    result.isSmooth = first.isSmooth || second.isSmooth;
-    result.problem = first.problem ?? second.problem;
+    for (const operand of operands) solids.push(createManifold(kernel, operand, context));
+    solids.push(kernel.Manifold[operation](solids));
+    const result = readManifold(solids[operands.length]);
+    result.isSmooth = operands.some((operand) => operand.isSmooth);
+    result.problem = operands.find((operand) => operand.problem)?.problem ?? null;
     return result;
   } catch (error) {
     if (error instanceof kernel.ManifoldError) return null;
@@ -61,8 +59,7 @@ function triangulateExactly(kernel: ManifoldToplevel, mesh: Mesh, face: number):
   const loops: number[][] = [];
   for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
     const vertices = corners.slice(loopStarts[loop], loopStarts[loop + 1]);
-    const distinct = vertices.filter((vertex, index) => vertex !== vertices.at(index - 1));
-    if (distinct.length > 2) loops.push(distinct);
+    if (vertices.length > 2) loops.push(vertices);
   }
   const vertices = loops.flat();
   if (vertices.length <= 3) return vertices;

@@ -1,3 +1,4 @@
+import { measureBounds } from '../forms/bounds';
 import type { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { SHAPE_PROBLEMS } from '../shapeError';
@@ -9,6 +10,7 @@ import { punchHoles } from './punchHoles';
 import { subtractConvex } from './subtractConvex';
 import { subtractFromSurface } from './subtractFromSurface';
 import { subtractHalfSpace } from './subtractHalfSpace';
+import { subtractInHalves, type PiecewiseCutter } from './subtractInHalves';
 
 /** What lies both inside `solid` and behind `plane`. Null sets no bound. */
 export interface Cutter {
@@ -45,19 +47,28 @@ export function subtractCutters(
   }
 
   const punched = punchHoles(clipped, volumes, PREFERRED_LIMITS.maxFaceCount);
-  let { remainder } = punched;
+  const piecewiseCutters: PiecewiseCutter[] = [];
   const complexVolumes: Polyhedron[] = [];
   for (const volume of punched.otherVolumes) {
-    const difference = subtractByPlanes(remainder, volume, PREFERRED_LIMITS);
-    if (difference) remainder = difference;
+    const pieces = splitWithinLimits(volume, PREFERRED_LIMITS);
+    const { positions } = volume;
+    if (pieces) piecewiseCutters.push({ positions, bounds: measureBounds(positions), pieces });
     else complexVolumes.push(volume);
   }
 
-  let result = convertToMesh(remainder);
-  for (const volume of complexVolumes) {
-    const difference = subtractComplexVolume(result, volume, context);
-    if (difference) result = difference;
-    else problem ??= SHAPE_PROBLEMS.uncut;
+  let result = convertToMesh(subtractInHalves(punched.remainder, piecewiseCutters));
+  const jointDifference =
+    complexVolumes.length > 1
+      ? computeGeneralBoolean('difference', [result, ...complexVolumes.map(convertToMesh)], context)
+      : null;
+  if (jointDifference) {
+    result = jointDifference;
+  } else {
+    for (const volume of complexVolumes) {
+      const difference = subtractComplexVolume(result, volume, context);
+      if (difference) result = difference;
+      else problem ??= SHAPE_PROBLEMS.uncut;
+    }
   }
   result.isSmooth = host.isSmooth;
   result.problem = problem;
@@ -69,21 +80,16 @@ function subtractComplexVolume(
   volume: Polyhedron,
   context: GeometryContext,
 ): Mesh | null {
-  const difference = computeGeneralBoolean('subtract', host, convertToMesh(volume), context);
+  const difference = computeGeneralBoolean('difference', [host, convertToMesh(volume)], context);
   if (difference) return difference;
   const solid = createPolyhedron(host, context);
   const remainder =
-    subtractByPlanes(solid, volume, FALLBACK_LIMITS) ??
+    splitWithinLimits(volume, FALLBACK_LIMITS)?.reduce(subtractConvex, solid) ??
     (solid.isWatertight ? null : subtractFromSurface(solid, volume));
   return remainder && convertToMesh(remainder);
 }
 
-function subtractByPlanes(
-  host: Polyhedron,
-  volume: Polyhedron,
-  limits: PlaneCutLimits,
-): Polyhedron | null {
+function splitWithinLimits(volume: Polyhedron, limits: PlaneCutLimits): Plane[][] | null {
   if (volume.faces.length > limits.maxFaceCount) return null;
-  const pieces = listConvexPieces(volume, limits.maxSplitCount);
-  return pieces && pieces.reduce(subtractConvex, host);
+  return listConvexPieces(volume, limits.maxSplitCount);
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { getDistance } from '../curves/math/vector';
 import { expectMeasure, expectSolid } from '../curves/testing/assertions';
+import { getVertex } from '../forms/vector';
 import { SHAPE_PROBLEMS } from '../shapeError';
 import {
   BOX_FACES,
@@ -170,4 +172,43 @@ describe('any openings on a grid, which touch and overlap in every way', () => {
     );
     await fc.assert(property, { numRuns: 300, seed: 1 });
   });
+});
+
+describe('a long wall with 600 doors, each under a touching fanlight', () => {
+  const DOOR_COUNT = 600;
+  const LENGTH = DOOR_COUNT * 2 + 1;
+
+  beforeEach(() => {
+    const placement = file.addLocalPlacement([7, 3, 0], [3, 1, 0]);
+    const wall = file.addWall(file.addBox([0, 0, 0], [LENGTH, 1, 4]), placement);
+    for (let x = 1; x < LENGTH; x += 2) {
+      file.addOpening(wall, file.addBox([x, 0, 0], [x + 1, 1, 2]), placement);
+      file.addOpening(wall, file.addBox([x, 0, 2], [x + 1, 1, 3]), placement);
+    }
+  });
+
+  it('is a closed solid without them', async () => {
+    expectSolid(await file.drawElement(), LENGTH * 4 - DOOR_COUNT * 3, 1e-4);
+  });
+
+  it('shows no seam where it was split for cutting', async () => {
+    const { positions, edgeIndices } = (await file.drawElement()).chunk;
+    let edgeLength = 0;
+    for (let offset = 0; offset < edgeIndices.length; offset += 2) {
+      edgeLength += getDistance(
+        getVertex(positions, edgeIndices[offset]),
+        getVertex(positions, edgeIndices[offset + 1]),
+      );
+    }
+    expectMeasure(edgeLength, 4 * (LENGTH + 1 + 4) + DOOR_COUNT * 4 * (3 + 1), 1e-4);
+  });
+});
+
+it('cuts a row of star-shaped shafts from a slab together', async () => {
+  const slab = addSlab();
+  for (const x of [2, 5, 8]) {
+    const star = listStarPoints(150, [x, 5], 1);
+    file.addOpening(slab, file.addPrism(star, 3, file.addPlacement([0, 0, -1])));
+  }
+  expectSolid(await file.drawElement(), 100 - 3 * getStarArea(150, 1), EXACT);
 });
