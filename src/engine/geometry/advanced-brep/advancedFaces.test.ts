@@ -175,3 +175,38 @@ describe('a face on a closed surface', () => {
     expectSolid(file.measureBrep(globe, file.addCap([rim, true])), 64 * Math.PI * (5 - 8 / 3));
   });
 });
+
+describe('a semicircular plate', () => {
+  function measurePlate(file: BrepFile, arc: string): number {
+    const diameter = file.addEdge(file.addLine([0, 0, 0], [1, 0, 0]), [-1, 0, 0], [1, 0, 0]);
+    const bound = file.addBound([arc, true], [diameter, true]);
+    return file.measureBrep(file.addFace(file.addSurface('IfcPlane'), bound)).area;
+  }
+
+  it('follows the parent of a subedge', () => {
+    const file = new BrepFile();
+    const ends = [1, -1].map((x) => file.add('IfcVertexPoint', file.addPoint([x, 0, 0])));
+    const arc = file.add('IfcSubedge', ...ends, file.addRim(1, 0));
+    expectMeasure(measurePlate(file, arc), Math.PI / 2);
+  });
+
+  it('takes its vertices from parameters on a curve and on a surface', () => {
+    const file = new BrepFile();
+    const circle = file.addCircle(1);
+    const ends = [
+      file.add('IfcPointOnSurface', file.addSurface('IfcPlane'), 1, 0),
+      file.add('IfcPointOnCurve', circle, Math.PI),
+    ].map((point) => file.add('IfcVertexPoint', point));
+    expectMeasure(measurePlate(file, file.add('IfcEdgeCurve', ...ends, circle, true)), Math.PI / 2);
+  });
+});
+
+it('keeps the other faces of a brep whose one surface is broken', () => {
+  const file = new BrepFile();
+  const rim = file.addRim(1, 0);
+  const broken = file.addFace(
+    file.addSurface('IfcCylindricalSurface', 0),
+    file.addBound([rim, false]),
+  );
+  expectMeasure(file.measureBrep(broken, file.addCap([rim, true])).area, Math.PI);
+});

@@ -4,6 +4,7 @@ import { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { addPolygon } from '../items/faceSet';
 import { MIN_LOOP_VERTICES } from '../profiles/math/rings';
+import { getShapeProblem } from '../shapeError';
 import type { ParametricSurface } from '../surfaces/math/parametricSurface';
 import { addTrimmedFace } from '../surfaces/math/trimmedFace';
 import { addPoint } from '../sweeps/math/skewQuad';
@@ -39,16 +40,27 @@ function addAdvancedFace(
   }
 }
 
-/** Builds IfcFaceSurface records, and plain IfcFace records, which are planar. */
+/** Builds IfcFaceSurface records, and plain IfcFace records as planar. Leaves a broken face out. */
 export function buildAdvancedFaces(faces: IfcRecord[], context: GeometryContext): Mesh {
   const mesh = new Mesh();
   const edges = new ShellEdges(context);
-  const surfaces = faces.map((face) => prepareFaceSurface(face, edges, context));
-  faces.forEach((face, index) => {
+  const preparedFaces: { face: IfcRecord; surface: ParametricSurface | null }[] = [];
+  for (const face of faces) {
+    try {
+      preparedFaces.push({ face, surface: prepareFaceSurface(face, edges, context) });
+    } catch (error) {
+      mesh.problem = getShapeProblem(error);
+    }
+  }
+  for (const { face, surface } of preparedFaces) {
     const firstFaceIndex = mesh.faceCount;
-    addAdvancedFace(mesh, face, surfaces[index], edges, context);
+    try {
+      addAdvancedFace(mesh, face, surface, edges, context);
+    } catch (error) {
+      mesh.problem = getShapeProblem(error);
+    }
     mesh.colorFacesFrom(firstFaceIndex, findItemColor(face.id, context));
-  });
+  }
   return mesh;
 }
 

@@ -1,5 +1,5 @@
 import type { IfcRecord } from '../../step/ifcRecord';
-import { requirePoint, requireRecord } from '../attributes';
+import { requireRecord } from '../attributes';
 import { requirePoints } from '../curves/curveAttributes';
 import { divideInterval } from '../curves/math/numeric';
 import { interpolatePoints, removeRepeatedPoints } from '../curves/math/vector';
@@ -8,6 +8,7 @@ import type { GeometryContext } from '../geometryContext';
 import type { ParametricSurface } from '../surfaces/math/parametricSurface';
 import { listPathVertices } from '../surfaces/math/surfaceLoops';
 import { facetEdgeCurve } from './edgeCurve';
+import { readVertexPoint } from './vertexPoint';
 
 /** The edges of one shell. Each is faceted once, so that the faces that share it meet exactly. */
 export class ShellEdges {
@@ -61,9 +62,11 @@ export class ShellEdges {
     if (!points) {
       const edge = requireRecord(orientedEdge, 'EdgeElement');
       const ends = [this.getVertexPoint(edge, 'EdgeStart'), this.getVertexPoint(edge, 'EdgeEnd')];
-      const geometry = edge.getRecord('EdgeGeometry');
+      // An IfcSubedge follows the curve of its parent.
+      const curveEdge = edge.getRecord('ParentEdge') ?? edge;
+      const geometry = curveEdge.getRecord('EdgeGeometry');
       points = geometry
-        ? facetEdgeCurve(geometry, ends, edge.getBoolean('SameSense') ?? true, this.context)
+        ? facetEdgeCurve(geometry, ends, curveEdge.getBoolean('SameSense') ?? true, this.context)
         : ends;
       this.pointsByEdgeId.set(edgeId, points);
     }
@@ -74,7 +77,7 @@ export class ShellEdges {
     const vertexId = edge.getReferenceId(attributeName);
     let point = this.pointsByVertexId.get(vertexId);
     if (!point) {
-      point = requirePoint(requireRecord(edge, attributeName), 'VertexGeometry', this.context);
+      point = readVertexPoint(requireRecord(edge, attributeName), this.context);
       this.pointsByVertexId.set(vertexId, point);
     }
     return point;

@@ -91,3 +91,17 @@ it('keeps a space transparent whatever its style', async () => {
   file.addElement('IfcSpace', [solid]);
   expect(await countTransparentTriangles()).toBe(12);
 });
+
+it('colours a clipped wall by the style of the solid that it is cut from', async () => {
+  const solid = file.addWallSolid();
+  addStyledItem(solid, RED);
+  file.addWall(file.addDifference(solid, file.addHalfSpace([0, 0, 2], [0, 0, 1])));
+  expect(await listDrawnColors()).toEqual(['ff0000ff']);
+});
+
+it('colours a brep by the style of its shell', async () => {
+  const shell = file.addShell(listBoxCorners([0, 0, 0], [1, 1, 1]));
+  addStyledItem(shell, RED);
+  file.addWall(file.add('IfcFacetedBrep', shell));
+  expect(await listDrawnColors()).toEqual(['ff0000ff']);
+});

@@ -1,3 +1,4 @@
+import { MAX_BOOLEAN_CHAIN_LENGTH } from '../../limits';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoizeByContext, memoizeByRecord, type GeometryContext } from '../geometryContext';
 import { packColor, type PackedColor } from './packedColor';
@@ -12,6 +13,20 @@ export const getStyledItems = memoizeByContext(({ model }) =>
 export function findItemColor(itemId: number, context: GeometryContext): PackedColor | undefined {
   const styledItem = getStyledItems(context).get(itemId);
   return styledItem && readStyledItemColor(styledItem, context);
+}
+
+/** Exporters also put an item's style on the solid that it is cut from, or on its shell. */
+export function findSolidColor(item: IfcRecord, context: GeometryContext): PackedColor | undefined {
+  let source: IfcRecord | null = item;
+  for (let depth = 0; source && depth <= MAX_BOOLEAN_CHAIN_LENGTH; depth++) {
+    const color = findItemColor(source.id, context);
+    if (color !== undefined) return color;
+    source =
+      source.getRecord('FirstOperand') ??
+      source.getRecord('TreeRootExpression') ??
+      source.getRecord('Outer');
+  }
+  return undefined;
 }
 
 export function readStyledItemColor(

@@ -1,4 +1,4 @@
-import { findItemColor } from '../colors/itemColors';
+import { findItemColor, findSolidColor } from '../colors/itemColors';
 import type { PackedColor } from '../colors/packedColor';
 import { shareMesh } from '../display/movedCopies';
 import type { PlacedMesh } from '../display/sharedMesh';
@@ -67,7 +67,7 @@ export function listPlacedParts({ shape, transform, color }: PlacedShape): Shape
 }
 
 function buildShape(node: ShapeNode, context: GeometryContext): Shape {
-  const color = findItemColor(node.record.id, context);
+  const color = findSolidColor(node.record, context);
   if (!node.members) {
     const { geometry, transform } =
       node.record.className === 'IfcExtrudedAreaSolid'
