@@ -69,6 +69,8 @@ export function useViewRequests(modelId: string, viewer: Viewer | null): void {
 
   useEffect(() => {
     if (!viewer || !request || !isFocused) return;
+    // Android replaces the context, and so the viewer, each time that the tab returns.
+    if (!viewer.scene.renderer.hasContext) return;
     useViewRequestStore.setState({ request: null });
     applyRequest(viewer, cache, request).catch(showErrorNotice);
   }, [viewer, cache, request, isFocused]);

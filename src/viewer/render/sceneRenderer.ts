@@ -38,6 +38,10 @@ export class SceneRenderer {
     this.picker = new Picker(this.passes);
   }
 
+  get hasContext(): boolean {
+    return !this.isDisposed && isContextAlive(this.gl);
+  }
+
   setSize(size: ViewSize, pixelRatio: number): void {
     if (this.size !== INITIAL_SIZE) setTimeout(() => this.scheduleFrame(), RESIZE_DELAY_MS);
     this.size = size;
@@ -52,7 +56,7 @@ export class SceneRenderer {
   }
 
   uploadChunk(objects: readonly ChunkObject[]): void {
-    if (isContextAlive(this.gl)) this.passes.uploadChunk(objects);
+    if (this.hasContext) this.passes.uploadChunk(objects);
     this.requestDraw();
   }
 
@@ -95,7 +99,7 @@ export class SceneRenderer {
   private scheduleFrame(): void {
     this.pendingFrame ??= requestAnimationFrame(() => {
       this.pendingFrame = null;
-      if (!this.isDisposed && isContextAlive(this.gl)) this.drawFrame();
+      if (this.hasContext) this.drawFrame();
     });
   }
 
