@@ -5,7 +5,7 @@
 import { Char, createByteTable, KEYWORD_CODES } from './characterCodes';
 import { Hash, type ClassNameTable } from './classNameTable';
 import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton';
-import type { RecordBatch } from './recordBatch';
+import { Capacity, type RecordBatch } from './recordBatch';
 
 const NOT_ORDINARY = -1;
 const MAX_ID_DIGITS = 9;
@@ -26,6 +26,12 @@ function readId(
   }
   target[targetIndex] = id;
   return position > start && position - start <= MAX_ID_DIGITS ? position : NOT_ORDINARY;
+}
+
+function skipSeparators(bytes: Uint8Array, start: number): number {
+  let position = start;
+  while (SEPARATOR_BYTES[bytes[position]] === 1) position++;
+  return position;
 }
 
 /** Skips one `=` and the spaces around it. */
@@ -49,6 +55,7 @@ function readHeading(
   classNames: ClassNameTable,
   batch: RecordBatch,
 ): number {
+  if (bytes[start] !== Char.Hash) return NOT_ORDINARY;
   const idEnd = readId(bytes, start + 1, batch.ids, batch.recordCount);
   if (idEnd === NOT_ORDINARY) return NOT_ORDINARY;
   const nameStart = skipEqualsSign(bytes, idEnd);
@@ -106,14 +113,13 @@ export function scanOrdinaryRecords(
   batch: RecordBatch,
 ): number {
   let position = start;
-  while (bytes[position] === Char.Hash && !batch.isFull()) {
+  for (let row = batch.recordCount; row < Capacity.Records; row++) {
     const parametersStart = readHeading(bytes, position, classNames, batch);
     if (parametersStart === NOT_ORDINARY) break;
     const end = readParameters(bytes, parametersStart, batch);
     if (end === NOT_ORDINARY) break;
     batch.finishRecord(windowOffset + position, parametersStart, end);
-    position = end;
-    while (SEPARATOR_BYTES[bytes[position]] === 1) position++;
+    position = skipSeparators(bytes, end);
   }
   return position;
 }

@@ -3,10 +3,12 @@ import type { JobContext, StoredFile } from '../worker/jobContext';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel';
 
 const CHUNK_LENGTH = 1024 * 1024;
+/** A read crosses two threads and back, which can take longer than consuming a chunk. */
+const READ_AHEAD_COUNT = 4;
 
 /**
  * Passes a model file to `consumeChunk` in order, with the fraction read so far. The host reads the
- * next range while the current one is consumed.
+ * next ranges while the current one is consumed.
  */
 export async function readChunks(
   file: StoredFile,
@@ -15,16 +17,17 @@ export async function readChunks(
 ): Promise<void> {
   const { path, sizeBytes } = file;
   if (sizeBytes > MAX_MODEL_BYTES) throw createUnreadableModelError(UNREADABLE_CAUSES.tooLarge);
-  const readChunk = (offset: number): Promise<Uint8Array> | null =>
-    offset < sizeBytes
-      ? context.readRange(path, offset, Math.min(CHUNK_LENGTH, sizeBytes - offset))
-      : null;
-  // Async, so that Promise.all still handles the pending read when `consumeChunk` throws.
-  const consume = async (chunk: Uint8Array, endOffset: number): Promise<void> =>
-    consumeChunk(chunk, Math.min(endOffset / sizeBytes, 1));
-
-  let chunk = await readChunk(0);
-  for (let endOffset = CHUNK_LENGTH; chunk; endOffset += CHUNK_LENGTH) {
-    [chunk] = await Promise.all([readChunk(endOffset), consume(chunk, endOffset)]);
+  const pendingReads: Promise<Uint8Array>[] = [];
+  let requestedLength = 0;
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_LENGTH) {
+    while (requestedLength < sizeBytes && pendingReads.length <= READ_AHEAD_COUNT) {
+      const length = Math.min(CHUNK_LENGTH, sizeBytes - requestedLength);
+      pendingReads.push(context.readRange(path, requestedLength, length));
+      requestedLength += length;
+    }
+    // A read that fails is thrown in its turn, and is no unhandled rejection until then.
+    void Promise.allSettled(pendingReads);
+    const [nextRead] = pendingReads.splice(0, 1);
+    await consumeChunk(await nextRead, Math.min((offset + CHUNK_LENGTH) / sizeBytes, 1));
   }
 }

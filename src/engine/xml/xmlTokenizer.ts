@@ -41,6 +41,8 @@ export class XmlTokenizer {
   private readonly source = new XmlSource();
   private readonly names = new XmlNames();
   private readonly openNames: string[] = [];
+  /** Reused for each tag, because an array that grows takes spare capacity. */
+  private readonly attributes: XmlAttribute[] = [];
   private hasRoot = false;
   private tokenStart = 0;
 
@@ -159,13 +161,13 @@ export class XmlTokenizer {
     const name = xmlName.qualified;
     if (name === '') this.fail('A < must start a tag, or be written as &lt;.');
     let position = start + 1 + name.length;
-    const attributes: XmlAttribute[] = [];
+    let attributeCount = 0;
     for (;;) {
       position = skipWhitespace(text, position);
       if (position === text.length) return INCOMPLETE;
       const code = text.charCodeAt(position);
       if (code === Char.GreaterThan || code === Char.Slash) break;
-      position = this.readAttribute(text, position, name, attributes);
+      position = this.readAttribute(text, position, name, attributeCount++);
       if (position === INCOMPLETE) return INCOMPLETE;
     }
     const isEmpty = text.charCodeAt(position) === Char.Slash;
@@ -177,7 +179,7 @@ export class XmlTokenizer {
     if (depth === MAX_NESTING_DEPTH)
       this.fail(`Elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
     this.hasRoot = true;
-    this.handler.openElement(xmlName, attributes);
+    this.handler.openElement(xmlName, this.attributes.slice(0, attributeCount));
     if (isEmpty) this.handler.closeElement();
     else this.openNames.push(name);
     return position + 1;
@@ -187,7 +189,7 @@ export class XmlTokenizer {
     text: string,
     start: number,
     elementName: string,
-    attributes: XmlAttribute[],
+    attributeIndex: number,
   ): number {
     const xmlName = this.names.readName(text, start);
     const name = xmlName.qualified;
@@ -208,7 +210,7 @@ export class XmlTokenizer {
       // XML 1.0, 3.3.3: literal white space in an attribute reads as a space.
       value = this.source.decodeReferences(value.replace(/\r\n|[\t\n\r]/g, ' '), quotePosition);
     }
-    attributes.push({ name: xmlName, value });
+    this.attributes[attributeIndex] = { name: xmlName, value };
     return valueEnd + 1;
   }
 }

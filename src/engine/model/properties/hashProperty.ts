@@ -7,6 +7,8 @@ function hashValue(item: PropertyValue | null, seed: number): number {
   const { value, unit } = item;
   if (typeof value === 'string') return hashText(value, seed);
   if (typeof value === 'boolean') return hashNumber(Number(value), hashText('boolean', seed));
+  // Compare takes a whole number without a unit for an identifier, which is exact.
+  if (unit === null && Number.isInteger(value)) return hashNumber(value, seed);
   // Single precision is finer than Compare's one part in 10⁶, so equal hashes imply no change.
   return hashNumber(Math.fround(convertToSi(value, unit)), seed);
 }

@@ -179,8 +179,9 @@ export class PropertySetResolver {
   }
 
   private readComplexMembers(complexId: number): PooledProperty[] {
-    const record = this.model.getRecord(complexId);
-    return record ? this.internProperties(readComplexMembers(record, this.valueReader)) : [];
+    return this.internProperties(
+      readComplexMembers(this.model, complexId, (id) => this.getSimpleProperty(id)),
+    );
   }
 
   private internProperties(properties: Property[]): PooledProperty[] {

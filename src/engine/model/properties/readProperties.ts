@@ -1,4 +1,5 @@
 import { MAX_NESTING_DEPTH } from '../../limits';
+import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
 import type { Property, PropertyKind } from './property';
@@ -74,27 +75,33 @@ export function readSimpleProperty(record: IfcRecord, reader: ValueReader): Prop
 }
 
 /** Reads the members of a complex property or quantity, at any depth. */
-export function readComplexMembers(complex: IfcRecord, reader: ValueReader): Property[] {
+export function readComplexMembers(
+  model: IfcModel,
+  complexId: number,
+  getSimpleProperty: (id: number) => Property | null,
+): Property[] {
   const properties: Property[] = [];
   const visitedIds = new Set<number>();
 
-  function addMembers(record: IfcRecord, outerNames: string[]): void {
-    if (outerNames.length >= MAX_NESTING_DEPTH) {
+  function addMembers(id: number, outerPrefix: string, depth: number): void {
+    const record = model.getRecord(id);
+    if (!record || visitedIds.has(id)) return;
+    if (depth >= MAX_NESTING_DEPTH) {
       throw createUnreadableModelError(UNREADABLE_CAUSES.tooDeep('properties'));
     }
-    visitedIds.add(record.id);
-    const names = [...outerNames, record.getString('Name') ?? ''];
+    visitedIds.add(id);
+    const prefix = `${outerPrefix}${record.getString('Name') ?? ''}.`;
     const memberAttribute = record.isA('IfcProperty') ? 'HasProperties' : 'HasQuantities';
-    for (const member of record.getRecords(memberAttribute)) {
-      const property = readSimpleProperty(member, reader);
-      if (property) {
-        const name = [...names, property.name].join('.');
-        properties.push({ ...property, name, isComplexMember: true });
-      } else if (!visitedIds.has(member.id)) addMembers(member, names);
+    for (const memberId of record.getReferenceIds(memberAttribute)) {
+      const member = getSimpleProperty(memberId);
+      if (member) {
+        const { name, kind, values } = member;
+        properties.push({ name: prefix + name, kind, isComplexMember: true, values });
+      } else addMembers(memberId, prefix, depth + 1);
     }
   }
 
-  addMembers(complex, []);
+  addMembers(complexId, '', 0);
   return properties;
 }
 

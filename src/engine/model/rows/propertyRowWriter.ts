@@ -1,5 +1,5 @@
 import { foldCase } from '../foldCase';
-import { addHashes, hashText } from '../contentHash';
+import { addHashes, hashNumber, hashText } from '../contentHash';
 import { memoize } from '../memoize';
 import { hashProperty } from '../properties/hashProperty';
 import type { PooledProperty, PooledSet, PropertyPool } from '../properties/propertyPool';
@@ -17,7 +17,10 @@ import type { RowBuffer } from './rowBuffer';
 interface SetDigest {
   hash: number;
   quantities: ElementQuantities;
+  hasPropertySet: boolean;
 }
+
+const EMPTY_DIGEST: SetDigest = { hash: 0, quantities: NO_QUANTITIES, hasPropertySet: false };
 
 interface WrittenSet extends SetDigest {
   elementCount: number;
@@ -45,18 +48,21 @@ export class PropertyRowWriter {
   }
 
   writeEntitySets({ id, traits }: EntityNode, sets: PooledSet[]): SetDigest {
+    if (sets.length === 0) return EMPTY_DIGEST;
     const setIds: number[] = [];
     let hash = 0;
+    let hasPropertySet = false;
     let quantities = NO_QUANTITIES;
     for (let index = 0; index < sets.length; index++) {
       const writtenSet = this.writtenSets.get(sets[index]) ?? this.writeSet(sets[index]);
       if (traits.isElement) writtenSet.elementCount++;
       setIds.push(sets[index].id);
+      hasPropertySet ||= writtenSet.hasPropertySet;
       hash = addHashes(hash, writtenSet.hash);
       quantities = chooseQuantities(quantities, writtenSet.quantities);
     }
-    if (sets.length > 0) this.buffer.addRow('entity_property_sets', [id, setIds]);
-    return { hash, quantities };
+    this.buffer.addRow('entity_property_sets', [id, setIds]);
+    return { hash, quantities, hasPropertySet };
   }
 
   /** Call once, after the last entity. */
@@ -94,10 +100,15 @@ export class PropertyRowWriter {
       signedIds.push(index < ownProperties.length ? property.id : -property.id);
       membersHash = addHashes(membersHash, propertyHash);
     }
-    const hash = hashText(set.name, membersHash);
+    const hash = hashNumber(membersHash, this.hashName(set.name));
     this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
     this.buffer.addRow('set_properties', [set.id, signedIds]);
-    const writtenSet = { hash, quantities: this.readQuantities(properties), elementCount: 0 };
+    const writtenSet = {
+      hash,
+      quantities: this.readQuantities(properties),
+      hasPropertySet: set.kind === 'property',
+      elementCount: 0,
+    };
     this.writtenSets.set(set, writtenSet);
     return writtenSet;
   }

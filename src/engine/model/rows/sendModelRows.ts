@@ -13,7 +13,7 @@ import {
   type EntityType,
 } from './entityRow';
 import { PropertyRowWriter } from './propertyRowWriter';
-import { createQuantityRow } from './quantityRow';
+import { writeQuantityRows } from './quantityRows';
 import { RowBuffer } from './rowBuffer';
 
 const TYPE_FIELDS = { name: ['text', 'Name'], ...PREDEFINED_TYPE_FIELDS } as const;
@@ -50,22 +50,30 @@ export async function sendModelRows(
     const typeId = typeIds.get(id) ?? null;
 
     const sets = setResolver.listSets(id, typeId);
-    const { hash, quantities } = propertyWriter.writeEntitySets(node, sets);
+    const { hash, quantities, hasPropertySet } = propertyWriter.writeEntitySets(node, sets);
     if (node.traits.isElement && (quantities.area || quantities.volume)) {
       quantitiesByNode.set(node, quantities);
     }
 
     const { materials, isFromType } = resolvedModel.materialAssignments[nodeIndex];
-    materials.forEach(({ name, thickness }, position) => {
-      buffer.addRow('entity_materials', [id, position, name, thickness, Number(isFromType)]);
-    });
+    for (let position = 0; position < materials.length; position++) {
+      const { name, thickness } = materials[position];
+      buffer.addRow('entity_materials', [id, position, name, thickness, isFromType ? 1 : 0]);
+    }
 
     const classifications = resolveClassifications(id, typeId);
-    classifications.forEach((assignment, position) => {
-      const { system, code, name } = assignment.classification;
-      const row = [id, position, system, code, name, Number(assignment.isFromType)];
-      buffer.addRow('entity_classifications', row);
-    });
+    for (let position = 0; position < classifications.length; position++) {
+      const { classification, isFromType: isInherited } = classifications[position];
+      const { system, code, name } = classification;
+      buffer.addRow('entity_classifications', [
+        id,
+        position,
+        system,
+        code,
+        name,
+        isInherited ? 1 : 0,
+      ]);
+    }
 
     const entityRow = createEntityRow(node, attributes, {
       name: resolvedModel.names[nodeIndex],
@@ -74,7 +82,7 @@ export async function sendModelRows(
       sortRank: resolvedModel.sortRanks[nodeIndex],
       elevation: elevationsByStorey.get(id) ?? null,
       propertiesHash: hash,
-      hasPropertySet: sets.some(({ kind }) => kind === 'property'),
+      hasPropertySet,
       hasMaterial: materials.length > 0 || resolvedModel.coveredWholes.has(node),
       hasClassification: classifications.length > 0,
       hasDuplicateGuid: resolvedModel.duplicateGuidIds.has(id),
@@ -92,8 +100,7 @@ export async function sendModelRows(
     onProgress(index / nodes.length);
   }
   for (const node of quantitiesByNode.keys()) {
-    buffer.addRow('element_quantities', createQuantityRow(node, 'gross', quantitiesByNode));
-    buffer.addRow('element_quantities', createQuantityRow(node, 'net', quantitiesByNode));
+    writeQuantityRows(node, quantitiesByNode, buffer);
     if (buffer.hasFullBatches) await buffer.sendFullBatches();
   }
   propertyWriter.writePropertyNames();

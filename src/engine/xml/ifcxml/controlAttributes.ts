@@ -13,8 +13,8 @@ export interface ControlAttributes {
   hasIfcAttributes: boolean;
 }
 
-export function readControlAttributes(attributes: XmlAttribute[]): ControlAttributes {
-  const controls: ControlAttributes = {
+function createControls(): ControlAttributes {
+  return {
     id: null,
     referencedId: null,
     typeName: null,
@@ -23,6 +23,13 @@ export function readControlAttributes(attributes: XmlAttribute[]): ControlAttrib
     arraySize: null,
     hasIfcAttributes: false,
   };
+}
+
+const NO_CONTROLS = createControls();
+
+export function readControlAttributes(attributes: XmlAttribute[]): Readonly<ControlAttributes> {
+  if (attributes.length === 0) return NO_CONTROLS;
+  const controls = createControls();
   for (const { name, value } of attributes) {
     const localName = name.local;
     if (localName.charCodeAt(0) <= Char.UpperZ) {

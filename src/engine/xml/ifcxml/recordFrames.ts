@@ -72,7 +72,7 @@ class RecordFrame implements Frame {
 /** An element that holds a value of `type`: as text, or as one child element for each item. */
 abstract class ValueFrame implements Frame {
   text: string | null = '';
-  private readonly items: AggregateItem[] = [];
+  private items: AggregateItem[] = [];
 
   constructor(
     protected readonly context: FrameContext,
@@ -88,7 +88,10 @@ abstract class ValueFrame implements Frame {
   }
 
   addItem(literal: string, position: string | null): void {
-    this.items.push({ literal, position });
+    const item = { literal, position };
+    // Most elements hold one item, and `push` would reserve room for seventeen.
+    if (this.items.length === 0) this.items = [item];
+    else this.items.push(item);
   }
 
   protected addReference(id: number, position: string | null): void {
