@@ -1,6 +1,6 @@
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
-import { memoize } from './memoize';
+import { memoize, SMALL_CACHE_SIZE } from './memoize';
 import { mapAllTargets, RELATIONSHIPS } from './relationships';
 
 export interface Material {
@@ -66,7 +66,7 @@ export function createMaterialResolver(
   const getDefinitionMaterials = memoize((id: number): Material[] => {
     const layerSet = model.getRecord(id)?.getRecord('ForLayerSet');
     return readMaterialsOnce(layerSet?.id ?? model.findIdenticalId(id));
-  });
+  }, SMALL_CACHE_SIZE);
 
   function listMaterials(objectId: number): Material[] {
     const ids = definitionIds.get(objectId);

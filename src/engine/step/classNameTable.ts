@@ -5,10 +5,22 @@ import { createUnreadableModelError, UNREADABLE_CAUSES } from './unreadableModel
 /** The largest IFC schema has under 900 classes. */
 export const MAX_CLASS_COUNT = 4096;
 
-export const enum Hash {
+const enum Hash {
   /** The 32-bit FNV prime. */
   Multiplier = 0x01000193,
   SlotMask = 0x1fff,
+}
+
+/** Writes the hash of the name at `start` to `target[0]`, and returns the position after the name. */
+export function hashName(bytes: Uint8Array, start: number, target: Int32Array): number {
+  const codes = KEYWORD_CODES;
+  let position = start;
+  let hash = 0;
+  for (let code = codes[bytes[position]]; code !== 0; code = codes[bytes[++position]]) {
+    hash = Math.imul(hash ^ code, Hash.Multiplier);
+  }
+  target[0] = hash;
+  return position;
 }
 
 /**
@@ -26,12 +38,11 @@ export class ClassNameTable {
     return this.slotClassIndexes[this.findSlot(hash)];
   }
 
-  /** Returns the class index of the name in `bytes[start..end)`, new or not. */
-  addName(bytes: Uint8Array, start: number, end: number): number {
-    let hash = 0;
-    for (let position = start; position < end; position++) {
-      hash = Math.imul(hash ^ KEYWORD_CODES[bytes[position]], Hash.Multiplier);
-    }
+  /** Returns the class index of the name at `start`, new or not. */
+  addName(bytes: Uint8Array, start: number): number {
+    const nameHash = new Int32Array(1);
+    const end = hashName(bytes, start, nameHash);
+    const hash = nameHash[0];
     const slot = this.findSlot(hash);
     if (this.slotClassIndexes[slot] >= 0) return this.slotClassIndexes[slot];
     if (this.names.length === MAX_CLASS_COUNT) {

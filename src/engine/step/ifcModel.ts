@@ -41,6 +41,7 @@ const coordinateBuffer = new Float64Array(3);
 
 /** An indexed STEP file whose records decode on demand. */
 export class IfcModel {
+  readonly recordCount: number;
   readonly schemaName: SchemaName;
   private readonly identicalRecords: IdenticalRecords;
 
@@ -55,12 +56,9 @@ export class IfcModel {
     private readonly idLookup: IdLookup,
     readonly blocks: BlockStatistics,
   ) {
+    this.recordCount = classes.reduce((total, { count }) => total + count, 0);
     this.schemaName = getSchemaName(header.schemaIdentifier);
     this.identicalRecords = new IdenticalRecords(index, store, index.storedCount);
-  }
-
-  get recordCount(): number {
-    return this.index.count;
   }
 
   /** Returns null for a missing record, and for one that `skipGeometry` left out of memory. */

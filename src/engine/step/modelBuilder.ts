@@ -17,6 +17,8 @@ import { resolveUnknownClasses } from './unknownClasses';
 
 /** Above this size, memory counts for more than time, so no byte between records is kept. */
 const TIGHT_STORE_FILE_BYTES = 64 * 1024 * 1024;
+/** Small segments between the freed chunks of the file would fragment the allocator's heap. */
+const TIGHT_STORE_ALLOCATION_LENGTH = 32 * 1024 * 1024;
 const MAX_KEPT_GAP_LENGTH = 256;
 const GEOMETRY_CLASS_NAMES = [
   'IfcRepresentationItem',
@@ -58,7 +60,10 @@ export class ModelBuilder implements RecordSink {
     private readonly options: BuildOptions = {},
   ) {
     this.index = new RecordIndex(fileSizeBytes);
-    this.store = new RecordStore(fileSizeBytes > TIGHT_STORE_FILE_BYTES ? 0 : MAX_KEPT_GAP_LENGTH);
+    this.store =
+      fileSizeBytes > TIGHT_STORE_FILE_BYTES
+        ? new RecordStore(0, TIGHT_STORE_ALLOCATION_LENGTH)
+        : new RecordStore(MAX_KEPT_GAP_LENGTH);
     this.idLookup = new IdLookup(fileSizeBytes);
   }
 
@@ -147,15 +152,13 @@ export class ModelBuilder implements RecordSink {
 
   private finishClasses(): FileClass[] {
     const counts = this.classes.map((_, classIndex) => this.blocks.countClass(classIndex));
-    const starts = new Int32Array(counts.length + 1);
-    counts.forEach(
-      (count, index) => (starts[index + 1] = starts[index] + count * this.storedFlags[index]),
+    const rowGroups = this.index.groupStoredRows(
+      counts.map((count, index) => count * this.storedFlags[index]),
     );
-    const rows = this.index.groupStoredRows(starts.slice());
     return this.classes.map((ifcClass, index) => ({
       ifcClass,
       count: counts[index],
-      rows: rows.subarray(starts[index], starts[index + 1]),
+      rows: rowGroups[index],
     }));
   }
 

@@ -2,14 +2,15 @@
  * The fast path of indexing. A model is opened once, by cold code. So these functions are small, and
  * every record runs nearly every line: they are optimised early and never deoptimised.
  */
-import { Char, createByteTable, KEYWORD_CODES } from './characterCodes';
-import { Hash, type ClassNameTable } from './classNameTable';
+import { Char, createByteTable } from './characterCodes';
+import { hashName, type ClassNameTable } from './classNameTable';
 import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton';
 import { Capacity, type RecordBatch } from './recordBatch';
 
 const NOT_ORDINARY = -1;
 const MAX_ID_DIGITS = 9;
 const SEPARATOR_BYTES = createByteTable(/[; \t\r\n]/);
+const nameHash = new Int32Array(1);
 
 /** Writes the digits at `start` to `target[targetIndex]`, and returns the position after them. */
 function readId(
@@ -60,19 +61,13 @@ function readHeading(
   if (idEnd === NOT_ORDINARY) return NOT_ORDINARY;
   const nameStart = skipEqualsSign(bytes, idEnd);
   if (nameStart === NOT_ORDINARY) return NOT_ORDINARY;
-
-  const codes = KEYWORD_CODES;
-  let nameEnd = nameStart;
-  let hash = 0;
-  for (let code = codes[bytes[nameEnd]]; code !== 0; code = codes[bytes[++nameEnd]]) {
-    hash = Math.imul(hash ^ code, Hash.Multiplier);
-  }
+  const nameEnd = hashName(bytes, nameStart, nameHash);
   const parametersStart = nameEnd + (bytes[nameEnd] === Char.Space ? 1 : 0);
   if (bytes[parametersStart] !== Char.OpenParenthesis) return NOT_ORDINARY;
 
-  const classIndex = classNames.findClassIndex(hash);
+  const classIndex = classNames.findClassIndex(nameHash[0]);
   batch.classIndexes[batch.recordCount] =
-    classIndex < 0 ? classNames.addName(bytes, nameStart, nameEnd) : classIndex;
+    classIndex < 0 ? classNames.addName(bytes, nameStart) : classIndex;
   return parametersStart;
 }
 

@@ -33,8 +33,10 @@ export class RecordIndex {
   storedRows: Int32Array;
   storedCount = 0;
 
-  constructor(readonly fileSizeBytes: number) {
-    const capacity = Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD);
+  constructor(
+    readonly fileSizeBytes: number,
+    capacity = Math.ceil(fileSizeBytes / ESTIMATED_BYTES_PER_RECORD),
+  ) {
     this.ids = new Uint32Array(capacity);
     this.classIndexes = new Uint16Array(capacity);
     this.fileOffsets = new Uint32Array(capacity);
@@ -67,26 +69,44 @@ export class RecordIndex {
     return row + 1 < this.count ? this.fileOffsets[row + 1] : this.fileSizeBytes;
   }
 
-  /** Frees a column that only `locateRecord` and the cached index need. */
-  releaseFileOffsets(): void {
-    this.fileOffsets = new Uint32Array(0);
-  }
-
   /** Shortens `ids` to `count`. */
   trimIds(): void {
     this.ids = this.ids.subarray(0, this.count);
   }
 
-  /** Moves `storedRows` into an array by class. `nextPositions` holds where each class starts. */
-  groupStoredRows(nextPositions: Int32Array): Int32Array {
+  /** Returns the stored rows of each class index, given how many it has. */
+  groupStoredRows(rowCounts: number[]): Int32Array[] {
     const { classIndexes, storedRows, storedCount } = this;
     const groupedRows = new Int32Array(storedCount);
+    const nextPositions = new Int32Array(rowCounts.length);
+    let end = 0;
+    const groups = rowCounts.map((rowCount, classIndex) => {
+      nextPositions[classIndex] = end;
+      end += rowCount;
+      return groupedRows.subarray(end - rowCount, end);
+    });
     for (let index = 0; index < storedCount; index++) {
       const row = storedRows[index];
       groupedRows[nextPositions[classIndexes[row]]++] = row;
     }
-    this.storedRows = new Int32Array(0);
-    return groupedRows;
+    return groups;
+  }
+
+  /** Copies the stored rows, without their file offsets, into an index of their own. */
+  selectStoredRows(): RecordIndex {
+    const { storedRows, storedCount } = this;
+    const index = new RecordIndex(this.fileSizeBytes, storedCount);
+    if (this.ids instanceof Float64Array) index.ids = new Float64Array(storedCount);
+    for (let row = 0; row < storedCount; row++) {
+      const oldRow = storedRows[row];
+      index.ids[row] = this.ids[oldRow];
+      index.classIndexes[row] = this.classIndexes[oldRow];
+      index.addresses[row] = this.addresses[oldRow];
+      index.ordinaryLengths[row] = this.ordinaryLengths[oldRow];
+      index.storedRows[row] = row;
+    }
+    index.count = index.storedCount = storedCount;
+    return index;
   }
 
   removeRows(rows: number[]): void {

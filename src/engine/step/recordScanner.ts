@@ -31,7 +31,6 @@ export class RecordScanner {
   /** Null when the text did not get as far as `#id=`. */
   id: number | null = null;
   nameStart = 0;
-  nameEnd = 0;
   parametersStart = 0;
   /** A bit mask of `RecordFlaw`. */
   flaws: number = RecordFlaw.None;
@@ -48,8 +47,7 @@ export class RecordScanner {
     if (bytes[equalsPosition] !== Char.Equals) return this.rejectRecord(equalsPosition);
     this.id = id;
     this.nameStart = skipTrivia(bytes, equalsPosition + 1);
-    this.nameEnd = skipKeyword(bytes, this.nameStart);
-    this.parametersStart = skipTrivia(bytes, this.nameEnd);
+    this.parametersStart = skipTrivia(bytes, skipKeyword(bytes, this.nameStart));
     return this.scanParameters(bytes, this.parametersStart, end);
   }
 

@@ -20,9 +20,15 @@ export class RecordStore {
   private compactedLength = 0;
   private runStart = 0;
   private runEnd = 0;
+  /** The unused end of the latest allocation. */
+  private freeBytes = new Uint8Array(0);
 
-  /** Ranges up to `maxGapLength` apart are copied as one run: faster, but the gap is kept too. */
-  constructor(private readonly maxGapLength: number) {}
+  constructor(
+    /** Ranges up to this far apart are copied as one run: faster, but the gap is kept too. */
+    private readonly maxGapLength: number,
+    /** Segments share allocations of at least this length. */
+    private readonly minAllocationLength = 0,
+  ) {}
 
   /** Keeps `windowBytes[start..end)`, and returns the address that `start` will have. */
   addRange(windowBytes: Uint8Array, start: number, end: number): number {
@@ -37,10 +43,11 @@ export class RecordStore {
   /** Copies the ranges added since the last call out of the window. */
   finishSegment(windowBytes: Uint8Array): void {
     this.compactRun(windowBytes);
-    const segment = windowBytes.slice(0, this.compactedLength);
+    const segment = this.allocateSegment(this.compactedLength);
+    segment.set(windowBytes.subarray(0, segment.length));
     for (let start = 0; start < segment.length; start += Page.Length) {
       this.pages.push(segment.subarray(start));
-      this.pageViews.push(new DataView(segment.buffer, start));
+      this.pageViews.push(new DataView(segment.buffer, segment.byteOffset + start));
     }
     this.compactedLength = this.runStart = this.runEnd = 0;
   }
@@ -51,6 +58,15 @@ export class RecordStore {
 
   getPosition(address: number): number {
     return address & Page.PositionMask;
+  }
+
+  private allocateSegment(length: number): Uint8Array {
+    if (length > this.freeBytes.length) {
+      this.freeBytes = new Uint8Array(Math.max(length, this.minAllocationLength));
+    }
+    const segment = this.freeBytes.subarray(0, length);
+    this.freeBytes = this.freeBytes.subarray(length);
+    return segment;
   }
 
   private compactRun(windowBytes: Uint8Array): void {

@@ -124,7 +124,7 @@ export class StepScanner {
 
     const end = record.scanRecord(bytes, start, length);
     if (end > limit) return INCOMPLETE;
-    const { flaws, id, nameStart, nameEnd, parametersStart } = record;
+    const { flaws, id, nameStart, parametersStart } = record;
     if (id === null || flaws === RecordFlaw.Malformed) {
       // A record that breaks off at the end of the file is reported as `cutShort` instead.
       if (end < length) this.reportDamage(id === null ? null : `#${id}`);
@@ -133,7 +133,7 @@ export class StepScanner {
     const hasInvalidNumber = (flaws & RecordFlaw.InvalidNumber) !== 0;
     if (hasInvalidNumber) addFileProblem(this.problems, 'invalidNumbers', `#${id}`);
     if (flaws & RecordFlaw.InvalidText) addFileProblem(this.problems, 'invalidText', `#${id}`);
-    batch.classIndexes[batch.recordCount] = classNames.addName(bytes, nameStart, nameEnd);
+    batch.classIndexes[batch.recordCount] = classNames.addName(bytes, nameStart);
     batch.irregularRecords.push({ row: batch.recordCount, id, hasInvalidNumber });
     batch.finishRecord(fileOffset + start, parametersStart, end);
     return end;

@@ -81,7 +81,7 @@ function areSetsEqual(first: PooledSet, second: PooledSet): boolean {
 /** Keeps one object for each distinct property and set, however often a file repeats it. */
 export class PropertyPool {
   readonly properties: PooledProperty[] = [];
-  private readonly sets: PooledSet[] = [];
+  readonly sets: PooledSet[] = [];
   private readonly lastSetsByKey = new Map<number, PooledSet>();
   private readonly internName = memoize((text: string) => this.createName(text));
   /** By name id: where `addSetByName` last put a set of that name. */

@@ -41,7 +41,7 @@ export class PropertySetResolver {
   private readonly setIdsByObject: Map<number, number[]>;
 
   constructor(private readonly model: IfcModel) {
-    this.pooledIds = new Int32Array(model.recordCount);
+    this.pooledIds = new Int32Array(model.index.count);
     this.valueReader = new ValueReader(model);
     this.setIdsByObject = mapAllTargets(model, RELATIONSHIPS.properties);
     this.addTypeSetIds();

@@ -23,6 +23,7 @@ interface SetDigest {
 const EMPTY_DIGEST: SetDigest = { hash: 0, quantities: NO_QUANTITIES, hasPropertySet: false };
 
 interface WrittenSet extends SetDigest {
+  set: PooledSet;
   elementCount: number;
 }
 
@@ -33,7 +34,9 @@ interface NameUsage {
 
 /** Writes each distinct set and property when an entity first uses it. */
 export class PropertyRowWriter {
-  private readonly writtenSets = new Map<PooledSet, WrittenSet>();
+  /** By set id. */
+  private readonly writtenSets: (WrittenSet | undefined)[];
+  private readonly setsInWrittenOrder: WrittenSet[] = [];
   /** By property id. Unset until the property is written. */
   private readonly propertyHashes: (number | undefined)[];
   private readonly hashName = memoize((name: string) => hashText(name, 0));
@@ -44,6 +47,7 @@ export class PropertyRowWriter {
     private readonly buffer: RowBuffer,
     pool: PropertyPool,
   ) {
+    this.writtenSets = new Array<WrittenSet | undefined>(pool.sets.length + 1);
     this.propertyHashes = new Array<number | undefined>(pool.properties.length + 1);
   }
 
@@ -54,7 +58,7 @@ export class PropertyRowWriter {
     let hasPropertySet = false;
     let quantities = NO_QUANTITIES;
     for (let index = 0; index < sets.length; index++) {
-      const writtenSet = this.writtenSets.get(sets[index]) ?? this.writeSet(sets[index]);
+      const writtenSet = this.writtenSets[sets[index].id] ?? this.writeSet(sets[index]);
       if (traits.isElement) writtenSet.elementCount++;
       setIds.push(sets[index].id);
       hasPropertySet ||= writtenSet.hasPropertySet;
@@ -68,7 +72,7 @@ export class PropertyRowWriter {
   /** Call once, after the last entity. */
   writePropertyNames(): void {
     const usagesBySetName = new Map<string, Map<string, NameUsage>>();
-    this.writtenSets.forEach(({ elementCount }, set) => {
+    this.setsInWrittenOrder.forEach(({ elementCount, set }) => {
       const usages = usagesBySetName.get(set.name) ?? new Map<string, NameUsage>();
       usagesBySetName.set(set.name, usages);
       const countUsage = ({ name, values }: PooledProperty): void => {
@@ -104,12 +108,14 @@ export class PropertyRowWriter {
     this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
     this.buffer.addRow('set_properties', [set.id, signedIds]);
     const writtenSet = {
+      set,
       hash,
       quantities: this.readQuantities(properties),
       hasPropertySet: set.kind === 'property',
       elementCount: 0,
     };
-    this.writtenSets.set(set, writtenSet);
+    this.writtenSets[set.id] = writtenSet;
+    this.setsInWrittenOrder.push(writtenSet);
     return writtenSet;
   }
 

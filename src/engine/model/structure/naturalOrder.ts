@@ -1,11 +1,12 @@
 import { foldCase } from '../foldCase';
-import { memoize } from '../memoize';
+import { memoize, SMALL_CACHE_SIZE } from '../memoize';
 
 const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NUMBER = /0*(\d+)/g;
 
-interface DistinctName {
+/** Some occurrences of one name. */
+interface NameGroup {
   key: string;
   count: number;
   /** The first rank of the names with this key. */
@@ -30,23 +31,21 @@ function createSortKey(name: string): string {
  * faster than an `Intl.Collator` comparator, and does not depend on the device's locale.
  */
 export function rankNaturally(names: (string | null)[]): Int32Array {
-  const distinctNames: DistinctName[] = [];
-  const getDistinctName = memoize((name: string | null) => {
-    const distinctName = { key: createSortKey(name ?? '') || LAST_KEY, count: 0, firstRank: 0 };
-    distinctNames.push(distinctName);
-    return distinctName;
-  });
-  const items = names.map(getDistinctName);
-  items.forEach((item) => item.count++);
-  distinctNames.sort((first, second) =>
-    first.key < second.key ? -1 : first.key === second.key ? 0 : 1,
-  );
+  const groups: NameGroup[] = [];
+  const getNameGroup = memoize((name: string | null) => {
+    const group = { key: createSortKey(name ?? '') || LAST_KEY, count: 0, firstRank: 0 };
+    groups.push(group);
+    return group;
+  }, SMALL_CACHE_SIZE);
+  const groupsByIndex = names.map(getNameGroup);
+  groupsByIndex.forEach((group) => group.count++);
+  groups.sort((first, second) => (first.key < second.key ? -1 : first.key === second.key ? 0 : 1));
   let rank = 0;
-  distinctNames.forEach((item, index) => {
-    const hasPreviousKey = index > 0 && distinctNames[index - 1].key === item.key;
-    item.firstRank = hasPreviousKey ? distinctNames[index - 1].firstRank : rank;
-    rank += item.count;
+  groups.forEach((group, index) => {
+    const hasPreviousKey = index > 0 && groups[index - 1].key === group.key;
+    group.firstRank = hasPreviousKey ? groups[index - 1].firstRank : rank;
+    rank += group.count;
   });
   const usedCounts = new Int32Array(names.length);
-  return new Int32Array(items.map(({ firstRank }) => firstRank + usedCounts[firstRank]++));
+  return new Int32Array(groupsByIndex.map(({ firstRank }) => firstRank + usedCounts[firstRank]++));
 }
