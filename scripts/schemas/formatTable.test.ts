@@ -30,11 +30,11 @@ describe('a schema table', () => {
     );
   });
 
-  it('holds defined types, enumerations and selects', () => {
+  it('holds defined types, enumerations and selects, sorted by name', () => {
     expect(table.types.split('\n')).toEqual([
       'Label|defined|STRING',
-      'Side|enum|LEFT RIGHT',
       'Part|select|Panel Label',
+      'Side|enum|LEFT RIGHT',
     ]);
   });
 });
