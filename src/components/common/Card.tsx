@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { SurfaceContext } from '../../theme/surfaceContext';
+import { addLineBreakHints } from '../../utils/addLineBreakHints';
 import { useMeasuredWidth } from '../../utils/useMeasuredWidth';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -47,7 +48,7 @@ export function Card({
         <View style={[layoutStyles.row, actions ? { paddingRight: actionsWidth } : null]}>
           {icon && <Icon name={icon} />}
           <View style={layoutStyles.fill}>
-            <AppText variant="heading">{title}</AppText>
+            <AppText variant="heading">{addLineBreakHints(title)}</AppText>
             {subtitle ? (
               <AppText variant="caption" color="textSecondary">
                 {subtitle}

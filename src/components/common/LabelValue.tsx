@@ -22,7 +22,8 @@ export function LabelValue({ label, value }: LabelValueProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   label: { width: '32%', maxWidth: 140 },
-  value: { flex: 1 },
+  // A value that does not fit beside its label wraps under it.
+  value: { maxWidth: '100%' },
 });

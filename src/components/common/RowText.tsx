@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { addLineBreakHints } from '../../utils/addLineBreakHints';
 import { AppText } from './AppText';
 
 interface RowTextProps {
@@ -20,7 +21,7 @@ export function RowText({
   return (
     <View style={layoutStyles.fill}>
       <AppText variant="row" numberOfLines={maxLineCount}>
-        {title}
+        {addLineBreakHints(title)}
       </AppText>
       {subtitle ? (
         <AppText variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>

@@ -10,6 +10,7 @@ import { ELEMENT_DETAIL_TEXT as TEXT } from '../../constants/text/elementDetailT
 import { createPartSet } from '../../database/element-detail/elementDetailDao';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { addLineBreakHints } from '../../utils/addLineBreakHints';
 import { showErrorNotice, showNotice } from '../../utils/showNotice';
 import type { DetailLine, DetailLink } from './detailSection';
 import { useElementDetailStyles } from './elementDetailStyles';
@@ -63,7 +64,7 @@ export const DetailLineRow = memo(function DetailLineRow({
         color={link ? 'primary' : 'text'}
         style={hasColumns ? layoutStyles.fill : styles.lineValue}
       >
-        {value}
+        {addLineBreakHints(value)}
       </AppText>
       {isFromType && <Badge label={TEXT.fromType} />}
     </View>

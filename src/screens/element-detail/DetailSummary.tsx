@@ -12,6 +12,7 @@ import type { ElementDetail } from '../../database/element-detail/elementDetail'
 import { createEntitySetOfIds } from '../../database/viewer/viewerDao';
 import { useShowIn3d } from '../../navigation/useShowIn3d';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { addLineBreakHints } from '../../utils/addLineBreakHints';
 import { getClassIcon } from '../../utils/classIcons';
 import { getClassLabel } from '../../utils/classLabels';
 import { formatEntityName } from '../../utils/formatEntityName';
@@ -37,7 +38,7 @@ export function DetailSummary({ modelId, detail, canShowIn3d }: DetailSummaryPro
         </View>
         <View style={layoutStyles.fill}>
           <AppText role="heading" aria-level={2} variant="heading" numberOfLines={4}>
-            {formatEntityName(detail)}
+            {addLineBreakHints(formatEntityName(detail))}
           </AppText>
           <AppText variant="row" color="textSecondary">
             {[getClassLabel(detail.className), detail.storey?.name].filter(Boolean).join(' · ')}

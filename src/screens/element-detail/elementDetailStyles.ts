@@ -52,8 +52,8 @@ export const useElementDetailStyles = createThemedStyles((colors) => {
       alignItems: 'center',
       columnGap: SPACING.md,
     },
-    // In a narrow pane, a value that does not fit beside its label wraps under it.
-    lineLabel: { minWidth: '38%', maxWidth: '100%' },
+    // In a narrow pane, a value aligns right, or wraps under its label if it does not fit.
+    lineLabel: { flexGrow: 1, maxWidth: '100%' },
     lineValue: { maxWidth: '100%' },
     labelColumn: { width: '38%' },
   };
