@@ -20,7 +20,7 @@ test('a slash focuses the search', async ({ page }) => {
 
 test('Escape closes a dialog first, and then goes back', async ({ page }) => {
   await openStorey(page, 'Level 1');
-  await getButton(page, 'Filter by type').press('Enter');
+  await getButton(page, 'Filter by Type').press('Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -8,7 +8,7 @@ test('the wall row follows the basis and the storey, and opens its walls', async
   await openMoreTile(page, 'Quantities');
   const wallRow = getButton(page, /^Walls,/);
   await expect(wallRow).toHaveAccessibleName(
-    'Walls, Count 3, Area 15.00 m², Volume 2.00 m³, 1 no data',
+    'Walls, Count 3, Area 15.00 m², Volume 2.00 m³, 1 with no data',
   );
   await expectAccessible(page);
 
@@ -27,7 +27,7 @@ test('measured volumes get a column of their own, which is exported too', async 
   await getButton(page, 'Measure Volumes from Shapes').click();
   await expect(getButton(page, /^Walls,/)).toHaveAccessibleName(/Measured volume [\d.]+ m³/);
 
-  await getButton(page, 'Export table').click();
+  await getButton(page, 'Export Table').click();
   const { content } = await captureDownload(getButton(page.getByRole('dialog'), 'Export'));
   expect(content.toString()).toMatch(/^IfcWall,All storeys,.*,m³,\d+ of \d+ shapes$/m);
 });

@@ -87,7 +87,7 @@ test.describe('on a desktop', () => {
   });
 
   test("a type filter narrows the storey's list", async ({ page }) => {
-    await getButton(page, 'Filter by type').click();
+    await getButton(page, 'Filter by Type').click();
     await page.getByRole('radio', { name: 'Walls' }).click();
     await expect(getElementList(page).getByRole('button')).toHaveText([
       /Walls/,

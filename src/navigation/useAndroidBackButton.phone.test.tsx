@@ -21,7 +21,7 @@ it("returns from a query's results to its editor, and not to the previous screen
   fireEvent.changeText(await screen.findByLabelText('Property'), 'IsExternal');
   fireEvent.changeText(screen.getByLabelText('Value'), 'true');
   await pressControl('Run');
-  await screen.findByRole('button', { name: 'Edit query' });
+  await screen.findByRole('button', { name: 'Edit Query' });
 
   pressBackButton();
 

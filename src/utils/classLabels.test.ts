@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getPluralClassLabel } from './classLabels';
+import { getCountedClassLabel, getPluralClassLabel } from './classLabels';
 
 it.each([
   ['IfcWallStandardCase', 'Walls'],
@@ -13,4 +13,12 @@ it.each([
   ['IFCVENDORTHING', 'IFCVENDORTHING'],
 ])('a list of %s is headed "%s"', (className, expected) => {
   expect(getPluralClassLabel(className)).toBe(expected);
+});
+
+it.each([
+  [0, 'Doors'],
+  [1, 'Door'],
+  [2, 'Doors'],
+])('a count of %i is labelled "%s"', (count, expected) => {
+  expect(getCountedClassLabel('IfcDoor', count)).toBe(expected);
 });

@@ -33,6 +33,11 @@ export function getPluralClassLabel(className: string): string {
   return /(s|x|ch|sh)$/.test(label) ? `${label}es` : `${label}s`;
 }
 
+/** The label that follows a figure: "1 Door", but "0 Doors". */
+export function getCountedClassLabel(className: string, count: number): string {
+  return count === 1 ? getClassLabel(className) : getPluralClassLabel(className);
+}
+
 export function compareByClassLabel(
   first: { className: string },
   second: { className: string },

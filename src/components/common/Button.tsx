@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'quiet' | 'text' | 'danger';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -10,7 +10,7 @@ interface EmptyStateProps {
   icon: IconName;
   message: string;
   detail?: string | null;
-  /** One or more buttons. */
+  /** One or more buttons, the main one first. They stack at one width. */
   action?: ReactNode;
   tone?: Tone;
 }
@@ -61,11 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: PICTURE_SIZE / 2,
   },
   text: { width: '100%', maxWidth: 420, textAlign: 'center' },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    marginTop: SPACING.md,
-  },
+  actions: { minWidth: 200, maxWidth: '100%', gap: SPACING.md, marginTop: SPACING.md },
 });

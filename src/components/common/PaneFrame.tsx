@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -13,11 +14,12 @@ export interface PaneFrameProps {
 
 /** Gives one pane of a wide layout the title and actions that `ScreenFrame` gives a screen. */
 export function PaneFrame({ title, subtitle, actions, children }: PaneFrameProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={layoutStyles.fill}>
       <View style={styles.header}>
         <View style={layoutStyles.fill}>
-          <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+          <AppText role="heading" aria-level={2} variant="label" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -31,12 +33,13 @@ export function PaneFrame({ title, subtitle, actions, children }: PaneFrameProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.md,
+    padding: SPACING.sm,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
   },
-});
+}));

@@ -15,14 +15,14 @@ interface FaultText {
 const FAULTS: Record<FaultKind, FaultText> = {
   rooted: {
     title: 'Rooted',
-    reason: 'An object with no owner and no place in the tree can’t be traced or found.',
+    reason: "An object with no owner and no place in the tree can't be traced or found.",
     listTitle: 'Not rooted',
     noFaults: 'Every object is rooted',
     describeFaults: (_count, share) => `${share} not rooted`,
   },
   outsideTree: {
     title: 'Outside the tree',
-    reason: 'Their chain of parents doesn’t reach the project, so other tools may leave them out.',
+    reason: "Their chain of parents doesn't reach the project, so other tools may leave them out.",
     listTitle: 'Outside the tree',
     noFaults: 'None outside the spatial tree',
     describeFaults: (count) => `${formatCount(count)} outside the spatial tree`,

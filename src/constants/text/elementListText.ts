@@ -6,7 +6,7 @@ export const ELEMENT_LIST_TEXT = {
   noMatches: 'No element in this list matches.',
   selectElement: 'Select an element to see its properties.',
   search: 'Search this list',
-  filterByType: 'Filter by type',
+  filterByType: 'Filter by Type',
   allTypes: 'All types',
   export: 'Export',
   plan: 'Plan',

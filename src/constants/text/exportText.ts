@@ -17,7 +17,7 @@ export const EXPORT_TEXT = {
   includePicture: 'Include a picture of the model',
   includePictureDetail: 'It needs the 3D shapes, which take a while to build on a large model.',
   columns: 'Columns',
-  fixedColumns: 'guid, type, name and storey, then the properties that you choose.',
+  fixedColumns: 'GUID, type, name and storey, then the properties that you choose.',
   chooseProperties: 'Choose Properties',
   propertyColumns: 'Property Columns',
   searchProperties: 'Search properties',
@@ -29,6 +29,5 @@ export const EXPORT_TEXT = {
   moreColumns: (count: number): string => `and ${formatCount(count)} more`,
   exporting: 'Exporting',
   exported: 'Export ready',
-  sharingUnavailable: 'Sharing isn’t available on this device.',
-  keptInCache: 'The file stays in the app’s cache.',
+  keptInCache: "The file stays in the app's cache.",
 } as const;

@@ -38,7 +38,6 @@ export const LIBRARY_TEXT = {
     parsing: 'Lines parsed',
   },
   shareModel: (name: string): string => `Share ${name}`,
-  sharingUnavailable: 'Sharing is not available on this device.',
   removeModel: (name: string): string => `Remove ${name}`,
   removed: (name: string): string => `Removed ${name}`,
 

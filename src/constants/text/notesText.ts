@@ -18,7 +18,7 @@ export const NOTES_TEXT = {
   filterTitle: 'Filter Notes',
   anyStatus: 'Any status',
   anyPriority: 'Any priority',
-  clearFilter: 'Clear Filter',
+  clearFilter: 'Clear',
   noMatches: 'No note matches.',
   noteCount: (shownCount: number, totalCount: number): string =>
     shownCount === totalCount

@@ -19,6 +19,7 @@ export const OVERVIEW_TEXT = {
   elementsHint: 'Physical parts and spaces',
   propertySets: 'Property sets',
   properties: 'Properties',
+  sharedRecordsHint: 'Shared ones count once',
   storeyCount: (count: number): string => formatCountOf(count, 'storey'),
   materials: 'Materials',
   materialCount: (count: number): string => formatCountOf(count, 'material'),

@@ -9,8 +9,9 @@ export const QUANTITIES_TEXT = {
   type: 'Type',
   shareHeader: (measureLabel: string): string => `Share of ${measureLabel.toLowerCase()}`,
   noData: 'No data',
-  noValue: '–',
-  noDataCount: (count: number): string => `${formatCount(count)} no data`,
+  noUnit: '(no unit)',
+  noDeclaredTotals: 'The file gives no areas or volumes for these elements.',
+  noDataCount: (count: number): string => `${formatCount(count)} with no data`,
   shareOfUnit: (percent: string, unit: string): string => `${percent} of all ${unit}`,
   measuredShapes: (measuredCount: number, count: number): string =>
     `${formatCount(measuredCount)} of ${formatCountOf(count, 'shape')}`,
@@ -22,7 +23,7 @@ export const QUANTITIES_TEXT = {
   measuring: 'Measuring shapes',
   measuredNote:
     'Measured volumes come from closed 3D shapes. They are never added to the volumes that the file declares.',
-  exportTable: 'Export table',
+  exportTable: 'Export Table',
   exportHeaders: [
     'type',
     'storey',

@@ -26,10 +26,10 @@ export const QUERY_TEXT = {
   mixedUnits: (units: string[]): string =>
     `This model gives it in ${units.join(' and ')}. Values are compared as they stand.`,
   run: 'Run',
-  edit: 'Edit query',
+  edit: 'Edit Query',
   runHint: 'Run a query to list the elements that match.',
   noMatches: 'No elements match this query.',
-  failed: 'The query couldn’t be run.',
+  failed: "The query couldn't be run.",
 
   emptyQuery: 'Choose a type or enter a property name.',
   propertyRequired: 'Enter a property name.',
@@ -48,7 +48,7 @@ export const QUERY_TEXT = {
   renameTitle: 'Rename Query',
   renameQuery: (name: string): string => `Rename ${name}`,
   delete: 'Delete',
-  deleteTitle: 'Delete Query?',
+  deleteTitle: 'Delete this query?',
   deleteQuery: (name: string): string => `Delete ${name}`,
   deleteMessage: (name: string): string => `“${name}” will be deleted for every model.`,
 } as const;

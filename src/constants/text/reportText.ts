@@ -22,7 +22,7 @@ export const REPORT_TEXT = {
   materials: 'Materials',
   material: 'Material',
   quantitiesBasis:
-    'Each element gives one area and one volume from its quantity sets, net before gross, in the model’s units.',
+    "Each element gives one area and one volume from its quantity sets, net before gross, in the model's units.",
   check: 'Check',
   result: 'Result',
   state: 'State',

@@ -3,9 +3,6 @@ export const ROOM_TEXT = {
   sketchTitle: 'Sketch Room',
   finish: 'Finish',
   plan: 'Room plan',
-  walls: 'Walls',
-  doors: 'Doors',
-  windows: 'Windows',
   floorArea: (area: string): string => `Floor area ${area}`,
   notSaved: 'The room could not be saved.',
   notSavedDetail: 'Your measurements are still here. Try Finish again.',
@@ -20,7 +17,7 @@ export const ROOM_TEXT = {
   cameraRefused: 'Lintel needs the camera to scan a room.',
   cameraRefusedDetail: 'Allow the camera in Settings. The picture never leaves this device.',
   openSettings: 'Open Settings',
-  browserSettingsHint: 'Allow the camera in this window’s site settings, then try again.',
+  browserSettingsHint: "Allow the camera in this window's site settings, then try again.",
   discardScan: 'Discard this scan?',
 
   roomName: 'Room name',

@@ -2,16 +2,16 @@ export const SETTINGS_TEXT = {
   title: 'Settings',
   lengthUnit: 'Length units',
   lengthUnitHint:
-    'Metric shows lengths, areas and volumes in m, m² and m³. Queries, totals and exports always keep the model’s units.',
+    "Metric shows lengths, areas and volumes in m, m² and m³. Queries, totals and exports always keep the model's units.",
   lengthUnits: [
     { value: 'model', label: 'Model' },
     { value: 'metric', label: 'Metric' },
   ],
   exportFormat: 'Default export format',
   exportFormats: [
-    { value: 'json', label: 'JSON' },
     { value: 'csv', label: 'CSV' },
     { value: 'xlsx', label: 'XLSX' },
+    { value: 'json', label: 'JSON' },
     { value: 'report', label: 'Report' },
   ],
 

@@ -10,5 +10,5 @@ export const TREE_TEXT = {
   expand: (name: string): string => `Expand ${name}`,
   collapse: (name: string): string => `Collapse ${name}`,
   plan: (name: string): string => `Plan of ${name}`,
-  showAll: (count: number): string => `Show all ${formatCount(count)}`,
+  showAll: (count: number): string => `Show All ${formatCount(count)}`,
 } as const;

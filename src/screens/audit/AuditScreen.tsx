@@ -22,13 +22,19 @@ import { FaultPane } from './FaultPane';
 
 const STATES = ['pass', 'warn', 'fail'] as const;
 
+function findWorstFaultKind({ results, outsideTreeCount }: Audit): FaultKind | null {
+  const worstResult =
+    results.find(({ state }) => state === 'fail') ??
+    results.find(({ state }) => state === 'warn') ??
+    results.find(({ count }) => count > 0);
+  return worstResult?.check ?? (outsideTreeCount > 0 ? 'outsideTree' : null);
+}
+
 function AuditView({ modelId, audit }: { modelId: string; audit: Audit }): ReactElement {
   const { results, outsideTreeCount } = audit;
   const navigation = useRootNavigation();
   const { isWide, hasThreePanes } = useLayout();
-  const [selectedKind, setSelectedKind] = useState<FaultKind | null>(
-    results.find(({ count }) => count > 0)?.check ?? (outsideTreeCount > 0 ? 'outsideTree' : null),
-  );
+  const [selectedKind, setSelectedKind] = useState(findWorstFaultKind(audit));
 
   const openFaults = (check: FaultKind): void => {
     if (isWide) setSelectedKind(check);

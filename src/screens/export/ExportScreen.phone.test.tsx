@@ -14,7 +14,7 @@ it('keeps the file in the cache, and says so, when sharing is unavailable', asyn
   await pressControl(/^Export/);
   await pressControl('Export CSV');
 
-  expect(await screen.findByText('The file stays in the app’s cache.')).toBeTruthy();
+  expect(await screen.findByText("The file stays in the app's cache.")).toBeTruthy();
   const content = Buffer.from(await files.readBase64(getExportPath('Depot.csv')), 'base64');
   expect(content.toString()).toContain('IfcWall,Facade,Level 1');
 });

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { CheckboxRow } from '../../components/common/CheckboxRow';
+import { FooterButton } from '../../components/common/FooterButton';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { EXPORT_TEXT } from '../../constants/text/exportText';
@@ -14,7 +14,6 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/servicesContext';
 import { useModelFile } from '../../store/libraryStore';
 import { useSettingsStore } from '../../store/settingsStore';
-import { layoutStyles } from '../../theme/layoutStyles';
 import { useModelSummary } from '../../store/useModelSummary';
 import { ColumnsCard } from './ColumnsCard';
 import { createElementExport } from './elementExport';
@@ -50,10 +49,9 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactElement
   const model = modelFile &&
     summaryQuery.data && { services, modelFile, summary: summaryQuery.data };
   const exportButton = model && (
-    <Button
+    <FooterButton
       label={EXPORT_TEXT.exportSubject(EXPORT_TEXT.formatLabels[format])}
       icon="export-variant"
-      style={layoutStyles.fill}
       onPress={() =>
         exportState.startExport(
           format === 'report'

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { COMMON_TEXT } from '../../constants/text/commonText';
 import { EXPORT_TEXT } from '../../constants/text/exportText';
 import { JobCancelledError } from '../../services/engine/engineHost';
 import { useServices } from '../../services/servicesContext';
@@ -38,7 +39,7 @@ export function useFileExport(): FileExportState {
       setFraction(1);
       const outcome = await sharing.shareFile(outputPath, mimeType);
       if (outcome === 'shared') showNotice('pass', EXPORT_TEXT.exported, fileName);
-      else showNotice('warn', EXPORT_TEXT.sharingUnavailable, EXPORT_TEXT.keptInCache);
+      else showNotice('warn', COMMON_TEXT.sharingUnavailable, EXPORT_TEXT.keptInCache);
     },
   });
 

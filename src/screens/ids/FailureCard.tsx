@@ -11,6 +11,7 @@ import type { SpecificationResult } from '../../engine/ids/idsResult';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useShowIn3d } from '../../navigation/useShowIn3d';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { getClassLabel } from '../../utils/classLabels';
 import { formatEntityName } from '../../utils/formatEntityName';
 import { AddNoteButton } from '../notes/AddNoteButton';
 import { createFailureDraft } from './createFailureDraft';
@@ -72,7 +73,7 @@ export const FailureCard = memo(function FailureCard({
   return (
     <Card
       title={name}
-      subtitle={[className, storeyName].filter(Boolean).join(' · ')}
+      subtitle={[getClassLabel(className), className, storeyName].filter(Boolean).join(' · ')}
       onPress={openDetail}
       actions={
         <>

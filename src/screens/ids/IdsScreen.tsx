@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
+import { Button, type ButtonProps } from '../../components/common/Button';
 import { CutShortBanner } from '../../components/common/CutShortBanner';
 import { EmptyState } from '../../components/common/EmptyState';
+import { FooterButton } from '../../components/common/FooterButton';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SectionHeading } from '../../components/common/SectionHeading';
@@ -38,25 +39,27 @@ export function IdsScreen({ route }: RootScreenProps<'Ids'>): ReactElement {
   const { files = [], runs = [] } = contentQuery.data ?? {};
   const runsWithoutFile = runs.filter(({ idsFileId }) => idsFileId === null);
 
-  const importButtons = (
+  const importButtonProps: ButtonProps = {
+    label: IDS_TEXT.importFile,
+    icon: 'tray-arrow-down',
+    isBusy: isImporting,
+    isDisabled: isBusy,
+    onPress: importPickedFile,
+  };
+  const sampleButtonProps: ButtonProps = {
+    label: IDS_TEXT.trySample,
+    variant: 'quiet',
+    isDisabled: isBusy,
+    onPress: importSample,
+  };
+  const footer = (
     <>
-      <Button
-        label={IDS_TEXT.trySample}
-        variant="quiet"
-        isDisabled={isBusy}
-        onPress={importSample}
-      />
-      <Button
-        label={IDS_TEXT.importFile}
-        icon="file-import-outline"
-        isBusy={isImporting}
-        isDisabled={isBusy}
-        onPress={importPickedFile}
-      />
+      <FooterButton {...sampleButtonProps} />
+      <FooterButton {...importButtonProps} />
     </>
   );
   return (
-    <ScreenFrame title={IDS_TEXT.title} footer={files.length > 0 && importButtons}>
+    <ScreenFrame title={IDS_TEXT.title} footer={files.length > 0 && footer}>
       {refusal && <RefusalBanner {...refusal} />}
       <QueryState query={contentQuery}>
         {() => (
@@ -69,7 +72,12 @@ export function IdsScreen({ route }: RootScreenProps<'Ids'>): ReactElement {
                 icon="clipboard-check-outline"
                 message={IDS_TEXT.empty}
                 detail={IDS_TEXT.emptyDetail}
-                action={importButtons}
+                action={
+                  <>
+                    <Button {...importButtonProps} />
+                    <Button {...sampleButtonProps} icon="home-outline" />
+                  </>
+                }
               />
             )}
             {files.map((file) => (

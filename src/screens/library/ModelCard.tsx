@@ -31,7 +31,7 @@ export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
 
   async function shareModel(path: string): Promise<void> {
     const outcome = await sharing.shareFile(path, IFC_MIME_TYPE);
-    if (outcome === 'unavailable') showNotice('warn', LIBRARY_TEXT.sharingUnavailable);
+    if (outcome === 'unavailable') showNotice('warn', COMMON_TEXT.sharingUnavailable);
   }
 
   return (

@@ -46,7 +46,7 @@ export function MoreScreen(): ReactElement {
           },
           {
             ...MORE_TEXT.notes,
-            icon: 'comment-text-outline',
+            icon: 'note-text-outline',
             onPress: () => navigate('Notes', { modelId }),
           },
           {

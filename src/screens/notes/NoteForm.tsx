@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '../../components/common/Button';
+import { FooterButton } from '../../components/common/FooterButton';
 import { FormTextField } from '../../components/common/FormTextField';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
@@ -61,11 +61,10 @@ export function NoteForm({
   }, [navigation, isSaved]);
 
   const footer = (
-    <Button
+    <FooterButton
       label={COMMON_TEXT.save}
       isBusy={isSaving || isSaved}
       onPress={() => void submitForm()}
-      style={isWide ? styles.wideFooterButton : layoutStyles.fill}
     />
   );
   const columnStyle = [styles.editorColumn, isWide && layoutStyles.fill];

@@ -39,5 +39,4 @@ export const useNotesStyles = createThemedStyles((colors) => ({
   elementRows: { marginHorizontal: -SPACING.lg },
   pickerList: { height: 320, flexShrink: 1 },
   commentButton: { alignSelf: 'flex-end' },
-  wideFooterButton: { minWidth: 140 },
 }));

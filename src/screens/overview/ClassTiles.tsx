@@ -4,19 +4,20 @@ import { CountTiles } from '../../components/common/CountTiles';
 import { COUNTED_CLASSES } from '../../constants/countedClasses';
 import { createClassSet } from '../../database/overview/overviewDao';
 import { countRecords, listClassCounts } from '../../engine/model/modelSummary';
-import { getPluralClassLabel } from '../../utils/classLabels';
+import { getCountedClassLabel, getPluralClassLabel } from '../../utils/classLabels';
 import type { OverviewPartProps } from './overviewPartProps';
 
 export function ClassTiles({ modelId, summary: { classCounts } }: OverviewPartProps): ReactElement {
   const navigation = useNavigation();
   const tiles = COUNTED_CLASSES.map((className) => {
-    const label = getPluralClassLabel(className);
+    const title = getPluralClassLabel(className);
+    const count = countRecords(classCounts, className);
     const subtypeNames = listClassCounts(classCounts, className).map(({ name }) => name);
     const entitySet = createClassSet(modelId, subtypeNames);
     return {
-      label,
-      count: countRecords(classCounts, className),
-      onPress: () => navigation.navigate('ElementList', { title: label, entitySet }),
+      label: getCountedClassLabel(className, count),
+      count,
+      onPress: () => navigation.navigate('ElementList', { title, entitySet }),
     };
   });
   return <CountTiles tiles={tiles} />;

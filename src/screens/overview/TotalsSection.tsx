@@ -33,12 +33,14 @@ export function TotalsSection({ modelId, summary }: OverviewPartProps): ReactEle
       <ListRow
         icon="format-list-group"
         title={TEXT.propertySets}
+        subtitle={TEXT.sharedRecordsHint}
         value={formatCount(summary.propertySetCount)}
         onPress={() => navigate('RecordList', { modelId, className: 'IfcPropertySet' })}
       />
       <ListRow
         icon="format-list-bulleted"
         title={TEXT.properties}
+        subtitle={TEXT.sharedRecordsHint}
         value={formatCount(summary.propertyCount)}
         onPress={() => navigate('Query', { modelId })}
       />

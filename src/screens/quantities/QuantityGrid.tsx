@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
+import { COMMON_TEXT } from '../../constants/text/commonText';
 import { QUANTITIES_TEXT } from '../../constants/text/quantitiesText';
 import { formatCount } from '../../utils/formatNumber';
 import { useQuantitiesStyles } from './quantitiesStyles';
@@ -34,7 +35,7 @@ function FigureText({
         color={figure ? 'text' : 'textSecondary'}
         style={styles.numeric}
       >
-        {figure?.text ?? QUANTITIES_TEXT.noValue}
+        {figure?.text ?? COMMON_TEXT.noValue}
       </AppText>
       {figure?.secondaryText ? (
         <AppText variant="caption" color="textSecondary" style={styles.numeric}>

@@ -9,7 +9,8 @@ export const useQuantitiesStyles = createThemedStyles((colors) => ({
   control: { flexGrow: 1, flexBasis: 150 },
 
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  figure: { flexGrow: 1, flexBasis: 120, minWidth: 120 },
+  // Two across. A longer figure takes its own line, so that it never breaks between digits.
+  figure: { minWidth: '47%', maxWidth: '100%' },
 
   table: {
     overflow: 'hidden',
@@ -26,9 +27,9 @@ export const useQuantitiesStyles = createThemedStyles((colors) => ({
   },
   headerRow: { alignItems: 'flex-end', backgroundColor: colors.card },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.line },
-  typeCell: { flex: 7 },
+  typeCell: { flex: 6 },
   countCell: { flex: 2 },
-  figureCell: { flex: 4 },
+  figureCell: { flex: 4.5 },
   shareCell: { flex: 4, marginLeft: SPACING.md },
   numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 

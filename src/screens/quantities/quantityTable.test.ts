@@ -36,6 +36,15 @@ describe('the quantity table', () => {
     ]);
   });
 
+  it('says so when the model declares no unit for an area', () => {
+    const [line] = createQuantityTable(
+      [createRow({ area: 5, areaUnit: null })],
+      MILLIMETRE,
+      null,
+    ).lines;
+    expect(line.figures.area?.text).toMatch(/^5\.00\s\(no unit\)$/);
+  });
+
   it('takes shares of the count in a model with no volumes', () => {
     expect(createQuantityTable([createRow({})], MILLIMETRE, null).shareMeasure).toBe('count');
   });

@@ -50,7 +50,9 @@ function createFigure(
   unit: string | null,
   secondaryText: string,
 ): Figure | null {
-  return value === null ? null : { value, unit, text: formatQuantity(value, unit), secondaryText };
+  if (value === null) return null;
+  const text = formatQuantity(value, unit ?? QUANTITIES_TEXT.noUnit);
+  return { value, unit, text, secondaryText };
 }
 
 function createFigures(row: QuantityRow, lengthUnit: LengthUnit): QuantityLine['figures'] {

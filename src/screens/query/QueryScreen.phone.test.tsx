@@ -18,7 +18,7 @@ it('keeps the last results under an inline error when a query fails', async () =
   await pressControl('Entities', 'tab');
   await pressControl('Query');
   await runQuery('IsExternal', 'true');
-  await pressControl('Edit query');
+  await pressControl('Edit Query');
 
   jest.spyOn(databases.cache, 'getAllAsync').mockRejectedValue(new Error('disk I/O error'));
   await runQuery('IsExternal', 'false');

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/common/Button';
+import { FooterButton } from '../../components/common/FooterButton';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
@@ -9,14 +9,12 @@ import { ROOM_TEXT } from '../../constants/text/roomText';
 import { buildPlanFromScan } from '../../engine/room/scanPlan';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CameraRefusal } from './CameraRefusal';
-import { useRoomStyles } from './roomStyles';
 import { ScanView } from './ScanView';
 import { useCameraPermission } from './useCameraPermission';
 import { useRoomScan } from './useRoomScan';
 import { useSaveRoom } from './useSaveRoom';
 
 export function ScanRoomScreen({ navigation }: RootScreenProps<'ScanRoom'>): ReactElement {
-  const styles = useRoomStyles();
   const [permission, requestPermission] = useCameraPermission();
   const saveRoom = useSaveRoom();
   const scan = useRoomScan(permission?.granted === true && saveRoom.isIdle);
@@ -39,19 +37,17 @@ export function ScanRoomScreen({ navigation }: RootScreenProps<'ScanRoom'>): Rea
       title={ROOM_TEXT.scanTitle}
       footer={
         <>
-          <Button
+          <FooterButton
             label={COMMON_TEXT.cancel}
             variant="quiet"
             onPress={() => navigation.goBack()}
-            style={styles.footerButton}
           />
-          <Button
+          <FooterButton
             label={ROOM_TEXT.finish}
             icon="check"
             isDisabled={!plan}
             isBusy={saveRoom.isPending}
             onPress={finishScan}
-            style={styles.footerButton}
           />
         </>
       }

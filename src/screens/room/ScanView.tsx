@@ -7,6 +7,7 @@ import { CountTiles } from '../../components/common/CountTiles';
 import { ROOM_TEXT } from '../../constants/text/roomText';
 import { buildScanOutline } from '../../engine/room/scanOutline';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { getCountedClassLabel } from '../../utils/classLabels';
 import { PlanView, type PlanLine } from './PlanView';
 import { useRoomStyles } from './roomStyles';
 import type { RoomScan } from './useRoomScan';
@@ -42,10 +43,10 @@ export function ScanView({ scan }: { scan: RoomScan }): ReactElement {
   const wallLines = walls.map((wall): PlanLine => ({ ...wall, kind: 'wall' }));
   const doorCount = openings.filter((opening) => opening.kind === 'door').length;
   const tiles = [
-    { label: ROOM_TEXT.walls, count: walls.length },
-    { label: ROOM_TEXT.doors, count: doorCount },
-    { label: ROOM_TEXT.windows, count: openings.length - doorCount },
-  ];
+    { className: 'IfcWall', count: walls.length },
+    { className: 'IfcDoor', count: doorCount },
+    { className: 'IfcWindow', count: openings.length - doorCount },
+  ].map(({ className, count }) => ({ label: getCountedClassLabel(className, count), count }));
   return (
     <View style={layoutStyles.fill}>
       {scan.error === null && (

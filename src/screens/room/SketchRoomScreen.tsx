@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { FooterButton } from '../../components/common/FooterButton';
 import { FormTextField } from '../../components/common/FormTextField';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SectionHeading } from '../../components/common/SectionHeading';
@@ -35,12 +36,11 @@ export function SketchRoomScreen(): ReactElement {
     <ScreenFrame
       title={ROOM_TEXT.sketchTitle}
       footer={
-        <Button
+        <FooterButton
           label={ROOM_TEXT.finish}
           icon="check"
           isBusy={form.isSaving}
           onPress={form.submitForm}
-          style={styles.footerButton}
         />
       }
     >

@@ -8,7 +8,6 @@ export const useRoomStyles = createThemedStyles((colors) => ({
   planPane: { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: SPACING.sm },
   narrowPlanPane: { height: '34%', borderBottomWidth: 1 },
   widePlanPane: { flex: 1, borderLeftWidth: 1, padding: SPACING.lg },
-  footerButton: { flexGrow: 1, maxWidth: 360 },
   scanOverlay: { flex: 1, justifyContent: 'space-between', maxWidth: 560 },
   scanPlanCard: {
     height: '52%',

@@ -79,5 +79,5 @@ it('a group of 60 piles shows 50 and leads to the whole list', async () => {
     createRoot(index + 1, 'IFCPILE', `Pile ${index + 1}`),
   );
   const outline = await printOutline(piles, ['Unassigned', 'Piles']);
-  expect(outline.slice(-2)).toEqual(['  Pile 50', '  Show all 60']);
+  expect(outline.slice(-2)).toEqual(['  Pile 50', '  Show All 60']);
 });

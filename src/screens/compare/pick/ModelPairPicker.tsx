@@ -53,16 +53,12 @@ export function ModelPairPicker({
   });
   const isBusy = isRunning || sampleImport.isPending;
 
-  const openFileButton = (
-    <Button
-      variant="quiet"
-      icon="folder-open-outline"
-      label={LIBRARY_TEXT.openFile}
-      isDisabled={isBusy}
-      onPress={() => fileImport.mutate()}
-      style={styles.growing}
-    />
-  );
+  const openFileButtonProps = {
+    icon: 'folder-open-outline',
+    label: LIBRARY_TEXT.openFile,
+    isDisabled: isBusy,
+    onPress: () => fileImport.mutate(),
+  } as const;
   const sampleButtonProps = {
     icon: 'home-outline',
     label: COMPARE_TEXT.trySamples,
@@ -79,8 +75,8 @@ export function ModelPairPicker({
           message={COMPARE_TEXT.needsTwoModels}
           action={
             <>
-              <Button {...sampleButtonProps} style={styles.growing} />
-              {openFileButton}
+              <Button {...openFileButtonProps} />
+              <Button {...sampleButtonProps} variant="quiet" />
             </>
           }
         />
@@ -106,7 +102,7 @@ export function ModelPairPicker({
         <ImportProgressBars />
         {fraction === null ? (
           <View style={layoutStyles.wrappingRow}>
-            {openFileButton}
+            <Button {...openFileButtonProps} variant="quiet" style={styles.growing} />
             <Button
               icon="compare-horizontal"
               label={COMPARE_TEXT.compare}

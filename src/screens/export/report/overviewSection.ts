@@ -7,7 +7,7 @@ import type {
   ReportSection,
 } from '../../../engine/export/report/report';
 import { countRecords, type ModelSummary } from '../../../engine/model/modelSummary';
-import { getPluralClassLabel } from '../../../utils/classLabels';
+import { getCountedClassLabel } from '../../../utils/classLabels';
 import { formatDateTime } from '../../../utils/formatDate';
 import { formatCount, formatFileSize } from '../../../utils/formatNumber';
 import type { SectionContext } from './sectionBuilder';
@@ -53,10 +53,10 @@ function createCutShortBlocks({ modelFile, summary }: SectionContext): ReportBlo
 
 export function buildOverviewSection(context: SectionContext): ReportSection {
   const { summary } = context;
-  const tiles = COUNTED_CLASSES.map((className) => ({
-    label: getPluralClassLabel(className),
-    value: formatCount(countRecords(summary.classCounts, className)),
-  }));
+  const tiles = COUNTED_CLASSES.map((className) => {
+    const count = countRecords(summary.classCounts, className);
+    return { label: getCountedClassLabel(className, count), value: formatCount(count) };
+  });
   return {
     title: REPORT_TEXT.overview,
     blocks: [

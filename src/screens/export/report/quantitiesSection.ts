@@ -1,3 +1,4 @@
+import { COMMON_TEXT } from '../../../constants/text/commonText';
 import { QUANTITIES_TEXT } from '../../../constants/text/quantitiesText';
 import { REPORT_TEXT } from '../../../constants/text/reportText';
 import {
@@ -38,7 +39,7 @@ export async function buildQuantitiesSection({
       ],
       rows: lines.map(({ row, label, figures, share }) => [
         { text: label, secondaryText: row.type },
-        ...measures.map((measure) => figures[measure] ?? QUANTITIES_TEXT.noValue),
+        ...measures.map((measure) => figures[measure] ?? COMMON_TEXT.noValue),
         row.noData,
         share,
       ]),
