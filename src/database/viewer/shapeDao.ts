@@ -1,4 +1,5 @@
 import type { MeshFileSummary } from '../../engine/mesh/meshChunk';
+import { WITH_BATCH } from '../rowBatch';
 import type { SqlDatabase } from '../sqlDatabase';
 
 interface GeometryCache {
@@ -23,10 +24,10 @@ export async function insertShapeRows(
   rowsJson: string,
 ): Promise<void> {
   await cache.runAsync(
-    `INSERT INTO shapes
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 13
-     FROM json_each(?)`,
+    `INSERT INTO shapes ${WITH_BATCH}
+     SELECT ?1, cells ->> 0, cells ->> 1, cells ->> 2, cells ->> 3, cells ->> 4, cells ->> 5,
+       cells ->> 6, cells ->> 7, cells ->> 8, cells ->> 9, cells ->> 10, cells ->> 11, cells ->> 13
+     FROM batch`,
     [modelId, rowsJson],
   );
 }
