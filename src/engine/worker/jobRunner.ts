@@ -42,7 +42,7 @@ export function createJobRunner(
       sendMessage({ type: 'progress', fraction }),
     );
     const result = await jobTable[name](input as never, context);
-    await context.waitForSentRows();
+    await context.waitForOutput();
     sendMessage({ type: 'done', result });
   }
 

@@ -7,21 +7,26 @@ export const MAX_TRANSFER_BYTES = 4 * 1024 * 1024;
 type SendRequest = (request: WorkerRequest<Uint8Array>) => Promise<HostReply<Uint8Array>>;
 
 interface RemoteJobContext extends JobContext {
-  /** Resolves once the host has stored the last batch of `sendRows`. */
-  waitForSentRows(): Promise<unknown>;
+  /** Resolves once the host has stored the last write and the last batch of rows. */
+  waitForOutput(): Promise<unknown>;
 }
 
-/** Creates the context of one job, which performs all input and output through the host. */
+/**
+ * Creates the context of one job, which performs all input and output through the host. The job
+ * runs one write and one batch of rows ahead of the host, so that neither waits for the other.
+ */
 export function createRemoteJobContext(
   sendRequest: SendRequest,
   sendProgress: (fraction: number) => void,
 ): RemoteJobContext {
   const fileSizesByPath = new Map<string, number>();
   let previousAppend = Promise.resolve();
+  let previousWrite: Promise<unknown> = Promise.resolve();
   let previousBatch: Promise<unknown> = Promise.resolve();
   let reportedPercent = -1;
 
   async function readPiece(path: string, offset: number, length: number): Promise<Uint8Array> {
+    if (fileSizesByPath.has(path)) await previousWrite;
     const reply = await sendRequest({ type: 'read', path, offset, length });
     if (reply.type !== 'bytes') throw new Error(`A read received a "${reply.type}" reply.`);
     return reply.payload;
@@ -51,7 +56,14 @@ export function createRemoteJobContext(
       const payload = bytes.slice(start, start + MAX_TRANSFER_BYTES);
       const isLast = index === pieceCount - 1;
       const completedAppend = isLast ? { path, offset, length: bytes.length } : null;
-      await sendRequest({ type: 'write', path, offset: offset + start, payload, completedAppend });
+      await previousWrite;
+      previousWrite = sendRequest({
+        type: 'write',
+        path,
+        offset: offset + start,
+        payload,
+        completedAppend,
+      });
     }
   }
 
@@ -62,11 +74,10 @@ export function createRemoteJobContext(
       return previousAppend;
     },
     async sendRows(tableName, rowsJson) {
-      // The job builds its next batch while the host inserts this one.
       await previousBatch;
       previousBatch = sendRequest({ type: 'sendRows', tableName, payload: rowsJson });
     },
-    waitForSentRows: () => previousBatch,
+    waitForOutput: () => Promise.all([previousWrite, previousBatch]),
     async requestRows(sourceName) {
       const reply = await sendRequest({ type: 'requestRows', sourceName });
       return reply.type === 'rows' ? reply.payload : null;
