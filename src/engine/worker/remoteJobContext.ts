@@ -3,6 +3,8 @@ import type { HostReply, WorkerRequest } from './protocol';
 
 /** Bounds the size of one message, which the phone relays as a base64 string. */
 export const MAX_TRANSFER_BYTES = 4 * 1024 * 1024;
+/** Each report renders on the thread that also relays the job's reads. */
+const MIN_PROGRESS_INTERVAL_MS = 100;
 
 type SendRequest = (request: WorkerRequest<Uint8Array>) => Promise<HostReply<Uint8Array>>;
 
@@ -24,6 +26,7 @@ export function createRemoteJobContext(
   let previousWrite: Promise<unknown> = Promise.resolve();
   let previousBatch: Promise<unknown> = Promise.resolve();
   let reportedPercent = -1;
+  let reportTime = -Infinity;
 
   async function readPiece(path: string, offset: number, length: number): Promise<Uint8Array> {
     if (fileSizesByPath.has(path)) await previousWrite;
@@ -84,7 +87,9 @@ export function createRemoteJobContext(
     },
     reportProgress(fraction) {
       const percent = Math.floor(fraction * 100);
-      if (percent === reportedPercent) return;
+      const isDue = percent === 100 || performance.now() - reportTime >= MIN_PROGRESS_INTERVAL_MS;
+      if (percent === reportedPercent || !isDue) return;
+      reportTime = performance.now();
       reportedPercent = percent;
       sendProgress(fraction);
     },
