@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
 import { RECORDS_TEXT } from '../../constants/text/recordsText';
 import { createClassSet } from '../../database/overview/overviewDao';
@@ -61,13 +61,16 @@ export function ClassBrowser({ modelId, classCounts }: ClassBrowserProps): React
   const orderedClasses = useMemo(() => [...classCounts].sort(compareClasses), [classCounts]);
   const [selectedClass, setSelectedClass] = useState<ClassCount | undefined>(orderedClasses[0]);
 
-  const openClass = (classCount: ClassCount): void => {
-    const className = classCount.name;
-    if (isWide) setSelectedClass(classCount);
-    else if (classCount.isElement)
-      navigation.push('ElementList', createInstanceList(modelId, className));
-    else navigation.push('RecordList', { modelId, className });
-  };
+  const openClass = useCallback(
+    (classCount: ClassCount): void => {
+      const className = classCount.name;
+      if (isWide) setSelectedClass(classCount);
+      else if (classCount.isElement)
+        navigation.push('ElementList', createInstanceList(modelId, className));
+      else navigation.push('RecordList', { modelId, className });
+    },
+    [isWide, navigation, modelId],
+  );
 
   return (
     <ListBesideDetail

@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { GroupHeader } from '../../components/common/GroupHeader';
-import { ListRow } from '../../components/common/ListRow';
 import { ENTITIES_TEXT } from '../../constants/text/entitiesText';
 import type { ClassCount } from '../../engine/model/modelSummary';
-import { getClassIcon } from '../../utils/classIcons';
-import { getPluralClassLabel } from '../../utils/classLabels';
-import { formatCount } from '../../utils/formatNumber';
+import { ClassRow } from './ClassRow';
 
 interface ClassListProps {
   classCounts: ClassCount[];
@@ -31,6 +28,7 @@ export function ClassList({ classCounts, selectedName, onSelect }: ClassListProp
         ...createSection(ENTITIES_TEXT.otherRecords, otherClasses),
       ]}
       keyExtractor={(item) => ('title' in item ? item.title : item.name)}
+      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<EmptyState icon="file-hidden" message={ENTITIES_TEXT.noRecords} />}
@@ -38,14 +36,7 @@ export function ClassList({ classCounts, selectedName, onSelect }: ClassListProp
         'title' in item ? (
           <GroupHeader title={item.title} subtitle={ENTITIES_TEXT.typeCount(item.typeCount)} />
         ) : (
-          <ListRow
-            title={getPluralClassLabel(item.name)}
-            subtitle={item.name}
-            icon={item.isElement ? getClassIcon(item.name) : undefined}
-            value={formatCount(item.count)}
-            isSelected={item.name === selectedName}
-            onPress={() => onSelect(item)}
-          />
+          <ClassRow classCount={item} isSelected={item.name === selectedName} onSelect={onSelect} />
         )
       }
     />

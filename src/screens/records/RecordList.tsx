@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
-import { ListRow } from '../../components/common/ListRow';
 import { QueryState } from '../../components/common/QueryState';
 import { RECORDS_TEXT } from '../../constants/text/recordsText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { RecordRow } from './RecordRow';
 import { RecordView } from './RecordView';
 import { useClassRecords } from './useRecords';
 
@@ -27,10 +27,13 @@ export function RecordList({
   const recordsQuery = useClassRecords(modelId, className);
   const [selectedId, setSelectedId] = useState<number | null>(null);
 
-  const openRecord = (recordId: number): void => {
-    if (hasDetailPane) setSelectedId(recordId);
-    else navigation.push('RecordDetail', { modelId, recordId });
-  };
+  const openRecord = useCallback(
+    (recordId: number): void => {
+      if (hasDetailPane) setSelectedId(recordId);
+      else navigation.push('RecordDetail', { modelId, recordId });
+    },
+    [hasDetailPane, navigation, modelId],
+  );
 
   return (
     <ListBesideDetail
@@ -51,13 +54,12 @@ export function RecordList({
                 ListEmptyComponent={
                   <EmptyState icon="file-hidden" message={RECORDS_TEXT.noRecords} />
                 }
-                renderItem={({ item: { id, name, preview } }) => (
-                  <ListRow
-                    title={name?.trim() || `#${id}`}
-                    subtitle={name?.trim() ? `#${id}` : preview}
-                    maxSubtitleLineCount={1}
-                    isSelected={hasDetailPane && id === selectedId}
-                    onPress={() => openRecord(id)}
+                windowSize={7}
+                renderItem={({ item }) => (
+                  <RecordRow
+                    record={item}
+                    isSelected={hasDetailPane && item.id === selectedId}
+                    onSelect={openRecord}
                   />
                 )}
               />
