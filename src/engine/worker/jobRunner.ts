@@ -1,3 +1,4 @@
+import { getErrorMessage } from '../errorMessage';
 import { isOutOfMemoryError } from '../outOfMemory';
 import { UserFacingError } from '../userFacingError';
 import type { JobContext } from './jobContext';
@@ -16,7 +17,7 @@ function serializeError(error: unknown): SerializedError {
   if (error instanceof UserFacingError) {
     return { kind: 'userFacing', message: error.message, detail: error.detail };
   }
-  const message = error instanceof Error ? error.message : String(error);
+  const message = getErrorMessage(error);
   const kind = isOutOfMemoryError(error) ? 'outOfMemory' : 'internal';
   return { kind, message, detail: null };
 }
