@@ -46,7 +46,9 @@ export class ShellEdges {
 
   private facetEdgeLoop(loop: IfcRecord): Vector3[] {
     const loopPoints: Vector3[] = [];
-    for (const orientedEdge of loop.getRecords('EdgeList')) {
+    const orientedEdges = loop.getRecords('EdgeList');
+    for (let edgeIndex = 0; edgeIndex < orientedEdges.length; edgeIndex++) {
+      const orientedEdge = orientedEdges[edgeIndex];
       const points = this.getEdgePoints(orientedEdge);
       const isReversed = orientedEdge.getBoolean('Orientation') === false;
       const lastIndex = points.length - 1;

@@ -95,7 +95,10 @@ export class ChunkGeometry {
     if (!inverse) return;
     for (let vertex = 0; vertex < normals.length; vertex++) {
       const normal = normals[vertex];
-      if (normal !== FLAT_NORMAL) target[start + vertex] |= transformNormal(normal, inverse);
+      // The two ends of a prism's side follow each other, and have one normal.
+      if (vertex > 0 && normal === normals[vertex - 1])
+        target[start + vertex] = target[start + vertex - 1];
+      else if (normal !== FLAT_NORMAL) target[start + vertex] |= transformNormal(normal, inverse);
     }
   }
 

@@ -1,12 +1,12 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireRecord } from '../attributes';
+import type { Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { requireRecords } from './curveAttributes';
 import { areCoincident } from './math/faceting';
 import type { ParametricCurve } from './math/parametricCurve';
 import { PiecewiseCurve } from './math/piecewiseCurve';
 import { Subcurve, reverseCurve } from './math/subcurve';
-import { isClosedCurve } from './math/trimCurve';
 import { readBoundedCurve } from './readCurve';
 
 function readSegment(segment: IfcRecord, context: GeometryContext): ParametricCurve {
@@ -17,25 +17,36 @@ function readSegment(segment: IfcRecord, context: GeometryContext): ParametricCu
   return parametricLength ? new Subcurve(curve, curve.start, curve.end, parametricLength) : curve;
 }
 
-/** Reverses each piece that meets its neighbour only the other way round: a wrong SameSense. */
-function orientPieces(pieces: ParametricCurve[], chordError: number): void {
-  for (let index = 1; index < pieces.length; index++) {
-    const previous = pieces[index - 1];
+/**
+ * Drops each piece whose ends coincide: beside open ones, it has zero length and is not a full
+ * circle. Reverses each that meets its neighbour only the other way round: a wrong SameSense.
+ */
+function chainOpenPieces(pieces: ParametricCurve[], chordError: number): ParametricCurve[] {
+  const chain: ParametricCurve[] = [];
+  let chainEnd: Vector3 | null = null;
+  for (let index = 0; index < pieces.length; index++) {
     const piece = pieces[index];
-    const isJoined = (previousParameter: number, parameter: number): boolean =>
-      areCoincident(previous.getPoint(previousParameter), piece.getPoint(parameter), chordError);
-    if (isJoined(previous.end, piece.start)) continue;
-    if (isJoined(previous.end, piece.end)) pieces[index] = reverseCurve(piece);
-    else if (index === 1 && isJoined(previous.start, piece.start))
-      pieces[0] = reverseCurve(previous);
+    const start = piece.getPoint(piece.start);
+    const end = piece.getPoint(piece.end);
+    if (areCoincident(start, end, chordError)) continue;
+    let isReversed = false;
+    if (chainEnd && !areCoincident(chainEnd, start, chordError)) {
+      isReversed = areCoincident(chainEnd, end, chordError);
+      const isFirstReversed =
+        !isReversed &&
+        chain.length === 1 &&
+        areCoincident(chain[0].getPoint(chain[0].start), start, chordError);
+      if (isFirstReversed) chain[0] = reverseCurve(chain[0]);
+    }
+    chain.push(isReversed ? reverseCurve(piece) : piece);
+    chainEnd = isReversed ? start : end;
   }
+  return chain;
 }
 
 export function readCompositeCurve(record: IfcRecord, context: GeometryContext): ParametricCurve {
   const { chordTolerance } = context;
   const pieces = requireRecords(record, 'Segments').map((segment) => readSegment(segment, context));
-  // Beside open segments, one whose ends coincide has zero length: it is not a full circle.
-  const openPieces = pieces.filter((piece) => !isClosedCurve(piece, chordTolerance));
-  orientPieces(openPieces, chordTolerance);
-  return new PiecewiseCurve(openPieces.length > 0 ? openPieces : pieces, chordTolerance);
+  const chain = chainOpenPieces(pieces, chordTolerance);
+  return new PiecewiseCurve(chain.length > 0 ? chain : pieces, chordTolerance);
 }

@@ -23,15 +23,14 @@ export function requirePoints(
   attributeName: string,
   context: GeometryContext,
 ): Vector3[] {
+  const ids = record.getReferenceIds(attributeName);
   const points: Vector3[] = [];
-  for (const id of record.getReferenceIds(attributeName)) {
+  for (let index = 0; index < ids.length; index++) {
     const point: Vector3 = [NaN, NaN, NaN];
-    context.model.readCoordinates(id, point, 0);
-    if (!Number.isFinite(point[0] + point[1] + point[2]))
-      throw createInvalidAttributeError(record, attributeName);
-    points.push(point);
+    if (context.model.readCoordinates(ids[index], point, 0)) points.push(point);
   }
-  if (points.length < 2) throw createInvalidAttributeError(record, attributeName);
+  if (points.length < Math.max(ids.length, 2))
+    throw createInvalidAttributeError(record, attributeName);
   return points;
 }
 

@@ -37,20 +37,27 @@ export class Mesh {
 
   addTriangle(a: number, b: number, c: number): void {
     this.corners.push(a, b, c);
-    this.endLoop();
     this.endFace();
   }
 
   addQuad(a: number, b: number, c: number, d: number): void {
     this.corners.push(a, b, c, d);
-    this.endLoop();
     this.endFace();
+  }
+
+  /** Ends the loop whose corners were pushed last, and its face. */
+  endFace(): void {
+    this.loopStarts.push(this.corners.length);
+    this.faceStarts.push(this.loopStarts.length - 1);
   }
 
   /** Each of `holes` must wind opposite to `outer`; `orientHoles` ensures that. */
   addFace(outer: readonly number[], holes?: readonly (readonly number[])[]): void {
-    this.addLoop(outer);
-    if (holes) for (const hole of holes) this.addLoop(hole);
+    this.pushCorners(outer);
+    for (let index = 0; holes && index < holes.length; index++) {
+      this.loopStarts.push(this.corners.length);
+      this.pushCorners(holes[index]);
+    }
     this.endFace();
   }
 
@@ -110,16 +117,7 @@ export class Mesh {
     }
   }
 
-  private addLoop(vertices: readonly number[]): void {
+  private pushCorners(vertices: readonly number[]): void {
     for (let index = 0; index < vertices.length; index++) this.corners.push(vertices[index]);
-    this.endLoop();
-  }
-
-  private endLoop(): void {
-    this.loopStarts.push(this.corners.length);
-  }
-
-  private endFace(): void {
-    this.faceStarts.push(this.loopStarts.length - 1);
   }
 }

@@ -6,8 +6,9 @@ const NOT_DRAWN = Infinity;
 export function listBodyItemIds(product: IfcRecord): number[] {
   let bestRank = NOT_DRAWN;
   let itemIds: number[] = [];
-  for (const representation of product.getRecord('Representation')?.getRecords('Representations') ??
-    []) {
+  const representations = product.getRecord('Representation')?.getRecords('Representations') ?? [];
+  for (let index = 0; index < representations.length; index++) {
+    const representation = representations[index];
     const rank = rankRepresentation(representation);
     if (rank === NOT_DRAWN || rank > bestRank) continue;
     const ids = representation.getReferenceIds('Items');

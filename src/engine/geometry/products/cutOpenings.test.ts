@@ -212,3 +212,24 @@ it('cuts a row of star-shaped shafts from a slab together', async () => {
   }
   expectSolid(await file.drawElement(), 100 - 3 * getStarArea(150, 1), EXACT);
 });
+
+describe('walls of one size on several storeys', () => {
+  function addStoreyWall(elevation: number, windowHeight: number): void {
+    const placement = file.addLocalPlacement([0, 0, elevation]);
+    const wall = file.addWall(file.addWallSolid(), placement);
+    file.addOpening(wall, file.addBox([1, -1, 1], [2, 1, 1 + windowHeight]), placement);
+    file.addOpening(wall, file.addBox([2.5, -1, 0], [3.5, 1, 2]), placement);
+  }
+
+  it('each stand at their own elevation', async () => {
+    addStoreyWall(0, 1);
+    addStoreyWall(3, 1);
+    expectMeasure((await file.drawModel()).shapes[1].min[2], 3, EXACT);
+  });
+
+  it('each keep their own window', async () => {
+    addStoreyWall(0, 1);
+    addStoreyWall(3, 0.5);
+    expectMeasure((await file.drawModel()).shapes[1].volume, 2.4 - 0.2 * 2.5, EXACT);
+  });
+});

@@ -1,9 +1,9 @@
 import type { Bounds } from '../../mesh/meshChunk';
-import { subtractCutters, type Cutter } from '../booleans/subtractCutters';
-import { shareMesh } from '../display/movedCopies';
+import type { PlacedMesh } from '../display/sharedMesh';
 import { areOverlapping, measureBounds } from '../forms/bounds';
 import { invertTransform, multiplyTransforms, type Transform } from '../forms/transform';
 import type { GeometryContext } from '../geometryContext';
+import { subtractOpenings } from './repeatedCuts';
 import type { PlacedShape, ShapePart } from './shape';
 
 /** One item of an opening, in world coordinates. */
@@ -23,11 +23,9 @@ export function cutOpenings(
   const parts = placed.shape.parts.map((part): ShapePart => {
     const cutters = listCutters(part, placed.transform, openings);
     if (cutters.length === 0) return part;
-    const host = part.geometry.mesh.clone().applyTransform(part.transform);
-    const mesh = subtractCutters(host, cutters, context);
-    problem ??= mesh.problem;
+    const { geometry, transform } = subtractOpenings(part, cutters, context);
+    problem ??= geometry.mesh.problem;
     isCut = true;
-    const { geometry, transform } = shareMesh(mesh, context);
     return { geometry, transform, color: part.color };
   });
   if (!isCut) return placed;
@@ -44,15 +42,15 @@ function listCutters(
   host: ShapePart,
   shapeToWorld: Transform,
   openings: readonly OpeningPart[],
-): Cutter[] {
+): PlacedMesh[] {
   const hostToWorld = multiplyTransforms(shapeToWorld, host.transform);
   const hostBounds = measureBounds(host.geometry.mesh.positions, hostToWorld);
   const worldToShape = invertTransform(shapeToWorld);
   if (!worldToShape) return [];
   return openings
     .filter(({ bounds }) => areOverlapping(bounds, hostBounds))
-    .map(({ part }) => {
-      const openingToShape = multiplyTransforms(worldToShape, part.transform);
-      return { plane: null, solid: part.geometry.mesh.clone().applyTransform(openingToShape) };
-    });
+    .map(({ part }) => ({
+      geometry: part.geometry,
+      transform: multiplyTransforms(worldToShape, part.transform),
+    }));
 }

@@ -1,4 +1,4 @@
-import { transformDirection, transformPoint, type Transform } from '../../forms/transform';
+import { transformDirection, type Transform } from '../../forms/transform';
 import type { Vector3 } from '../../forms/vector';
 import { countArcSegments } from './faceting';
 import { toLocalPoint } from './frame';
@@ -27,10 +27,10 @@ export class Ellipse implements ParametricCurve {
 
   getPoint(parameter: number): Vector3 {
     const angle = parameter * this.radiansPerUnit;
-    return transformPoint(
-      [this.xRadius * Math.cos(angle), this.yRadius * Math.sin(angle), 0],
-      this.frame,
-    );
+    const m = this.frame;
+    const x = this.xRadius * Math.cos(angle);
+    const y = this.yRadius * Math.sin(angle);
+    return [m[0] * x + m[4] * y + m[12], m[1] * x + m[5] * y + m[13], m[2] * x + m[6] * y + m[14]];
   }
 
   getDerivative(parameter: number): Vector3 {

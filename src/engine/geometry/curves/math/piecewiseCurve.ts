@@ -2,7 +2,7 @@ import type { Vector3 } from '../../forms/vector';
 import { areCoincident } from './faceting';
 import { RADIANS_PER_DEGREE, clamp, findInterval, findMinimumIndex } from './numeric';
 import type { CurveVertex, ParametricCurve } from './parametricCurve';
-import { dot, getDistance, normalize } from './vector';
+import { dot, getDistance, getLength } from './vector';
 
 const MIN_TANGENT_COSINE = Math.cos(2 * RADIANS_PER_DEGREE);
 
@@ -58,13 +58,15 @@ export class PiecewiseCurve implements ParametricCurve {
         index === lastIndex ? this.toPieceParameter(index, end) : piece.end,
       );
       const joint = vertices.at(-1);
-      if (joint && areCoincident(joint.point, pieceVertices[0].point, this.chordError)) {
-        pieceVertices.shift();
-        const isCurved = pieceVertices[0].isSmooth || vertices[vertices.length - 2].isSmooth;
+      const isJoined = joint && areCoincident(joint.point, pieceVertices[0].point, this.chordError);
+      if (isJoined) {
+        const isCurved = pieceVertices[1].isSmooth || vertices[vertices.length - 2].isSmooth;
         joint.isSmooth = isCurved && areTangent(this.pieces[index - 1], piece);
       }
-      for (const vertex of pieceVertices) {
-        vertex.parameter += this.bounds[index] - piece.start;
+      const shift = this.bounds[index] - piece.start;
+      for (let vertexIndex = isJoined ? 1 : 0; vertexIndex < pieceVertices.length; vertexIndex++) {
+        const vertex = pieceVertices[vertexIndex];
+        vertex.parameter += shift;
         vertices.push(vertex);
       }
     }
@@ -81,6 +83,7 @@ export class PiecewiseCurve implements ParametricCurve {
 
 /** True when `next` starts in the direction in which `previous` ends. */
 export function areTangent(previous: ParametricCurve, next: ParametricCurve): boolean {
-  const incoming = normalize(previous.getDerivative(previous.end));
-  return dot(incoming, normalize(next.getDerivative(next.start))) > MIN_TANGENT_COSINE;
+  const incoming = previous.getDerivative(previous.end);
+  const outgoing = next.getDerivative(next.start);
+  return dot(incoming, outgoing) > MIN_TANGENT_COSINE * getLength(incoming) * getLength(outgoing);
 }

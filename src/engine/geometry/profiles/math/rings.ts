@@ -2,6 +2,7 @@ import { areCoincident } from '../../curves/math/faceting';
 import { facetCurve, type ParametricCurve } from '../../curves/math/parametricCurve';
 import { areTangent } from '../../curves/math/piecewiseCurve';
 import { getDistance } from '../../curves/math/vector';
+import { createDoubleArray } from '../../forms/doubleArray';
 import type { Profile, Region, Ring } from '../../forms/profile';
 import { IDENTITY, type Transform } from '../../forms/transform';
 import type { Vector3 } from '../../forms/vector';
@@ -27,9 +28,11 @@ export function listRings(profile: Profile): Ring[] {
 
 /** The facets of `curve` in the XY plane, without repeated vertices. */
 export function createOpenRing(curve: ParametricCurve, tolerances: Tolerances): Ring {
-  const ring: Ring = { points: [], smoothFlags: [] };
+  const ring: Ring = { points: createDoubleArray(), smoothFlags: [] };
+  const vertices = facetCurve(curve);
   let previous: Vector3 | null = null;
-  for (const { point, isSmooth } of facetCurve(curve)) {
+  for (let index = 0; index < vertices.length; index++) {
+    const { point, isSmooth } = vertices[index];
     if (previous && getDistance(previous, point) <= tolerances.pointTolerance) continue;
     ring.points.push(point[0], point[1]);
     ring.smoothFlags.push(isSmooth);
@@ -48,8 +51,9 @@ export function createClosedRing(curve: ParametricCurve, tolerances: Tolerances)
     areCoincident(getRingPoint(ring, 0), getRingPoint(ring, lastIndex), tolerances.chordTolerance)
   ) {
     smoothFlags[0] = (smoothFlags[1] || smoothFlags[lastIndex - 1]) && areTangent(curve, curve);
-    smoothFlags.length = lastIndex;
-    points.length = 2 * lastIndex;
+    smoothFlags.pop();
+    points.pop();
+    points.pop();
   }
   return ring;
 }
