@@ -24,7 +24,7 @@ export function describeConstraint(
   const patternTexts = patterns.map(({ source }) => quoteText(source));
   const phrases = [
     joinAlternatives([...literals].map((literal) => formatLiteral(literal.normalize()))),
-    patterns.length > 0 && `of the pattern ${joinAlternatives(patternTexts)}`,
+    patterns.length > 0 && `matched by the pattern ${joinAlternatives(patternTexts)}`,
     ...bounds.map(({ kind, text }) => `${BOUND_PHRASES[kind]} ${text}`),
     ...sizeLimits.map(({ kind, count }) => SIZE_PHRASES[kind](count)),
   ];
