@@ -130,6 +130,7 @@ describe('a modified element', () => {
     ['IFCLENGTHMEASURE(3000.)', 'IFCLENGTHMEASURE(3000.006)', 3000, 3000.006],
     ['IFCREAL(2.E-12)', 'IFCREAL(3.E-12)', 2e-12, 3e-12],
     ['IFCINTEGER(12345678)', 'IFCINTEGER(12345679)', 12345678, 12345679],
+    ['IFCTIMESTAMP(1700000000)', 'IFCTIMESTAMP(1700000001)', 1700000000, 1700000001],
     ['$', 'IFCINTEGER(0)', null, 0],
     ["(IFCLABEL('a'),IFCLABEL('b'))", "(IFCLABEL('a'),IFCLABEL('c'))", 'a, b', 'a, c'],
   ])('finds a change from %s to %s', async (oldStep, newStep, oldValue, newValue) => {
