@@ -11,17 +11,23 @@ const enum Hash {
   SlotMask = 0x1fff,
 }
 
-/** Writes the hash of the name at `start` to `target[0]`, and returns the position after the name. */
-export function hashName(bytes: Uint8Array, start: number, target: Int32Array): number {
-  const codes = KEYWORD_CODES;
-  let position = start;
-  let hash = 0;
-  for (let code = codes[bytes[position]]; code !== 0; code = codes[bytes[++position]]) {
-    hash = Math.imul(hash ^ code, Hash.Multiplier);
-  }
-  target[0] = hash;
-  return position;
+/** Captures its table for the reason that `createParameterReader` gives. */
+function createNameHasher(
+  codes: Uint8Array,
+): (bytes: Uint8Array, start: number, target: Int32Array) => number {
+  return (bytes, start, target) => {
+    let position = start;
+    let hash = 0;
+    for (let code = codes[bytes[position]]; code !== 0; code = codes[bytes[++position]]) {
+      hash = Math.imul(hash ^ code, Hash.Multiplier);
+    }
+    target[0] = hash;
+    return position;
+  };
 }
+
+/** Writes the hash of the name at `start` to `target[0]`, and returns the position after the name. */
+export const hashName = createNameHasher(KEYWORD_CODES);
 
 /**
  * Numbers the class names of a file without creating a string for each record. A name is identified

@@ -7,8 +7,11 @@ import { hashName, type ClassNameTable } from './classNameTable';
 import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton';
 import { Capacity, type RecordBatch } from './recordBatch';
 
-const NOT_ORDINARY = -1;
-const MAX_ID_DIGITS = 9;
+const enum Scan {
+  NotOrdinary = -1,
+  MaxIdDigits = 9,
+}
+
 const SEPARATOR_BYTES = createByteTable(/[; \t\r\n]/);
 const nameHash = new Int32Array(1);
 
@@ -26,7 +29,7 @@ function readId(
     position++;
   }
   target[targetIndex] = id;
-  return position > start && position - start <= MAX_ID_DIGITS ? position : NOT_ORDINARY;
+  return position > start && position - start <= Scan.MaxIdDigits ? position : Scan.NotOrdinary;
 }
 
 function skipSeparators(bytes: Uint8Array, start: number): number {
@@ -46,7 +49,7 @@ function skipEqualsSign(bytes: Uint8Array, start: number): number {
   ) {
     if (code === Char.Equals) signCount++;
   }
-  return signCount === 1 ? position : NOT_ORDINARY;
+  return signCount === 1 ? position : Scan.NotOrdinary;
 }
 
 /** Reads `#id=NAME` into the batch's next row, and returns the position of the `(` after it. */
@@ -56,14 +59,14 @@ function readHeading(
   classNames: ClassNameTable,
   batch: RecordBatch,
 ): number {
-  if (bytes[start] !== Char.Hash) return NOT_ORDINARY;
+  if (bytes[start] !== Char.Hash) return Scan.NotOrdinary;
   const idEnd = readId(bytes, start + 1, batch.ids, batch.recordCount);
-  if (idEnd === NOT_ORDINARY) return NOT_ORDINARY;
+  if (idEnd === Scan.NotOrdinary) return Scan.NotOrdinary;
   const nameStart = skipEqualsSign(bytes, idEnd);
-  if (nameStart === NOT_ORDINARY) return NOT_ORDINARY;
+  if (nameStart === Scan.NotOrdinary) return Scan.NotOrdinary;
   const nameEnd = hashName(bytes, nameStart, nameHash);
   const parametersStart = nameEnd + (bytes[nameEnd] === Char.Space ? 1 : 0);
-  if (bytes[parametersStart] !== Char.OpenParenthesis) return NOT_ORDINARY;
+  if (bytes[parametersStart] !== Char.OpenParenthesis) return Scan.NotOrdinary;
 
   const classIndex = classNames.findClassIndex(nameHash[0]);
   batch.classIndexes[batch.recordCount] =
@@ -71,29 +74,35 @@ function readHeading(
   return parametersStart;
 }
 
-/** Adds the references after the `(` at `start` to `batch`, and returns the position after its `)`. */
-function readParameters(bytes: Uint8Array, start: number, batch: RecordBatch): number {
-  const transitions = TRANSITIONS;
-  const { referencedIds } = batch;
-  let { referenceCount } = batch;
-  let position = start + 1;
-  let state: number = State.Start;
-  for (;;) {
-    let nextState: number;
-    // While the state repeats, the processor need not wait for one lookup to start the next.
-    do nextState = transitions[state | bytes[position++]];
-    while (nextState === state);
-    state = nextState;
-    if (state >= State.Start) continue;
-    if (state < State.Reference || referenceCount === referencedIds.length) break;
-    position = readId(bytes, position, referencedIds, referenceCount++);
-    if (position === NOT_ORDINARY) break;
-    state = STATES_AFTER_REFERENCE[state - State.Reference];
-  }
-  if (state !== State.Accepted) return NOT_ORDINARY;
-  batch.referenceCount = referenceCount;
-  return position;
+/** The JIT compiler takes a captured table for a constant, which a bundle's variable is not. */
+function createParameterReader(
+  transitions: Uint16Array,
+): (bytes: Uint8Array, start: number, batch: RecordBatch) => number {
+  return (bytes, start, batch) => {
+    const { referencedIds } = batch;
+    let { referenceCount } = batch;
+    let position = start + 1;
+    let state: number = State.Start;
+    for (;;) {
+      let nextState: number;
+      // While the state repeats, the processor need not wait for one lookup to start the next.
+      do nextState = transitions[state | bytes[position++]];
+      while (nextState === state);
+      state = nextState;
+      if (state >= State.Start) continue;
+      if (state < State.Reference || referenceCount === referencedIds.length) break;
+      position = readId(bytes, position, referencedIds, referenceCount++);
+      if (position === Scan.NotOrdinary) break;
+      state = STATES_AFTER_REFERENCE[state - State.Reference];
+    }
+    if (state !== State.Accepted) return Scan.NotOrdinary;
+    batch.referenceCount = referenceCount;
+    return position;
+  };
 }
+
+/** Adds the references after the `(` at `start` to `batch`, and returns the position after its `)`. */
+const readParameters = createParameterReader(TRANSITIONS);
 
 /**
  * Adds the flawless, ordinary records from `start` on to `batch` until it is full. Returns the
@@ -110,9 +119,9 @@ export function scanOrdinaryRecords(
   let position = start;
   for (let row = batch.recordCount; row < Capacity.Records; row++) {
     const parametersStart = readHeading(bytes, position, classNames, batch);
-    if (parametersStart === NOT_ORDINARY) break;
+    if (parametersStart === Scan.NotOrdinary) break;
     const end = readParameters(bytes, parametersStart, batch);
-    if (end === NOT_ORDINARY) break;
+    if (end === Scan.NotOrdinary) break;
     batch.finishRecord(windowOffset + position, parametersStart, end);
     position = skipSeparators(bytes, end);
   }

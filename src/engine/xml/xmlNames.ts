@@ -11,7 +11,7 @@ const ASCII_NAME_CHARACTERS = createByteTable(/[-\w:.]/);
 const MAX_ASCII_CODE = 0x7f;
 const SLOT_MASK = 0xfff;
 
-/** Several times faster than `startsWith`, which V8 does not inline. */
+/** Like `startsWith`, which V8 does not inline. */
 export function isNameAt(text: string, start: number, name: string): boolean {
   let offset = name.length - 1;
   while (offset >= 0 && text.charCodeAt(start + offset) === name.charCodeAt(offset)) offset--;

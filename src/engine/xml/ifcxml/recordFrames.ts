@@ -9,7 +9,7 @@ import type { XmlAttribute } from '../xmlTokenizer';
 import { joinItems, type AggregateItem } from './aggregateItems';
 import type { ClassLayout, ClassLayouts, Member } from './classLayout';
 import { readControlAttributes, type ControlAttributes } from './controlAttributes';
-import { formatText, type ValueType } from './stepLiterals';
+import { formatId, formatText, type ValueType } from './stepLiterals';
 import type { XmlRecord, XmlRecordSink } from './xmlRecord';
 
 export interface Frame {
@@ -95,7 +95,7 @@ abstract class ValueFrame implements Frame {
   }
 
   protected addReference(id: number, position: string | null): void {
-    this.addItem(`#${id}`, position);
+    this.addItem(formatId(id), position);
   }
 
   protected openItem(

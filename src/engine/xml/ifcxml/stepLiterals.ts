@@ -40,6 +40,17 @@ export function resolveValueType(
   return { kind: 'RECORD', aggregateDepth };
 }
 
+/**
+ * Converts the id in two halves. V8 caches the text of each number that it converts, so a million
+ * distinct ones would each survive a garbage collection.
+ */
+export function formatId(id: number): string {
+  const thousands = Math.floor(id / 1000);
+  const units = id % 1000;
+  if (thousands === 0) return `#${units}`;
+  return `#${thousands}${units < 10 ? '00' : units < 100 ? '0' : ''}${units}`;
+}
+
 /** Leaves U+FFFD unescaped, so that the STEP reader reports the text that did not decode. */
 export function formatString(text: string): string {
   if (PLAIN_TEXT_PATTERN.test(text)) return `'${text}'`;

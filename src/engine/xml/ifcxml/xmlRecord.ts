@@ -1,6 +1,6 @@
 import type { StepHeader } from '../../step/stepHeader';
 import type { ClassLayout } from './classLayout';
-import { groupIntoRows, UNSET } from './stepLiterals';
+import { formatId, groupIntoRows, UNSET } from './stepLiterals';
 import type { Utf8Buffer } from './utf8Buffer';
 
 export interface XmlRecord {
@@ -47,7 +47,8 @@ function writeAttribute(record: XmlRecord, index: number, output: Utf8Buffer): v
 }
 
 export function writeStepRecord(record: XmlRecord, output: Utf8Buffer): void {
-  output.appendText(`#${record.id}=`);
+  output.appendText(formatId(record.id));
+  output.appendText('=');
   output.appendText(record.layout.stepName);
   output.appendText('(');
   for (let index = 0; index < record.values.length; index++) {
