@@ -42,9 +42,9 @@ const ENGINE_PACKAGES = [
   'clipper2-ts',
   'earcut',
   'fflate',
+  'hucre',
   'manifold-3d',
   'papaparse',
-  'write-excel-file',
   'xspattern',
 ];
 
