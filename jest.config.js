@@ -23,6 +23,7 @@ module.exports = {
   // Jest picks these packages' CommonJS builds, where Metro picks the following.
   moduleNameMapper: {
     '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 interface GLViewProps {
   onContextCreate(gl: object): void;
@@ -9,7 +9,7 @@ interface GLViewProps {
 export const frameIndexCounts: number[] = [];
 
 /** As expo-gl's context, it has no canvas. Each constant is its own name, and it draws nothing. */
-function createContext() {
+function createContext(surface: { isDestroyed: boolean }) {
   const parameters: Record<string, unknown> = {
     VERSION: 'OpenGL ES 3.0',
     UNPACK_FLIP_Y_WEBGL: false,
@@ -36,16 +36,31 @@ function createContext() {
   };
   return new Proxy(members, {
     get(_members, name) {
-      if (typeof name === 'symbol' || name in members) return Reflect.get(members, name);
-      return /^[A-Z]/.test(name) ? name : () => ({});
+      if (typeof name === 'symbol') return undefined;
+      if (/^[A-Z]/.test(name)) return name;
+      if (surface.isDestroyed) return () => undefined;
+      return name in members ? members[name] : () => ({});
     },
   });
 }
 
-export function GLView({ onContextCreate, onLayout }: GLViewProps) {
-  const createSurface = useEffectEvent(() => {
-    onLayout({ nativeEvent: { layout: { width: 390, height: 600 } } });
-    onContextCreate(createContext());
+let surface = { isDestroyed: false };
+let viewProps: GLViewProps;
+
+/** As Android does when the view leaves the screen. It tells the app nothing. */
+export function destroySurface() {
+  surface.isDestroyed = true;
+}
+
+export function createSurface() {
+  surface = { isDestroyed: false };
+  viewProps.onLayout({ nativeEvent: { layout: { width: 390, height: 600 } } });
+  viewProps.onContextCreate(createContext(surface));
+}
+
+export function GLView(props: GLViewProps) {
+  useEffect(() => {
+    viewProps = props;
   });
   useEffect(() => createSurface(), []);
   return null;
