@@ -20,7 +20,15 @@ export function createModelSections(header: StepHeader, recordCount: number): Re
     // Further descriptions are the exporter's options, and can fill pages.
     { label: PREVIEW_TEXT.description, value: header.descriptions[0] ?? '' },
   ].filter((fact) => fact.value !== '');
-  const sections: ReportSection[] = [{ title: null, blocks: [{ kind: 'tiles', tiles }] }];
+  const sections: ReportSection[] = [
+    {
+      title: null,
+      blocks: [
+        { kind: 'tiles', tiles },
+        { kind: 'paragraph', text: PREVIEW_TEXT.openHint },
+      ],
+    },
+  ];
   if (facts.length > 0)
     sections.push({ title: PREVIEW_TEXT.header, blocks: [{ kind: 'facts', facts }] });
   return sections;

@@ -52,7 +52,7 @@ export async function renderPreview(
     documentType: PREVIEW_TEXT.documentType,
     title: fileName,
     subtitle: formatFileSize(sizeBytes),
-    footer: PREVIEW_TEXT.openHint,
+    footer: PREVIEW_TEXT.footer,
     sections: await describeModel(file, fillBuffer).catch((error: unknown) => [
       createErrorSection(error),
     ]),

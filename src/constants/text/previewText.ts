@@ -1,6 +1,7 @@
 export const PREVIEW_TEXT = {
   documentType: 'IFC model',
   openHint: 'To see the whole model, tap Share and choose Open in Lintel.',
+  footer: 'Read on this device by Lintel.',
   schema: 'Schema',
   entities: 'Entities',
   header: 'File header',
