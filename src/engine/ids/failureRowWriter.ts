@@ -1,6 +1,6 @@
 import { isElementClass, isSpatialClass } from '../model/elements';
 import { foldCase } from '../model/foldCase';
-import { memoize } from '../model/memoize';
+import { memoize } from '../memoize';
 import { RowBuffer } from '../model/rows/rowBuffer';
 import { rankNaturally } from '../model/structure/naturalOrder';
 import { readStructure } from '../model/structure/readStructure';

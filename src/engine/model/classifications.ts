@@ -1,6 +1,6 @@
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import { mapAllTargets, RELATIONSHIPS } from './relationships';
 
 export interface Classification {

@@ -1,6 +1,6 @@
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
-import { memoize, SMALL_CACHE_SIZE } from './memoize';
+import { memoize, SMALL_CACHE_SIZE } from '../memoize';
 import { mapAllTargets, RELATIONSHIPS } from './relationships';
 
 export interface Material {

@@ -6,7 +6,7 @@ import { loadModel } from '../step/loadModel';
 import type { JobContext, StoredFile } from '../worker/jobContext';
 import { ensureStepFile } from '../xml/ensureStepFile';
 import { createSummary } from './createSummary';
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import type { ModelSummary } from './modelSummary';
 import { resolveModel } from './resolveModel';
 import { sendModelRows } from './rows/sendModelRows';

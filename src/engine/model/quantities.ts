@@ -1,4 +1,4 @@
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import type { Property } from './properties/property';
 
 export type QuantityBasis = 'net' | 'gross';

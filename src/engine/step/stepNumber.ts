@@ -96,7 +96,8 @@ export function parseNumber(
 
   let magnitude: number;
   if (tailDigitCount === 0 && Math.abs(scale) <= MAX_EXACT_EXPONENT) {
-    magnitude = scale < 0 ? mantissa * POWERS_OF_TEN[-scale] : mantissa / POWERS_OF_TEN[scale];
+    const power = POWERS_OF_TEN[Math.abs(scale)];
+    magnitude = scale < 0 ? mantissa * power : mantissa / power;
   } else {
     magnitude = divideLongMantissa(mantissa, tail, tailDigitCount, scale);
     if (Number.isNaN(magnitude)) magnitude = Number(decodeUtf8(bytes, digitsStart, position));
@@ -105,7 +106,7 @@ export function parseNumber(
 
   position = skipTrivia(bytes, position);
   isValid &&= isDelimiter(bytes[position]);
-  if (isValid) target[targetIndex] = isNegative ? -magnitude : magnitude;
+  if (isValid) target[targetIndex] = (isNegative ? -1 : 1) * magnitude;
   else target[targetIndex] = NaN;
   return position;
 }

@@ -1,5 +1,5 @@
 import { forEachMaterialDefinition } from '../../model/materials';
-import { memoize } from '../../model/memoize';
+import { memoize } from '../../memoize';
 import { mapFirstTarget, RELATIONSHIPS } from '../../model/relationships';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoizeByContext, type GeometryContext } from '../geometryContext';

@@ -1,5 +1,5 @@
 import { compile } from 'xspattern';
-import { memoize } from '../../model/memoize';
+import { memoize } from '../../memoize';
 import type { Pattern } from './constraint';
 
 /** xspattern unrolls counted repetitions, so `(a{9999}){9999}` would exhaust memory. */

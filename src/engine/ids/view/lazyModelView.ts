@@ -1,6 +1,6 @@
 import { readClassification, type Classification } from '../../model/classifications';
 import { forEachMaterialDefinition } from '../../model/materials';
-import { memoize } from '../../model/memoize';
+import { memoize } from '../../memoize';
 import { readPredefinedType } from '../../model/predefinedType';
 import type { PropertySet } from '../../model/properties/property';
 import { PropertySetResolver } from '../../model/properties/propertySetResolver';

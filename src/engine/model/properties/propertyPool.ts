@@ -1,5 +1,5 @@
 import { HASH_MULTIPLIER } from '../../step/textCache';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import type { Property, PropertySet, PropertyValue } from './property';
 
 /** A distinct property. Ids count up from 1. */

@@ -2,7 +2,7 @@ import { FieldReader } from '../../step/fields/fieldReader';
 import { IdenticalRecords } from '../../step/identicalRecords';
 import type { FileClass, IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';

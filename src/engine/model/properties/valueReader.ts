@@ -2,7 +2,7 @@ import type { IfcClass } from '../../schema/ifcClass';
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { StepEnum, StepTypedValue, type StepValue } from '../../step/stepValue';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import { getUnitType, readProjectUnits } from '../units/projectUnits';
 import { readUnit, type Unit } from '../units/readUnit';
 import { describeRecord } from './describeRecord';

@@ -1,6 +1,6 @@
 import { foldCase } from '../foldCase';
 import { addHashes, hashNumber, hashText } from '../contentHash';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import { hashProperty } from '../properties/hashProperty';
 import type { PooledProperty, PooledSet, PropertyPool } from '../properties/propertyPool';
 import {

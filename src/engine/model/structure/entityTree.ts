@@ -3,7 +3,7 @@ import type { IfcClass } from '../../schema/ifcClass';
 import { mergeRows, type IfcModel } from '../../step/ifcModel';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
 import { getGroupClass, isElementClass, isSpatialClass } from '../elements';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import type { Structure } from './readStructure';
 
 interface ClassTraits {

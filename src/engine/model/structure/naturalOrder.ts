@@ -1,5 +1,5 @@
 import { foldCase } from '../foldCase';
-import { memoize, SMALL_CACHE_SIZE } from '../memoize';
+import { memoize, SMALL_CACHE_SIZE } from '../../memoize';
 
 const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;

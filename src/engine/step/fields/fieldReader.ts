@@ -1,4 +1,4 @@
-import { memoize } from '../../model/memoize';
+import { memoize } from '../../memoize';
 import type { IfcClass } from '../../schema/ifcClass';
 import { Char } from '../characterCodes';
 import type { IfcModel } from '../ifcModel';

@@ -3,8 +3,9 @@
  * once, by cold code, and `JSON.parse` builds strings, numbers and lists at full speed from its first
  * call. The grammar is data, so the one loop that runs it is optimised early and never deoptimised.
  */
-import { Char, DIGITS, LETTERS, WHITESPACE, WORD } from '../characterCodes';
+import { Char } from '../characterCodes';
 import { MAX_ORDINARY_LENGTH } from '../recordIndex';
+import { ANY, RULES_BY_STATE, type Rule } from './jsonGrammar';
 
 /** A transition is the next state, `Unread` if it applies, and the number of bytes to write. */
 const enum Transition {
@@ -22,109 +23,8 @@ const enum State {
 }
 
 const ROW_LENGTH = 256;
-const MAX_SKIPPED_DEPTH = 3;
-
-/**
- * `[characters, target, output]`. An output has at most four characters, and a final `&` stands for
- * the byte read. A later rule overrides an earlier one, and a byte with no rule is rejected.
- */
-type Rule = [string, string, string?];
-const ANY = '';
-
-/** The `)` that ends a record stays unread, so that any further attribute meets it too. */
-function createEndRules(output = ''): Rule[] {
-  return [
-    [',', 'accept', output],
-    [')', 'acceptUnread', output],
-    [WHITESPACE, 'skip0', output],
-  ];
-}
-
-/** STEP's own escapes stay in the text. */
-// prettier-ignore
-function createStringRules(prefix: string, endRules: Rule[]): Record<string, Rule[]> {
-  const [string, apostrophe] = [`${prefix}String`, `${prefix}Apostrophe`];
-  return {
-    [string]: [[ANY, string, '&'], ['"\\', string, '\\&'], ["'", apostrophe]],
-    [apostrophe]: [["'", string, "''"], ...endRules],
-  };
-}
-
-/** JSON has no leading zeros, and no point without a digit after it. */
-// prettier-ignore
-function createNumberRules(prefix: string, endRules: Rule[]): Record<string, Rule[]> {
-  const fractionRules: Rule[] = [['Ee', `${prefix}Tail`, '&'], ...endRules];
-  const integerRules: Rule[] = [['.', `${prefix}Point`], ...fractionRules];
-  return {
-    [`${prefix}Sign`]: createNumberStartRules(prefix),
-    [`${prefix}Zero`]: integerRules,
-    [`${prefix}Integer`]: [[DIGITS, `${prefix}Integer`, '&'], ...integerRules],
-    [`${prefix}Point`]: [[DIGITS, `${prefix}Tail`, '.&'], ...fractionRules],
-    [`${prefix}Tail`]: [[`${DIGITS}+-`, `${prefix}Tail`, '&'], ...fractionRules],
-  };
-}
-
-// prettier-ignore
-function createNumberStartRules(prefix: string): Rule[] {
-  return [['-', `${prefix}Sign`, '&'], [DIGITS, `${prefix}Integer`, '&'], ['0', `${prefix}Zero`, '&']];
-}
-
-// prettier-ignore
-function createSkipRules(depth: number): Record<string, Rule[]> {
-  if (depth > MAX_SKIPPED_DEPTH) return {};
-  const [skip, string] = [`skip${depth}`, `skip${depth}String`];
-  const endRules: Rule[] = depth === 0 ? createEndRules() : [[')', `skip${depth - 1}`]];
-  const innerSkip = depth < MAX_SKIPPED_DEPTH ? `skip${depth + 1}` : 'reject';
-  return {
-    [skip]: [[ANY, skip], ["'", string], ['(', innerSkip], ...endRules],
-    [string]: [[ANY, string], ["'", skip]],
-    ...createSkipRules(depth + 1),
-  };
-}
-
-const UNSET_RULE: Rule = ['$*', 'skip0', 'null'];
-
-// prettier-ignore
-const RULES_BY_STATE: Record<string, Rule[]> = {
-  ...createSkipRules(0),
-  rejectAny: [],
-
-  text: [[WHITESPACE, 'text'], UNSET_RULE, ["'", 'textString', '"']],
-  ...createStringRules('text', createEndRules('"')),
-
-  number: [[WHITESPACE, 'number'], UNSET_RULE, ...createNumberStartRules('number')],
-  ...createNumberRules('number', createEndRules()),
-
-  // An item of one letter may be a boolean.
-  enum: [[WHITESPACE, 'enum'], UNSET_RULE, ['.', 'enumFirstLetter', '"']],
-  enumFirstLetter: [[LETTERS, 'enumSecondLetter', '&']],
-  enumSecondLetter: [[WORD, 'enumTail', '&']],
-  enumTail: [[WORD, 'enumTail', '&'], ['.', 'skip0', '"']],
-
-  referenceId: [[WHITESPACE, 'referenceId'], UNSET_RULE, ['#', 'numberSign']],
-
-  referenceIds: [
-    [WHITESPACE, 'referenceIds'], ['$*', 'skip0', '[]'], ['#', 'loneIdStart', '['], ['(', 'idList', '['],
-  ],
-  loneIdStart: [[DIGITS, 'loneId', '&'], ['0', 'reject']],
-  loneId: [[DIGITS, 'loneId', '&'], ...createEndRules(']')],
-  idList: [[WHITESPACE, 'idList'], ['#', 'listedIdStart'], [')', 'skip0', ']']],
-  nextListedId: [[WHITESPACE, 'nextListedId'], ['#', 'listedIdStart']],
-  listedIdStart: [[DIGITS, 'listedId', '&'], ['0', 'reject']],
-  listedId: [[DIGITS, 'listedId', '&'], [WHITESPACE, 'listedId'], [',', 'nextListedId', ','], [')', 'skip0', ']']],
-
-  typedValue: [[WHITESPACE, 'typedValue'], UNSET_RULE, ['I', 'typeName', '["&']],
-  typeName: [[WORD, 'typeName', '&'], [WHITESPACE, 'typeName'], ['(', 'typed', '",']],
-  typed: [[WHITESPACE, 'typed'], ["'", 'typedString', '"'], ['.', 'boolean'], ...createNumberStartRules('typed')],
-  ...createStringRules('typed', [[')', 'skip0', '"]']]),
-  ...createNumberRules('typed', [[')', 'skip0', ']']]),
-  boolean: [['T', 'booleanEnd', 'true'], ['F', 'falseEnd', 'fals']],
-  booleanEnd: [['.', 'skip1', ']']],
-  falseEnd: [['.', 'skip1', 'e]']],
-};
 const STATE_NAMES = Object.keys(RULES_BY_STATE);
 
-/** The state that reads an attribute as a `FieldKind`, or that skips it for `skip0`. */
 export function getState(name: string): number {
   if (name === 'reject') return State.Rejected;
   if (name === 'accept') return State.Accepted;
