@@ -21,8 +21,8 @@ export function createScalarPropertyReader(
   valueReader: ValueReader,
 ): PropertyRowsReader | null {
   const scalarClass = SCALAR_PROPERTY_CLASSES.get(ifcClass.name);
-  // A class that the file's schema lacks has no attributes.
-  if (!scalarClass || ifcClass.attributeNames.length === 0) return null;
+  // A class that the file's schema lacks has none of its attributes.
+  if (!scalarClass || ifcClass.getAttributeIndex(scalarClass.attributeName) < 0) return null;
   const { kind, attributeName } = scalarClass;
   const declaredTypeName = getDeclaredTypeName(ifcClass, attributeName);
   const reader = new FieldReader(model, {
