@@ -41,7 +41,9 @@ export class ReferenceReader {
         ) {
           id = id * 10 + (digit - Char.Zero);
         }
-        this.ids[this.count++] = id;
+        if (this.count === this.ids.length) this.ids.push(id);
+        else this.ids[this.count] = id;
+        this.count++;
       } else if (code === Char.CloseParenthesis) depth--;
       else if (code === Char.OpenParenthesis) depth++;
       else if (code === Char.Dot && bytes[position + 1] === Char.Dot) {

@@ -137,8 +137,12 @@ function appendIndices(
   const target = list.reserveItems(count);
   const start = list.length;
   list.length += count;
-  for (let index = 0; index < count; index++) target[start + index] = firstVertex + indices[index];
-  if (isReversed) target.subarray(start, start + count).reverse();
+  const lastIndex = count - 1;
+  const step = isReversed ? -1 : 1;
+  let source = isReversed ? lastIndex : 0;
+  for (let index = 0; index < count; index++, source += step) {
+    target[start + index] = firstVertex + indices[source];
+  }
 }
 
 /** Multiplies a packed normal by the transpose of `inverse`, which is right under uneven scale too. */

@@ -37,7 +37,7 @@ export class MeshFileWriter {
     const shapeIndex = this.elementBounds.push(bounds) - 1;
     this.batcher.addElement(id, shapeIndex, shapes);
     this.pendingRows.push(createShapeRow(id, shapeIndex, bounds, shapes, problem));
-    for (const shape of shapes) this.totals.triangleCount += shape.triangleCount;
+    this.totals.triangleCount += shapes.reduce((count, shape) => count + shape.triangleCount, 0);
     if (problem) this.totals.incompleteCount++;
   }
 

@@ -35,7 +35,8 @@ export function createShapeRow(
   let triangleCount = 0;
   let isClosed: 0 | 1 = 1;
   let isCurved: 0 | 1 = 0;
-  for (const shape of shapes) {
+  for (let index = 0; index < shapes.length; index++) {
+    const shape = shapes[index];
     volume += shape.volume;
     area += shape.area;
     triangleCount += shape.triangleCount;

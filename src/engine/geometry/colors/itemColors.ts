@@ -33,8 +33,9 @@ export function readStyledItemColor(
   styledItem: IfcRecord,
   context: GeometryContext,
 ): PackedColor | undefined {
-  for (const style of styledItem.getRecords('Styles')) {
-    const color = readStyleColor(style, context);
+  const styles = styledItem.getRecords('Styles');
+  for (let index = 0; index < styles.length; index++) {
+    const color = readStyleColor(styles[index], context);
     if (color !== undefined) return color;
   }
   return undefined;

@@ -1,7 +1,9 @@
 import { vec3 } from 'gl-matrix';
 import { expect, it } from 'vitest';
+import { extrudePolygon } from '../forms/prism';
 import { getVertex } from '../forms/vector';
 import { BuildingFile } from '../testing/buildingFile';
+import { measureMesh } from '../testing/measureMesh';
 
 async function drawPrism(points: number[][]) {
   const file = new BuildingFile();
@@ -32,4 +34,20 @@ it("points the normals of a round column's side away from its axis", async () =>
 it('keeps the ridge of a low-pitched roof as an edge', async () => {
   // prettier-ignore
   expect((await drawPrism([[0, 0], [10, 0], [5, 0.5]])).edgeIndices).toHaveLength(2 * 9);
+});
+
+it.each([
+  {
+    name: 'an L, from its one reflex corner',
+    outline: [2, 0, 2, 1, 1, 1, 1, 2, 0, 2, 0, 0],
+    area: 2 * 3 + 8,
+  },
+  {
+    name: 'an L whose reflex corner is repeated',
+    outline: [2, 0, 2, 1, 1, 1, 1, 1, 1, 2, 0, 2, 0, 0],
+    area: 2 * 3 + 8,
+  },
+  { name: 'a U', outline: [0, 0, 4, 0, 4, 2, 2, 2, 2, 1, 1, 1, 1, 2, 0, 2], area: 2 * 7 + 14 },
+])('covers both caps of $name, and nothing else', ({ outline, area }) => {
+  expect(measureMesh(extrudePolygon(outline, 1)).area).toBeCloseTo(area);
 });

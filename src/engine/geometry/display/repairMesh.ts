@@ -8,8 +8,9 @@ export function repairMesh(mesh: Mesh, pointTolerance: number): Topology {
   const topology = buildTopology(mesh, pointTolerance);
   const conflicts = topology.windingConflicts;
   if (!conflicts) return topology;
-  for (const face of listReversedFaces(mesh, topology, conflicts)) mesh.reverseFace(face);
-  return buildTopology(mesh, pointTolerance);
+  const reversedFaces = listReversedFaces(mesh, topology, conflicts);
+  for (const face of reversedFaces) mesh.reverseFace(face);
+  return reversedFaces.length > 0 ? buildTopology(mesh, pointTolerance) : topology;
 }
 
 /** Flood-fills each connected surface. The winding that covers the smaller area is the wrong one. */
@@ -27,7 +28,8 @@ function listReversedFaces(
     windings[seed] = 1;
     const component = [seed];
     let signedArea = 0;
-    for (const face of component) {
+    for (let index = 0; index < component.length; index++) {
+      const face = component[index];
       signedArea += windings[face] * faceNormals[face * 4 + 3];
       const end = loopStarts[faceStarts[face + 1]];
       for (let edge = loopStarts[faceStarts[face]]; edge < end; edge++) {

@@ -1,13 +1,10 @@
-import earcut, { lastDeviation } from 'earcut';
 import { projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
+import { triangulatePolygon } from './triangulatePolygon';
 
 const NO_APEX = -1;
 /** In radians. A smaller turn is an exporter's rounding of a straight edge. */
 const MAX_STRAIGHT_ANGLE = 1e-6;
-const MAX_AREA_DEVIATION = 1e-9;
-/** The fine grid removes floating-point noise, and the coarse one an exporter's rounding. */
-const GRID_SIZES = [2 ** 24, 2 ** 14];
 
 /** Appends the face's triangles to `triangles`, as the value of `cornerVertices` at each corner. */
 export function triangulateFace(
@@ -33,7 +30,7 @@ export function triangulateFace(
       triangles.push(cornerVertices[apex], cornerVertices[previous], cornerVertices[corner]);
     }
   } else {
-    const offsets = clipEars(mesh, face, faceNormals);
+    const offsets = triangulateProjection(mesh, face, faceNormals);
     for (let index = 0; index < offsets.length; index++) {
       triangles.push(cornerVertices[start + offsets[index]]);
     }
@@ -75,7 +72,11 @@ function findFanApex(
 }
 
 /** Returns triangles as offsets from the face's first corner. */
-function clipEars(mesh: Mesh, face: number, faceNormals: Float64Array): number[] {
+function triangulateProjection(
+  mesh: Mesh,
+  face: number,
+  faceNormals: Float64Array,
+): readonly number[] {
   const { positions, corners, loopStarts, faceStarts } = mesh;
   const start = loopStarts[faceStarts[face]];
   const vertices = corners.slice(start, loopStarts[faceStarts[face + 1]]);
@@ -89,19 +90,5 @@ function clipEars(mesh: Mesh, face: number, faceNormals: Float64Array): number[]
     faceNormals[offset + 1],
     faceNormals[offset + 2],
   ]);
-  const triangles = earcut(points, holeOffsets);
-  if (lastDeviation() <= MAX_AREA_DEVIATION) return triangles;
-
-  // Rounding among nearly collinear vertices can make earcut cover a notch.
-  for (const gridSize of GRID_SIZES) {
-    const snappedTriangles = earcut(snapToGrid(points, gridSize), holeOffsets);
-    if (lastDeviation() <= MAX_AREA_DEVIATION) return snappedTriangles;
-  }
-  return triangles;
-}
-
-function snapToGrid(points: readonly number[], gridSize: number): number[] {
-  const offsets = points.map((coordinate, index) => coordinate - points[index % 2]);
-  const extent = offsets.reduce((max, offset) => Math.max(max, Math.abs(offset)), 0);
-  return offsets.map((offset) => Math.round((offset / extent) * gridSize));
+  return triangulatePolygon(points, holeOffsets);
 }

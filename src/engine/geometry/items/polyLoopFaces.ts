@@ -9,7 +9,7 @@ type FaceStatus = 'added' | 'missing' | 'advanced';
 /** Direct-mapped by point id. A miss only repeats a vertex, which welding merges later. */
 const SLOT_MASK = 0x3fff;
 const vertexSlots = new Int32Array(SLOT_MASK + 1);
-const coordinates = new Float64Array(3);
+const coordinates = [NaN, NaN, NaN];
 
 /** Adds to one mesh the faces that IfcPolyLoop records bound. */
 export class PolyLoopFaces {

@@ -15,9 +15,8 @@ export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryCo
   const colors = findFaceColors(faceSet.id, context);
   for (let face = 0; face * 3 + 2 < indices.length; face++) {
     if (face < flags.length && flags[face] < 0) continue;
-    const triangle = resolveLoop(mesh, indices.slice(face * 3, face * 3 + 3), pointIndices);
-    if (!triangle) continue;
-    mesh.addFace(triangle);
+    if (!pushCorners(mesh, indices, face * 3, face * 3 + 3, pointIndices)) continue;
+    mesh.endFace();
     if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[face]);
   }
   mesh.isSmooth = faceSet.isA('IfcTriangulatedIrregularNetwork');
@@ -33,17 +32,15 @@ export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryConte
   const colors = findFaceColors(faceSet.id, context);
   for (let index = 0; index < faceIds.length; index++) {
     const faceId = faceIds[index];
-    const outer = resolveLoop(mesh, model.readLeadingIntegers(faceId), pointIndices);
-    if (!outer) continue;
-    const hasVoids = model.getClass(faceId) === faceWithVoidsClass;
-    const innerLists = hasVoids ? model.getRecord(faceId)?.getValue('InnerCoordIndices') : null;
-    if (Array.isArray(innerLists)) {
-      const holes = innerLists
-        .map((list) => resolveLoop(mesh, [list].flat().map(Number), pointIndices))
-        .filter((hole) => hole !== null);
+    const indices = model.readLeadingIntegers(faceId);
+    if (!pushCorners(mesh, indices, 0, indices.length, pointIndices)) continue;
+    const faceWithVoids = model.getClass(faceId) === faceWithVoidsClass && model.getRecord(faceId);
+    if (faceWithVoids) {
+      const outer = mesh.corners.splice(-indices.length);
+      const holes = readHoles(mesh, faceWithVoids, pointIndices);
       mesh.addFace(outer, orientHoles(mesh.positions, outer, holes));
     } else {
-      mesh.addFace(outer);
+      mesh.endFace();
     }
     if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[index]);
   }
@@ -63,19 +60,34 @@ function readPointIndices(faceSet: IfcRecord): number[] | null {
   return Array.isArray(value) && typeof value[0] === 'number' ? value.map(Number) : null;
 }
 
-/** Turns one-based `indices` into vertices, in place. Notes a problem if any is missing. */
-function resolveLoop(
+function readHoles(mesh: Mesh, face: IfcRecord, pointIndices: number[] | null): number[][] {
+  const holes: number[][] = [];
+  const lists = face.getValue('InnerCoordIndices');
+  for (const list of Array.isArray(lists) ? lists : []) {
+    const indices = [list].flat().map(Number);
+    if (pushCorners(mesh, indices, 0, indices.length, pointIndices))
+      holes.push(mesh.corners.splice(-indices.length));
+  }
+  return holes;
+}
+
+/** Pushes a range of one-based `indices`. If a point is missing, pushes none and notes a problem. */
+function pushCorners(
   mesh: Mesh,
   indices: number[],
+  start: number,
+  end: number,
   pointIndices: number[] | null,
-): number[] | null {
-  const { vertexCount } = mesh;
-  let isValid = indices.length > 0;
-  for (let corner = 0; corner < indices.length; corner++) {
-    const pointNumber = pointIndices ? pointIndices[indices[corner] - 1] : indices[corner];
+): boolean {
+  const { corners, vertexCount } = mesh;
+  let isValid = end > start;
+  for (let index = start; index < end; index++) {
+    const pointNumber = pointIndices ? pointIndices[indices[index] - 1] : indices[index];
     isValid &&= pointNumber >= 1 && pointNumber <= vertexCount;
-    indices[corner] = (pointNumber - 1) | 0;
+    corners.push((pointNumber - 1) | 0);
   }
-  if (!isValid) mesh.problem = SHAPE_PROBLEMS.missingFaces;
-  return isValid ? indices : null;
+  if (isValid) return true;
+  corners.length -= end - start;
+  mesh.problem = SHAPE_PROBLEMS.missingFaces;
+  return false;
 }

@@ -24,7 +24,8 @@ export function buildProduct(plan: ProductPlan, context: GeometryContext): Built
   if (plan.openings.length > 0) applyOpenings(built, plan.openings, context);
 
   const isSpace = plan.product.isA('IfcSpace') || plan.product.isA('IfcSpatialZone');
-  for (const placed of built.shapes) {
+  for (let index = 0; index < built.shapes.length; index++) {
+    const placed = built.shapes[index];
     const { parts, problem } = placed.shape;
     placed.transform = multiplyTransforms(getUnitScaling(context), placed.transform);
     built.problem ??= problem;

@@ -133,3 +133,12 @@ describe('an element with a broken item', () => {
     expect(summary.missingCount).toBe(1);
   });
 });
+
+it("gives an obliquely extruded column's row the area of its triangles", async () => {
+  const profile = file.addProfile('Circle', file.addPlacement2D([3, 1], [1, 2]), 0.5);
+  file.addElement('IfcColumn', [
+    file.add('IfcExtrudedAreaSolid', profile, null, file.addDirection([1, 2, 3]), 4),
+  ]);
+  const { rows, shapes } = await file.drawModel();
+  expect(rows[0].area).toBeCloseTo(shapes[0].area, 4);
+});
