@@ -1,6 +1,12 @@
 import { getOverviewTab, openModelFile, SAMPLE_HOUSE_PATH } from './support/files';
 import { expect, test } from './support/fixtures';
-import { getButton, getElementList, HOUSE_FILE, openStorey } from './support/house';
+import {
+  getButton,
+  getElementDetail,
+  getElementList,
+  HOUSE_FILE,
+  openStorey,
+} from './support/house';
 
 test.beforeEach(({ page }) => openModelFile(page, HOUSE_FILE));
 
@@ -27,6 +33,25 @@ test('Escape closes a dialog first, and then goes back', async ({ page }) => {
   await expect(getOverviewTab(page)).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
+
+test.describe('beside a detail pane', () => {
+  test.beforeEach(async ({ page }) => {
+    await openStorey(page, 'Level 1');
+    await getButton(page, /^Wall 2/).press('Enter');
+    await expect(getButton(getElementDetail(page), 'Show in 3D')).toBeVisible();
+    await page.keyboard.press('ArrowRight');
+    await page.keyboard.press('Tab');
+  });
+
+  test('the right arrow skips the rest of the list', async ({ page }) => {
+    await expect(getButton(getElementDetail(page), 'Show in 3D')).toBeFocused();
+  });
+
+  test('the left arrow returns to the row', async ({ page }) => {
+    await page.keyboard.press('ArrowLeft');
+    await expect(getButton(page, /^Wall 2/)).toBeFocused();
+  });
 });
 
 test('Space chooses an option', async ({ page }) => {

@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useLayout } from '../../theme/useLayout';
 import { EmptyState } from './EmptyState';
+import { usePaneFocus } from './usePaneFocus';
 
 interface ListBesideDetailProps {
   list: ReactNode;
@@ -26,13 +27,17 @@ export function ListBesideDetail({
   const styles = useStyles();
   const { isWide } = useLayout();
   const hasDetailPane = isSplit ?? isWide;
+  const { listPaneProps, detailPaneProps } = usePaneFocus();
   return (
     <View style={styles.panes}>
-      <View style={hasDetailPane ? [styles.listPane, listPaneStyle] : layoutStyles.fill}>
+      <View
+        {...listPaneProps}
+        style={hasDetailPane ? [styles.listPane, listPaneStyle] : layoutStyles.fill}
+      >
         {list}
       </View>
       {hasDetailPane && (
-        <View style={layoutStyles.fill}>
+        <View {...detailPaneProps} style={styles.detailPane}>
           {detail || <EmptyState icon="gesture-tap" message={emptyDetailMessage} />}
         </View>
       )}
@@ -49,4 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRightWidth: 1,
     borderRightColor: colors.line,
   },
+  detailPane: { flex: 1, outlineColor: colors.primary, outlineOffset: -2 },
 }));

@@ -28,6 +28,7 @@ export const SETTINGS_TEXT = {
     { label: 'Open a file', value: 'Ctrl+O or ⌘O' },
     { label: 'Search', value: 'Ctrl+F, ⌘F or /' },
     { label: 'Switch tabs', value: '1 to 5' },
+    { label: 'Switch panes', value: '→ and ←' },
     { label: 'Go back', value: 'Esc' },
     { label: 'Settings', value: 'Ctrl+Comma or ⌘Comma' },
   ],

@@ -12,7 +12,6 @@ export const VIEWER_TEXT = {
   noShapeToShow: 'There is no shape to show.',
   resetView: 'Reset View',
   sharePicture: 'Share Picture',
-  sharingUnavailable: 'Sharing is not available here. The picture stays in the cache.',
   toolBar: '3D tools',
   tools: {
     views: 'View',
@@ -72,7 +71,7 @@ export const VIEWER_TEXT = {
   groups: {
     only: 'Only',
     all: 'All',
-    showAll: 'Show all',
+    showAll: 'Show All',
     formatOnly: (label: string): string => `Show only ${label}`,
     formatRange: (min: string, max: string): string => `${min} to ${max}`,
     noValue: {
@@ -104,7 +103,6 @@ export const VIEWER_TEXT = {
     ],
     parts: { distance: 'Distance', horizontal: 'Horizontal', vertical: 'Vertical' },
     snaps: { corner: 'Corner', edge: 'Edge', face: 'Face' },
-    noValue: '–',
     magnifier: 'Magnifier',
     formatPoint: (index: number, snap: string): string => `Point ${index + 1}: ${snap}`,
   },

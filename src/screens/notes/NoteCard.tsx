@@ -25,7 +25,7 @@ export function NoteCard({ note, isSelected, onPress }: NoteCardProps): ReactEle
       <View style={styles.cardRow}>
         <SnapshotImage path={note.snapshotPath ?? undefined} variant="thumbnail" />
         <View style={styles.cardText}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {note.title || NOTES_TEXT.untitled}
           </AppText>
           {note.description !== '' && <AppText numberOfLines={1}>{note.description}</AppText>}

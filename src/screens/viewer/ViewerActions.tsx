@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/common/IconButton';
 import { saveScenePicture } from '../../components/viewport/savePicture';
+import { COMMON_TEXT } from '../../constants/text/commonText';
+import { EXPORT_TEXT } from '../../constants/text/exportText';
 import { VIEWER_TEXT } from '../../constants/text/viewerText';
 import { useServices } from '../../services/servicesContext';
 import { getExportPath } from '../../services/storagePaths';
@@ -22,7 +24,9 @@ export function ViewerActions(): ReactElement {
       const path = getExportPath(`${modelName.replace(/\.\w+$/, '')}.png`);
       await saveScenePicture(files, viewer.scene, path);
       const outcome = await sharing.shareFile(path, 'image/png');
-      if (outcome === 'unavailable') showNotice('warn', VIEWER_TEXT.sharingUnavailable);
+      if (outcome === 'unavailable') {
+        showNotice('warn', COMMON_TEXT.sharingUnavailable, EXPORT_TEXT.keptInCache);
+      }
     },
   });
 

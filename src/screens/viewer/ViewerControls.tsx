@@ -67,8 +67,8 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
             hasSelection && !isWide && styles.hidden,
           ]}
         >
-          {ActivePanel && <ActivePanel />}
           {!(isLow && ActivePanel) && <ToolBar />}
+          {ActivePanel && <ActivePanel />}
         </View>
       </View>
       {selection?.entityId ? (

@@ -22,7 +22,14 @@ export const useViewerStyles = createThemedStyles((colors) => ({
     borderRadius: MIN_TARGET_SIZE / 2,
   },
   shrinking: { flexShrink: 1 },
-  dock: { flexShrink: 1, width: '100%', maxWidth: 460, alignSelf: 'center' },
+  // Reversed, so that a panel shows above its button and follows it in the focus order.
+  dock: {
+    flexDirection: 'column-reverse',
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 460,
+    alignSelf: 'center',
+  },
   cornerDock: { width: DOCK_WIDTH, alignSelf: 'flex-start' },
   lowControls: { flexDirection: 'row-reverse' },
   lowChips: { flex: 1, alignSelf: 'flex-start', justifyContent: 'flex-end' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { COMMON_TEXT } from '../../../constants/text/commonText';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { measureBetween } from '../../../viewer/measure/measurement';
@@ -29,7 +30,7 @@ export function MeasurePanel(): ReactElement {
               {TEXT.parts[part]}
             </AppText>
             <AppText variant="label" color={part === 'distance' ? 'primary' : 'text'}>
-              {measurement ? formatLength(measurement[part]) : TEXT.noValue}
+              {measurement ? formatLength(measurement[part]) : COMMON_TEXT.noValue}
             </AppText>
           </View>
         ))}

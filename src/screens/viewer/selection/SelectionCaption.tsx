@@ -8,6 +8,7 @@ import { getElementCaption } from '../../../database/viewer/viewerDao';
 import { useServices } from '../../../services/servicesContext';
 import { useModelFile } from '../../../store/libraryStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
+import { addLineBreakHints } from '../../../utils/addLineBreakHints';
 import { getClassLabel } from '../../../utils/classLabels';
 import { formatEntityName } from '../../../utils/formatEntityName';
 import { clearSelection } from '../viewerCommands';
@@ -39,7 +40,7 @@ export function SelectionCaption({ modelId, entityId }: SelectedEntity): ReactEl
     <View style={styles.caption}>
       <View aria-live="polite" style={layoutStyles.fill}>
         <AppText variant="heading" numberOfLines={2}>
-          {caption && formatEntityName(caption)}
+          {caption && addLineBreakHints(formatEntityName(caption))}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {facts?.filter(Boolean).join(' · ')}
