@@ -5,6 +5,8 @@ export type IdArray = Uint32Array | Float64Array;
 
 /** Exporters skip few ids. The operating system commits only the pages that are written. */
 const FILE_BYTES_PER_DIRECT_SLOT = 12;
+/** An extract of a model keeps its ids, so the table of a small file may grow to this length. */
+const MAX_GROWN_SLOT_COUNT = 1 << 21;
 const GOLDEN_RATIO_HASH = 0x9e3779b1;
 
 /** A slot holds one of these, or a row plus 1. */
@@ -21,7 +23,7 @@ const enum Slot {
 export class IdLookup {
   /** The rows of records that a later record with the same id replaces. */
   readonly replacedRows: number[] = [];
-  private readonly directSlots: Int32Array;
+  private directSlots: Int32Array;
   /** Referenced ids that have no mark in `directSlots`. */
   private readonly uncheckedIds: number[] = [];
   private referencedSlotCount = 0;
@@ -30,6 +32,14 @@ export class IdLookup {
 
   constructor(fileSizeBytes: number) {
     this.directSlots = new Int32Array(Math.ceil(fileSizeBytes / FILE_BYTES_PER_DIRECT_SLOT));
+  }
+
+  /** Grows the table. Call it before `addRows` meets `maxId`. */
+  reserveIds(maxId: number): void {
+    const oldSlots = this.directSlots;
+    if (maxId < oldSlots.length || oldSlots.length >= MAX_GROWN_SLOT_COUNT) return;
+    this.directSlots = new Int32Array(Math.min(2 * maxId + 1, MAX_GROWN_SLOT_COUNT));
+    this.directSlots.set(oldSlots);
   }
 
   addRows(ids: IdArray, firstRow: number, endRow: number): void {

@@ -141,8 +141,9 @@ export class ModelBuilder implements RecordSink {
   }
 
   private addLookupRows(firstRow: number, endRow: number): void {
-    this.idLookup.addRows(this.index.ids, firstRow, endRow);
     this.blocks.addRows(this.index, firstRow, endRow);
+    this.idLookup.reserveIds(this.blocks.maxIds.at(-1) ?? 0);
+    this.idLookup.addRows(this.index.ids, firstRow, endRow);
   }
 
   private finishIdLookup(): void {

@@ -11,6 +11,8 @@ interface PropertyCells {
   siValue: string | number | null;
   foldedValue: string | null;
   unit: Unit | null;
+  /** A list's items as a JSON array, with numbers unrounded in SI units. */
+  siItems?: string;
 }
 
 const EMPTY_CELLS: PropertyCells = {
@@ -31,6 +33,10 @@ function createScalarCells({ value, unit }: PropertyValue): PropertyCells {
     : { valueType: 'boolean', value: Number(value), siValue: null, foldedValue, unit: null };
 }
 
+function getSiValue({ value, unit }: PropertyValue): PropertyValue['value'] {
+  return typeof value === 'number' ? convertToSi(value, unit) : value;
+}
+
 function createListCells(property: Property, items: PropertyValue[]): PropertyCells {
   const hasOneUnit = items.every(({ unit }) => unit?.label === items[0].unit?.label);
   return {
@@ -39,6 +45,7 @@ function createListCells(property: Property, items: PropertyValue[]): PropertyCe
     siValue: formatSiValues(property),
     foldedValue: foldCase(items.map(({ value }) => formatScalar(value)).join('\n')),
     unit: hasOneUnit ? items[0].unit : null,
+    siItems: JSON.stringify(property.values.map((item) => item && getSiValue(item))),
   };
 }
 

@@ -122,7 +122,7 @@ export class PropertyRowWriter {
   /** Returns the property's hash. */
   private writeProperty(property: PooledProperty): number {
     const { id, name } = property;
-    const { valueType, value, siValue, foldedValue, unit } = createPropertyCells(property);
+    const { valueType, value, siValue, foldedValue, unit, siItems } = createPropertyCells(property);
     this.buffer.addRow('properties', [
       id,
       name,
@@ -133,6 +133,7 @@ export class PropertyRowWriter {
       foldedValue,
       unit?.label || null,
       siValue === null ? null : (unit?.measure ?? null),
+      siItems ?? null,
     ]);
     const hash = hashProperty(property, this.hashName(name));
     this.propertyHashes[id] = hash;
