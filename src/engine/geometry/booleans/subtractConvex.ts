@@ -4,10 +4,10 @@ import type { Polyhedron } from './polyhedron';
 import { stitchVertices } from './stitchVertices';
 
 /** In `hostFaceIndex`: the fragment lies on one of the cutter's planes. */
-export const CUTTER_FACE = -1;
+const CUTTER_FACE = -1;
 
 /** A face of the volume that host and cutter have in common. */
-export interface Fragment {
+interface Fragment {
   hostFaceIndex: number;
   edges: number[];
   /** Null while the fragment is still the whole face. */
@@ -41,10 +41,10 @@ export function subtractConvex(host: Polyhedron, planes: readonly Plane[]): Poly
 }
 
 /** Appends to `contactEdges` the edges that lay on a plane when it clipped their face. */
-export function intersectWithConvex(
+function intersectWithConvex(
   host: Polyhedron,
   planes: readonly Plane[],
-  contactEdges: number[] = [],
+  contactEdges: number[],
 ): Fragment[] {
   let fragments = host.faces.map(({ edges }, hostFaceIndex): Fragment => ({
     hostFaceIndex,

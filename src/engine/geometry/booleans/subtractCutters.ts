@@ -6,7 +6,6 @@ import { listConvexPieces } from './convexPieces';
 import { computeGeneralBoolean } from './generalBoolean';
 import { flipPlane, type Plane } from './plane';
 import { convertToMesh, createPolyhedron, type Polyhedron } from './polyhedron';
-import { punchHoles } from './punchHoles';
 import { subtractConvex } from './subtractConvex';
 import { subtractFromSurface } from './subtractFromSurface';
 import { subtractHalfSpace } from './subtractHalfSpace';
@@ -46,17 +45,16 @@ export function subtractCutters(
     }
   }
 
-  const punched = punchHoles(clipped, volumes, PREFERRED_LIMITS.maxFaceCount);
   const piecewiseCutters: PiecewiseCutter[] = [];
   const complexVolumes: Polyhedron[] = [];
-  for (const volume of punched.otherVolumes) {
+  for (const volume of volumes) {
     const pieces = splitWithinLimits(volume, PREFERRED_LIMITS);
     const { positions } = volume;
     if (pieces) piecewiseCutters.push({ positions, bounds: measureBounds(positions), pieces });
     else complexVolumes.push(volume);
   }
 
-  let result = convertToMesh(subtractInHalves(punched.remainder, piecewiseCutters));
+  let result = convertToMesh(subtractInHalves(clipped, piecewiseCutters));
   const jointDifference =
     complexVolumes.length > 1
       ? computeGeneralBoolean('difference', [result, ...complexVolumes.map(convertToMesh)], context)

@@ -83,28 +83,32 @@ function describeFace(mesh: Mesh, face: number, topology: Topology, minArea: num
   faceNormals[face * 4 + 3] = length > minArea ? length / 2 : 0;
 }
 
-/** Each vertex lists the unmatched half-edges that start there. Returns the lists' links. */
+/**
+ * Keeps the unmatched half-edges in linked lists, and returns their links. A list is chosen by both
+ * ends of an edge, so that it stays short at the tip of a cone of many faces.
+ */
 function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Array {
   const { nextCorners, twins } = topology;
-  const heads = borrowListHeads(vertexCount).fill(END_OF_LIST, 0, vertexCount);
+  const heads = borrowListHeads(vertexCount * 3).fill(END_OF_LIST, 0, vertexCount * 3);
   const links = borrowListLinks(corners.length);
   for (let edge = 0; edge < corners.length; edge++) {
     const start = corners[edge];
     const end = corners[nextCorners[edge]];
-
+    const ownList = start * 2 + end;
+    const twinList = end * 2 + start;
     let previous = END_OF_LIST;
-    let twin = heads[end];
-    while (twin !== END_OF_LIST && corners[nextCorners[twin]] !== start) {
+    let twin = heads[twinList];
+    while (twin !== END_OF_LIST && corners[twin] !== end) {
       previous = twin;
       twin = links[twin];
     }
     if (twin === END_OF_LIST) {
       twins[edge] = BORDER_EDGE;
-      links[edge] = heads[start];
-      heads[start] = edge;
+      links[edge] = heads[ownList];
+      heads[ownList] = edge;
       topology.borderCount++;
     } else {
-      if (previous === END_OF_LIST) heads[end] = links[twin];
+      if (previous === END_OF_LIST) heads[twinList] = links[twin];
       else links[previous] = links[twin];
       twins[edge] = twin;
       twins[twin] = edge;
@@ -114,13 +118,13 @@ function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Ar
   return links;
 }
 
-/** `links` leads from each border half-edge to the earlier ones that start at the same vertex. */
+/** `links` leads from each border half-edge to the earlier ones in its list. */
 function findWindingConflicts({ corners }: Mesh, topology: Topology, links: Int32Array): void {
-  const { nextCorners, twins } = topology;
+  const { twins } = topology;
   for (let edge = 0; edge < corners.length; edge++) {
     if (twins[edge] !== BORDER_EDGE) continue;
     for (let other = links[edge]; other !== END_OF_LIST; other = links[other]) {
-      if (corners[nextCorners[other]] !== corners[nextCorners[edge]]) continue;
+      if (corners[other] !== corners[edge]) continue;
       (topology.windingConflicts ??= new Map()).set(edge, other).set(other, edge);
     }
   }

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, it } from 'vitest';
 import { getDistance } from '../curves/math/vector';
 import { expectMeasure, expectSolid } from '../curves/testing/assertions';
 import { getVertex } from '../forms/vector';
-import { SHAPE_PROBLEMS } from '../shapeError';
 import { BuildingFile, getStarArea, listStarPoints } from '../testing/buildingFile';
 
 const EXACT = 1e-5;
