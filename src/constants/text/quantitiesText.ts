@@ -10,7 +10,7 @@ export const QUANTITIES_TEXT = {
   shareHeader: (measureLabel: string): string => `Share of ${measureLabel.toLowerCase()}`,
   noData: 'No data',
   noUnit: '(no unit)',
-  noDeclaredTotals: 'The file gives no areas or volumes for these elements.',
+  mostlyNoData: 'Most of these elements have no area or volume in the file.',
   noDataCount: (count: number): string => `${formatCount(count)} with no data`,
   shareOfUnit: (percent: string, unit: string): string => `${percent} of all ${unit}`,
   measuredShapes: (measuredCount: number, count: number): string =>

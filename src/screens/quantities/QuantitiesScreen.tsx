@@ -52,7 +52,7 @@ export function QuantitiesScreen({
   const quantitiesQuery = useQuantities(modelId, filter);
   const table = createQuantityTable(quantitiesQuery.data?.rows ?? [], lengthUnit, chosenMeasure);
   const noDataCount = table.lines.reduce((total, { row }) => total + row.noData, 0);
-  const hasDeclaredTotals = table.lines.some(({ row }) => row.noData < row.count);
+  const elementCount = table.lines.reduce((total, { row }) => total + row.count, 0);
 
   const openLine = ({ label, row }: QuantityLine): void =>
     navigation.navigate('ElementList', {
@@ -102,7 +102,9 @@ export function QuantitiesScreen({
               <EmptyState icon="ruler-square" message={QUANTITIES_TEXT.noElements} />
             ) : (
               <>
-                {!hasDeclaredTotals && <Banner message={QUANTITIES_TEXT.noDeclaredTotals} />}
+                {noDataCount > elementCount / 2 && (
+                  <Banner message={QUANTITIES_TEXT.mostlyNoData} />
+                )}
                 <ShapeMeasurement
                   modelId={modelId}
                   hasShapes={hasShapes}

@@ -38,7 +38,7 @@ describe('the quantity table', () => {
 
   it('says so when the model declares no unit for an area', () => {
     const [line] = createQuantityTable(
-      [createRow({ area: 5, areaUnit: null })],
+      [createRow({ area: 5, areaUnit: '' })],
       MILLIMETRE,
       null,
     ).lines;

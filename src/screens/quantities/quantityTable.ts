@@ -51,7 +51,7 @@ function createFigure(
   secondaryText: string,
 ): Figure | null {
   if (value === null) return null;
-  const text = formatQuantity(value, unit ?? QUANTITIES_TEXT.noUnit);
+  const text = formatQuantity(value, unit || QUANTITIES_TEXT.noUnit);
   return { value, unit, text, secondaryText };
 }
 
