@@ -234,3 +234,14 @@ test.describe('on a desktop', () => {
     await expect(page.getByText('This model has no shapes to draw.')).toBeVisible();
   });
 });
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: { width: 740, height: 360 }, hasTouch: true });
+
+  test('the building stays in view after a pick', async ({ page, pointer }) => {
+    await openPavilion(page);
+    await pointer.tap((await findPixels(page, isWallRed)).center);
+    await expect(getSelectionPanel(page)).toBeVisible();
+    await expectPixelCount(page, isRoofGreen).toBeGreaterThan(500);
+  });
+});

@@ -9,4 +9,5 @@ export const ACTION_BUTTON_CLEARANCE = ACTION_BUTTON_SIZE + 2 * SPACING.lg;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const THREE_PANE_MIN_WIDTH = 1200;
+export const SHORT_LAYOUT_MAX_HEIGHT = 480;
 export const CONTENT_MAX_WIDTH = 960;

@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
-import { THREE_PANE_MIN_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from './metrics';
+import { SHORT_LAYOUT_MAX_HEIGHT, THREE_PANE_MIN_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from './metrics';
 
 interface Layout {
   isWide: boolean;
   hasThreePanes: boolean;
   isLandscape: boolean;
+  /** As on a phone in landscape. */
+  isShort: boolean;
 }
 
 export function useLayout(): Layout {
@@ -13,5 +15,6 @@ export function useLayout(): Layout {
     isWide: width >= WIDE_LAYOUT_MIN_WIDTH,
     hasThreePanes: width >= THREE_PANE_MIN_WIDTH,
     isLandscape: width > height,
+    isShort: height <= SHORT_LAYOUT_MAX_HEIGHT,
   };
 }

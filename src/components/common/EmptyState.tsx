@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { TONES, type Tone } from '../../theme/tones';
+import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,12 +26,15 @@ export function EmptyState({
   tone = 'info',
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   const { tint, onTint } = TONES[tone];
   return (
     <View role={tone === 'fail' ? 'alert' : undefined} style={styles.container}>
-      <View style={[styles.picture, { backgroundColor: colors[tint] }]}>
-        <Icon name={icon} size={PICTURE_SIZE / 2} color={onTint} />
-      </View>
+      {!isShort && (
+        <View style={[styles.picture, { backgroundColor: colors[tint] }]}>
+          <Icon name={icon} size={PICTURE_SIZE / 2} color={onTint} />
+        </View>
+      )}
       <AppText variant="label" style={styles.text}>
         {message}
       </AppText>

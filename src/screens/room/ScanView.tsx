@@ -7,6 +7,7 @@ import { CountTiles } from '../../components/common/CountTiles';
 import { ROOM_TEXT } from '../../constants/text/roomText';
 import { buildScanOutline } from '../../engine/room/scanOutline';
 import { layoutStyles } from '../../theme/layoutStyles';
+import { useLayout } from '../../theme/useLayout';
 import { getCountedClassLabel } from '../../utils/classLabels';
 import { PlanView, type PlanLine } from './PlanView';
 import { useRoomStyles } from './roomStyles';
@@ -39,6 +40,7 @@ function ScanStatus({ scan }: { scan: RoomScan }): ReactElement {
 
 export function ScanView({ scan }: { scan: RoomScan }): ReactElement {
   const styles = useRoomStyles();
+  const { isShort } = useLayout();
   const { walls, openings } = scan.detection;
   const wallLines = walls.map((wall): PlanLine => ({ ...wall, kind: 'wall' }));
   const doorCount = openings.filter((opening) => opening.kind === 'door').length;
@@ -56,11 +58,14 @@ export function ScanView({ scan }: { scan: RoomScan }): ReactElement {
           onMountError={({ message }) => scan.reportError(new Error(message))}
         />
       )}
-      <View style={[layoutStyles.content, styles.scanOverlay]}>
-        <ScanStatus scan={scan} />
-        <View style={styles.scanPlanCard}>
+      <View style={[layoutStyles.content, isShort ? styles.shortScanOverlay : styles.scanOverlay]}>
+        <View style={isShort && styles.shortScanStatus}>
+          <ScanStatus scan={scan} />
+          {isShort && <CountTiles tiles={tiles} />}
+        </View>
+        <View style={[styles.scanPlanCard, isShort && styles.shortScanPlanCard]}>
           <PlanView lines={[...wallLines, ...openings]} />
-          <CountTiles tiles={tiles} />
+          {!isShort && <CountTiles tiles={tiles} />}
         </View>
       </View>
     </View>

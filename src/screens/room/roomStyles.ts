@@ -16,4 +16,7 @@ export const useRoomStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
+  shortScanOverlay: { flex: 1, flexDirection: 'row' },
+  shortScanStatus: { flex: 1, justifyContent: 'space-between' },
+  shortScanPlanCard: { width: '40%', height: '100%' },
 }));

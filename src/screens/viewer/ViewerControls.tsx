@@ -41,7 +41,9 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
   const isLow = isLandscape && size.height < MIN_FULL_HEIGHT;
   const hasSelection = Boolean(selection?.entityId);
   const ActivePanel = activeTool && TOOL_PANELS[activeTool];
-  const SelectionView = isWide ? SelectionSidePanel : SelectionSheet;
+  // A sheet would cover most of a landscape view.
+  const hasSideLayout = isWide || isLandscape;
+  const SelectionView = hasSideLayout ? SelectionSidePanel : SelectionSheet;
 
   return (
     <>
@@ -52,7 +54,7 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
         style={[
           styles.controls,
           isLow && styles.lowControls,
-          hasSelection && isWide && { right: getSidePanelWidth(size) },
+          hasSelection && hasSideLayout && { right: getSidePanelWidth(size) },
         ]}
       >
         <View style={[styles.chips, isLow && styles.lowChips]}>
@@ -62,9 +64,9 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
           style={[
             floating,
             styles.dock,
-            (isWide || isLandscape) && styles.cornerDock,
+            hasSideLayout && styles.cornerDock,
             isLow && styles.lowDock,
-            hasSelection && !isWide && styles.hidden,
+            hasSelection && !hasSideLayout && styles.hidden,
           ]}
         >
           {!(isLow && ActivePanel) && <ToolBar />}

@@ -24,7 +24,7 @@ export function getViewInsets(
   size: ViewSize,
   { isWide, isLandscape }: { isWide: boolean; isLandscape: boolean },
 ): ViewInsets {
-  const right = isWide && selection?.entityId ? getSidePanelWidth(size) : 0;
+  const right = (isWide || isLandscape) && selection?.entityId ? getSidePanelWidth(size) : 0;
   if (!isLandscape) return { top: TOP_ROW_HEIGHT, right, bottom: SHEET_HEIGHT, left: 0 };
   return activeTool
     ? { top: 0, right, bottom: 0, left: DOCK_WIDTH }

@@ -7,7 +7,7 @@ import { useViewer, useViewerState } from '../viewerContext';
 const CLEARANCE_PIXELS = 64;
 
 function getSlideDistance(coordinate: number, limit: number): number {
-  return coordinate > limit ? limit - coordinate - CLEARANCE_PIXELS : 0;
+  return coordinate > limit ? limit - coordinate - Math.min(CLEARANCE_PIXELS, limit / 2) : 0;
 }
 
 /** Slides the model aside when the sheet or the side panel opens over the point that was tapped. */
