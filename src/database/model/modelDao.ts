@@ -6,7 +6,7 @@ import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 /** Most rows hold a table's columns after `model_id`, in order. */
 const ROW_SELECTS: Record<ModelTableName, string> = {
   entities: selectCells(30),
-  properties: selectCells(9),
+  properties: selectCells(10),
   property_names: selectCells(5),
   property_sets: selectCells(4),
   element_quantities: selectCells(10),

@@ -69,6 +69,7 @@ CREATE TABLE IF NOT EXISTS properties (
   folded_value TEXT,        -- foldCase of the value's text ('true', '2.5'); list items on lines
   unit TEXT,                -- symbol: mm, m², W/(m²·K)
   measure TEXT,             -- length, area or volume: what the metric setting converts
+  si_items TEXT,            -- a list: its items as JSON, numbers unrounded in SI units
   PRIMARY KEY (model_id, id)
 ) WITHOUT ROWID;
 CREATE INDEX IF NOT EXISTS properties_by_name ON properties (folded_name, model_id);
