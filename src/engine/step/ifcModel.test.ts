@@ -49,7 +49,9 @@ describe('a model', () => {
   it.each(['(#7,#8,#90)', '(#7, #8,\n#90)', ' ( #7 , /* #1 */ #8 , #90 )'])(
     'reads the points of a loop written %j',
     (list) => {
-      expect(createModel(`#1=IFCPOLYLOOP(${list});`).readLeadingReferences(1)).toEqual([7, 8, 90]);
+      expect(
+        createModel(`#1=IFCPOLYLOOP(${list});`).getRecord(1)?.getReferenceIds('Polygon'),
+      ).toEqual([7, 8, 90]);
     },
   );
 

@@ -143,14 +143,16 @@ export class IfcModel {
     return true;
   }
 
-  /** `getReferenceIds` of a record's first attribute, such as a loop's points; empty when missing. */
-  readLeadingReferences(id: number): number[] {
-    return this.readLeadingList(id, true);
-  }
-
   /** `getNumbers` of a record's first attribute, such as a face's indices; empty when missing. */
   readLeadingIntegers(id: number): number[] {
-    return this.readLeadingList(id, false);
+    const row = this.findRowInMemory(id);
+    if (row < 0) return [];
+    const { store } = this;
+    const address = this.index.addresses[row];
+    const items = readPlainList(store.getPage(address), store.getPosition(address) + 1, false);
+    if (items) return items;
+    const record = this.getRecordAt(row);
+    return record.getNumbers(record.ifcClass.attributeNames[0]);
   }
 
   /** The record's position in `index`, or -1 where `getRecord` returns null. */
@@ -189,21 +191,5 @@ export class IfcModel {
   /** The rows of `listRecords(className)`. */
   listRows(className: string): Int32Array {
     return mergeRows(this.classes.filter(({ ifcClass }) => ifcClass.isA(className)));
-  }
-
-  private readLeadingList(id: number, hasReferences: boolean): number[] {
-    const row = this.findRowInMemory(id);
-    if (row < 0) return [];
-    const { store } = this;
-    const address = this.index.addresses[row];
-    const items = readPlainList(
-      store.getPage(address),
-      store.getPosition(address) + 1,
-      hasReferences,
-    );
-    if (items) return items;
-    const record = this.getRecordAt(row);
-    const [name] = record.ifcClass.attributeNames;
-    return hasReferences ? record.getReferenceIds(name) : record.getNumbers(name);
   }
 }

@@ -16,7 +16,7 @@ function readEveryAttribute(model: IfcModel, id: number): unknown[] {
     record.getValues(),
     attributes,
     model.readCoordinates(id, [], 0),
-    model.readLeadingReferences(id),
+    model.readLeadingIntegers(id),
     model.findIdenticalId(id),
   ];
 }
