@@ -4,7 +4,6 @@ import { IfcWriter } from '../../src/engine/writer/ifcWriter';
 import type { Product } from '../../src/engine/writer/products';
 import { addProperties } from '../../src/engine/writer/propertySets';
 import {
-  addAggregation,
   addContainment,
   addProject,
   addSpace,

@@ -1,8 +1,5 @@
 import { MATCHED_ELEMENTS, type ChangeQuery } from './changeQuery';
-
-const RELATIVE_TOLERANCE = 1e-6;
-/** Exporters write zero as 2.1e-13 and the like, which no relative tolerance covers. */
-const ZERO_TOLERANCE = 1e-9;
+import { IS_SAME_VALUE } from './sameValueCondition';
 
 function selectStoreyName(alias: string): string {
   return `(SELECT name FROM entities WHERE model_id = ${alias}.model_id AND id = ${alias}.storey_id)`;
@@ -28,22 +25,6 @@ const ATTRIBUTE_CHANGES = ATTRIBUTES.map(
     CROSS JOIN entities b ON b.model_id = ?2 AND b.id = id_b
     WHERE ${isAttributeChanged(attribute)}`,
 ).join(' UNION ALL ');
-
-/** A whole number without a unit is a count, a date or an identifier, which no exporter rounds. */
-function isExactNumber(alias: string): string {
-  return `${alias}.unit IS NULL AND ${alias}.value = round(${alias}.value)`;
-}
-
-/** For the properties `a` and `b`. Absent, unset and empty text all mean that there is no value. */
-const IS_SAME_VALUE = `CASE
-  WHEN coalesce(a.value, '') = '' AND coalesce(b.value, '') = '' THEN TRUE
-  WHEN a.value_type IS NOT b.value_type THEN FALSE
-  WHEN a.value_type <> 'number' THEN coalesce(a.si_value, a.value) = coalesce(b.si_value, b.value)
-  WHEN ${isExactNumber('a')} AND ${isExactNumber('b')} THEN a.value = b.value
-  WHEN max(abs(a.value), abs(b.value)) < ${ZERO_TOLERANCE}
-    AND (a.measure IS NOT NULL OR a.value * b.value <= 0) THEN TRUE
-  ELSE abs(a.si_value - b.si_value) <= ${RELATIVE_TOLERANCE} * max(abs(a.si_value), abs(b.si_value))
-END`;
 
 function selectValueTuple(alias: string): string {
   const booleanJson = `json(iif(${alias}.value, 'true', 'false'))`;
