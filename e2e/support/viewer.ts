@@ -34,7 +34,7 @@ export async function waitForDisplayFrames(page: Page, frameCount: number): Prom
 }
 
 /** Waits until every view has loaded and has stopped drawing. */
-export async function waitForStillView(page: Page): Promise<void> {
+async function waitForStillView(page: Page): Promise<void> {
   await expect(page.getByRole('application').first()).toBeVisible();
   await expect(page.locator('[role=application][aria-busy=true]:visible')).toHaveCount(0);
   await expect(async () => {
