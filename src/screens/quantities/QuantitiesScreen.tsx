@@ -34,13 +34,22 @@ import {
 import { ShapeMeasurement } from './ShapeMeasurement';
 import { useQuantities } from './useQuantities';
 
+/** A longer figure would wrap between its digits in a tablet's columns. */
+const MAX_TABLET_FIGURE_LENGTH = 15;
+
+function hasLongFigure({ figures }: QuantityLine): boolean {
+  return Object.values(figures).some(
+    (figure) => figure && figure.text.length > MAX_TABLET_FIGURE_LENGTH,
+  );
+}
+
 export function QuantitiesScreen({
   route,
   navigation,
 }: RootScreenProps<'Quantities'>): ReactElement {
   const { modelId } = route.params;
   const styles = useQuantitiesStyles();
-  const { isWide } = useLayout();
+  const { isWide, hasThreePanes } = useLayout();
   const modelName = useModelFile(modelId)?.name ?? '';
   const [filter, setFilter] = useState(DEFAULT_QUANTITY_FILTER);
   const [chosenMeasure, setChosenMeasure] = useState<Measure | null>(null);
@@ -65,7 +74,8 @@ export function QuantitiesScreen({
       entitySet: createNoDataSet(modelId, filter),
     });
 
-  const lines = isWide ? (
+  const hasColumns = hasThreePanes || (isWide && !table.lines.some(hasLongFigure));
+  const lines = hasColumns ? (
     <QuantityGrid table={table} onLinePress={openLine} />
   ) : (
     <View style={layoutStyles.column}>
