@@ -116,7 +116,7 @@ test('results stay when their IDS file is removed', async ({ page }) => {
 test('failures export as a table', async ({ page }) => {
   await importIds(page);
 
-  await getButton(page, 'Export failures').click();
+  await getButton(page, 'Export Failures').click();
   await page.getByRole('radio', { name: 'CSV' }).click();
   const { content } = await captureDownload(getButton(page, 'Export'));
   expect(content.toString()).toContain(

@@ -46,7 +46,7 @@ export const IDS_TEXT = {
   specifications: 'Specifications',
   noSpecificationsInState: 'No specification has this result.',
   showAllIn3d: 'Show All Failures in 3D',
-  exportFailures: 'Export failures',
+  exportFailures: 'Export Failures',
   failuresTitle: 'IDS failures',
   tableHeaders: ['specification', 'required', 'found', 'guid', 'type', 'name', 'storey', 'record'],
 
