@@ -41,13 +41,11 @@ export class ReferenceReader {
         ) {
           id = id * 10 + (digit - Char.Zero);
         }
-        if (this.count === this.ids.length) this.ids.push(id);
-        else this.ids[this.count] = id;
-        this.count++;
+        this.ids[this.count++] = id;
       } else if (code === Char.CloseParenthesis) depth--;
       else if (code === Char.OpenParenthesis) depth++;
-      else if (code === Char.Dot && bytes[position + 1] === Char.Dot) {
-        this.hasFalseFlag = KEYWORD_CODES[bytes[position]] === Char.UpperF;
+      else if (code === Char.Dot) {
+        this.hasFalseFlag = this.hasFalseFlag || KEYWORD_CODES[bytes[position]] === Char.UpperF;
       } else if (code === Char.Slash)
         position = Math.max(skipTrivia(bytes, position - 1), position);
       else if (code === Char.Apostrophe) return;
