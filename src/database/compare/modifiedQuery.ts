@@ -1,3 +1,4 @@
+import { selectJsonValue } from '../model/modelDao';
 import { MATCHED_ELEMENTS, type ChangeQuery } from './changeQuery';
 import { IS_SAME_VALUE } from './sameValueCondition';
 
@@ -27,8 +28,7 @@ const ATTRIBUTE_CHANGES = ATTRIBUTES.map(
 ).join(' UNION ALL ');
 
 function selectValueTuple(alias: string): string {
-  const booleanJson = `json(iif(${alias}.value, 'true', 'false'))`;
-  return `json_array(iif(${alias}.value_type = 'boolean', ${booleanJson}, ${alias}.value),
+  return `json_array(${selectJsonValue(alias)},
     ${alias}.unit, ${alias}.si_value, ${alias}.measure)`;
 }
 

@@ -1,5 +1,6 @@
 import type { PropertyColumn } from '../../engine/export/exportElements';
 import type { EntitySet } from '../entity-set/entitySet';
+import { selectJsonValue } from '../model/modelDao';
 import type { SqlDatabase } from '../sqlDatabase';
 import { createSqlRowSource, type RowSource } from './rowSource';
 
@@ -36,9 +37,7 @@ export function createPropertySetRowSource(
       WHERE model_id = ? AND entity_id IN (${idQuery})`,
     idParams: [modelId, ...params],
     rowQuery: `SELECT json_array(property_set.id, property_set.name, json((
-        SELECT json_group_array(json_array(property.name,
-          iif(value_type = 'boolean', json(iif(property.value, 'true', 'false')), property.value),
-          unit))
+        SELECT json_group_array(json_array(property.name, ${selectJsonValue('property')}, unit))
         FROM set_properties member
         CROSS JOIN properties property
           ON property.model_id = member.model_id AND property.id = member.property_id

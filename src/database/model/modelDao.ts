@@ -95,3 +95,9 @@ export function decodePropertyValue(
 ): SqlValue | boolean {
   return valueType === 'boolean' ? value === 1 : value;
 }
+
+/** As `decodePropertyValue`, in SQL: the value of the property row `alias`, for a JSON function. */
+export function selectJsonValue(alias: string): string {
+  const booleanJson = `json(iif(${alias}.value, 'true', 'false'))`;
+  return `iif(${alias}.value_type = 'boolean', ${booleanJson}, ${alias}.value)`;
+}
