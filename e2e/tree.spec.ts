@@ -103,6 +103,9 @@ test.describe('on a desktop', () => {
 
   test('an element in no storey is under Unassigned', async ({ page }) => {
     await getButton(page, /^Unassigned/).click();
-    await expect(getElementList(page).getByRole('button')).toHaveText([/Columns/, /Stray column/]);
+    await expect(getElementList(page).getByRole('button')).toHaveText([
+      /Columns/,
+      /Unassigned column/,
+    ]);
   });
 });

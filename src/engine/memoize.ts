@@ -5,7 +5,7 @@ export const SMALL_CACHE_SIZE = 2048;
  * Caches the result of `computeValue` for each key, and starts anew at `maxSize` keys. The result
  * must not be undefined.
  */
-export function memoize<Key, Value>(
+export function memoizeByKey<Key, Value>(
   computeValue: (key: Key) => Value,
   maxSize = Infinity,
 ): (key: Key) => Value {

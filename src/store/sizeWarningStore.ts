@@ -4,7 +4,7 @@ export interface SizeWarning {
   name: string;
   sizeBytes: number;
   /** `true` parses the model, and `false` leaves it pending. Either closes the warning. */
-  respond(shouldContinue: boolean): void;
+  answerWarning(shouldContinue: boolean): void;
 }
 
 export const useSizeWarningStore = create<{ warning: SizeWarning | null }>(() => ({
@@ -19,13 +19,13 @@ export function confirmLargeModel(
 ): Promise<boolean> {
   if (signal.aborted) return Promise.resolve(false);
   return new Promise((resolve) => {
-    const declineWarning = (): void => respond(false);
-    function respond(shouldContinue: boolean): void {
+    const declineWarning = (): void => answerWarning(false);
+    function answerWarning(shouldContinue: boolean): void {
       signal.removeEventListener('abort', declineWarning);
       useSizeWarningStore.setState({ warning: null });
       resolve(shouldContinue);
     }
     signal.addEventListener('abort', declineWarning);
-    useSizeWarningStore.setState({ warning: { name, sizeBytes, respond } });
+    useSizeWarningStore.setState({ warning: { name, sizeBytes, answerWarning } });
   });
 }

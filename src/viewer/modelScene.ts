@@ -104,7 +104,7 @@ export class ModelScene {
     };
   }
 
-  /** The form of all models, without strays and without a model that is far from the first. */
+  /** The form of all models, without outliers and without a model that is far from the first. */
   getOutline(): Box3[] {
     const outlines = [...this.models.values()]
       .map((model) => model.getOutline().boxes)

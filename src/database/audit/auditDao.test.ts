@@ -17,21 +17,24 @@ describe('Rooted', () => {
   const elements: TestElement[] = [
     { name: 'Contained' },
     { name: 'Owned', storeyId: null, hasOwner: true },
-    { name: 'Stray', storeyId: null },
+    { name: 'Unassigned', storeyId: null },
   ];
 
   it('is the share of elements and storeys with an owner or a place in the tree', async () => {
     expect(await runCheck('rooted', elements)).toMatchObject({
       percent: 80,
       state: 'warn',
-      faultNames: ['Stray'],
+      faultNames: ['Unassigned'],
     });
   });
 
   it('lists on its second line those outside the tree, owned or not', async () => {
     const { cache, modelId, listNames } = await openTestBuilding(elements);
     expect((await getAudit(cache, modelId)).outsideTreeCount).toBe(2);
-    expect(await listNames(createFaultSet(modelId, 'outsideTree'))).toEqual(['Owned', 'Stray']);
+    expect(await listNames(createFaultSet(modelId, 'outsideTree'))).toEqual([
+      'Owned',
+      'Unassigned',
+    ]);
   });
 });
 

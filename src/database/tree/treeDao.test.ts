@@ -73,5 +73,5 @@ describe('a building', () => {
 });
 
 it('a column in no spatial element is unassigned', async () => {
-  expect(await listEntityNames(cache, createUnassignedSet(modelId))).toEqual(['Stray column']);
+  expect(await listEntityNames(cache, createUnassignedSet(modelId))).toEqual(['Unassigned column']);
 });

@@ -1,6 +1,6 @@
 import { isElementClass, isSpatialClass } from '../model/elements';
 import { foldCase } from '../model/foldCase';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import { RowBuffer } from '../model/rows/rowBuffer';
 import { rankNaturally } from '../model/structure/naturalOrder';
 import { readStructure } from '../model/structure/readStructure';
@@ -15,7 +15,7 @@ export class FailureRowWriter {
   private readonly rows: RowBuffer<IdsTableName>;
   private readonly sentElementIds = new Set<number>();
   private readonly findingListIds = new Map<string, number>();
-  private readonly getName = memoize(
+  private readonly getName = memoizeByKey(
     (id: number) => this.model.getRecord(id)?.getString('Name') ?? null,
   );
   private parentIds?: Map<number, number>;

@@ -47,6 +47,6 @@ export interface MeshFileSummary {
   byteLength: number;
   /** World bounds of every shape; null when nothing is drawn. */
   bounds: Bounds | null;
-  /** World bounds without strays far from the rest, for the first view. */
+  /** World bounds without outliers far from the rest, for the first view. */
   focusBounds: Bounds | null;
 }

@@ -1,6 +1,6 @@
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import { mapAllTargets, RELATIONSHIPS } from './relationships';
 
 export interface Classification {
@@ -48,7 +48,7 @@ export function createClassificationResolver(
   model: IfcModel,
 ): (objectId: number, typeId: number | null) => ClassificationAssignment[] {
   const referenceIds = mapAllTargets(model, RELATIONSHIPS.classification);
-  const getClassification = memoize((id: number) => readClassification(model.getRecord(id)));
+  const getClassification = memoizeByKey((id: number) => readClassification(model.getRecord(id)));
 
   return (objectId, typeId) => {
     if (referenceIds.size === 0) return [];

@@ -1,6 +1,6 @@
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
-import { memoize, SMALL_CACHE_SIZE } from '../memoize';
+import { memoizeByKey, SMALL_CACHE_SIZE } from '../memoize';
 import { mapAllTargets, RELATIONSHIPS } from './relationships';
 
 export interface Material {
@@ -60,10 +60,10 @@ export function createMaterialResolver(
   model: IfcModel,
 ): (objectId: number, typeId: number | null) => MaterialAssignment {
   const definitionIds = mapAllTargets(model, RELATIONSHIPS.material);
-  const readMaterialsOnce = memoize((id: number) => readMaterials(model.getRecord(id)));
+  const readMaterialsOnce = memoizeByKey((id: number) => readMaterials(model.getRecord(id)));
 
   /** Exporters write a layer set usage for each wall, so its materials are cached by layer set. */
-  const getDefinitionMaterials = memoize((id: number): Material[] => {
+  const getDefinitionMaterials = memoizeByKey((id: number): Material[] => {
     const layerSet = model.getRecord(id)?.getRecord('ForLayerSet');
     return readMaterialsOnce(layerSet?.id ?? model.findIdenticalId(id));
   }, SMALL_CACHE_SIZE);

@@ -6,7 +6,7 @@ import { loadModel } from '../step/loadModel';
 import type { JobContext, StoredFile } from '../worker/jobContext';
 import { ensureStepFile } from '../xml/ensureStepFile';
 import { createSummary } from './createSummary';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import type { ModelSummary } from './modelSummary';
 import { resolveModel } from './resolveModel';
 import { sendModelRows } from './rows/sendModelRows';
@@ -44,7 +44,7 @@ async function indexModel(
   await writeRecordIndex(model, indexPath, context);
   const elevationsByStorey = await readStoreyElevations(
     model,
-    memoize((id) => fetchRecord(model, id, stepFile, context)),
+    memoizeByKey((id) => fetchRecord(model, id, stepFile, context)),
   );
   const isLarge = model.recordCount >= MIN_COMPACTED_RECORD_COUNT;
   return { model: isLarge ? compactModel(model) : model, elevationsByStorey };

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import type { Property } from './properties/property';
 
 export type QuantityBasis = 'net' | 'gross';
@@ -64,8 +64,8 @@ function createChoice({ name, values }: Property, ranks: NameRanks | null): Quan
 
 /** Creates a function that chooses one area and one volume among the properties of a set. */
 export function createQuantityReader(): (properties: Property[]) => ElementQuantities {
-  const rankVolumeName = memoize((name: string) => rankName(name, VOLUME_NAMES));
-  const rankAreaName = memoize((name: string) =>
+  const rankVolumeName = memoizeByKey((name: string) => rankName(name, VOLUME_NAMES));
+  const rankAreaName = memoizeByKey((name: string) =>
     SECTION_OR_FOOTPRINT.test(name) ? null : rankName(name, AREA_NAMES),
   );
   return (properties) => {

@@ -162,7 +162,7 @@ export class StepScanner {
     return this.recordCount > this.recordCountAtSectionEnd;
   }
 
-  /** Scans a comment, a section keyword, a header entry or stray text. */
+  /** Scans a comment, a section keyword, a header entry or unexpected text. */
   private scanOtherStatement(start: number, limit: number): number {
     const { bytes, length } = this.window;
     let end = skipTrivia(bytes, start);

@@ -46,7 +46,7 @@ it('a storey has no empty sections', async () => {
 });
 
 it('a column in no storey is shown as unassigned', async () => {
-  expect(listLines(await loadSections(HOUSE_IDS.strayColumn))).toContain('Storey: Unassigned');
+  expect(listLines(await loadSections(HOUSE_IDS.unassignedColumn))).toContain('Storey: Unassigned');
 });
 
 describe('the filter', () => {

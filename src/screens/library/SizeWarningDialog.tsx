@@ -13,8 +13,8 @@ export function SizeWarningDialog(): ReactElement | null {
       title={LIBRARY_TEXT.sizeWarningTitle}
       message={LIBRARY_TEXT.sizeWarning(warning.name, formatFileSize(warning.sizeBytes))}
       confirmLabel={LIBRARY_TEXT.sizeWarningConfirm}
-      onConfirm={() => warning.respond(true)}
-      onCancel={() => warning.respond(false)}
+      onConfirm={() => warning.answerWarning(true)}
+      onCancel={() => warning.answerWarning(false)}
     />
   );
 }

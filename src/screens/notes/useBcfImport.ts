@@ -67,9 +67,9 @@ export function useBcfImport(modelId: string): BcfImport {
     takeIncomingDocuments('bcf').forEach((file) => importFile(file));
   }, [incomingFiles, importFile]);
 
-  const cancel = (): void => controllers.forEach((controller) => controller.abort());
+  const cancelImport = (): void => controllers.forEach((controller) => controller.abort());
   return {
-    progress: controllers.length > 0 ? { fraction, cancel } : null,
+    progress: controllers.length > 0 ? { fraction, cancel: cancelImport } : null,
     pickFile: () => picker.mutate(),
   };
 }

@@ -45,8 +45,8 @@ export function enterPlan({ scene, store }: Viewer, plan: StoreyPlan): void {
   const previousCamera = store.getState().plan?.previousCamera ?? scene.camera.getState();
   store.setState({ activeTool: 'plan', selection: null, plan: { ...plan, previousCamera } });
   const bounds = createBox(plan.bounds);
-  const boundsWithoutStrays = bounds.clone().intersect(scene.getFocusBounds());
-  scene.frameBoxes([boundsWithoutStrays.isEmpty() ? bounds : boundsWithoutStrays], {
+  const boundsWithoutOutliers = bounds.clone().intersect(scene.getFocusBounds());
+  scene.frameBoxes([boundsWithoutOutliers.isEmpty() ? bounds : boundsWithoutOutliers], {
     orientation: getStandardOrientation('top'),
     isOrthogonal: true,
   });

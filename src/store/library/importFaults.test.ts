@@ -38,7 +38,7 @@ describe('a model above 500 MB', () => {
     const completion = importContent(services);
     const warning = await vi.waitUntil(() => useSizeWarningStore.getState().warning);
     expect(runJob).not.toHaveBeenCalled();
-    warning.respond(shouldContinue);
+    warning.answerWarning(shouldContinue);
     await completion;
     return runJob;
   }

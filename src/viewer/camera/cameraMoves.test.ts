@@ -15,7 +15,7 @@ const PHONE = { width: 360, height: 640 };
 const HOUSE = new Box3(new Vector3(0, 0, 0), new Vector3(12, 8, 6));
 const EAVES_CORNER = new Vector3(12, 0, 6);
 
-function project(camera: CameraState, point = EAVES_CORNER) {
+function projectToScreen(camera: CameraState, point = EAVES_CORNER) {
   return projectPoint(camera, PHONE, point) ?? { x: NaN, y: NaN };
 }
 
@@ -27,25 +27,25 @@ describe.each([
     frameBoxes({ ...INITIAL_CAMERA, isOrthogonal }, PHONE, [HOUSE], NO_INSETS),
     EAVES_CORNER,
   );
-  const touch = project(camera);
+  const touch = projectToScreen(camera);
   const underTouch = { x: expect.closeTo(touch.x), y: expect.closeTo(touch.y) };
 
   test('the touched corner stays under the finger during an orbit', () => {
-    expect(project(orbitCamera(camera, EAVES_CORNER, 1, -0.3))).toEqual(underTouch);
+    expect(projectToScreen(orbitCamera(camera, EAVES_CORNER, 1, -0.3))).toEqual(underTouch);
   });
 
   test('the corner under the pointer stays there during a zoom', () => {
-    expect(project(zoomCamera(camera, PHONE, touch, 3))).toEqual(underTouch);
+    expect(projectToScreen(zoomCamera(camera, PHONE, touch, 3))).toEqual(underTouch);
   });
 
   test('the touched corner follows a pan', () => {
-    const { x, y } = project(panCamera(camera, PHONE, { x: 30, y: -20 }));
+    const { x, y } = projectToScreen(panCamera(camera, PHONE, { x: 30, y: -20 }));
     expect({ x: x - 30, y: y + 20 }).toEqual(underTouch);
   });
 
   test('a framed house is whole, and clear of the sheet', () => {
     const framed = frameBoxes(camera, PHONE, [HOUSE], { ...NO_INSETS, bottom: 400 });
-    const points = listCorners(HOUSE).map((corner) => project(framed, corner));
+    const points = listCorners(HOUSE).map((corner) => projectToScreen(framed, corner));
     expect(points.filter(({ x, y }) => !(x > 0 && x < 360 && y > 0 && y < 240))).toEqual([]);
   });
 });

@@ -22,7 +22,7 @@ function buildOutline(elements: Bounds[], focusElements = elements) {
   );
 }
 
-test('a stray is not part of the outline', () => {
+test('an outlier is not part of the outline', () => {
   const masts = [createMast(0, 4), createMast(10, 4)];
   expect(buildOutline([...masts, createMast(9000, 1)], masts).boxes).toEqual(masts.map(createBox));
 });

@@ -57,7 +57,7 @@ export class SceneModel {
     return this.loading;
   }
 
-  /** Called once all chunks are loaded, with the model's bounds less its strays. */
+  /** Called once all chunks are loaded, with the model's bounds less its outliers. */
   setFocusBounds(focusBounds: Box3): void {
     this.outline ??= buildModelOutline(this.chunks, focusBounds);
   }

@@ -25,11 +25,11 @@ export const HOUSE_IDS = {
   kitchen: 25,
   table: 26,
   upperWall: 27,
-  strayColumn: 28,
+  unassignedColumn: 28,
 } as const;
 
 const { building, level1, level2, attic, wall10, wall2, door, stair } = HOUSE_IDS;
-const { flight, kitchen, table, upperWall, strayColumn } = HOUSE_IDS;
+const { flight, kitchen, table, upperWall, unassignedColumn } = HOUSE_IDS;
 
 /** Two storeys and an empty attic, in millimetres. Only Wall 2 has data attached. */
 export const HOUSE_RECORDS = [
@@ -47,7 +47,7 @@ export const HOUSE_RECORDS = [
   createRoot(kitchen, 'IFCSPACE', '101', "$,$,$,'Kitchen'"),
   createRoot(table, 'IFCFURNITURE', 'Table'),
   createRoot(upperWall, 'IFCWALL', 'Upper wall'),
-  createRoot(strayColumn, 'IFCCOLUMN', 'Stray column'),
+  createRoot(unassignedColumn, 'IFCCOLUMN', 'Unassigned column'),
   aggregateParts(1, 10),
   aggregateParts(10, building),
   aggregateParts(building, attic, level2, level1),

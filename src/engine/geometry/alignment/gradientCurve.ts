@@ -1,6 +1,6 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireRecord } from '../attributes';
-import { clamp, findRoot } from '../curves/math/numeric';
+import { clampValue, findRoot } from '../curves/math/numeric';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { readBoundedCurve } from '../curves/readCurve';
 import type { GeometryContext } from '../geometryContext';
@@ -11,7 +11,7 @@ import { readAlignment } from './readAlignment';
 function createHeightSpan(segment: ParametricCurve, end: number): DistanceSpan {
   const start = segment.getPoint(segment.start)[0];
   const getValue = (distance: number): number => {
-    const innerDistance = clamp(distance, start, end);
+    const innerDistance = clampValue(distance, start, end);
     const parameter = findRoot(
       (input) => segment.getPoint(input)[0] - innerDistance,
       segment.start,

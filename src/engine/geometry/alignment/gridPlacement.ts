@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireRecord } from '../attributes';
 import { requireRecords } from '../curves/curveAttributes';
-import { addScaled, scale, subtract } from '../curves/math/vector';
+import { addScaled, scaleVector, subtractVectors } from '../curves/math/vector';
 import { requireCurve } from '../curves/readCurve';
 import { multiplyTransforms, type Transform } from '../forms/transform';
 import { Z_AXIS, type Vector3 } from '../forms/vector';
@@ -38,7 +38,7 @@ function readIntersection(record: IfcRecord, context: GeometryContext): CurveInt
   if (!intersection) throw new ShapeError('The grid lines that place this element do not cross.');
   return {
     point: addScaled(intersection.point, Z_AXIS, offsets[2] ?? 0),
-    tangent: scale(intersection.tangent, getAxisSense(axes[0])),
+    tangent: scaleVector(intersection.tangent, getAxisSense(axes[0])),
   };
 }
 
@@ -50,7 +50,7 @@ function readXAxis(
 ): Vector3 {
   const target = record.getRecord('PlacementRefDirection');
   if (target?.isA('IfcVirtualGridIntersection'))
-    return subtract(readIntersection(target, context).point, location.point);
+    return subtractVectors(readIntersection(target, context).point, location.point);
   return readDirection(record, 'PlacementRefDirection', context) ?? location.tangent;
 }
 

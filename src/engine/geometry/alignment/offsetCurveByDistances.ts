@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireRecord } from '../attributes';
 import { requireRecords } from '../curves/curveAttributes';
-import { clamp, findInterval, getFraction } from '../curves/math/numeric';
+import { clampValue, findInterval, getFraction } from '../curves/math/numeric';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { interpolatePoints } from '../curves/math/vector';
 import { transformPoint } from '../forms/transform';
@@ -25,7 +25,7 @@ export function readOffsetCurveByDistances(
     const index = findInterval(distances, distance);
     const from = positions[index];
     const to = positions[index + 1] ?? from;
-    const fraction = clamp(getFraction(distance, from.distance, to.distance), 0, 1);
+    const fraction = clampValue(getFraction(distance, from.distance, to.distance), 0, 1);
     return transformPoint(
       interpolatePoints(from.offset, to.offset, fraction),
       getAlignmentFrame(basis, distance),

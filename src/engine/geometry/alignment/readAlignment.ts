@@ -2,7 +2,7 @@ import type { IfcRecord } from '../../step/ifcRecord';
 import { ArcLengthCurve } from '../curves/math/arcLength';
 import { Line } from '../curves/math/linearCurves';
 import { isBounded } from '../curves/math/parametricCurve';
-import { getLength, normalize } from '../curves/math/vector';
+import { getLength, getUnitVector } from '../curves/math/vector';
 import { readCurve } from '../curves/readCurve';
 import { memoizeByRecord } from '../geometryContext';
 import type { Alignment } from './math/alignment';
@@ -28,7 +28,7 @@ export const readAlignment = memoizeByRecord((record, context): Alignment => {
     : (): number => 0;
   if (curve instanceof Line) {
     const velocity = curve.getDerivative();
-    const unitSpeedLine = new Line(curve.getPoint(0), normalize(velocity));
+    const unitSpeedLine = new Line(curve.getPoint(0), getUnitVector(velocity));
     return {
       curve: unitSpeedLine,
       toDistance: (parameter) => parameter * getLength(velocity),

@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireNumber, requirePoint, requireRecord } from '../attributes';
 import { requireRecords } from '../curves/curveAttributes';
-import { clamp, getFraction, interpolate } from '../curves/math/numeric';
+import { clampValue, getFraction, interpolateValue } from '../curves/math/numeric';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { Z_AXIS, crossVectors } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
@@ -57,8 +57,8 @@ function readCantSpans(
     const to = stations[index + 1];
     const getProgress = createTransition(trimParentCurve(segment, context));
     const getValue = (distance: number): number => {
-      const fraction = clamp(getFraction(distance, from.distance, to.distance), 0, 1);
-      return interpolate(from[field], to[field], getProgress(fraction));
+      const fraction = clampValue(getFraction(distance, from.distance, to.distance), 0, 1);
+      return interpolateValue(from[field], to[field], getProgress(fraction));
     };
     return { start: from.distance, getValue };
   });

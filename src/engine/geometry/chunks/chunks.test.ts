@@ -66,7 +66,7 @@ describe('the first view', () => {
     return Number((await file.drawModel()).summary.focusBounds?.max[0]);
   }
 
-  it('ignores a stray far from the building', async () => {
+  it('ignores an outlier far from the building', async () => {
     expectMeasure(await getFocusEnd([0, 4, 8, 12, 16, 5000]), 20);
   });
 

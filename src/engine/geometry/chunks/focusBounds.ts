@@ -3,11 +3,11 @@ import type { Bounds } from '../../mesh/meshChunk';
 import { createEmptyBounds, getCenter, getDiagonal, includeBounds } from '../forms/bounds';
 import type { Vector3 } from '../forms/vector';
 
-/** The share of elements, nearest the middle, that is never counted as strays. */
+/** The share of elements, nearest the middle, that is never counted as outliers. */
 const CORE_FRACTION = 0.8;
-/** Strays begin where the distance from the middle jumps by both this factor and this margin. */
-const STRAY_JUMP_FACTOR = 3;
-const STRAY_JUMP_METRES = 10;
+/** Outliers begin where the distance from the middle jumps by both this factor and this margin. */
+const OUTLIER_JUMP_FACTOR = 3;
+const OUTLIER_JUMP_METRES = 10;
 
 /** The bounds of the elements, without the few that lie or reach far beyond the rest. */
 export function findFocusBounds(elementBounds: readonly Bounds[]): Bounds {
@@ -26,7 +26,7 @@ export function findFocusBounds(elementBounds: readonly Bounds[]): Bounds {
   let lastIndex = Math.floor((reaches.length - 1) * CORE_FRACTION);
   while (
     sortedReaches[lastIndex + 1] <=
-    sortedReaches[lastIndex] * STRAY_JUMP_FACTOR + STRAY_JUMP_METRES
+    sortedReaches[lastIndex] * OUTLIER_JUMP_FACTOR + OUTLIER_JUMP_METRES
   ) {
     lastIndex++;
   }

@@ -1,5 +1,5 @@
 import { forEachMaterialDefinition } from '../../model/materials';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import { mapFirstTarget, RELATIONSHIPS } from '../../model/relationships';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { memoizeByContext, type GeometryContext } from '../geometryContext';
@@ -20,7 +20,7 @@ const getMaterialLookup = memoizeByContext((context) => {
   );
   return {
     definitionIds: mapFirstTarget(model, RELATIONSHIPS.material),
-    listColors: memoize((definitionId: number): PackedColor[] => {
+    listColors: memoizeByKey((definitionId: number): PackedColor[] => {
       const colors: (PackedColor | undefined)[] = [];
       const definition = model.getRecord(definitionId);
       if (!definition) return [];

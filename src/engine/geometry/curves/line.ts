@@ -4,14 +4,14 @@ import type { GeometryContext } from '../geometryContext';
 import { requirePoints } from './curveAttributes';
 import { Line, Polyline } from './math/linearCurves';
 import type { ParametricCurve } from './math/parametricCurve';
-import { normalize, scale } from './math/vector';
+import { getUnitVector, scaleVector } from './math/vector';
 
 export function readLine(record: IfcRecord, context: GeometryContext): ParametricCurve {
   const vector = requireRecord(record, 'Dir');
-  const direction = normalize(requirePoint(vector, 'Orientation', context));
+  const direction = getUnitVector(requirePoint(vector, 'Orientation', context));
   return new Line(
     requirePoint(record, 'Pnt', context),
-    scale(direction, vector.getNumber('Magnitude') || 1),
+    scaleVector(direction, vector.getNumber('Magnitude') || 1),
   );
 }
 

@@ -4,7 +4,7 @@ import { BORDER_EDGE, type Topology } from './topology';
 
 const COPLANAR_COSINE = Math.cos((0.5 * Math.PI) / 180);
 const CREASE_COSINE = Math.cos((40 * Math.PI) / 180);
-/** How many chord tolerances an exporter's facets may stray from the curve that they stand for. */
+/** How many chord tolerances an exporter's facets may deviate from the curve that they stand for. */
 const MAX_FACET_ERROR_FACTOR = 6;
 
 /** The arrays are borrowed, and valid until the next call of `findCreases`. */

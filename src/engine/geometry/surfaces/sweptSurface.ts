@@ -3,7 +3,7 @@ import { readDirection, requireRecord } from '../attributes';
 import { readPosition } from '../curves/curveAttributes';
 import { MovedCurve } from '../curves/math/movedCurve';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
-import { scale } from '../curves/math/vector';
+import { scaleVector } from '../curves/math/vector';
 import {
   IDENTITY,
   multiplyTransforms,
@@ -43,7 +43,7 @@ export function readSurfaceOfLinearExtrusion(
   return createExtrusionSurface(
     readSweptCurve(record, position, context),
     transformDirection(curveNormal, position),
-    scale(transformDirection(direction, position), record.getNumber('Depth') || 1),
+    scaleVector(transformDirection(direction, position), record.getNumber('Depth') || 1),
     context.chordTolerance,
   );
 }

@@ -1,7 +1,7 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requireNumber } from '../attributes';
 import { readPosition } from '../curves/curveAttributes';
-import { scale } from '../curves/math/vector';
+import { scaleVector } from '../curves/math/vector';
 import type { Mesh } from '../forms/mesh';
 import type { Profile } from '../forms/profile';
 import { IDENTITY, createTranslation } from '../forms/transform';
@@ -24,7 +24,7 @@ export function loftExtrusion(
   context: GeometryContext,
 ): Mesh {
   const direction = readDirection(record, 'ExtrudedDirection', context) ?? Z_AXIS;
-  const endFrame = createTranslation(scale(direction, requireNumber(record, 'Depth')));
+  const endFrame = createTranslation(scaleVector(direction, requireNumber(record, 'Depth')));
   const sections = matchSections(
     { profile: start, frame: IDENTITY },
     { profile: end, frame: endFrame },

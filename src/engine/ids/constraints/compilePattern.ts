@@ -1,5 +1,5 @@
 import { compile } from 'xspattern';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import type { Pattern } from './constraint';
 
 /** xspattern unrolls counted repetitions, so `(a{9999}){9999}` would exhaust memory. */
@@ -42,5 +42,5 @@ export function compilePattern(source: string): Pattern {
     throw new RangeError(`source unrolls to more than ${MAX_UNROLLED_LENGTH} atoms`);
   }
   const matchesText = compile(convertToXsdSyntax(source.normalize()));
-  return { source, matchesText: memoize((text) => matchesText(text.normalize())) };
+  return { source, matchesText: memoizeByKey((text) => matchesText(text.normalize())) };
 }

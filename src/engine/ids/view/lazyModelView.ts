@@ -1,6 +1,6 @@
 import { readClassification, type Classification } from '../../model/classifications';
 import { forEachMaterialDefinition } from '../../model/materials';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import { readPredefinedType } from '../../model/predefinedType';
 import type { PropertySet } from '../../model/properties/property';
 import { PropertySetResolver } from '../../model/properties/propertySetResolver';
@@ -43,17 +43,17 @@ function mapResourceSetIds(model: IfcModel): Map<number | null, number[]> {
 
 /** Builds each index on first use, so an IDS pays only for the facets that it has. */
 export class LazyModelView implements ModelView {
-  private readonly getTargetMap = memoize((relationship: Relationship) =>
+  private readonly getTargetMap = memoizeByKey((relationship: Relationship) =>
     mapAllTargets(this.model, relationship),
   );
-  private readonly getClassification = memoize((id: number) =>
+  private readonly getClassification = memoizeByKey((id: number) =>
     readClassification(this.model.getRecord(id)),
   );
-  private readonly getMaterialLabels = memoize((id: number) =>
+  private readonly getMaterialLabels = memoizeByKey((id: number) =>
     readMaterialLabels(this.model.getRecord(id)),
   );
-  private readonly getUpperCaseName = memoize((name: string) => name.toUpperCase());
-  private readonly getMappedClassNames = memoize(listMappedClassNames);
+  private readonly getUpperCaseName = memoizeByKey((name: string) => name.toUpperCase());
+  private readonly getMappedClassNames = memoizeByKey(listMappedClassNames);
   private readonly setsByRecordId = new Map<number, PropertySet[]>();
   private readonly valueReader: ValueReader;
   private setResolver?: PropertySetResolver;

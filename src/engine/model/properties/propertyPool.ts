@@ -1,5 +1,5 @@
 import { HASH_MULTIPLIER } from '../../step/textCache';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import type { Property, PropertySet, PropertyValue } from './property';
 
 /** A distinct property. Ids count up from 1. */
@@ -83,7 +83,7 @@ export class PropertyPool {
   readonly properties: PooledProperty[] = [];
   readonly sets: PooledSet[] = [];
   private readonly lastSetsByKey = new Map<number, PooledSet>();
-  private readonly internName = memoize((text: string) => this.createName(text));
+  private readonly internName = memoizeByKey((text: string) => this.createName(text));
   /** By name id: where `addSetByName` last put a set of that name. */
   private readonly lastSetIndexes: number[] = [];
   /** By name id: the last pass of `removeOverridden` that met the name. */

@@ -2,7 +2,7 @@ import { FieldReader } from '../../step/fields/fieldReader';
 import { IdenticalRecords } from '../../step/identicalRecords';
 import type { FileClass, IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import { mapAllTargets, RELATIONSHIPS } from '../relationships';
 import type { Property } from './property';
 import { PropertyPool, type PooledProperty, type PooledSet } from './propertyPool';
@@ -34,8 +34,8 @@ export class PropertySetResolver {
    * record is read. For millions of records this is faster and much smaller than a Map.
    */
   private readonly pooledIds: Int32Array;
-  private readonly getComplexMembers = memoize((id: number) => this.readComplexMembers(id));
-  private readonly getTypeSets = memoize((typeId: number) => this.readTypeSets(typeId));
+  private readonly getComplexMembers = memoizeByKey((id: number) => this.readComplexMembers(id));
+  private readonly getTypeSets = memoizeByKey((typeId: number) => this.readTypeSets(typeId));
   readonly pool = new PropertyPool();
   readonly valueReader: ValueReader;
   private readonly setIdsByObject: Map<number, number[]>;

@@ -2,7 +2,7 @@ import type { IfcClass } from '../../schema/ifcClass';
 import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { StepEnum, StepTypedValue, type StepValue } from '../../step/stepValue';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import { getUnitType, readProjectUnits } from '../units/projectUnits';
 import { readUnit, type Unit } from '../units/readUnit';
 import { describeRecord } from './describeRecord';
@@ -21,14 +21,14 @@ export class ValueReader {
 
   constructor(private readonly model: IfcModel) {
     this.projectUnits = readProjectUnits(model);
-    this.getProjectUnit = memoize(
+    this.getProjectUnit = memoizeByKey(
       (typeName) => this.projectUnits.get(getUnitType(typeName) ?? '') ?? null,
     );
-    const readUnitOnce = memoize((unitId: number) => {
+    const readUnitOnce = memoizeByKey((unitId: number) => {
       const record = model.getRecord(unitId);
       return record && readUnit(record);
     });
-    this.getUnit = memoize((unitId) => readUnitOnce(model.findIdenticalId(unitId)));
+    this.getUnit = memoizeByKey((unitId) => readUnitOnce(model.findIdenticalId(unitId)));
   }
 
   createValue(

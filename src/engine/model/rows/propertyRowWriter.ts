@@ -1,6 +1,6 @@
 import { foldCase } from '../foldCase';
 import { addHashes, hashNumber, hashText } from '../contentHash';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import { hashProperty } from '../properties/hashProperty';
 import type { PooledProperty, PooledSet, PropertyPool } from '../properties/propertyPool';
 import {
@@ -39,9 +39,9 @@ export class PropertyRowWriter {
   private readonly setsInWrittenOrder: WrittenSet[] = [];
   /** By property id. Unset until the property is written. */
   private readonly propertyHashes: (number | undefined)[];
-  private readonly hashName = memoize((name: string) => hashText(name, 0));
+  private readonly hashName = memoizeByKey((name: string) => hashText(name, 0));
   private readonly readQuantities = createQuantityReader();
-  private readonly foldName = memoize((name: string) => foldCase(name.trim()));
+  private readonly foldName = memoizeByKey((name: string) => foldCase(name.trim()));
 
   constructor(
     private readonly buffer: RowBuffer,

@@ -3,7 +3,7 @@ import type { IfcClass } from '../../schema/ifcClass';
 import { mergeRows, type IfcModel } from '../../step/ifcModel';
 import { createUnreadableModelError, UNREADABLE_CAUSES } from '../../step/unreadableModel';
 import { getGroupClass, isElementClass, isSpatialClass } from '../elements';
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import type { Structure } from './readStructure';
 
 interface ClassTraits {
@@ -83,7 +83,7 @@ export function buildEntityTree(
   { parentIds, wholeIds }: Structure,
   extraIds: number[],
 ): EntityNode[] {
-  const getTraits = memoize(readClassTraits);
+  const getTraits = memoizeByKey(readClassTraits);
   const nodesById = new Map<number, EntityNode>();
 
   function addNode(id: number, recursionDepth: number): EntityNode | null {

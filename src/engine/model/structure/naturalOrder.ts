@@ -1,5 +1,5 @@
 import { foldCase } from '../foldCase';
-import { memoize, SMALL_CACHE_SIZE } from '../../memoize';
+import { memoizeByKey, SMALL_CACHE_SIZE } from '../../memoize';
 
 const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
@@ -32,7 +32,7 @@ function createSortKey(name: string): string {
  */
 export function rankNaturally(names: (string | null)[]): Int32Array {
   const groups: NameGroup[] = [];
-  const getNameGroup = memoize((name: string | null) => {
+  const getNameGroup = memoizeByKey((name: string | null) => {
     const group = { key: createSortKey(name ?? '') || LAST_KEY, count: 0, firstRank: 0 };
     groups.push(group);
     return group;

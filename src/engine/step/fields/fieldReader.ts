@@ -1,4 +1,4 @@
-import { memoize } from '../../memoize';
+import { memoizeByKey } from '../../memoize';
 import type { IfcClass } from '../../schema/ifcClass';
 import { Char } from '../characterCodes';
 import type { IfcModel } from '../ifcModel';
@@ -54,7 +54,9 @@ function parseBatch<Values>(jsonLength: number): (Values | 0)[] {
   jsonBytes[jsonLength] = Char.CloseBracket;
   const json = decodeUtf8(jsonBytes, 0, jsonLength + 1);
   const hasEscapes = json.includes('\\') || json.includes("'");
-  return JSON.parse(hasEscapes ? json.replace(ESCAPED_STRING, memoize(unescapeJsonString)) : json);
+  return JSON.parse(
+    hasEscapes ? json.replace(ESCAPED_STRING, memoizeByKey(unescapeJsonString)) : json,
+  );
 }
 
 function callGetters<Values>(record: IfcRecord, classFields: ClassField[]): Values {

@@ -22,7 +22,7 @@ const TAG_OFFSET = 24;
 interface DimensionProps {
   start: Vector3;
   end: Vector3;
-  project: (point: Vector3) => ScreenPoint | null;
+  projectToScreen: (point: Vector3) => ScreenPoint | null;
 }
 
 function findTagPosition(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
@@ -30,15 +30,15 @@ function findTagPosition(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
   return { x: (a.x + b.x) / 2, y: isShort ? Math.min(a.y, b.y) - TAG_OFFSET : (a.y + b.y) / 2 };
 }
 
-function Dimension({ start, end, project }: DimensionProps): ReactElement {
+function Dimension({ start, end, projectToScreen }: DimensionProps): ReactElement {
   const formatLength = useLengthFormat();
   const isMagnifying = useViewerState((state) => state.measureProbe?.isPressed);
-  const [a, b] = [project(start), project(end)];
+  const [a, b] = [projectToScreen(start), projectToScreen(end)];
   const corner = findRightAngleCorner(start, end);
   return (
     <>
-      {corner && <MeasureLine start={a} end={project(corner)} isPart />}
-      {corner && <MeasureLine start={b} end={project(corner)} isPart />}
+      {corner && <MeasureLine start={a} end={projectToScreen(corner)} isPart />}
+      {corner && <MeasureLine start={b} end={projectToScreen(corner)} isPart />}
       <MeasureLine start={a} end={b} />
       {a && b && !isMagnifying && (
         <MeasureTag
@@ -57,27 +57,32 @@ export function MeasureOverlay(): ReactElement {
   const committedPoints = useViewerState((state) => state.measurePoints);
   const probe = useViewerState((state) => state.measureProbe);
   const points = useMeasurePoints();
-  const project = (point: Vector3): ScreenPoint | null => projectPoint(camera, viewer.size, point);
+  const projectToScreen = (point: Vector3): ScreenPoint | null =>
+    projectPoint(camera, viewer.size, point);
 
   return (
     <>
       <View style={passiveOverlay}>
         {points.length === 2 && (
-          <Dimension start={points[0].point} end={points[1].point} project={project} />
+          <Dimension
+            start={points[0].point}
+            end={points[1].point}
+            projectToScreen={projectToScreen}
+          />
         )}
         {points.map(({ kind, point }, index) => (
-          <MeasureMarker key={index} kind={kind} position={project(point)} />
+          <MeasureMarker key={index} kind={kind} position={projectToScreen(point)} />
         ))}
         {probe?.isPressed && (
           <Magnifier
             pointer={probe.pointer}
             snapKind={probe.snap?.kind}
-            snapPosition={probe.snap && project(probe.snap.point)}
+            snapPosition={probe.snap && projectToScreen(probe.snap.point)}
           />
         )}
       </View>
       {committedPoints.map(({ kind, point }, index) => {
-        const position = project(point);
+        const position = projectToScreen(point);
         return (
           position && (
             <DragHandle

@@ -75,20 +75,20 @@ export function RoomLabels({ plan }: { plan: StoreyPlan }): ReactElement {
     const center = projectPoint(camera, size, point);
     const width = room.width * pixelsPerMetre;
     const height = room.depth * pixelsPerMetre;
-    const fits = (label: ViewSize): boolean => width >= label.width && height >= label.height;
-    if (!center || !isOnScreen(center, size) || !fits(NAME_SIZE)) return null;
+    const fitsInRoom = (label: ViewSize): boolean => width >= label.width && height >= label.height;
+    if (!center || !isOnScreen(center, size) || !fitsInRoom(NAME_SIZE)) return null;
     const placement = { width, height, left: center.x - width / 2, top: center.y - height / 2 };
     return (
       <View key={id} style={[styles.room, placement]}>
         <View style={styles.label}>
           <AppText
             variant="captionLabel"
-            numberOfLines={fits(WRAPPED_SIZE) && name.includes(' ') ? 2 : 1}
+            numberOfLines={fitsInRoom(WRAPPED_SIZE) && name.includes(' ') ? 2 : 1}
             style={layoutStyles.centeredText}
           >
             {name}
           </AppText>
-          {fits(NAME_AND_AREA_SIZE) && (
+          {fitsInRoom(NAME_AND_AREA_SIZE) && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {area}
             </AppText>

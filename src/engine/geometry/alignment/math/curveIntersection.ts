@@ -1,6 +1,6 @@
-import { clamp, interpolate } from '../../curves/math/numeric';
+import { clampValue, interpolateValue } from '../../curves/math/numeric';
 import { getOffsetPoint, isBounded, type ParametricCurve } from '../../curves/math/parametricCurve';
-import { getDistance, subtract, type Vector2 } from '../../curves/math/vector';
+import { getDistance, subtractVectors, type Vector2 } from '../../curves/math/vector';
 import { Z_AXIS, crossVectors, type Vector3 } from '../../forms/vector';
 
 const MAX_ITERATIONS = 30;
@@ -20,7 +20,7 @@ export interface CurveIntersection {
 }
 
 function getSeed({ curve }: OffsetCurve, fraction: number): number {
-  return isBounded(curve) ? interpolate(curve.start, curve.end, fraction) : 0;
+  return isBounded(curve) ? interpolateValue(curve.start, curve.end, fraction) : 0;
 }
 
 /** How far the position at `parameter` lies past an end of the curve. */
@@ -29,7 +29,7 @@ function measureOvershoot({ curve }: OffsetCurve, parameter: number): number {
   const point = curve.getPoint(parameter);
   return getDistance(
     point,
-    curve.getPoint(clamp(curve.findParameter(point), curve.start, curve.end)),
+    curve.getPoint(clampValue(curve.findParameter(point), curve.start, curve.end)),
   );
 }
 
@@ -42,7 +42,7 @@ function refineIntersection(
 ): Vector2 | null {
   let [firstParameter, secondParameter] = seed;
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
-    const gap = subtract(
+    const gap = subtractVectors(
       getOffsetPoint(second.curve, secondParameter, Z_AXIS, second.offset),
       getOffsetPoint(first.curve, firstParameter, Z_AXIS, first.offset),
     );

@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../forms/vector';
-import { findInterval, findRoot, integrate } from './numeric';
+import { findInterval, findRoot, integrateFunction } from './numeric';
 import { isBounded, type CurveVertex, type ParametricCurve } from './parametricCurve';
-import { getLength, normalize } from './vector';
+import { getLength, getUnitVector } from './vector';
 
 const LONG_SPAN_PANEL_COUNT = 4;
 
@@ -11,7 +11,7 @@ function integrateSpeed(
   end: number,
   panelCount = 1,
 ): number {
-  return integrate(
+  return integrateFunction(
     (parameter) => getLength(curve.getDerivative(parameter)),
     start,
     end,
@@ -52,7 +52,7 @@ export class ArcLengthCurve implements ParametricCurve {
   }
 
   getDerivative(distance: number): Vector3 {
-    return normalize(this.basis.getDerivative(this.toBasisParameter(distance)));
+    return getUnitVector(this.basis.getDerivative(this.toBasisParameter(distance)));
   }
 
   findParameter(point: Vector3): number {

@@ -7,14 +7,14 @@ import type { ParametricCurve } from './parametricCurve';
 import { Subcurve } from './subcurve';
 import {
   addScaled,
-  dot,
+  getDotProduct,
   getDirection,
   getDistance,
   getLength,
   interpolatePoints,
-  normalize,
-  scale,
-  subtract,
+  getUnitVector,
+  scaleVector,
+  subtractVectors,
 } from './vector';
 
 /** Directions whose angle has a smaller sine are collinear. */
@@ -45,15 +45,23 @@ export function createThreePointArc(
   if (areCoincident(start, end, chordError) && !areCoincident(start, middle, chordError)) {
     return createCircle(interpolatePoints(start, middle, 0.5), Z_AXIS, start, chordError);
   }
-  const toMiddle = subtract(middle, start);
-  const toEnd = subtract(end, start);
+  const toMiddle = subtractVectors(middle, start);
+  const toEnd = subtractVectors(end, start);
   const normal = crossVectors(toMiddle, toEnd);
   if (getLength(normal) <= MIN_SINE * getLength(toMiddle) * getLength(toEnd)) {
     return new Polyline([start, middle, end]);
   }
-  const weighted = addScaled(scale(toEnd, dot(toMiddle, toMiddle)), toMiddle, -dot(toEnd, toEnd));
-  const centre = addScaled(start, crossVectors(weighted, normal), 0.5 / dot(normal, normal));
-  const circle = createCircle(centre, normalize(normal), start, chordError);
+  const weighted = addScaled(
+    scaleVector(toEnd, getDotProduct(toMiddle, toMiddle)),
+    toMiddle,
+    -getDotProduct(toEnd, toEnd),
+  );
+  const centre = addScaled(
+    start,
+    crossVectors(weighted, normal),
+    0.5 / getDotProduct(normal, normal),
+  );
+  const circle = createCircle(centre, getUnitVector(normal), start, chordError);
   return new Subcurve(circle, 0, circle.findParameter(end));
 }
 
@@ -62,7 +70,7 @@ export function getUnitSetback(previous: Vector3, corner: Vector3, next: Vector3
   const incoming = getDirection(previous, corner);
   const outgoing = getDirection(corner, next);
   const sine = getLength(crossVectors(incoming, outgoing));
-  return sine < MIN_SINE ? 0 : sine / (1 + dot(incoming, outgoing));
+  return sine < MIN_SINE ? 0 : sine / (1 + getDotProduct(incoming, outgoing));
 }
 
 /** The arc that is tangent to both edges of `corner`, at the distance `setback` from it. */
@@ -74,7 +82,7 @@ export function createFillet(
   chordError: number,
 ): ParametricCurve {
   const incoming = getDirection(previous, corner);
-  const normal = normalize(crossVectors(incoming, getDirection(corner, next)));
+  const normal = getUnitVector(crossVectors(incoming, getDirection(corner, next)));
   const unitSetback = getUnitSetback(previous, corner, next);
   const start = addScaled(corner, incoming, -setback);
   const centre = addScaled(start, crossVectors(normal, incoming), setback / unitSetback);

@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../forms/vector';
-import { FULL_TURN, clamp, divideInterval, interpolate } from './numeric';
+import { FULL_TURN, clampValue, divideInterval, interpolateValue } from './numeric';
 import { getDistance, getSegmentDistance } from './vector';
 
 /** A polygon of 16 sides has 97.4% of its circle's area. */
@@ -23,7 +23,7 @@ export function areCoincident(a: Vector3, b: Vector3, chordError: number): boole
 
 /** Chord count for an arc of `angle` radians. A full circle gets a vertex on each of its axes. */
 export function countArcSegments(radius: number, angle: number, chordError: number): number {
-  const error = clamp(radius * RELATIVE_ERROR, chordError, chordError * MAX_ERROR_FACTOR);
+  const error = clampValue(radius * RELATIVE_ERROR, chordError, chordError * MAX_ERROR_FACTOR);
   const step = Math.sqrt((8 * error) / radius);
   const quadrantCount = Math.max(Math.ceil(FULL_TURN / 4 / step), MIN_SEGMENTS_PER_QUADRANT);
   const count = Math.ceil((Math.abs(angle) / FULL_TURN) * 4 * quadrantCount - STEP_ROUNDING);
@@ -40,7 +40,7 @@ function countSpanSegments(
   const from = getPoint(start);
   const to = getPoint(end);
   const measureDeviation = (fraction: number): number =>
-    getSegmentDistance(getPoint(interpolate(start, end, fraction)), from, to);
+    getSegmentDistance(getPoint(interpolateValue(start, end, fraction)), from, to);
   // Two probes detect an S-bend. At a third of its chord, an arc has 8/9 of its sagitta.
   const sagitta = (Math.max(measureDeviation(1 / 3), measureDeviation(2 / 3)) * 9) / 8;
   if (!(sagitta > chordError * NEGLIGIBLE_FRACTION)) return 1;

@@ -1,6 +1,6 @@
 import type { Vector3 } from '../../forms/vector';
 import { areCoincident, sampleAdaptively } from './faceting';
-import { RADIANS_PER_DEGREE, clamp } from './numeric';
+import { RADIANS_PER_DEGREE, clampValue } from './numeric';
 import {
   createSmoothVertices,
   isBounded,
@@ -8,7 +8,7 @@ import {
   type CurveVertex,
   type ParametricCurve,
 } from './parametricCurve';
-import { dot, getDirection, getDistance, subtract } from './vector';
+import { getDotProduct, getDirection, getDistance, subtractVectors } from './vector';
 
 const MAX_NEWTON_ITERATIONS = 12;
 /** Faceting never turns by 40 degrees, so a sharper vertex is a corner of the curve itself. */
@@ -56,8 +56,10 @@ export abstract class FreeFormCurve implements ParametricCurve {
     let position = this.getPoint(parameter);
     for (let iteration = 0; iteration < MAX_NEWTON_ITERATIONS; iteration++) {
       const derivative = this.getDerivative(parameter);
-      const step = dot(subtract(point, position), derivative) / dot(derivative, derivative);
-      const nextParameter = clamp(parameter + step, this.start, this.end);
+      const step =
+        getDotProduct(subtractVectors(point, position), derivative) /
+        getDotProduct(derivative, derivative);
+      const nextParameter = clampValue(parameter + step, this.start, this.end);
       const nextPosition = this.getPoint(nextParameter);
       if (!(getDistance(point, nextPosition) < getDistance(point, position))) break;
       parameter = nextParameter;
@@ -71,7 +73,7 @@ function markCorners(vertices: CurveVertex[]): CurveVertex[] {
   for (let index = 1; index < vertices.length - 1; index++) {
     const incoming = getDirection(vertices[index - 1].point, vertices[index].point);
     const outgoing = getDirection(vertices[index].point, vertices[index + 1].point);
-    vertices[index].isSmooth = dot(incoming, outgoing) > MIN_SMOOTH_COSINE;
+    vertices[index].isSmooth = getDotProduct(incoming, outgoing) > MIN_SMOOTH_COSINE;
   }
   return vertices;
 }

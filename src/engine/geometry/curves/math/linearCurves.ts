@@ -1,12 +1,12 @@
 import type { Vector3 } from '../../forms/vector';
-import { clamp } from './numeric';
+import { clampValue } from './numeric';
 import {
   createSmoothVertices,
   projectOntoChords,
   type CurveVertex,
   type ParametricCurve,
 } from './parametricCurve';
-import { addScaled, dot, interpolatePoints, subtract } from './vector';
+import { addScaled, getDotProduct, interpolatePoints, subtractVectors } from './vector';
 
 export class Line implements ParametricCurve {
   readonly start = -Infinity;
@@ -27,7 +27,10 @@ export class Line implements ParametricCurve {
   }
 
   findParameter(point: Vector3): number {
-    return dot(subtract(point, this.origin), this.velocity) / dot(this.velocity, this.velocity);
+    return (
+      getDotProduct(subtractVectors(point, this.origin), this.velocity) /
+      getDotProduct(this.velocity, this.velocity)
+    );
   }
 
   facet(start: number, end: number): CurveVertex[] {
@@ -53,7 +56,7 @@ export class Polyline implements ParametricCurve {
 
   getDerivative(parameter: number): Vector3 {
     const index = this.findSegment(parameter);
-    return subtract(this.points[index + 1], this.points[index]);
+    return subtractVectors(this.points[index + 1], this.points[index]);
   }
 
   findParameter(point: Vector3): number {
@@ -71,6 +74,6 @@ export class Polyline implements ParametricCurve {
   }
 
   private findSegment(parameter: number): number {
-    return clamp(Math.ceil(parameter) - 1, 0, this.end - 1);
+    return clampValue(Math.ceil(parameter) - 1, 0, this.end - 1);
   }
 }

@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../forms/vector';
 import { FreeFormCurve } from './freeFormCurve';
 import { isBounded, type ParametricCurve } from './parametricCurve';
-import { scale, subtract } from './vector';
+import { scaleVector, subtractVectors } from './vector';
 
 const RELATIVE_DIFFERENCE_STEP = 1e-6;
 
@@ -23,7 +23,10 @@ export class MappedCurve extends FreeFormCurve {
     const step = this.differenceStep;
     const before = Math.max(parameter - step, Math.min(parameter, this.start));
     const after = Math.min(parameter + step, Math.max(parameter, this.end));
-    return scale(subtract(this.getPoint(after), this.getPoint(before)), 1 / (after - before));
+    return scaleVector(
+      subtractVectors(this.getPoint(after), this.getPoint(before)),
+      1 / (after - before),
+    );
   }
 
   protected override listBreakpoints(start: number, end: number): number[] {

@@ -11,15 +11,15 @@ const GAUSS_WEIGHTS = [
 const MAX_SECANT_ITERATIONS = 30;
 const SECANT_TOLERANCE = 1e-11;
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
-/** The inverse of `interpolate`; 0 for an empty interval. */
+/** The inverse of `interpolateValue`; 0 for an empty interval. */
 export function getFraction(value: number, start: number, end: number): number {
   return end === start ? 0 : (value - start) / (end - start);
 }
@@ -37,7 +37,8 @@ export function unwrapNear(value: number, reference: number, period: number): nu
 /** `count + 1` equally spaced values from `start` to `end`. */
 export function divideInterval(start: number, end: number, count: number): number[] {
   const values: number[] = [];
-  for (let index = 0; index < count; index++) values.push(interpolate(start, end, index / count));
+  for (let index = 0; index < count; index++)
+    values.push(interpolateValue(start, end, index / count));
   values.push(end);
   return values;
 }
@@ -80,7 +81,7 @@ export function findMinimumIndex(count: number, getCost: (index: number) => numb
 }
 
 /** Five-point Gauss-Legendre quadrature over `panelCount` equal panels. */
-export function integrate(
+export function integrateFunction(
   integrand: (input: number) => number,
   start: number,
   end: number,

@@ -1,6 +1,6 @@
 import { crossVectors, type Vector3 } from '../../forms/vector';
-import { findMinimumIndex, interpolate } from './numeric';
-import { addScaled, getSegmentDistance, normalize, projectOntoSegment } from './vector';
+import { findMinimumIndex, interpolateValue } from './numeric';
+import { addScaled, getSegmentDistance, getUnitVector, projectOntoSegment } from './vector';
 
 export interface CurveVertex {
   parameter: number;
@@ -47,7 +47,11 @@ export function projectOntoChords(vertices: CurveVertex[], point: Vector3): numb
   );
   const from = vertices[nearestIndex];
   const to = vertices[nearestIndex + 1];
-  return interpolate(from.parameter, to.parameter, projectOntoSegment(point, from.point, to.point));
+  return interpolateValue(
+    from.parameter,
+    to.parameter,
+    projectOntoSegment(point, from.point, to.point),
+  );
 }
 
 /** The vertices of the whole of a bounded `curve`. */
@@ -62,6 +66,6 @@ export function getOffsetPoint(
   normal: Vector3,
   distance: number,
 ): Vector3 {
-  const side = normalize(crossVectors(normal, curve.getDerivative(parameter)));
+  const side = getUnitVector(crossVectors(normal, curve.getDerivative(parameter)));
   return addScaled(curve.getPoint(parameter), side, distance);
 }

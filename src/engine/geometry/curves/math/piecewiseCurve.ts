@@ -1,8 +1,8 @@
 import type { Vector3 } from '../../forms/vector';
 import { areCoincident } from './faceting';
-import { RADIANS_PER_DEGREE, clamp, findInterval, findMinimumIndex } from './numeric';
+import { RADIANS_PER_DEGREE, clampValue, findInterval, findMinimumIndex } from './numeric';
 import type { CurveVertex, ParametricCurve } from './parametricCurve';
-import { dot, getDistance, getLength } from './vector';
+import { getDotProduct, getDistance, getLength } from './vector';
 
 const MIN_TANGENT_COSINE = Math.cos(2 * RADIANS_PER_DEGREE);
 
@@ -39,7 +39,7 @@ export class PiecewiseCurve implements ParametricCurve {
   findParameter(point: Vector3): number {
     const { pieces } = this;
     const parameters = pieces.map((piece) =>
-      clamp(piece.findParameter(point), piece.start, piece.end),
+      clampValue(piece.findParameter(point), piece.start, piece.end),
     );
     const nearestIndex = findMinimumIndex(pieces.length, (index) =>
       getDistance(point, pieces[index].getPoint(parameters[index])),
@@ -85,5 +85,8 @@ export class PiecewiseCurve implements ParametricCurve {
 export function areTangent(previous: ParametricCurve, next: ParametricCurve): boolean {
   const incoming = previous.getDerivative(previous.end);
   const outgoing = next.getDerivative(next.start);
-  return dot(incoming, outgoing) > MIN_TANGENT_COSINE * getLength(incoming) * getLength(outgoing);
+  return (
+    getDotProduct(incoming, outgoing) >
+    MIN_TANGENT_COSINE * getLength(incoming) * getLength(outgoing)
+  );
 }

@@ -1,7 +1,7 @@
 import { transformDirection, transformPoint, type Transform } from '../../forms/transform';
 import type { Vector3 } from '../../forms/vector';
 import { FreeFormCurve } from './freeFormCurve';
-import { integrate } from './numeric';
+import { integrateFunction } from './numeric';
 
 const MIN_PANEL_COUNT = 2;
 const MAX_PANEL_COUNT = 64;
@@ -20,8 +20,18 @@ export class Spiral extends FreeFormCurve {
     const { getHeading } = this;
     const turn = Math.abs(getHeading(length));
     const panelCount = Math.min(MIN_PANEL_COUNT + Math.floor(2 * turn), MAX_PANEL_COUNT);
-    const x = integrate((distance) => Math.cos(getHeading(distance)), 0, length, panelCount);
-    const y = integrate((distance) => Math.sin(getHeading(distance)), 0, length, panelCount);
+    const x = integrateFunction(
+      (distance) => Math.cos(getHeading(distance)),
+      0,
+      length,
+      panelCount,
+    );
+    const y = integrateFunction(
+      (distance) => Math.sin(getHeading(distance)),
+      0,
+      length,
+      panelCount,
+    );
     return transformPoint([x, y, 0], this.frame);
   }
 

@@ -1,4 +1,4 @@
-import { clamp, divideInterval, findInterval } from './numeric';
+import { clampValue, divideInterval, findInterval } from './numeric';
 
 /** Knots nearer than this fraction of the range to an end of a span do not split it. */
 const KNOT_TOLERANCE = 1e-6;
@@ -24,7 +24,7 @@ export class SplineBasis {
   /** Cox-de Boor recursion into `values` and `derivatives`. Returns the first control point index. */
   evaluate(unclampedParameter: number): number {
     const { degree, knots, values, derivatives } = this;
-    const parameter = clamp(unclampedParameter, this.start, this.end);
+    const parameter = clampValue(unclampedParameter, this.start, this.end);
     const span =
       parameter > this.start ? findInterval(knots, parameter) : knots.lastIndexOf(this.start);
     values[0] = 1;

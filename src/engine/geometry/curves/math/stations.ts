@@ -1,9 +1,9 @@
 import { crossVectors, normalizeVector, type Vector3 } from '../../forms/vector';
 import { ShapeError } from '../../shapeError';
 import { areCoincident } from './faceting';
-import { interpolate } from './numeric';
+import { interpolateValue } from './numeric';
 import type { CurveVertex, ParametricCurve } from './parametricCurve';
-import { addScaled, dot, getDirection, normalize, subtract } from './vector';
+import { addScaled, getDotProduct, getDirection, getUnitVector, subtractVectors } from './vector';
 
 /** Bounds the length of the mitre at a hairpin corner. */
 const MAX_MITRE_STRETCH = 4;
@@ -20,8 +20,8 @@ export interface Station extends CurveVertex {
 
 function createCorner(vertex: CurveVertex, incoming: Vector3, outgoing: Vector3): Station {
   const tangent = normalizeVector(addScaled(incoming, outgoing, 1)) ?? incoming;
-  const direction = normalizeVector(subtract(outgoing, incoming));
-  const stretch = Math.min(1 / dot(tangent, incoming), MAX_MITRE_STRETCH);
+  const direction = normalizeVector(subtractVectors(outgoing, incoming));
+  const stretch = Math.min(1 / getDotProduct(tangent, incoming), MAX_MITRE_STRETCH);
   return { ...vertex, tangent, mitre: direction && { direction, stretch } };
 }
 
@@ -52,7 +52,7 @@ export function listStations(
     if (!isEnd && !vertex.isSmooth) return createCorner(vertex, chords[index - 1], chords[index]);
     const neighbour = vertices[index === 0 ? 1 : index - 1];
     const derivative = curve.getDerivative(
-      interpolate(vertex.parameter, neighbour.parameter, END_INSET),
+      interpolateValue(vertex.parameter, neighbour.parameter, END_INSET),
     );
     return {
       ...vertex,
@@ -73,12 +73,16 @@ export function listStations(
 export function applyMitre(station: Station, vector: Vector3): Vector3 {
   const { mitre } = station;
   return mitre
-    ? addScaled(vector, mitre.direction, dot(vector, mitre.direction) * (mitre.stretch - 1))
+    ? addScaled(
+        vector,
+        mitre.direction,
+        getDotProduct(vector, mitre.direction) * (mitre.stretch - 1),
+      )
     : vector;
 }
 
 /** The point at `distance` along `normal` × tangent, with corners mitred. */
 export function offsetStation(station: Station, normal: Vector3, distance: number): Vector3 {
-  const side = normalize(crossVectors(normal, station.tangent));
+  const side = getUnitVector(crossVectors(normal, station.tangent));
   return addScaled(station.point, applyMitre(station, side), distance);
 }

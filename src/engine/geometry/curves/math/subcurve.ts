@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../forms/vector';
 import { unwrapNear } from './numeric';
 import type { CurveVertex, ParametricCurve } from './parametricCurve';
-import { scale } from './vector';
+import { scaleVector } from './vector';
 
 /** The part of `basis` between two parameters in either order, reparameterised from 0 to `end`. */
 export class Subcurve implements ParametricCurve {
@@ -24,7 +24,7 @@ export class Subcurve implements ParametricCurve {
   }
 
   getDerivative(parameter: number): Vector3 {
-    return scale(this.basis.getDerivative(this.toBasisParameter(parameter)), this.rate);
+    return scaleVector(this.basis.getDerivative(this.toBasisParameter(parameter)), this.rate);
   }
 
   findParameter(point: Vector3): number {

@@ -1,6 +1,6 @@
 import { Ellipse } from '../../curves/math/ellipse';
 import { toLocalPoint } from '../../curves/math/frame';
-import { scale } from '../../curves/math/vector';
+import { scaleVector } from '../../curves/math/vector';
 import { getColumn, transformPoint, type Transform } from '../../forms/transform';
 import { createFrame } from '../../placement/axisPlacement';
 import type { ParametricSurface } from './parametricSurface';
@@ -19,7 +19,11 @@ export function createTorus(
   { chordTolerance, radiansPerUnit }: CircleOptions,
 ): ParametricSurface {
   const centre = transformPoint([majorRadius, 0, 0], position);
-  const frame = createFrame(centre, scale(getColumn(position, 1), -1), getColumn(position, 0));
+  const frame = createFrame(
+    centre,
+    scaleVector(getColumn(position, 1), -1),
+    getColumn(position, 0),
+  );
   const circle = new Ellipse(frame, minorRadius, minorRadius, chordTolerance, radiansPerUnit);
   return createRevolutionSurface(circle, getRotationAxis(position), chordTolerance, radiansPerUnit);
 }

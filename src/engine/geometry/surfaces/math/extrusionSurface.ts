@@ -1,5 +1,5 @@
 import { isBounded, type ParametricCurve } from '../../curves/math/parametricCurve';
-import { addScaled, dot, subtract } from '../../curves/math/vector';
+import { addScaled, getDotProduct, subtractVectors } from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';
 import { createCurveAxis, type ParametricSurface, type SurfaceAxis } from './parametricSurface';
 
@@ -23,9 +23,9 @@ export function createExtrusionSurface(
   chordError: number,
 ): ParametricSurface {
   const planePoint = curve.getPoint(isBounded(curve) ? curve.start : 0);
-  const normalSpeed = dot(velocity, curveNormal);
+  const normalSpeed = getDotProduct(velocity, curveNormal);
   const findHeight = (point: Vector3, base: Vector3): number =>
-    dot(subtract(point, base), curveNormal) / normalSpeed;
+    getDotProduct(subtractVectors(point, base), curveNormal) / normalSpeed;
   return {
     axes: [createCurveAxis(curve, chordError), STRAIGHT_AXIS],
     getPoint: (u, v) => addScaled(curve.getPoint(u), velocity, v),

@@ -1,5 +1,5 @@
 import { areCoincident } from '../../curves/math/faceting';
-import { interpolate, unwrapNear, wrapToPeriod } from '../../curves/math/numeric';
+import { interpolateValue, unwrapNear, wrapToPeriod } from '../../curves/math/numeric';
 import type { Vector2 } from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';
 import { getPeriod, type ParametricSurface, type SurfaceAxis } from './parametricSurface';
@@ -28,7 +28,7 @@ function findPoleAxis(
     (axis, axisIndex) =>
       axis.canCollapse &&
       POLE_PROBES.every((fraction) => {
-        const along = interpolate(axis.start, axis.end, fraction);
+        const along = interpolateValue(axis.start, axis.end, fraction);
         const probe = createSurfaceVertex(
           surface,
           composeParameters(axisIndex, along, vertex.parameters[1 - axisIndex]),

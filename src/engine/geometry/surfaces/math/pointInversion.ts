@@ -1,5 +1,10 @@
-import { clamp } from '../../curves/math/numeric';
-import { dot, getDistance, subtract, type Vector2 } from '../../curves/math/vector';
+import { clampValue } from '../../curves/math/numeric';
+import {
+  getDotProduct,
+  getDistance,
+  subtractVectors,
+  type Vector2,
+} from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';
 import type { ParametricSurface, SurfaceAxis } from './parametricSurface';
 
@@ -27,13 +32,13 @@ function getGaussNewtonStep(
   { point, alongU, alongV }: SurfaceDerivatives,
   target: Vector3,
 ): Vector2 {
-  const residual = subtract(target, point);
-  const damping = (dot(alongU, alongU) + dot(alongV, alongV)) * DAMPING;
-  const uu = dot(alongU, alongU) + damping;
-  const vv = dot(alongV, alongV) + damping;
-  const uv = dot(alongU, alongV);
-  const ur = dot(alongU, residual);
-  const vr = dot(alongV, residual);
+  const residual = subtractVectors(target, point);
+  const damping = (getDotProduct(alongU, alongU) + getDotProduct(alongV, alongV)) * DAMPING;
+  const uu = getDotProduct(alongU, alongU) + damping;
+  const vv = getDotProduct(alongV, alongV) + damping;
+  const uv = getDotProduct(alongU, alongV);
+  const ur = getDotProduct(alongU, residual);
+  const vr = getDotProduct(alongV, residual);
   const determinant = uu * vv - uv * uv;
   return determinant > 0
     ? [(ur * vv - vr * uv) / determinant, (vr * uu - ur * uv) / determinant]
@@ -64,7 +69,7 @@ export function createPointInverter(
     return seeds.slice(0, MAX_SEED_ATTEMPTS).map((seed) => seed.parameters);
   }
 
-  function project(target: Vector3, seed: Vector2): Projection {
+  function projectPoint(target: Vector3, seed: Vector2): Projection {
     let parameters = seed;
     let derivatives = differentiate(seed[0], seed[1]);
     let error = getDistance(derivatives.point, target);
@@ -72,8 +77,8 @@ export function createPointInverter(
     for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
       if (error < chordError * CONVERGED_FRACTION || stepScale < MIN_STEP_SCALE) break;
       const step = getGaussNewtonStep(derivatives, target);
-      const u = clamp(parameters[0] + step[0] * stepScale, uAxis.start, uAxis.end);
-      const v = clamp(parameters[1] + step[1] * stepScale, vAxis.start, vAxis.end);
+      const u = clampValue(parameters[0] + step[0] * stepScale, uAxis.start, uAxis.end);
+      const v = clampValue(parameters[1] + step[1] * stepScale, vAxis.start, vAxis.end);
       const candidate = differentiate(u, v);
       const improvement = error - getDistance(candidate.point, target);
       if (improvement > 0) {
@@ -90,11 +95,11 @@ export function createPointInverter(
   return (target, estimate) => {
     const acceptedError = chordError * ACCEPTED_FRACTION;
     let best: Projection = estimate
-      ? project(target, estimate)
+      ? projectPoint(target, estimate)
       : { parameters: [uAxis.start, vAxis.start], error: Infinity };
     if (best.error < acceptedError) return best.parameters;
     for (const seed of listNearestSeeds(target)) {
-      const projection = project(target, seed);
+      const projection = projectPoint(target, seed);
       if (projection.error < best.error) best = projection;
       if (best.error < acceptedError) break;
     }

@@ -13,7 +13,7 @@ import {
   getSignedAngle,
   projectOntoPlane,
   rotateVector,
-  subtract,
+  subtractVectors,
   type Vector2,
 } from '../../curves/math/vector';
 import { getColumn, type Transform } from '../../forms/transform';
@@ -34,13 +34,13 @@ export function getRotationAxis(frame: Transform): RotationAxis {
 export function rotatePoint(point: Vector3, axis: RotationAxis, angle: number): Vector3 {
   return addScaled(
     axis.origin,
-    rotateVector(subtract(point, axis.origin), axis.direction, angle),
+    rotateVector(subtractVectors(point, axis.origin), axis.direction, angle),
     1,
   );
 }
 
 function getRadial(point: Vector3, axis: RotationAxis): Vector3 {
-  return projectOntoPlane(subtract(point, axis.origin), axis.direction);
+  return projectOntoPlane(subtractVectors(point, axis.origin), axis.direction);
 }
 
 /** The perpendicular from `axis` to the farthest of `points`. */

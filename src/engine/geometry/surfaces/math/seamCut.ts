@@ -1,6 +1,6 @@
 import { findMinimumIndex, findRoot, unwrapNear } from '../../curves/math/numeric';
 import { getPeriodicSpan } from '../../curves/math/trimCurve';
-import { dot, subtract, type Vector2 } from '../../curves/math/vector';
+import { getDotProduct, subtractVectors, type Vector2 } from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';
 import { ShapeError } from '../../shapeError';
 import type { ProjectedLoop } from './loopProjection';
@@ -65,7 +65,7 @@ function openSecondRim(
 function findApex(surface: ParametricSurface, axisIndex: number, across: number): number {
   const { start, end } = surface.axes[axisIndex];
   const getDiameter = (parameter: number): Vector3 =>
-    subtract(
+    subtractVectors(
       createSurfaceVertex(surface, composeParameters(axisIndex, start, parameter)).point,
       createSurfaceVertex(surface, composeParameters(axisIndex, (start + end) / 2, parameter))
         .point,
@@ -73,7 +73,7 @@ function findApex(surface: ParametricSurface, axisIndex: number, across: number)
   if (!surface.axes[axisIndex].canCollapse)
     throw new ShapeError('A curved face of this shape has no end.');
   return findRoot(
-    (parameter) => dot(getDiameter(parameter), getDiameter(across)),
+    (parameter) => getDotProduct(getDiameter(parameter), getDiameter(across)),
     across,
     across + 1,
   );

@@ -1,5 +1,5 @@
 import { areCoincident, sampleAdaptively } from '../../curves/math/faceting';
-import { clamp, divideInterval } from '../../curves/math/numeric';
+import { clampValue, divideInterval } from '../../curves/math/numeric';
 import type { SplineBasis } from '../../curves/math/splineBasis';
 import {
   SplineCurve,
@@ -25,7 +25,7 @@ function listIsoCurves(
   rows: HomogeneousPoint[][],
   chordError: number,
 ): SplineCurve[] {
-  const intervalCount = clamp(rows[0].length - 1, MIN_PROBE_INTERVALS, MAX_PROBE_INTERVALS);
+  const intervalCount = clampValue(rows[0].length - 1, MIN_PROBE_INTERVALS, MAX_PROBE_INTERVALS);
   return divideInterval(crossBasis.start, crossBasis.end, intervalCount).map((parameter) => {
     const firstIndex = crossBasis.evaluate(parameter);
     const controlPoints = rows.map((row) => blendPoints(row, firstIndex, crossBasis.values));
@@ -67,7 +67,7 @@ export function createSplineSurface(
   rows: HomogeneousPoint[][],
   chordError: number,
 ): ParametricSurface {
-  const differentiate = (u: number, v: number): SurfaceDerivatives => {
+  const getDerivative = (u: number, v: number): SurfaceDerivatives => {
     const firstRow = uBasis.evaluate(u);
     const firstColumn = vBasis.evaluate(v);
     const rowPoints: HomogeneousPoint[] = [];
@@ -83,7 +83,7 @@ export function createSplineSurface(
       alongV: toCartesianDerivative(point, blendPoints(rowDerivatives, 0, uBasis.values)),
     };
   };
-  const getPoint = (u: number, v: number): Vector3 => differentiate(u, v).point;
+  const getPoint = (u: number, v: number): Vector3 => getDerivative(u, v).point;
 
   const columns = rows[0].map((_, columnIndex) => rows.map((row) => row[columnIndex]));
   const uCurves = listIsoCurves(uBasis, vBasis, rows, chordError);
@@ -98,5 +98,5 @@ export function createSplineSurface(
     createSplineAxis(uCurves, uLines, chordError),
     createSplineAxis(vCurves, vLines, chordError),
   ];
-  return { axes, getPoint, findParameters: createPointInverter(axes, differentiate, chordError) };
+  return { axes, getPoint, findParameters: createPointInverter(axes, getDerivative, chordError) };
 }

@@ -1,4 +1,4 @@
-import { getFraction, interpolate } from '../../curves/math/numeric';
+import { getFraction, interpolateValue } from '../../curves/math/numeric';
 import { isBounded } from '../../curves/math/parametricCurve';
 import type { Vector2 } from '../../curves/math/vector';
 import { ShapeError } from '../../shapeError';
@@ -18,8 +18,8 @@ export function listPathVertices(
   );
   return (uFractions.length > vFractions.length ? uFractions : vFractions).map((fraction) =>
     createSurfaceVertex(surface, [
-      interpolate(from[0], to[0], fraction),
-      interpolate(from[1], to[1], fraction),
+      interpolateValue(from[0], to[0], fraction),
+      interpolateValue(from[1], to[1], fraction),
     ]),
   );
 }

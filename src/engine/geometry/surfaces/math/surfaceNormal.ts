@@ -1,5 +1,5 @@
 import { isBounded } from '../../curves/math/parametricCurve';
-import { getDirection, normalize, subtract } from '../../curves/math/vector';
+import { getDirection, getUnitVector, subtractVectors } from '../../curves/math/vector';
 import { crossVectors, type Vector3 } from '../../forms/vector';
 import {
   getPeriod,
@@ -19,10 +19,10 @@ export function getSurfaceNormal(surface: ParametricSurface, point: Vector3): Ve
   const [u, v] = surface.findParameters(point);
   const centre = getSurfacePoint(surface, u, v);
   const getTangent = (uStep: number, vStep: number): Vector3 =>
-    subtract(
+    subtractVectors(
       getDirection(centre, getSurfacePoint(surface, u + uStep, v + vStep)),
       getDirection(centre, getSurfacePoint(surface, u - uStep, v - vStep)),
     );
   const [uStep, vStep] = surface.axes.map(getDifferenceStep);
-  return normalize(crossVectors(getTangent(uStep, 0), getTangent(0, vStep)));
+  return getUnitVector(crossVectors(getTangent(uStep, 0), getTangent(0, vStep)));
 }

@@ -1,4 +1,4 @@
-import { getRange, interpolate, unwrapNear } from '../../curves/math/numeric';
+import { getRange, interpolateValue, unwrapNear } from '../../curves/math/numeric';
 import { isBounded } from '../../curves/math/parametricCurve';
 import { getDistance } from '../../curves/math/vector';
 import type { Mesh } from '../../forms/mesh';
@@ -38,8 +38,8 @@ function alignHole(
 ): SurfaceVertex[] {
   return surface.axes.reduce((vertices, axis, axisIndex) => {
     if (!axis.isClosed) return vertices;
-    const holeCentre = interpolate(...getParameterRange(hole, axisIndex), 0.5);
-    const outlineCentre = interpolate(...getParameterRange(outline, axisIndex), 0.5);
+    const holeCentre = interpolateValue(...getParameterRange(hole, axisIndex), 0.5);
+    const outlineCentre = interpolateValue(...getParameterRange(outline, axisIndex), 0.5);
     const shift = unwrapNear(holeCentre, outlineCentre, getPeriod(axis)) - holeCentre;
     return vertices.map((vertex) => shiftVertex(vertex, axisIndex, shift));
   }, hole);

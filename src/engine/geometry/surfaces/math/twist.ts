@@ -1,5 +1,5 @@
-import { clamp, divideInterval } from '../../curves/math/numeric';
-import { dot, normalize, subtract } from '../../curves/math/vector';
+import { clampValue, divideInterval } from '../../curves/math/numeric';
+import { getDotProduct, getUnitVector, subtractVectors } from '../../curves/math/vector';
 import { crossVectors, type Vector3 } from '../../forms/vector';
 
 const MAX_SUBDIVISION_COUNT = 16;
@@ -7,7 +7,12 @@ const MAX_REFINED_CELL_COUNT = 4096;
 
 /** The distance between the two diagonals of the quadrilateral abcd. */
 export function measureTwist(a: Vector3, b: Vector3, c: Vector3, d: Vector3): number {
-  return Math.abs(dot(subtract(b, a), normalize(crossVectors(subtract(c, a), subtract(d, b)))));
+  return Math.abs(
+    getDotProduct(
+      subtractVectors(b, a),
+      getUnitVector(crossVectors(subtractVectors(c, a), subtractVectors(d, b))),
+    ),
+  );
 }
 
 function subdivideLines(lines: number[], count: number): number[] {
@@ -45,6 +50,6 @@ export function refineForTwist(
     }
   }
   // The surface passes midway between a cell's diagonals.
-  const count = clamp(Math.ceil(Math.sqrt(maxTwist / 2 / chordError)), 1, maxCount);
+  const count = clampValue(Math.ceil(Math.sqrt(maxTwist / 2 / chordError)), 1, maxCount);
   return [subdivideLines(uLines, count), subdivideLines(vLines, count)];
 }

@@ -1,5 +1,5 @@
 import { checkPartCount } from '../../curves/math/sizeLimit';
-import { dot, getDistance, subtract } from '../../curves/math/vector';
+import { getDotProduct, getDistance, subtractVectors } from '../../curves/math/vector';
 import { Mesh } from '../../forms/mesh';
 import type { Profile } from '../../forms/profile';
 import { getColumn, transformPoint, type Transform } from '../../forms/transform';
@@ -63,8 +63,10 @@ function isMovingBackward(first: Section, second: Section): boolean {
   const origin = getColumn(first.frame, 3);
   const zAxis = getColumn(first.frame, 2);
   return (
-    listSectionPoints(second).reduce((sum, point) => sum + dot(subtract(point, origin), zAxis), 0) <
-    0
+    listSectionPoints(second).reduce(
+      (sum, point) => sum + getDotProduct(subtractVectors(point, origin), zAxis),
+      0,
+    ) < 0
   );
 }
 

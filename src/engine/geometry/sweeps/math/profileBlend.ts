@@ -1,4 +1,4 @@
-import { interpolate } from '../../curves/math/numeric';
+import { interpolateValue } from '../../curves/math/numeric';
 import type { Profile, Ring } from '../../forms/profile';
 import { ShapeError } from '../../shapeError';
 import { matchRings } from './ringMatching';
@@ -6,7 +6,7 @@ import { matchRings } from './ringMatching';
 function interpolateRings([start, end]: [Ring, Ring], fraction: number): Ring {
   return {
     points: start.points.map((coordinate, offset) =>
-      interpolate(coordinate, end.points[offset], fraction),
+      interpolateValue(coordinate, end.points[offset], fraction),
     ),
     smoothFlags: (fraction < 0.5 ? start : end).smoothFlags,
   };

@@ -1,10 +1,10 @@
 import { areCoincident } from '../../curves/math/faceting';
-import { getFraction, interpolate } from '../../curves/math/numeric';
+import { getFraction, interpolateValue } from '../../curves/math/numeric';
 import type { ParametricCurve } from '../../curves/math/parametricCurve';
 import { applyMitre, listStations, type Station } from '../../curves/math/stations';
 import {
   addScaled,
-  dot,
+  getDotProduct,
   getDirection,
   getDistance,
   getSignedAngle,
@@ -37,7 +37,7 @@ export interface KeySection extends Section {
 /** Applies the smallest rotation between two unit vectors to `vector`, perpendicular to `from`. */
 function transportVector(vector: Vector3, from: Vector3, to: Vector3): Vector3 {
   const bisector = normalizeVector(addScaled(from, to, 1));
-  return bisector ? addScaled(vector, bisector, -2 * dot(vector, bisector)) : vector;
+  return bisector ? addScaled(vector, bisector, -2 * getDotProduct(vector, bisector)) : vector;
 }
 
 /** A rotation-minimising orientation. On a closed path, the leftover twist is spread evenly. */
@@ -95,7 +95,7 @@ function toLocalFrame(parent: Transform, frame: Transform): Transform {
 }
 
 function interpolateFrames(start: Transform, end: Transform, fraction: number): Transform {
-  const blend = start.map((value, index) => interpolate(value, end[index], fraction));
+  const blend = start.map((value, index) => interpolateValue(value, end[index], fraction));
   return createFrame(
     getColumn(blend, 3),
     normalizeVector(getColumn(blend, 2)) ?? Z_AXIS,
