@@ -8,28 +8,34 @@ export interface XmlName {
 }
 
 const ASCII_NAME_CHARACTERS = createByteTable(/[-\w:.]/);
-const MAX_ASCII_CODE = 0x7f;
-const SLOT_MASK = 0xfff;
 
-/** Like `startsWith`, which V8 does not inline. */
+/** An enum's members are inlined, where a bundle's constants are variables. */
+const enum Limit {
+  MaxAsciiCode = 0x7f,
+  SlotMask = 0xfff,
+}
+
+/** Faster in V8 than `startsWith`, or than a loop over the characters. */
 export function isNameAt(text: string, start: number, name: string): boolean {
-  let offset = name.length - 1;
-  while (offset >= 0 && text.charCodeAt(start + offset) === name.charCodeAt(offset)) offset--;
-  return offset < 0;
+  return text.slice(start, start + name.length) === name;
 }
 
 /** Reads names, and reuses their strings: a document repeats a few names millions of times. */
 export class XmlNames {
-  private readonly slots = new Array<XmlName>(SLOT_MASK + 1).fill({ qualified: '', local: '' });
+  private readonly slots = new Array<XmlName>(Limit.SlotMask + 1).fill({
+    qualified: '',
+    local: '',
+  });
 
   /** The name is empty when `start` holds no name character. */
   readName(text: string, start: number): XmlName {
+    const nameCharacters = ASCII_NAME_CHARACTERS;
     let end = start;
     let hash = 0;
     for (; end < text.length; end++) {
       const code = text.charCodeAt(end);
-      if (code <= MAX_ASCII_CODE && ASCII_NAME_CHARACTERS[code] === 0) break;
-      hash = (hash * 31 + code) & SLOT_MASK;
+      if (code <= Limit.MaxAsciiCode && nameCharacters[code] === 0) break;
+      hash = (hash * 31 + code) & Limit.SlotMask;
     }
     const { qualified } = this.slots[hash];
     if (qualified.length !== end - start || !isNameAt(text, start, qualified)) {

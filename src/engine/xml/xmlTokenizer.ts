@@ -179,7 +179,8 @@ export class XmlTokenizer {
     if (depth === MAX_NESTING_DEPTH)
       this.fail(`Elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
     this.hasRoot = true;
-    this.handler.openElement(xmlName, this.attributes.slice(0, attributeCount));
+    const attributes = attributeCount > 0 ? this.attributes.slice(0, attributeCount) : [];
+    this.handler.openElement(xmlName, attributes);
     if (isEmpty) this.handler.closeElement();
     else this.openNames.push(name);
     return position + 1;

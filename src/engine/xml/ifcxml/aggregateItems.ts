@@ -22,7 +22,7 @@ export function joinItems(
   aggregateDepth: number,
   arraySize: string | null,
 ): string {
-  if (aggregateDepth === 0) return items[0].literal;
+  if (aggregateDepth === 0 || (aggregateDepth === 1 && items.length === 1)) return items[0].literal;
   if (items[0].position !== null) items.sort(comparePositions);
   const literals = items.map((item) => item.literal);
   if (aggregateDepth === 1 || literals[0].startsWith('(')) return literals.join(',');

@@ -93,7 +93,8 @@ function formatSingleValue(text: string, kind: ValueKind): string {
 export function formatText(text: string, { kind, aggregateDepth }: ValueType): string {
   if (aggregateDepth === 0) return formatSingleValue(text, kind);
   if ((kind === 'REAL' || kind === 'INTEGER') && PLAIN_NUMBERS_PATTERN.test(text)) {
-    return text.replaceAll(' ', ',');
+    // `replaceAll` with a string pattern gives a rope, which is slower to read.
+    return text.replace(/ /g, ',');
   }
   return (text.match(/\S+/g) ?? []).map((item) => formatSingleValue(item, kind)).join(',');
 }

@@ -1,3 +1,5 @@
+import { Char } from '../../step/characterCodes';
+
 const MAX_ASCII_CODE = 0x7f;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const utf8Encoder = new TextEncoder();
@@ -21,6 +23,17 @@ export class Utf8Buffer {
     this.length += isAscii
       ? text.length
       : utf8Encoder.encodeInto(text, bytes.subarray(length)).written;
+  }
+
+  appendByte(byte: number): void {
+    if (this.length === this.bytes.length) this.grow(2 * this.length + 1);
+    this.bytes[this.length++] = byte;
+  }
+
+  /** Writes the digits of a whole number without creating a string. */
+  appendDigits(value: number): void {
+    if (value >= 10) this.appendDigits(Math.floor(value / 10));
+    this.appendByte(Char.Zero + (value % 10));
   }
 
   /** Returns the text appended since the last call. */

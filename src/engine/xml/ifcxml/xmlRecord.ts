@@ -1,6 +1,7 @@
+import { Char } from '../../step/characterCodes';
 import type { StepHeader } from '../../step/stepHeader';
 import type { ClassLayout } from './classLayout';
-import { formatId, groupIntoRows, UNSET } from './stepLiterals';
+import { groupIntoRows, UNSET } from './stepLiterals';
 import type { Utf8Buffer } from './utf8Buffer';
 
 export interface XmlRecord {
@@ -39,20 +40,21 @@ function writeAttribute(record: XmlRecord, index: number, output: Utf8Buffer): v
     return;
   }
   const lacksRows = aggregateDepth > 1 && !value.startsWith('(');
-  output.appendText('(');
+  output.appendByte(Char.OpenParenthesis);
   output.appendText(
     lacksRows ? groupIntoRows(value.split(','), fixedSize ?? getSurfaceRowLength(record)) : value,
   );
-  output.appendText(')');
+  output.appendByte(Char.CloseParenthesis);
 }
 
 export function writeStepRecord(record: XmlRecord, output: Utf8Buffer): void {
-  output.appendText(formatId(record.id));
-  output.appendText('=');
+  output.appendByte(Char.Hash);
+  output.appendDigits(record.id);
+  output.appendByte(Char.Equals);
   output.appendText(record.layout.stepName);
-  output.appendText('(');
+  output.appendByte(Char.OpenParenthesis);
   for (let index = 0; index < record.values.length; index++) {
-    if (index > 0) output.appendText(',');
+    if (index > 0) output.appendByte(Char.Comma);
     writeAttribute(record, index, output);
   }
   output.appendText(');\n');
