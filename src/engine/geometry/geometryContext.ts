@@ -56,7 +56,7 @@ type RecordFunction<Result> = (record: IfcRecord, context: GeometryContext) => R
  * Makes `compute` run once for all records with the same key. The cache is emptied when it holds
  * `maxResultCount` results. Callers share a result and must not mutate it.
  */
-export function memoizeByKey<Result>(
+export function memoizeByRecordKey<Result>(
   getKey: (record: IfcRecord) => number | string,
   compute: RecordFunction<Result>,
   maxResultCount = Infinity,
@@ -74,5 +74,5 @@ export function memoizeByKey<Result>(
 }
 
 export function memoizeByRecord<Result>(compute: RecordFunction<Result>): RecordFunction<Result> {
-  return memoizeByKey((record) => record.id, compute);
+  return memoizeByRecordKey((record) => record.id, compute);
 }

@@ -7,7 +7,7 @@ import { extrudePolygon, extrudeProfile } from '../forms/prism';
 import type { Profile } from '../forms/profile';
 import { createTransform, multiplyTransforms, type Transform } from '../forms/transform';
 import { Z_AXIS } from '../forms/vector';
-import { memoizeByContext, memoizeByKey, type GeometryContext } from '../geometryContext';
+import { memoizeByContext, memoizeByRecordKey, type GeometryContext } from '../geometryContext';
 import { buildUnplacedProfile } from '../profiles/buildProfile';
 import { requireFinitePositions } from './finitePositions';
 
@@ -19,7 +19,7 @@ const FIRST_DIMENSION_INDEX = 3;
 const getCube = memoizeByContext(() => new SharedMesh(extrudePolygon([0, 0, 1, 0, 1, 1, 0, 1], 1)));
 
 /** The prism of an IfcProfileDef, from z = 0 to z = 1. */
-export const getUnitPrism = memoizeByKey(
+export const getUnitPrism = memoizeByRecordKey(
   (profile) => profile.id,
   (profile, context): PlacedMesh => {
     if (!profile.isA('IfcParameterizedProfileDef')) return createPrism(profile, context);
@@ -33,7 +33,11 @@ export const getUnitPrism = memoizeByKey(
 );
 
 /** Exporters repeat a section's record for each pipe or beam. */
-const getParameterizedPrism = memoizeByKey(describeSection, createPrism, MAX_CACHED_PRISM_COUNT);
+const getParameterizedPrism = memoizeByRecordKey(
+  describeSection,
+  createPrism,
+  MAX_CACHED_PRISM_COUNT,
+);
 
 function describeSection(profile: IfcRecord): string {
   const names = profile.ifcClass.attributeNames.slice(FIRST_DIMENSION_INDEX);
