@@ -2,6 +2,7 @@ import { AUDIT_SCHEMA } from './audit/auditSchema';
 import { COMPARE_SCHEMA } from './compare/compareSchema';
 import { IDS_SCHEMA } from './ids/idsSchema';
 import { LIBRARY_SCHEMA } from './library/librarySchema';
+import { LIST_INDEX_SCHEMA } from './list-index/listIndexSchema';
 import { MODEL_SCHEMA } from './model/modelSchema';
 import { NOTES_SCHEMA } from './notes/notesSchema';
 import { QUERY_SCHEMA } from './query/querySchema';
@@ -13,4 +14,9 @@ export const USER_MIGRATIONS: readonly string[] = [
 ];
 
 /** Every cache table has `model_id INTEGER` as the first column of its primary key. */
-export const CACHE_SCHEMA: string = [MODEL_SCHEMA, VIEWER_SCHEMA, AUDIT_SCHEMA].join('\n');
+export const CACHE_SCHEMA: string = [
+  MODEL_SCHEMA,
+  LIST_INDEX_SCHEMA,
+  VIEWER_SCHEMA,
+  AUDIT_SCHEMA,
+].join('\n');

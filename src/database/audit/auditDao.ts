@@ -1,3 +1,4 @@
+import { createEntitySet } from '../entities/entitiesDao';
 import type { EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
 import {
@@ -8,12 +9,12 @@ import {
   type FaultKind,
 } from './auditResult';
 
-/** SQL expressions on the columns of `entities`. */
+/** SQL expressions on the columns of `entity_masks`. */
 interface FaultRule {
   /** The records of which a percentage is taken. A count check has none. */
   scope?: string;
   fault: string;
-  /** The argument of `count()`, when it is not the records themselves. */
+  /** The argument of `count()` on `entities`, when it is not the records themselves. */
   counted?: string;
 }
 
@@ -34,11 +35,26 @@ function getFaultCondition({ scope, fault }: FaultRule): string {
   return scope ? `${scope} AND ${fault}` : fault;
 }
 
-/** Counts every kind of fault in one scan of the model's entities. */
+/** Takes the model's id as `?1`. The rows of `entities` are named `fault`. */
+function selectFaultRecords(columns: string, rule: FaultRule): string {
+  return `SELECT ${columns} FROM (
+      SELECT group_class AS mask_class, block, mask FROM entity_masks
+      WHERE model_id = ?1 AND ${getFaultCondition(rule)})
+    CROSS JOIN list_entries USING (block) CROSS JOIN entities fault USING (model_id, id)
+    WHERE model_id = ?1 AND bit & mask`;
+}
+
+function selectEntityCount(condition: string): string {
+  return `ifnull(sum(entity_count) FILTER (WHERE ${condition}), 0)`;
+}
+
+/** Counts every kind of fault in one scan of the model's masks. */
 async function storeFaultCounts(cache: SqlDatabase, modelId: string): Promise<void> {
   const entries = Object.entries(FAULT_RULES).map(([faultKind, rule]) => {
-    const faultCount = `count(${rule.counted ?? '*'}) FILTER (WHERE ${getFaultCondition(rule)})`;
-    const checkedCount = rule.scope ? `count(*) FILTER (WHERE ${rule.scope})` : 'NULL';
+    const faultCount = rule.counted
+      ? `(${selectFaultRecords(`count(${rule.counted})`, rule)})`
+      : selectEntityCount(getFaultCondition(rule));
+    const checkedCount = rule.scope ? selectEntityCount(rule.scope) : 'NULL';
     return `'${faultKind}', json_array(${faultCount}, ${checkedCount})`;
   });
   // The summary is a model's last row, so nothing is stored for one that is incomplete or removed.
@@ -46,9 +62,9 @@ async function storeFaultCounts(cache: SqlDatabase, modelId: string): Promise<vo
     `INSERT OR REPLACE INTO audit_results
      SELECT model_id, key, value ->> 0, value ->> 1
      FROM model_summaries,
-       json_each((SELECT json_object(${entries.join(', ')}) FROM entities WHERE model_id = ?))
-     WHERE model_id = ?`,
-    [modelId, modelId],
+       json_each((SELECT json_object(${entries.join(', ')}) FROM entity_masks WHERE model_id = ?1))
+     WHERE model_id = ?1`,
+    [modelId],
   );
 }
 
@@ -77,13 +93,7 @@ export async function getAudit(cache: SqlDatabase, modelId: string): Promise<Aud
 
 /** The records at fault. Storeys, property sets and relationships can be among them. */
 export function createFaultSet(modelId: string, faultKind: FaultKind): EntitySet {
-  const source = `entities WHERE model_id = ? AND ${getFaultCondition(FAULT_RULES[faultKind])}`;
-  return {
-    modelId,
-    idQuery: `SELECT id FROM ${source}`,
-    coveringQuery: `SELECT id, group_class, sort_rank FROM ${source}`,
-    params: [modelId],
-  };
+  return createEntitySet(modelId, { sql: getFaultCondition(FAULT_RULES[faultKind]), params: [] });
 }
 
 interface FaultRecord {
@@ -101,12 +111,11 @@ export function listFaultExamples(
   faultKind: FaultKind,
   limit: number,
 ): Promise<FaultRecord[]> {
-  const order = faultKind === 'duplicateGuid' ? 'guid, id' : 'group_class, sort_rank';
+  const order = faultKind === 'duplicateGuid' ? 'guid, id' : 'mask_class, block, bit';
+  const columns = `id, guid, class_name AS className, name,
+    (SELECT name FROM entities WHERE model_id = ?1 AND id = fault.storey_id) AS storeyName`;
   return cache.getAllAsync(
-    `SELECT id, guid, class_name AS className, name,
-       (SELECT name FROM entities WHERE model_id = fault.model_id AND id = fault.storey_id) AS storeyName
-     FROM entities fault WHERE model_id = ? AND ${getFaultCondition(FAULT_RULES[faultKind])}
-     ORDER BY ${order} LIMIT ?`,
+    `${selectFaultRecords(columns, FAULT_RULES[faultKind])} ORDER BY ${order} LIMIT ?2`,
     [modelId, limit],
   );
 }

@@ -1,4 +1,4 @@
-/** The counts behind each check. The records at fault are those with its flags in `entities`. */
+/** The counts behind each check. The records at fault are those with its flags in `entity_masks`. */
 export const AUDIT_SCHEMA = `
 CREATE TABLE IF NOT EXISTS audit_results (
   model_id INTEGER NOT NULL,

@@ -1,4 +1,4 @@
-import { createTextCondition } from '../entities/entitiesDao';
+import { createTextCondition } from '../entity-set/textCondition';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 import { CHANGE_COLUMNS, decodeChange, STORED_CHANGES } from './changeJson';
 import type { ChangeKind, Comparison, ElementChange, ModelPair, Side } from './comparison';

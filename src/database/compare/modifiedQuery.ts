@@ -33,13 +33,13 @@ function selectValueTuple(alias: string): string {
 }
 
 function joinSets(model: string, entityId: string): string {
-  return `CROSS JOIN entity_property_sets link
+  return `CROSS JOIN entity_set_links link
       ON link.model_id = ${model} AND link.entity_id = ${entityId}
     CROSS JOIN property_sets s ON s.model_id = ${model} AND s.id = link.set_id`;
 }
 
 function joinProperties(model: string, setId: string): string {
-  return `CROSS JOIN set_properties member ON member.model_id = ${model} AND member.set_id = ${setId}
+  return `CROSS JOIN set_members member ON member.model_id = ${model} AND member.set_id = ${setId}
     CROSS JOIN properties p ON p.model_id = ${model} AND p.id = member.property_id`;
 }
 

@@ -2,7 +2,8 @@ import { expect, it } from 'vitest';
 import { openTestModel } from '../testing/openTestModel';
 import { listEntityNames } from '../tree/testing/listEntityNames';
 import { HOUSE_IDS, HOUSE_RECORDS } from '../tree/testing/twoStoreyHouse';
-import { createPartSet, getElementDetail } from './elementDetailDao';
+import { createPartSet } from '../tree/treeDao';
+import { getElementDetail } from './elementDetailDao';
 
 const { databases, modelId } = await openTestModel(HOUSE_RECORDS);
 const { cache } = databases;

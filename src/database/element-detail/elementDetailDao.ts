@@ -1,5 +1,4 @@
 import type { PropertyValueType } from '../../engine/model/rows/modelTables';
-import type { EntitySet } from '../entity-set/entitySet';
 import { listEntityRows } from '../entity-set/entitySetDao';
 import { decodePropertyValue } from '../model/modelDao';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
@@ -65,15 +64,5 @@ export async function getElementDetail(
     })),
     materials,
     classifications,
-  };
-}
-
-/** The parts of a whole, or the direct contents of a spatial element. */
-export function createPartSet(modelId: string, parentId: number): EntitySet {
-  return {
-    modelId,
-    idQuery: `SELECT id FROM entities INDEXED BY entities_by_parent
-      WHERE parent_id = ? AND model_id = ?`,
-    params: [parentId, modelId],
   };
 }

@@ -1,10 +1,6 @@
-import { getGroupClass } from '../../engine/model/elements';
-import { foldCase } from '../../engine/model/foldCase';
-import type { EntitySet, SqlCondition } from '../entity-set/entitySet';
+import { createEntitySetOfMasks, type EntitySet, type SqlCondition } from '../entity-set/entitySet';
+import { filterEntitySet } from '../entity-set/entitySetDao';
 import type { SqlDatabase } from '../sqlDatabase';
-
-/** Shorter text, such as "wc", occurs in many GUIDs by chance. */
-const MIN_GUID_FRAGMENT_LENGTH = 4;
 
 export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): SqlCondition {
   return {
@@ -13,17 +9,19 @@ export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[
   };
 }
 
-/** The model's elements that meet all `conditions`, which are on columns of `entities`. */
-export function createElementSet(modelId: string, ...conditions: SqlCondition[]): EntitySet {
-  const isElement = { sql: 'model_id = ? AND is_element', params: [modelId] };
-  const { sql, params } = joinConditions('AND', [isElement, ...conditions]);
-  return {
-    modelId,
-    idQuery: `SELECT id FROM entities WHERE ${sql}`,
-    coveringQuery: `SELECT id, group_class, sort_rank FROM entities WHERE ${sql}`,
+/** The model's entities that meet all `conditions`, which are on columns of `entity_masks`. */
+export function createEntitySet(modelId: string, ...conditions: SqlCondition[]): EntitySet {
+  const isInModel = { sql: 'model_id = ?', params: [modelId] };
+  const { sql, params } = joinConditions('AND', [isInModel, ...conditions]);
+  return createEntitySetOfMasks(modelId, {
+    sql: `SELECT block, sum(mask) AS mask FROM entity_masks WHERE ${sql} GROUP BY group_class, block`,
     params,
-    elementCondition: { sql, params },
-  };
+  });
+}
+
+/** As `createEntitySet`, for elements only. */
+export function createElementSet(modelId: string, ...conditions: SqlCondition[]): EntitySet {
+  return createEntitySet(modelId, { sql: 'is_element', params: [] }, ...conditions);
 }
 
 export function createEmptySet(modelId: string): EntitySet {
@@ -33,11 +31,7 @@ export function createEmptySet(modelId: string): EntitySet {
 /** Matches `classNames` exactly, so the caller lists the subtypes. */
 export function createClassCondition(classNames: string[]): SqlCondition {
   const placeholders = classNames.map(() => '?').join(', ');
-  return {
-    // The second term is implied by the first, but it lets the index skip the other classes.
-    sql: `class_name IN (${placeholders}) AND group_class IN (${placeholders})`,
-    params: [...classNames, ...classNames.map(getGroupClass)],
-  };
+  return { sql: `class_name IN (${placeholders})`, params: classNames };
 }
 
 /** A storey's id, 'none' for the elements that are in no storey, or 'all'. */
@@ -74,27 +68,7 @@ export interface Search {
   storey: StoreyFilter;
 }
 
-/** Matches a name, Tag, LongName or GUID. `instr` has no wildcards, unlike LIKE. */
-export function createTextCondition(
-  typedText: string,
-  { searchText, guid } = { searchText: 'search_text', guid: 'guid' },
-): SqlCondition {
-  const text = typedText.trim();
-  if (text === '') return { sql: 'TRUE', params: [] };
-
-  const matchPosition = `instr(${searchText}, ?)`;
-  const foldedText = foldCase(text);
-  if (text.length >= MIN_GUID_FRAGMENT_LENGTH) return { sql: matchPosition, params: [foldedText] };
-  // The GUID is the last line of searchText. It still matches whole, as some files have short ones.
-  return {
-    sql: `(${matchPosition} BETWEEN 1 AND length(${searchText}) - ifnull(length(${guid}), 0)
-      OR ${guid} = ? COLLATE NOCASE)`,
-    params: [foldedText, text],
-  };
-}
-
 export function createSearchSet(modelId: string, search: Search): EntitySet {
-  const conditions = [createStoreyCondition(search.storey)];
-  if (search.groupClass) conditions.push({ sql: 'group_class = ?', params: [search.groupClass] });
-  return createElementSet(modelId, ...conditions, createTextCondition(search.text));
+  const elements = createElementSet(modelId, createStoreyCondition(search.storey));
+  return filterEntitySet(elements, search.text, search.groupClass);
 }

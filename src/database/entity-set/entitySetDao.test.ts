@@ -4,6 +4,7 @@ import { openTestModel } from '../testing/openTestModel';
 import { listEntityNames } from '../tree/testing/listEntityNames';
 import { HOUSE_IDS, HOUSE_RECORDS } from '../tree/testing/twoStoreyHouse';
 import { createStoreySet } from '../tree/treeDao';
+import { createEntitySetOfIds } from '../viewer/viewerDao';
 import { countEntitySet, filterEntitySet, listEntityRows } from './entitySetDao';
 
 const { databases, modelId } = await openTestModel(HOUSE_RECORDS);
@@ -14,8 +15,8 @@ function listMatches(searchText: string, groupClass: string | null = null) {
   return listEntityNames(cache, filterEntitySet(allElements, searchText, groupClass));
 }
 
-it('an element that a query returns twice counts once', async () => {
-  const entitySet = { modelId, idQuery: 'SELECT 20 AS id UNION ALL SELECT 20', params: [] };
+it('an element that a list of ids holds twice counts once', async () => {
+  const entitySet = createEntitySetOfIds(modelId, [HOUSE_IDS.wall2, HOUSE_IDS.wall2]);
   expect(await countEntitySet(cache, entitySet)).toBe(1);
 });
 
@@ -51,7 +52,7 @@ describe('filtering a list', () => {
 });
 
 it('a search of a list of ids stays within that list', async () => {
-  const entitySet = { modelId, idQuery: 'SELECT ? AS id', params: [HOUSE_IDS.wall2] };
+  const entitySet = createEntitySetOfIds(modelId, [HOUSE_IDS.wall2]);
   expect(await listEntityNames(cache, filterEntitySet(entitySet, 'wall', null))).toEqual([
     'Wall 2',
   ]);

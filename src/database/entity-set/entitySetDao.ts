@@ -1,14 +1,14 @@
-import { createElementSet, createTextCondition, joinConditions } from '../entities/entitiesDao';
 import type { SqlDatabase } from '../sqlDatabase';
-import type { EntitySet, SqlCondition } from './entitySet';
+import {
+  countBits,
+  countEntities,
+  listPositions,
+  type EntityGroup,
+  type ListPosition,
+} from './entityGroup';
+import { createEntitySetOfMasks, type EntitySet, type SqlCondition } from './entitySet';
 import { parseIdList } from './parseIdList';
-
-export interface EntityGroup {
-  /** With `…StandardCase` and `…ElementedCase` folded into their supertype. */
-  className: string;
-  /** In natural name order. */
-  ids: number[];
-}
+import { selectTextMask } from './textCondition';
 
 export interface EntityRow {
   id: number;
@@ -21,37 +21,88 @@ export interface EntityRow {
   childCount: number;
 }
 
-export async function countEntitySet(
-  cache: SqlDatabase,
-  { idQuery, params }: EntitySet,
-): Promise<number> {
-  const row = await cache.getFirstAsync<{ count: number }>(
-    `SELECT count(DISTINCT id) AS count FROM (${idQuery})`,
-    params,
-  );
-  return row?.count ?? 0;
+export type ListedEntityRow = EntityRow & ListPosition;
+
+interface BlockRange {
+  className: string;
+  startBlock: number;
+  endBlock: number;
 }
 
-/** Groups and orders a whole set in one query. It returns ids only; `listEntityRows` reads a page. */
+interface MaskColumns {
+  blockList: string | null;
+  maskList: string | null;
+  blockCount: number;
+}
+
+const ROW_COLUMNS = `e.id, e.class_name AS className, e.guid, e.name, e.long_name AS longName,
+  e.type_name AS typeName, e.child_count AS childCount,
+  (SELECT name FROM entities WHERE model_id = e.model_id AND id = e.storey_id) AS storeyName`;
+
+/**
+ * Runs a SELECT of `block` and `mask`, and returns the masks by block, up to the last selected one.
+ * It unites those of one block, for which SQLite has no aggregate function.
+ */
+export async function readMasks(
+  cache: SqlDatabase,
+  { sql, params }: SqlCondition,
+): Promise<Uint32Array> {
+  const [{ blockList, maskList, blockCount }] = await cache.getAllAsync<MaskColumns>(
+    `SELECT group_concat(block) AS blockList, group_concat(mask) AS maskList,
+       ifnull(max(block) + 1, 0) AS blockCount
+     FROM (${sql})`,
+    params,
+  );
+  const blocks = parseIdList(blockList);
+  const masksByBlock = new Uint32Array(blockCount);
+  parseIdList(maskList).forEach((mask, rowIndex) => (masksByBlock[blocks[rowIndex]] |= mask));
+  return masksByBlock;
+}
+
+/** Groups and orders a whole set without reading its ids. `listGroupRows` reads a page of it. */
 export async function listEntityGroups(
   cache: SqlDatabase,
-  { modelId, idQuery, params, coveringQuery }: EntitySet,
+  { modelId, maskQuery }: EntitySet,
 ): Promise<EntityGroup[]> {
-  const members =
-    coveringQuery ??
-    `SELECT id, group_class, sort_rank FROM entities WHERE id IN (${idQuery}) AND model_id = ?`;
-  // SQLite feeds an order-sensitive aggregate in its subquery's order, which an index can supply.
-  // An ORDER BY inside the aggregate always sorts, and takes three times as long.
-  const rows = await cache.getAllAsync<{ className: string; idList: string }>(
-    `SELECT group_class AS className, group_concat(id) AS idList
-     FROM (${members} ORDER BY group_class, sort_rank)
-     GROUP BY group_class`,
-    coveringQuery ? params : [...params, modelId],
+  const [ranges, memberMasks] = await Promise.all([
+    cache.getAllAsync<BlockRange>(
+      `SELECT group_class AS className, start_block AS startBlock, end_block AS endBlock
+       FROM list_groups WHERE model_id = ? ORDER BY group_class`,
+      [modelId],
+    ),
+    readMasks(cache, maskQuery),
+  ]);
+  return ranges
+    .map(({ className, startBlock, endBlock }) => {
+      const masks = memberMasks.subarray(startBlock, endBlock);
+      const entityCount = masks.reduce((total, mask) => total + countBits(mask), 0);
+      return { className, entityCount, startBlock, masks };
+    })
+    .filter(({ entityCount }) => entityCount > 0);
+}
+
+export async function countEntitySet(cache: SqlDatabase, entitySet: EntitySet): Promise<number> {
+  return countEntities(await listEntityGroups(cache, entitySet));
+}
+
+/** The members of the concatenated `groups` from `startIndex` up to, but not including, `endIndex`. */
+export async function listGroupRows(
+  cache: SqlDatabase,
+  modelId: string,
+  groups: readonly EntityGroup[],
+  startIndex: number,
+  endIndex: number,
+): Promise<ListedEntityRow[]> {
+  const positions = listPositions(groups, startIndex, endIndex);
+  if (positions.length === 0) return [];
+  return cache.getAllAsync<ListedEntityRow>(
+    `SELECT block, bit, ${ROW_COLUMNS} FROM json_each(?2) item
+     CROSS JOIN list_entries entry ON entry.model_id = ?1
+       AND block = item.value ->> 'block' AND bit = item.value ->> 'bit'
+     CROSS JOIN entities e ON e.model_id = ?1 AND e.id = entry.id
+     ORDER BY item.key`,
+    [modelId, JSON.stringify(positions)],
   );
-  return rows.map(({ className, idList }) => ({
-    className,
-    ids: parseIdList(idList),
-  }));
 }
 
 /** Returns the rows in the order of `ids`. */
@@ -61,14 +112,28 @@ export function listEntityRows(
   ids: number[],
 ): Promise<EntityRow[]> {
   return cache.getAllAsync<EntityRow>(
-    `SELECT e.id, e.class_name AS className, e.guid, e.name, e.long_name AS longName,
-       e.type_name AS typeName, storey.name AS storeyName, e.child_count AS childCount
-     FROM json_each(?) item
+    `SELECT ${ROW_COLUMNS} FROM json_each(?) item
      CROSS JOIN entities e ON e.model_id = ? AND e.id = item.value
-     LEFT JOIN entities storey ON storey.model_id = e.model_id AND storey.id = e.storey_id
      ORDER BY item.key`,
     [JSON.stringify(ids), modelId],
   );
+}
+
+function narrowToClass(modelId: string, query: SqlCondition, groupClass: string): SqlCondition {
+  return {
+    sql: `SELECT block, mask FROM list_groups CROSS JOIN (${query.sql})
+      WHERE model_id = ? AND group_class = ? AND block >= start_block AND block < end_block`,
+    params: [...query.params, modelId, groupClass],
+  };
+}
+
+function narrowToText(modelId: string, query: SqlCondition, searchText: string): SqlCondition {
+  const match = selectTextMask(searchText);
+  return {
+    sql: `SELECT block, mask & ${match.sql} AS mask
+      FROM (${query.sql}) CROSS JOIN search_blocks USING (block) WHERE model_id = ?`,
+    params: [...match.params, ...query.params, modelId],
+  };
 }
 
 /** Narrows a set to the entities whose name, GUID, Tag or LongName contains `searchText`. */
@@ -77,18 +142,9 @@ export function filterEntitySet(
   searchText: string,
   groupClass: string | null,
 ): EntitySet {
-  const searchTerm = searchText.trim();
-  const conditions: SqlCondition[] = [];
-  if (groupClass !== null) conditions.push({ sql: 'group_class = ?', params: [groupClass] });
-  if (searchTerm) conditions.push(createTextCondition(searchTerm));
-  if (conditions.length === 0) return entitySet;
-
-  const { modelId, idQuery, params, elementCondition } = entitySet;
-  if (elementCondition) return createElementSet(modelId, elementCondition, ...conditions);
-  const filter = joinConditions('AND', conditions);
-  return {
-    modelId,
-    idQuery: `SELECT id FROM entities WHERE id IN (${idQuery}) AND model_id = ? AND ${filter.sql}`,
-    params: [...params, modelId, ...filter.params],
-  };
+  const { modelId, maskQuery } = entitySet;
+  let query = maskQuery;
+  if (groupClass !== null) query = narrowToClass(modelId, query, groupClass);
+  if (searchText.trim() !== '') query = narrowToText(modelId, query, searchText);
+  return query === maskQuery ? entitySet : createEntitySetOfMasks(modelId, query);
 }

@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { runClientIds } from '../../store/ids/testing/idsFixture';
-import { listEntityGroups } from '../entity-set/entitySetDao';
+import { listOrderedIds } from '../viewer/viewerDao';
 import {
   createFailureRowSource,
   createFailureSet,
@@ -48,9 +48,7 @@ describe('the failures of a specification', () => {
       specificationIndex: 0,
       requirementIndex: 1,
     });
-    expect(await listEntityGroups(services.databases.cache, entitySet)).toEqual([
-      { className: 'IfcWall', ids: [12, 10] },
-    ]);
+    expect(await listOrderedIds(services.databases.cache, entitySet)).toEqual([12, 10]);
   });
 
   it('export as a row for each failed requirement', async () => {

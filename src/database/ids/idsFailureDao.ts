@@ -1,10 +1,11 @@
 import type { Finding } from '../../engine/ids/idsResult';
-import { createTextCondition, joinConditions } from '../entities/entitiesDao';
+import { joinConditions } from '../entities/entitiesDao';
 import {
   createEntitySetOfJsonIds,
   type EntitySet,
   type SqlCondition,
 } from '../entity-set/entitySet';
+import { createTextCondition } from '../entity-set/textCondition';
 import { createSqlRowSource, type RowSource } from '../export/rowSource';
 import type { SqlDatabase } from '../sqlDatabase';
 import type { IdsRun } from './idsRunDao';

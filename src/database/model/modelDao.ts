@@ -1,9 +1,10 @@
 import type { ModelSummary } from '../../engine/model/modelSummary';
 import type { ModelTableName, PropertyValueType } from '../../engine/model/rows/modelTables';
+import { buildListIndex } from '../list-index/buildListIndex';
 import { selectCells, WITH_BATCH } from '../rowBatch';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
-/** Most rows hold a table's columns after `model_id`, in order. */
+/** A row holds a table's columns after `model_id`, in order. */
 const ROW_SELECTS: Record<ModelTableName, string> = {
   entities: selectCells(30),
   properties: selectCells(10),
@@ -12,12 +13,8 @@ const ROW_SELECTS: Record<ModelTableName, string> = {
   element_quantities: selectCells(10),
   entity_materials: selectCells(5),
   entity_classifications: selectCells(6),
-  // A row is [setId, propertyIds], where the id of a property from the type is negated.
-  set_properties: `SELECT ?1, cells ->> 0, member.key, abs(member.value), member.value < 0
-    FROM batch, json_each(cells, '$[1]') member`,
-  // A row is [entityId, setIds].
-  entity_property_sets: `SELECT ?1, cells ->> 0, member.value
-    FROM batch, json_each(cells, '$[1]') member`,
+  set_properties: selectCells(2),
+  entity_property_sets: selectCells(2),
 };
 
 /** Inserts one batch that the `openModel` job sent. Only SQLite parses `rowsJson`. */
@@ -35,11 +32,13 @@ export async function insertModelRows(
   ]);
 }
 
+/** Call once, after the last batch. The summary marks a model as complete, so its index comes first. */
 export async function saveModelSummary(
   cache: SqlDatabase,
   modelId: string,
   summary: ModelSummary,
 ): Promise<void> {
+  await buildListIndex(cache, modelId);
   await cache.runAsync('INSERT OR REPLACE INTO model_summaries VALUES (?, ?)', [
     modelId,
     JSON.stringify(summary),

@@ -45,17 +45,11 @@ CREATE TABLE IF NOT EXISTS entities (
   properties_hash INTEGER NOT NULL,    -- equal hashes mean equal sets, in any model and any units
   PRIMARY KEY (model_id, id)
 ) WITHOUT ROWID;
-CREATE INDEX IF NOT EXISTS entities_by_storey
-  ON entities (storey_id, model_id, is_element, group_class, sort_rank);
 CREATE INDEX IF NOT EXISTS entities_by_parent
   ON entities (parent_id, model_id, is_spatial, is_element);
 CREATE INDEX IF NOT EXISTS spatial_entities
   ON entities (model_id, is_element, is_spatial) WHERE is_spatial;
 CREATE INDEX IF NOT EXISTS entities_by_guid ON entities (guid, model_id);
--- Covers search and queries, in the order of their lists. Only a bare "AND is_element" selects it.
-CREATE INDEX IF NOT EXISTS elements_in_list_order ON entities
-  (model_id, group_class, sort_rank, class_name, storey_id, is_element, guid, search_text)
-  WHERE is_element;
 
 -- Each distinct pair of name and value, once. A member of a complex property is named Outer.Inner.
 CREATE TABLE IF NOT EXISTS properties (
@@ -72,7 +66,6 @@ CREATE TABLE IF NOT EXISTS properties (
   si_items TEXT,            -- a list: its items as JSON, numbers unrounded in SI units
   PRIMARY KEY (model_id, id)
 ) WITHOUT ROWID;
-CREATE INDEX IF NOT EXISTS properties_by_name ON properties (folded_name, model_id);
 
 -- Each distinct pair of set name and property name, for suggestions and column pickers.
 CREATE TABLE IF NOT EXISTS property_names (
@@ -98,20 +91,16 @@ CREATE TABLE IF NOT EXISTS property_sets (
 CREATE TABLE IF NOT EXISTS set_properties (
   model_id INTEGER NOT NULL,
   set_id INTEGER NOT NULL,
-  position INTEGER NOT NULL,
-  property_id INTEGER NOT NULL,
-  is_from_type INTEGER NOT NULL,
-  PRIMARY KEY (model_id, set_id, position)
+  property_ids TEXT NOT NULL, -- a JSON array, in which the id of a property from the type is negated
+  PRIMARY KEY (model_id, set_id)
 ) WITHOUT ROWID;
-CREATE INDEX IF NOT EXISTS set_properties_by_property ON set_properties (model_id, property_id);
 
 CREATE TABLE IF NOT EXISTS entity_property_sets (
   model_id INTEGER NOT NULL,
   entity_id INTEGER NOT NULL,
-  set_id INTEGER NOT NULL,
-  PRIMARY KEY (model_id, entity_id, set_id)
+  set_ids TEXT NOT NULL, -- a JSON array
+  PRIMARY KEY (model_id, entity_id)
 ) WITHOUT ROWID;
-CREATE INDEX IF NOT EXISTS entity_property_sets_by_set ON entity_property_sets (model_id, set_id);
 
 -- The one area and one volume of an element on each basis. An element with neither has no row.
 CREATE TABLE IF NOT EXISTS element_quantities (
@@ -151,23 +140,22 @@ CREATE TABLE IF NOT EXISTS entity_classifications (
   PRIMARY KEY (model_id, entity_id, position)
 ) WITHOUT ROWID;
 
+-- Filter on model_id and set_id.
+CREATE VIEW IF NOT EXISTS set_members AS
+SELECT model_id, set_id, key AS position, abs(value) AS property_id, value < 0 AS is_from_type
+FROM set_properties, json_each(property_ids);
+
 -- Filter on model_id and entity_id.
-DROP VIEW IF EXISTS properties_of_entity;
-CREATE VIEW properties_of_entity AS
+CREATE VIEW IF NOT EXISTS entity_set_links AS
+SELECT model_id, entity_id, value AS set_id FROM entity_property_sets, json_each(set_ids);
+
+-- Filter on model_id and entity_id.
+CREATE VIEW IF NOT EXISTS properties_of_entity AS
 SELECT link.model_id, link.entity_id, link.set_id, s.name AS set_name, s.kind AS set_kind,
   member.position, member.is_from_type, p.name, p.folded_name, p.value_type, p.value, p.si_value,
   p.folded_value, p.unit, p.measure
-FROM entity_property_sets link
+FROM entity_set_links link
 CROSS JOIN property_sets s ON s.model_id = link.model_id AND s.id = link.set_id
-CROSS JOIN set_properties member ON member.model_id = link.model_id AND member.set_id = link.set_id
+CROSS JOIN set_members member ON member.model_id = link.model_id AND member.set_id = link.set_id
 CROSS JOIN properties p ON p.model_id = link.model_id AND p.id = member.property_id;
-
--- Filter on model_id and folded_name. A condition on the value runs once for each distinct value.
-DROP VIEW IF EXISTS entities_with_property;
-CREATE VIEW entities_with_property AS
-SELECT p.model_id, link.entity_id, link.set_id, p.name, p.folded_name, p.value_type, p.value,
-  p.si_value, p.folded_value, p.unit, p.measure
-FROM properties p INDEXED BY properties_by_name
-CROSS JOIN set_properties member ON member.model_id = p.model_id AND member.property_id = p.id
-CROSS JOIN entity_property_sets link ON link.model_id = p.model_id AND link.set_id = member.set_id;
 `;

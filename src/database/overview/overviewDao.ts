@@ -1,5 +1,5 @@
 import { createClassCondition, createElementSet } from '../entities/entitiesDao';
-import type { EntitySet } from '../entity-set/entitySet';
+import { createEntitySetOfMasks, type EntitySet } from '../entity-set/entitySet';
 
 export function createAllElementsSet(modelId: string): EntitySet {
   return createElementSet(modelId);
@@ -11,11 +11,13 @@ export function createClassSet(modelId: string, classNames: string[]): EntitySet
 }
 
 export function createMaterialSet(modelId: string, materialName: string): EntitySet {
-  return {
-    modelId,
-    idQuery: `SELECT DISTINCT e.id FROM entity_materials material
-      CROSS JOIN entities e ON e.model_id = material.model_id AND e.id = material.entity_id
-      WHERE material.model_id = ? AND material.name = ? AND e.is_element = 1`,
-    params: [modelId, materialName],
-  };
+  const elements = createElementSet(modelId).maskQuery;
+  return createEntitySetOfMasks(modelId, {
+    sql: `SELECT block, owners.mask & elements.mask AS mask FROM (
+        SELECT block, sum(DISTINCT bit) AS mask
+        FROM entity_materials CROSS JOIN list_entries INDEXED BY list_entries_by_id USING (model_id)
+        WHERE model_id = ? AND name = ? AND id = entity_id GROUP BY block) owners
+      JOIN (${elements.sql}) elements USING (block)`,
+    params: [modelId, materialName, ...elements.params],
+  });
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { formatStepString } from '../../engine/writer/stepLiterals';
 import { HOSTILE_NAMES } from '../entities/testing/hostileNames';
 import { openTestBuilding, type TestElement } from '../entities/testing/testBuilding';
-import { createQuerySet } from './queryDao';
+import { runQuery } from './queryDao';
 import type { QueryRow } from './queryRow';
 
 const ELEMENTS: TestElement[] = [
@@ -35,7 +35,7 @@ const ELEMENTS: TestElement[] = [
 ];
 
 async function queryNames(rows: Partial<QueryRow>[], elements = ELEMENTS) {
-  const { modelId, summary, listNames } = await openTestBuilding(elements);
+  const { cache, modelId, summary, listNames } = await openTestBuilding(elements);
   const fullRows = rows.map((row): QueryRow => ({
     type: '',
     propName: '',
@@ -43,7 +43,7 @@ async function queryNames(rows: Partial<QueryRow>[], elements = ELEMENTS) {
     value: '',
     ...row,
   }));
-  return listNames(createQuerySet(modelId, summary.classCounts, fullRows));
+  return listNames(await runQuery(cache, modelId, summary.classCounts, fullRows));
 }
 
 describe('a query', () => {
@@ -72,9 +72,9 @@ describe('a query', () => {
     const { databases } = await openTestBuilding(ELEMENTS);
     const other = await openTestBuilding([{ name: 'Bare' }], { databases, modelId: '2' });
     const row: QueryRow = { type: '', propName: 'Length', operator: 'exists', value: '' };
-    expect(await other.listNames(createQuerySet('2', other.summary.classCounts, [row]))).toEqual(
-      [],
-    );
+    expect(
+      await other.listNames(await runQuery(other.cache, '2', other.summary.classCounts, [row])),
+    ).toEqual([]);
   });
 
   it.each(HOSTILE_NAMES)('treats %s as text in a name and in a value', async (text) => {

@@ -34,10 +34,11 @@ export async function suggestPropertyValues(
          WHEN 'text' THEN trim(value)
          ELSE substr(folded_value, 1, instr(folded_value || char(10), char(10)) - 1)
        END AS text
-     FROM properties INDEXED BY properties_by_name
-     WHERE model_id = ? AND folded_name = ? AND text <> ''
-       AND instr(iif(value_type = 'text', folded_value, text), ?)
-     ORDER BY value LIMIT ${SUGGESTION_COUNT}`,
+     -- The inner LIMIT keeps the inner order, so that only the first values are formatted.
+     FROM (SELECT value_type, value, folded_value FROM set_values
+       WHERE model_id = ? AND folded_name = ? ORDER BY value LIMIT -1)
+     WHERE text <> '' AND instr(iif(value_type = 'text', folded_value, text), ?)
+     LIMIT ${SUGGESTION_COUNT}`,
     [modelId, foldCase(propertyName.trim()), foldCase(typedText.trim())],
   );
   return rows.map(({ text }) => text);
@@ -50,7 +51,7 @@ export async function listPropertyUnits(
   propertyName: string,
 ): Promise<string[]> {
   const rows = await cache.getAllAsync<{ unit: string }>(
-    `SELECT DISTINCT unit FROM properties INDEXED BY properties_by_name
+    `SELECT DISTINCT unit FROM set_values
      WHERE model_id = ? AND folded_name = ? AND unit IS NOT NULL ORDER BY unit`,
     [modelId, foldCase(propertyName.trim())],
   );

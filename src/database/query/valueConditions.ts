@@ -25,8 +25,7 @@ function replaceDecimalComma(text: string): string {
 /** Matches a whole value, or one item of a list, whose items are on separate lines. */
 function matchItem(foldedText: string): SqlCondition {
   return {
-    sql: `iif(value_type = 'list',
-      instr(char(10) || trim(folded_value) || char(10), ?), trim(folded_value, char(9, 10, 13, 32)) = ?)`,
+    sql: `iif(value_type = 'list', instr(char(10) || folded_value || char(10), ?), folded_value = ?)`,
     params: [`\n${foldedText}\n`, foldedText],
   };
 }
@@ -47,7 +46,7 @@ export function matchEqualValue(typedValue: string): SqlCondition {
   );
   const listMatch = joinConditions('OR', [textMatch, matchItem(String(value))]);
   return {
-    sql: `CASE value_type WHEN 'number' THEN abs(value - ?) <= ?
+    sql: `CASE value_type WHEN 'number' THEN abs(number - ?) <= ?
       WHEN 'list' THEN ${listMatch.sql} ELSE ${textMatch.sql} END`,
     params: [value, getTolerance(value), ...listMatch.params, ...textMatch.params],
   };
@@ -55,19 +54,18 @@ export function matchEqualValue(typedValue: string): SqlCondition {
 
 export function matchSubstring(typedValue: string): SqlCondition {
   const foldedText = foldCase(typedValue);
-  return {
-    sql: '(instr(folded_value, ?) OR instr(folded_value, ?))',
-    params: [foldedText, replaceDecimalComma(foldedText)],
-  };
+  const spellings = new Set([foldedText, replaceDecimalComma(foldedText)]);
+  return joinConditions(
+    'OR',
+    [...spellings].map((text) => ({ sql: 'instr(folded_value, ?)', params: [text] })),
+  );
 }
 
-/** Text that is nothing but a number, such as a fire rating of '60', equals its own cast. */
+/** A number that equals `typedValue` is neither above nor below it. */
 export function matchNumberRange(comparison: '>' | '<', typedValue: string): SqlCondition {
   const typedNumber = parseTypedNumber(typedValue);
   if (typedNumber.kind !== 'number') throw new Error(`typedValue "${typedValue}" is not a number`);
-  return {
-    sql: `value_type IN ('number', 'text') AND CAST(value AS REAL) = value
-      AND CAST(value AS REAL) ${comparison} ? AND abs(value - ?) > ?`,
-    params: [typedNumber.value, typedNumber.value, getTolerance(typedNumber.value)],
-  };
+  const { value } = typedNumber;
+  const limit = comparison === '>' ? value + getTolerance(value) : value - getTolerance(value);
+  return { sql: `number ${comparison} ?`, params: [limit] };
 }

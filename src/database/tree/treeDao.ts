@@ -1,5 +1,5 @@
-import { createStoreyCondition } from '../entities/entitiesDao';
-import type { EntitySet } from '../entity-set/entitySet';
+import { createElementSet, createStoreyCondition } from '../entities/entitiesDao';
+import { createEntitySetOfMasks, type EntitySet } from '../entity-set/entitySet';
 import type { SqlDatabase } from '../sqlDatabase';
 
 /** The project, or a spatial element other than a space. */
@@ -49,51 +49,44 @@ export function listSpatialChildren(
 
 /** Every element whose nearest storey is `storeyId`, with the parts of wholes and the contents of spaces. */
 export function createStoreySet(modelId: string, storeyId: number): EntitySet {
-  const source = `FROM entities INDEXED BY entities_by_storey
-    WHERE storey_id = ? AND model_id = ? AND is_element = 1`;
-  return {
-    modelId,
-    idQuery: `SELECT id ${source}`,
-    coveringQuery: `SELECT id, group_class, sort_rank ${source}`,
-    params: [storeyId, modelId],
-    elementCondition: createStoreyCondition(storeyId),
-  };
+  return createElementSet(modelId, createStoreyCondition(storeyId));
 }
 
 /** Every element below `ancestorId`. It serves a facility part as `createStoreySet` does a storey. */
 export function createDescendantSet(modelId: string, ancestorId: number): EntitySet {
-  return {
-    modelId,
-    idQuery: `WITH RECURSIVE descendant (id, is_element, child_count) AS (
-        VALUES (?, 0, 1)
+  return createEntitySetOfMasks(modelId, {
+    sql: `WITH RECURSIVE parent (parent_id) AS (
+        VALUES (?)
         UNION
-        SELECT e.id, e.is_element, e.child_count FROM descendant
-        CROSS JOIN entities e INDEXED BY entities_by_parent
-          ON e.parent_id = descendant.id AND e.model_id = ?
-        WHERE descendant.child_count > 0
+        SELECT id FROM parent CROSS JOIN child_masks USING (parent_id)
+        CROSS JOIN list_entries USING (model_id, block)
+        WHERE model_id = ? AND has_children AND bit & mask
       )
-      SELECT id FROM descendant WHERE is_element = 1`,
-    params: [ancestorId, modelId],
-  };
+      SELECT block, sum(mask) AS mask FROM parent CROSS JOIN child_masks USING (parent_id)
+      WHERE model_id = ? AND is_element GROUP BY block`,
+    params: [ancestorId, modelId, modelId],
+  });
+}
+
+/** `condition` is on columns of `child_masks`. */
+function createFilteredChildSet(modelId: string, parentId: number, condition: string): EntitySet {
+  return createEntitySetOfMasks(modelId, {
+    sql: `SELECT block, sum(mask) AS mask FROM child_masks
+      WHERE model_id = ? AND parent_id = ? AND (${condition}) GROUP BY block`,
+    params: [modelId, parentId],
+  });
 }
 
 /** The direct children that are not spatial nodes: elements, and the openings that hold some. */
 export function createChildSet(modelId: string, parentId: number): EntitySet {
-  const source = `FROM entities INDEXED BY entities_by_parent
-    WHERE parent_id = ? AND model_id = ? AND (is_element = 1 OR is_spatial = 0)`;
-  return {
-    modelId,
-    idQuery: `SELECT id ${source}`,
-    coveringQuery: `SELECT id, group_class, sort_rank ${source}`,
-    params: [parentId, modelId],
-  };
+  return createFilteredChildSet(modelId, parentId, 'is_element OR NOT is_spatial');
+}
+
+/** The parts of a whole, or the direct contents of a spatial element. */
+export function createPartSet(modelId: string, parentId: number): EntitySet {
+  return createFilteredChildSet(modelId, parentId, 'TRUE');
 }
 
 export function createUnassignedSet(modelId: string): EntitySet {
-  return {
-    modelId,
-    idQuery: `SELECT id FROM entities INDEXED BY entities_by_storey
-      WHERE storey_id IS NULL AND model_id = ? AND is_element = 1 AND container_id IS NULL`,
-    params: [modelId],
-  };
+  return createElementSet(modelId, { sql: 'NOT has_container', params: [] });
 }

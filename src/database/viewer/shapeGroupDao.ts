@@ -24,8 +24,10 @@ interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
   idList: string | null;
 }
 
-const SPATIAL_NODES = `entities node INDEXED BY spatial_entities
-  WHERE model_id = ?1 AND is_spatial AND is_element = 0`;
+const MASKED_ENTRIES = `entity_masks CROSS JOIN list_entries USING (model_id, block)
+  WHERE model_id = ?1 AND bit & mask`;
+
+const NAMED_VALUES = `model_id = ?1 AND folded_name = ?2 AND value <> ''`;
 
 /**
  * Each gives a row for each value, and puts an entity in one row at most. With `max()`, SQLite takes
@@ -34,15 +36,15 @@ const SPATIAL_NODES = `entities node INDEXED BY spatial_entities
 const GROUP_QUERIES: Record<Grouping['kind'], string> = {
   type: `
     SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id)
-    FROM entities WHERE model_id = ?1 AND is_element GROUP BY group_class
-    UNION ALL
-    SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id)
-    FROM ${SPATIAL_NODES} GROUP BY group_class`,
+    FROM ${MASKED_ENTRIES} AND (is_element OR is_spatial) GROUP BY group_class`,
+  // The inner GROUP BY is in primary key order, so only a row for each mask is sorted.
   storey: `
-    SELECT coalesce(name, long_name, '#' || id), NULL, NULL, NULL, elevation,
-      (SELECT group_concat(id) FROM entities INDEXED BY entities_by_storey
-       WHERE storey_id = node.id AND model_id = ?1)
-    FROM ${SPATIAL_NODES} ORDER BY elevation`,
+    SELECT coalesce(name, long_name, '#' || id), NULL, NULL, NULL, elevation, group_concat(id_list)
+    FROM (
+      SELECT storey_id AS node_id, group_concat(id) AS id_list FROM ${MASKED_ENTRIES}
+      GROUP BY group_class, block, mask)
+    CROSS JOIN entities ON model_id = ?1 AND id = node_id
+    GROUP BY id ORDER BY elevation`,
   // The thickest layer, or else the first material.
   material: `
     SELECT name, NULL, NULL, NULL, NULL, group_concat(entity_id)
@@ -51,12 +53,21 @@ const GROUP_QUERIES: Record<Grouping['kind'], string> = {
       WHERE model_id = ?1 GROUP BY entity_id)
     GROUP BY name`,
   property: `
+    WITH owner (block, mask, set_id, property_id) AS MATERIALIZED (
+      SELECT block, bit, set_id, property_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 0
+      UNION ALL
+      SELECT owners.block, mask, set_id, property_id
+      FROM shared_set_masks owners CROSS JOIN set_values member USING (model_id, set_id)
+      WHERE ${NAMED_VALUES} AND is_shared = 1 AND member.block = 0 AND owners.family_id IN (
+        SELECT family_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 1))
     SELECT value, value_type, unit, measure,
-      min(iif(value_type = 'number', coalesce(si_value, value), NULL)), group_concat(entity_id)
+      min(iif(value_type = 'number', coalesce(si_value, value), NULL)), group_concat(id_list)
     FROM (
-      SELECT entity_id, value, value_type, unit, measure, si_value, max(-set_id)
-      FROM entities_with_property
-      WHERE model_id = ?1 AND folded_name = ?2 AND value <> '' GROUP BY entity_id)
+      SELECT property_id, group_concat(id) AS id_list FROM (
+        SELECT id, property_id, max(-set_id) FROM owner CROSS JOIN list_entries USING (block)
+        WHERE model_id = ?1 AND bit BETWEEN mask & -mask AND mask AND bit & mask GROUP BY id)
+      GROUP BY property_id)
+    CROSS JOIN properties ON model_id = ?1 AND id = property_id
     GROUP BY value, value_type, unit`,
 };
 

@@ -35,18 +35,20 @@ const DEPTH_UNDER_FLOOR = 0.5;
 const FLOOR_STANDING_CLASSES = ['IfcSpace', 'IfcDoor', 'IfcWall', 'IfcColumn'];
 
 const STOREY_SHAPES = `
-  entities e INDEXED BY entities_by_storey
-  CROSS JOIN shapes s ON s.model_id = e.model_id AND s.id = e.id AND s.triangle_count > 0`;
-const IN_STOREY = 'e.model_id = ?1 AND e.storey_id = ?2 AND e.is_element = 1';
+  entity_masks m
+  CROSS JOIN list_entries entry
+    ON entry.model_id = m.model_id AND entry.block = m.block AND entry.bit & m.mask
+  CROSS JOIN shapes s ON s.model_id = m.model_id AND s.id = entry.id AND s.triangle_count > 0`;
+const IN_STOREY = 'm.model_id = ?1 AND m.storey_id = ?2 AND m.is_element';
 
 /** The storeys that have shapes, lowest first. */
 export function listPlanStoreys(cache: SqlDatabase, modelId: string): Promise<PlanStorey[]> {
   return cache.getAllAsync<PlanStorey>(
     `SELECT id, coalesce(name, long_name, '#' || id) AS name, elevation
      FROM entities storey INDEXED BY spatial_entities
-     WHERE model_id = ? AND is_spatial AND is_element = 0 AND EXISTS (
+     WHERE model_id = ? AND is_spatial AND is_element = 0 AND class_name = 'IfcBuildingStorey' AND EXISTS (
        SELECT 1 FROM ${STOREY_SHAPES}
-       WHERE e.storey_id = storey.id AND e.model_id = storey.model_id AND e.is_element = 1
+       WHERE m.storey_id = storey.id AND m.model_id = storey.model_id AND m.is_element
      )
      ORDER BY elevation, sort_rank`,
     [modelId],
@@ -58,7 +60,7 @@ async function findFloorLevel(
   modelId: string,
   storeyId: number,
 ): Promise<number | null> {
-  const ofClass = `FROM ${STOREY_SHAPES} WHERE ${IN_STOREY} AND e.group_class = ?3`;
+  const ofClass = `FROM ${STOREY_SHAPES} WHERE ${IN_STOREY} AND m.group_class = ?3`;
   for (const className of FLOOR_STANDING_CLASSES) {
     const lowerQuartile = await cache.getFirstAsync<{ level: number }>(
       `SELECT s.min_z AS level ${ofClass}
@@ -77,9 +79,10 @@ function listRooms(cache: SqlDatabase, modelId: string, storeyId: number): Promi
         WHERE p.model_id = e.model_id AND p.entity_id = e.id
           AND p.set_kind = 'quantity' AND p.name = q.area_name) AS siArea
      FROM ${STOREY_SHAPES}
+     CROSS JOIN entities e ON e.model_id = s.model_id AND e.id = s.id
      LEFT JOIN element_quantities q
        ON q.model_id = e.model_id AND q.entity_id = e.id AND q.basis = 'net'
-     WHERE ${IN_STOREY} AND e.group_class = 'IfcSpace'`,
+     WHERE ${IN_STOREY} AND m.group_class = 'IfcSpace'`,
     [modelId, storeyId],
   );
 }

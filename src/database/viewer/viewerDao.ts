@@ -1,4 +1,8 @@
-import { createEntitySetOfJsonIds, type EntitySet } from '../entity-set/entitySet';
+import {
+  createEntitySetOfJsonIds,
+  createOrderedIdQuery,
+  type EntitySet,
+} from '../entity-set/entitySet';
 import { parseIdList } from '../entity-set/parseIdList';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 
@@ -22,6 +26,12 @@ export async function listIds(
     params,
   );
   return parseIdList(row?.ids ?? null);
+}
+
+/** By class, and then in natural name order. */
+export function listOrderedIds(cache: SqlDatabase, entitySet: EntitySet): Promise<number[]> {
+  const { sql, params } = createOrderedIdQuery(entitySet);
+  return listIds(cache, sql, params);
 }
 
 export function listSpaceIds(cache: SqlDatabase, modelId: string): Promise<number[]> {

@@ -7,7 +7,7 @@ import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { ELEMENT_DETAIL_TEXT as TEXT } from '../../constants/text/elementDetailText';
-import { createPartSet } from '../../database/element-detail/elementDetailDao';
+import { createPartSet } from '../../database/tree/treeDao';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { addLineBreakHints } from '../../utils/addLineBreakHints';

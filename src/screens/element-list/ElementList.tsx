@@ -3,7 +3,9 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
 import { QueryState } from '../../components/common/QueryState';
 import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
+import { hasPosition } from '../../database/entity-set/entityGroup';
 import type { EntitySet } from '../../database/entity-set/entitySet';
+import type { ListedEntityRow } from '../../database/entity-set/entitySetDao';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useLayout } from '../../theme/useLayout';
 import { ElementDetailView } from '../element-detail/ElementDetailView';
@@ -33,14 +35,14 @@ export function ElementList({
   const { isWide } = useLayout();
   const isSplit = hasDetailPane ?? isWide;
   const orderQuery = useElementOrder(entitySet);
-  const [pressedId, setPressedId] = useState<number | null>(null);
-  const isPressedListed = pressedId !== null && orderQuery.data?.ids.includes(pressedId);
-  const selectedId = isSplit && isPressedListed ? pressedId : null;
+  const [pressedRow, setPressedRow] = useState<ListedEntityRow | null>(null);
+  const isPressedListed = pressedRow && hasPosition(orderQuery.data?.groups ?? [], pressedRow);
+  const selectedId = isSplit && isPressedListed ? pressedRow.id : null;
 
   const openElement = useCallback(
-    (entityId: number) => {
-      if (isSplit) setPressedId(entityId);
-      else navigation.push('ElementDetail', { modelId, entityId });
+    (row: ListedEntityRow) => {
+      if (isSplit) setPressedRow(row);
+      else navigation.push('ElementDetail', { modelId, entityId: row.id });
     },
     [isSplit, navigation, modelId],
   );
@@ -55,7 +57,7 @@ export function ElementList({
           {header}
           <QueryState query={orderQuery}>
             {(order) =>
-              order.ids.length === 0 ? (
+              order.elementCount === 0 ? (
                 <EmptyState icon="cube-off-outline" message={emptyMessage} />
               ) : (
                 <GroupedElements

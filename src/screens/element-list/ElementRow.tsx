@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { ListRow } from '../../components/common/ListRow';
+import type { ListedEntityRow } from '../../database/entity-set/entitySetDao';
 import { formatEntityName } from '../../utils/formatEntityName';
 import { useElementRow, type ElementOrder } from './elementListQueries';
 import { useElementListStyles } from './elementListStyles';
@@ -11,8 +12,8 @@ interface ElementRowProps {
   elementIndex: number;
   height: number;
   subtitleKind: RowSubtitleKind;
-  isSelected: boolean;
-  onSelect: (entityId: number) => void;
+  selectedId: number | null;
+  onSelect: (row: ListedEntityRow) => void;
 }
 
 export const ElementRow = memo(function ElementRow({
@@ -20,18 +21,19 @@ export const ElementRow = memo(function ElementRow({
   elementIndex,
   height,
   subtitleKind,
-  isSelected,
+  selectedId,
   onSelect,
 }: ElementRowProps): ReactElement {
   const styles = useElementListStyles();
   const row = useElementRow(order, elementIndex);
   if (!row) return <SkeletonRow height={height} />;
+  const isSelected = row.id === selectedId;
   return (
     <ListRow
       title={formatEntityName(row)}
       subtitle={formatRowSubtitle(row, subtitleKind)}
       isSelected={isSelected}
-      onPress={() => onSelect(row.id)}
+      onPress={() => onSelect(row)}
       maxSubtitleLineCount={1}
       style={[!isSelected && styles.opaque, { height }]}
     />

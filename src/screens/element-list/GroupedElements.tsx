@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { GroupHeader } from '../../components/common/GroupHeader';
 import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
+import type { ListedEntityRow } from '../../database/entity-set/entitySetDao';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { getClassIcon } from '../../utils/classIcons';
 import { getPluralClassLabel } from '../../utils/classLabels';
@@ -23,7 +24,7 @@ interface GroupedElementsProps {
   order: ElementOrder;
   subtitleKind: RowSubtitleKind;
   selectedId: number | null;
-  onSelect: (entityId: number) => void;
+  onSelect: (row: ListedEntityRow) => void;
 }
 
 /**
@@ -77,7 +78,7 @@ export function GroupedElements({
         title={getPluralClassLabel(group.className)}
         subtitle={group.className}
         icon={getClassIcon(group.className)}
-        count={group.elementCount}
+        count={group.entityCount}
         isExpanded={!collapsedClassNames.has(group.className)}
         onToggle={() => toggleGroup(group.className, index)}
         style={{ height: headerHeight }}
@@ -88,7 +89,7 @@ export function GroupedElements({
         elementIndex={elementIndex}
         height={rowHeight}
         subtitleKind={subtitleKind}
-        isSelected={order.ids[elementIndex] === selectedId}
+        selectedId={selectedId}
         onSelect={onSelect}
       />
     );

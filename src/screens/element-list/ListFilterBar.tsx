@@ -9,10 +9,10 @@ import type { ListFilter } from './useListFilter';
 export function ListFilterBar({ filter }: { filter: ListFilter }): ReactElement {
   const styles = useElementListStyles();
   const [isChoosingType, setIsChoosingType] = useState(false);
-  const typeOptions = filter.groups.map(({ className, elementCount }) => ({
+  const typeOptions = filter.groups.map(({ className, entityCount }) => ({
     value: className,
     label: getPluralClassLabel(className),
-    description: ELEMENT_LIST_TEXT.elementCount(elementCount),
+    description: ELEMENT_LIST_TEXT.elementCount(entityCount),
   }));
   return (
     <>

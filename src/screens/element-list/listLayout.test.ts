@@ -2,8 +2,8 @@ import { expect, it } from 'vitest';
 import { ListLayout } from './listLayout';
 
 const HEIGHTS = { header: 50, row: 70 };
-const DOORS = { className: 'IfcDoor', firstElementIndex: 0, elementCount: 2 };
-const WALLS = { className: 'IfcWall', firstElementIndex: 2, elementCount: 3 };
+const DOORS = { className: 'IfcDoor', entityCount: 2 };
+const WALLS = { className: 'IfcWall', entityCount: 3 };
 
 const expandedLayout = new ListLayout([DOORS, WALLS], new Set(), HEIGHTS);
 const collapsedLayout = new ListLayout([DOORS, WALLS], new Set(['IfcDoor']), HEIGHTS);

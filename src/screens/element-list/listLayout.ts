@@ -1,9 +1,6 @@
-export interface ListGroup {
-  className: string;
-  /** The index of its first element in the list's ordered ids. */
-  firstElementIndex: number;
-  elementCount: number;
-}
+import type { EntityGroup } from '../../database/entity-set/entityGroup';
+
+export type ListGroup = Pick<EntityGroup, 'className' | 'entityCount'>;
 
 export interface ListItem {
   group: ListGroup;
@@ -19,6 +16,7 @@ interface ItemHeights {
 interface Section {
   group: ListGroup;
   headerIndex: number;
+  firstElementIndex: number;
   offset: number;
 }
 
@@ -34,9 +32,11 @@ export class ListLayout {
     private readonly heights: ItemHeights,
   ) {
     let offset = 0;
+    let firstElementIndex = 0;
     for (const group of groups) {
-      this.sections.push({ group, headerIndex: this.itemCount, offset });
-      const rowCount = collapsedClassNames.has(group.className) ? 0 : group.elementCount;
+      this.sections.push({ group, headerIndex: this.itemCount, firstElementIndex, offset });
+      firstElementIndex += group.entityCount;
+      const rowCount = collapsedClassNames.has(group.className) ? 0 : group.entityCount;
       this.itemCount += 1 + rowCount;
       offset += heights.header + rowCount * heights.row;
     }
@@ -44,9 +44,9 @@ export class ListLayout {
   }
 
   getItem(index: number): ListItem {
-    const { group, headerIndex } = this.findSection(index);
+    const { group, headerIndex, firstElementIndex } = this.findSection(index);
     const rowIndex = index - headerIndex - 1;
-    return { group, elementIndex: rowIndex < 0 ? null : group.firstElementIndex + rowIndex };
+    return { group, elementIndex: rowIndex < 0 ? null : firstElementIndex + rowIndex };
   }
 
   getItemLayout(index: number): { index: number; offset: number; length: number } {

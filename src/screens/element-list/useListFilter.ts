@@ -24,6 +24,6 @@ export function useListFilter(entitySet: EntitySet): ListFilter {
     [entitySet, searchText, className],
   );
   const groups = useElementOrder(entitySet).data?.groups ?? [];
-  const matchCount = useElementOrder(filteredSet).data?.ids.length;
+  const matchCount = useElementOrder(filteredSet).data?.elementCount;
   return { searchText, setSearchText, className, setClassName, groups, filteredSet, matchCount };
 }

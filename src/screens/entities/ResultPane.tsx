@@ -19,7 +19,7 @@ export function ResultPane({
   actions,
   ...listProps
 }: ResultPaneProps): ReactElement {
-  const count = useElementOrder(listProps.entitySet).data?.ids.length;
+  const count = useElementOrder(listProps.entitySet).data?.elementCount;
   const header = (
     <ResultBar title={title} subtitle={count === undefined ? '…' : describeCount(count)}>
       {actions}

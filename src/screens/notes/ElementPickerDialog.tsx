@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View, VirtualizedList } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CheckboxRow } from '../../components/common/CheckboxRow';
@@ -32,20 +32,21 @@ interface ElementPickerDialogProps {
 interface PickerRowProps {
   order: ElementOrder;
   elementIndex: number;
-  isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
+  selectedIds: readonly number[];
+  onChange: (id: number, isChecked: boolean) => void;
 }
 
 const SKELETON_ROW_HEIGHT = 56;
 
-function PickerRow({ order, elementIndex, ...checkboxProps }: PickerRowProps): ReactElement {
+function PickerRow({ order, elementIndex, selectedIds, onChange }: PickerRowProps): ReactElement {
   const row = useElementRow(order, elementIndex);
   if (!row) return <SkeletonRow height={SKELETON_ROW_HEIGHT} />;
   return (
     <CheckboxRow
       label={formatEntityName(row)}
       description={formatRowSubtitle(row, 'storeyAndType') ?? undefined}
-      {...checkboxProps}
+      isChecked={selectedIds.includes(row.id)}
+      onChange={(isChecked) => onChange(row.id, isChecked)}
     />
   );
 }
@@ -88,17 +89,19 @@ export function ElementPickerDialog({
       <View style={styles.pickerList}>
         <QueryState query={orderQuery}>
           {(order) => (
-            <FlatList
-              data={order.ids}
+            <VirtualizedList<number>
+              data={order}
+              getItemCount={() => order.elementCount}
+              getItem={(_, index) => index}
               keyExtractor={String}
               keyboardShouldPersistTaps="handled"
               ListEmptyComponent={<EmptyState icon="magnify" message={COMMON_TEXT.noMatches} />}
-              renderItem={({ item: id, index }) => (
+              renderItem={({ index }) => (
                 <PickerRow
                   order={order}
                   elementIndex={index}
-                  isChecked={selectedIds.includes(id)}
-                  onChange={(isChecked) => setSelected(id, isChecked)}
+                  selectedIds={selectedIds}
+                  onChange={setSelected}
                 />
               )}
             />

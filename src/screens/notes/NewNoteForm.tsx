@@ -4,12 +4,11 @@ import { Button } from '../../components/common/Button';
 import { QueryState } from '../../components/common/QueryState';
 import { NOTES_TEXT } from '../../constants/text/notesText';
 import type { EntitySet } from '../../database/entity-set/entitySet';
-import { createEntitySetOfIds } from '../../database/viewer/viewerDao';
+import { createEntitySetOfIds, listOrderedIds } from '../../database/viewer/viewerDao';
 import type { EditableValues } from '../../engine/bcf/bcfTopic';
 import { useServices } from '../../services/servicesContext';
 import { addNote } from '../../store/notes/noteActions';
 import { showNotice } from '../../utils/showNotice';
-import { useElementOrder } from '../element-list/elementListQueries';
 import { CapturePreview } from './CapturePreview';
 import { captureElements } from './captureView';
 import { ElementPickerDialog } from './ElementPickerDialog';
@@ -29,7 +28,11 @@ export function NewNoteForm({ modelId, draft }: NewNoteFormProps): ReactElement 
   const [chosenElements, setChosenElements] = useState<EntitySet | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const elements = chosenElements ?? draft.entitySet ?? createEntitySetOfIds(modelId, []);
-  const elementsQuery = useElementOrder(elements);
+  const elementsQuery = useQuery({
+    queryKey: ['orderedIds', elements],
+    queryFn: () => listOrderedIds(services.databases.cache, elements),
+    gcTime: 0,
+  });
   const captureQuery = useQuery({
     queryKey: ['noteCapture', formId, elements],
     queryFn: async () => draft.view ?? captureElements(services, elements),
@@ -61,7 +64,7 @@ export function NewNoteForm({ modelId, draft }: NewNoteFormProps): ReactElement 
     >
       <CapturePreview modelId={modelId} query={captureQuery} />
       <QueryState query={elementsQuery}>
-        {({ ids }) => (
+        {(ids) => (
           <>
             <NoteElements modelId={modelId} ids={ids} />
             <Button

@@ -9,7 +9,6 @@ import { ListBesideDetail } from '../../components/common/ListBesideDetail';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { QUERY_TEXT } from '../../constants/text/queryText';
-import { createQuerySet } from '../../database/query/queryDao';
 import type { QueryRow } from '../../database/query/queryRow';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useQueryDraftStore } from '../../store/queryDraftStore';
@@ -28,7 +27,7 @@ export function QueryScreen({ route }: RootScreenProps<'Query'>): ReactElement {
   const { isWide, hasThreePanes } = useLayout();
   const summaryQuery = useModelSummary(modelId);
   const classCounts = summaryQuery.data?.classCounts ?? [];
-  const { result, error, isRunning, requestResult } = useQueryResult(modelId);
+  const { result, error, isRunning, requestResult } = useQueryResult(modelId, classCounts);
   const [isEditing, setIsEditing] = useState(true);
   const isEditorHidden = !isWide && !isEditing && !isRunning && result !== null;
   const showEditor = (): void => setIsEditing(true);
@@ -43,7 +42,7 @@ export function QueryScreen({ route }: RootScreenProps<'Query'>): ReactElement {
   const runQuery = (rows: QueryRow[], title: string): void => {
     if (!isWide) Keyboard.dismiss();
     setIsEditing(false);
-    requestResult({ title, entitySet: createQuerySet(modelId, classCounts, rows) });
+    requestResult({ title, rows });
   };
 
   const editor = (

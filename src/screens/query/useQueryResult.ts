@@ -1,7 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createEmptySet } from '../../database/entities/entitiesDao';
 import type { EntitySet } from '../../database/entity-set/entitySet';
-import { useElementOrder } from '../element-list/elementListQueries';
+import { runQuery } from '../../database/query/queryDao';
+import type { QueryRow } from '../../database/query/queryRow';
+import type { ClassCount } from '../../engine/model/modelSummary';
+import { useServices } from '../../services/servicesContext';
+import { createOrderQuery } from '../element-list/elementListQueries';
+
+interface QueryRequest {
+  title: string;
+  rows: QueryRow[];
+}
 
 interface QueryResult {
   title: string;
@@ -14,28 +23,34 @@ interface QueryResultState {
   error: Error | null;
   isRunning: boolean;
   /** Null clears the result. */
-  requestResult(request: QueryResult | null): void;
+  requestResult(request: QueryRequest | null): void;
 }
 
 /** Loads a requested list before it is shown. The list then reads the same cached order. */
-export function useQueryResult(modelId: string): QueryResultState {
-  const [request, setRequest] = useState<QueryResult | null>(null);
+export function useQueryResult(modelId: string, classCounts: ClassCount[]): QueryResultState {
+  const { cache } = useServices().databases;
   const [result, setResult] = useState<QueryResult | null>(null);
-  const orderQuery = useElementOrder(request?.entitySet ?? createEmptySet(modelId));
-  // An order with no observer is dropped, and the narrow layout unmounts the list during an edit.
-  useElementOrder(result?.entitySet ?? createEmptySet(modelId));
-
-  const isLoaded = request === null || (orderQuery.isSuccess && !orderQuery.isPlaceholderData);
-  if (isLoaded && result !== request) setResult(request);
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: async ({ title, rows }: QueryRequest, { client }) => {
+      const entitySet = await runQuery(cache, modelId, classCounts, rows);
+      await client.fetchQuery(createOrderQuery(cache, entitySet));
+      return { title, entitySet };
+    },
+    // The screen shows the error inline, in place of the default notice.
+    onError: undefined,
+  });
 
   return {
     result,
-    error: request && orderQuery.error,
-    isRunning: request !== null && orderQuery.isFetching,
-    requestResult(nextRequest): void {
-      setRequest(nextRequest);
-      // An unchanged query has an unchanged key, which would not be read again.
-      if (orderQuery.isError) void orderQuery.refetch();
+    error,
+    isRunning: isPending,
+    requestResult(request): void {
+      if (request) {
+        mutate(request, { onSuccess: (nextResult) => setResult(nextResult) });
+      } else {
+        reset();
+        setResult(null);
+      }
     },
   };
 }

@@ -1,11 +1,11 @@
 import { TREE_TEXT } from '../../constants/text/treeText';
+import type { EntityGroup } from '../../database/entity-set/entityGroup';
 import type { EntitySet } from '../../database/entity-set/entitySet';
 import {
   countEntitySet,
   filterEntitySet,
   listEntityGroups,
-  listEntityRows,
-  type EntityGroup,
+  listGroupRows,
   type EntityRow,
 } from '../../database/entity-set/entitySetDao';
 import type { SqlDatabase } from '../../database/sqlDatabase';
@@ -74,15 +74,12 @@ async function loadSpatialNodes(source: TreeSource, siblings: SpatialNode[]): Pr
   return nodes.map((node, index) => (index === 0 ? node : { ...node, isInitiallyExpanded: false }));
 }
 
-function createGroupNode(
-  source: TreeSource,
-  parentSet: EntitySet,
-  { className, ids }: EntityGroup,
-): TreeNode {
+function createGroupNode(source: TreeSource, parentSet: EntitySet, group: EntityGroup): TreeNode {
+  const { className, entityCount } = group;
   const title = getPluralClassLabel(className);
   const showAllNode: TreeNode = {
     key: 'all',
-    title: TREE_TEXT.showAll(ids.length),
+    title: TREE_TEXT.showAll(entityCount),
     icon: 'dots-horizontal',
     target: {
       route: 'ElementList',
@@ -94,15 +91,12 @@ function createGroupNode(
     title,
     subtitle: className,
     icon: getClassIcon(className),
-    elementCount: ids.length,
+    elementCount: entityCount,
     loadChildren: async () => {
-      const rows = await listEntityRows(
-        source.cache,
-        source.modelId,
-        ids.slice(0, source.maxGroupRowCount),
-      );
+      const { cache, modelId, maxGroupRowCount } = source;
+      const rows = await listGroupRows(cache, modelId, [group], 0, maxGroupRowCount);
       const nodes = rows.map((row) => createEntityNode(source, row));
-      return ids.length > rows.length ? [...nodes, showAllNode] : nodes;
+      return entityCount > rows.length ? [...nodes, showAllNode] : nodes;
     },
   };
 }

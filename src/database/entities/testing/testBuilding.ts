@@ -1,6 +1,6 @@
 import { formatStepString } from '../../../engine/writer/stepLiterals';
 import type { EntitySet } from '../../entity-set/entitySet';
-import { listEntityGroups, listEntityRows } from '../../entity-set/entitySetDao';
+import { listEntityGroups, listGroupRows } from '../../entity-set/entitySetDao';
 import type { Databases } from '../../sqlDatabase';
 import { openTestModel } from '../../testing/openTestModel';
 
@@ -125,9 +125,8 @@ export async function openTestBuilding(
   /** The names of the set's members, in file order. */
   const listNames = async (entitySet: EntitySet): Promise<(string | null)[]> => {
     const groups = await listEntityGroups(cache, entitySet);
-    const ids = groups.flatMap((group) => group.ids).sort((first, second) => first - second);
-    const rows = await listEntityRows(cache, entitySet.modelId, ids);
-    return rows.map(({ name }) => name);
+    const rows = await listGroupRows(cache, entitySet.modelId, groups, 0, Infinity);
+    return rows.sort((first, second) => first.id - second.id).map(({ name }) => name);
   };
   return { ...model, cache, listNames };
 }

@@ -94,7 +94,7 @@ describe("an element's sets", () => {
     ]);
     const rows = await queryModel(
       records,
-      "SELECT entity_id, set_id FROM entities_with_property WHERE folded_name = 'isexternal'",
+      "SELECT entity_id, set_id FROM properties_of_entity WHERE folded_name = 'isexternal'",
     );
     expect(rows).toEqual([
       [10, 1],
