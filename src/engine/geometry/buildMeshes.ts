@@ -4,13 +4,12 @@ import type { IfcModel } from '../step/ifcModel';
 import { loadModel } from '../step/loadModel';
 import type { JobContext, StoredFile } from '../worker/jobContext';
 import { KernelNotLoadedError, loadBooleanKernel } from './booleans/booleanKernel';
-import { createDrawnShape } from './chunks/drawnShape';
+import { createDrawnShape, type DrawnShape } from './chunks/drawnShape';
 import { MeshFileWriter } from './chunks/meshFileWriter';
-import { getDiagonal } from './forms/bounds';
 import { createGeometryContext, type GeometryContext } from './geometryContext';
 import { buildProduct } from './products/buildProduct';
 import { listProductPlans, type ProductPlan } from './products/productPlans';
-import { getShapeProblem, SHAPE_PROBLEMS, ShapeError } from './shapeError';
+import { getShapeProblem, SHAPE_PROBLEMS } from './shapeError';
 
 interface BuildMeshesInput {
   /** A STEP file. */
@@ -68,11 +67,10 @@ export async function writeMeshFile(
 
 function writeProduct(plan: ProductPlan, writer: MeshFileWriter, context: GeometryContext): void {
   const { shapes, problem } = buildProduct(plan, context);
-  const drawnShapes = shapes
-    .map((placed) => createDrawnShape(placed, context))
-    .filter((shape) => shape.triangleCount > 0);
-  if (drawnShapes.some((shape) => !Number.isFinite(getDiagonal(shape.bounds)))) {
-    throw new ShapeError(SHAPE_PROBLEMS.notANumber);
+  const drawnShapes: DrawnShape[] = [];
+  for (let index = 0; index < shapes.length; index++) {
+    const drawn = createDrawnShape(shapes[index], context);
+    if (drawn) drawnShapes.push(drawn);
   }
   if (drawnShapes.length > 0) writer.addElement(plan.product.id, drawnShapes, problem);
   else if (problem || shapes.some(({ shape }) => shape.parts.length > 0)) {

@@ -3,7 +3,6 @@ import { measureFaces } from '../display/measureFaces';
 import { repairMesh } from '../display/repairMesh';
 import { computeLoopNormal, projectVertices } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
-import { getVertex } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { getBooleanKernel } from './booleanKernel';
 
@@ -37,8 +36,8 @@ export function computeGeneralBoolean(
 }
 
 function createManifold(kernel: ManifoldToplevel, mesh: Mesh, context: GeometryContext): Manifold {
-  const { faceNormals } = repairMesh(mesh, context.pointTolerance);
-  const { volume } = measureFaces(mesh, faceNormals, getVertex(mesh.positions, 0));
+  repairMesh(mesh, context.pointTolerance);
+  const { volume } = measureFaces(mesh, context.pointTolerance);
   const triangles: number[] = [];
   for (let face = 0; face < mesh.faceCount; face++) {
     for (const vertex of triangulateExactly(kernel, mesh, face)) triangles.push(vertex);

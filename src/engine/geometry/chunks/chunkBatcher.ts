@@ -1,6 +1,6 @@
-import { vec3 } from 'gl-matrix';
-import type { MeshChunk } from '../../mesh/meshChunk';
-import { getCenter } from '../forms/bounds';
+import type { Bounds, MeshChunk } from '../../mesh/meshChunk';
+import { getDistance } from '../curves/math/vector';
+import { includeBounds } from '../forms/bounds';
 import { isSimilarity } from '../forms/transform';
 import type { Vector3 } from '../forms/vector';
 import type { Shape } from '../products/shape';
@@ -38,24 +38,19 @@ export class ChunkBatcher {
   private chunkVertexLimit = FIRST_CHUNK_VERTEX_COUNT;
   private requiredSaving = FIRST_REQUIRED_SAVING;
 
-  addElement(id: number, shapeIndex: number, shapes: readonly DrawnShape[]): void {
+  /** Returns the world bounds of one or more `shapes`. */
+  addElement(id: number, shapeIndex: number, shapes: readonly DrawnShape[]): Bounds {
     const mergedShapes: DrawnShape[] = [];
+    const partBounds: Bounds[] = [];
     for (let index = 0; index < shapes.length; index++) {
-      const builder = this.findInstancedBuilder(shapes[index]);
-      if (builder) builder.addInstance(id, shapeIndex, shapes[index]);
-      else mergedShapes.push(shapes[index]);
+      const shape = shapes[index];
+      const saving = (shape.placed.useCount - 1) * shape.vertexCount;
+      const builder = saving >= FIRST_REQUIRED_SAVING && this.findInstancedBuilder(shape, saving);
+      if (builder) partBounds.push(builder.addInstance(id, shapeIndex, shape));
+      else mergedShapes.push(shape);
     }
-    if (mergedShapes.length === 0) return;
-
-    const builder = this.findMergedBuilder(getCenter(mergedShapes[0].bounds));
-    builder.addElement(id, shapeIndex, mergedShapes);
-    if (builder.geometry.vertexCount >= this.chunkVertexLimit) {
-      this.closeMergedChunk(builder);
-      this.chunkVertexLimit = Math.min(
-        this.chunkVertexLimit * CHUNK_GROWTH_FACTOR,
-        MAX_CHUNK_VERTEX_COUNT,
-      );
-    }
+    if (mergedShapes.length > 0) partBounds.push(this.mergeShapes(id, shapeIndex, mergedShapes));
+    return partBounds.reduce(includeBounds);
   }
 
   closeAllChunks(): void {
@@ -63,16 +58,30 @@ export class ChunkBatcher {
     for (const builder of builders) this.readyChunks.push(builder.buildChunk());
   }
 
+  private mergeShapes(id: number, shapeIndex: number, shapes: readonly DrawnShape[]): Bounds {
+    const builder = this.findMergedBuilder(shapes[0].center);
+    const bounds = builder.addElement(id, shapeIndex, shapes);
+    if (builder.geometry.vertexCount >= this.chunkVertexLimit) {
+      this.closeMergedChunk(builder);
+      this.chunkVertexLimit = Math.min(
+        this.chunkVertexLimit * CHUNK_GROWTH_FACTOR,
+        MAX_CHUNK_VERTEX_COUNT,
+      );
+    }
+    return bounds;
+  }
+
   private findMergedBuilder(center: Vector3): MergedChunkBuilder {
     const { mergedBuilders } = this;
     const doublingCount = Math.floor(mergedBuilders.length / CHUNKS_PER_DISTANCE_DOUBLING);
-    const maxDistance = FIRST_VERTEX_DISTANCE_METRES * 2 ** doublingCount;
-    let builder = mergedBuilders.find(({ origin }) => isWithin(origin, center, maxDistance));
-    if (!builder) {
-      if (mergedBuilders.length === MAX_OPEN_CHUNK_COUNT) this.closeMergedChunk(mergedBuilders[0]);
-      builder = new MergedChunkBuilder(center);
-      mergedBuilders.push(builder);
+    const maxDistance = FIRST_VERTEX_DISTANCE_METRES << doublingCount;
+    for (let index = 0; index < mergedBuilders.length; index++) {
+      const builder = mergedBuilders[index];
+      if (getDistance(builder.origin, center) < maxDistance) return builder;
     }
+    if (mergedBuilders.length === MAX_OPEN_CHUNK_COUNT) this.closeMergedChunk(mergedBuilders[0]);
+    const builder = new MergedChunkBuilder(center);
+    mergedBuilders.push(builder);
     return builder;
   }
 
@@ -81,16 +90,18 @@ export class ChunkBatcher {
     this.readyChunks.push(builder.buildChunk());
   }
 
-  private findInstancedBuilder(shape: DrawnShape): InstancedChunkBuilder | undefined {
-    const { placed, bounds, vertexCount } = shape;
-    const saving = (placed.useCount - 1) * vertexCount;
-    if (saving < FIRST_REQUIRED_SAVING || !isSimilarity(placed.transform)) return undefined;
+  private findInstancedBuilder(
+    shape: DrawnShape,
+    saving: number,
+  ): InstancedChunkBuilder | undefined {
+    const { placed, center } = shape;
+    if (!isSimilarity(placed.transform)) return undefined;
 
     const builders = this.instancedBuildersByShape.get(placed.shape) ?? [];
-    const center = getCenter(bounds);
     const existing = builders.find(
       (builder) =>
-        builder.canDraw(placed) && isWithin(builder.origin, center, MAX_INSTANCE_DISTANCE_METRES),
+        builder.canDraw(placed) &&
+        getDistance(builder.origin, center) < MAX_INSTANCE_DISTANCE_METRES,
     );
     if (existing || saving < this.requiredSaving) return existing;
 
@@ -103,8 +114,4 @@ export class ChunkBatcher {
     );
     return builder;
   }
-}
-
-function isWithin(a: Vector3, b: Vector3, maxDistance: number): boolean {
-  return vec3.squaredDistance(a, b) < maxDistance * maxDistance;
 }

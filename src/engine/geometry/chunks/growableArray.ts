@@ -1,4 +1,4 @@
-type NumberArray = Float32Array | Int32Array | Uint32Array;
+type NumberArray = Float32Array | Int32Array;
 
 const INITIAL_CAPACITY = 1024;
 /** Unwritten capacity costs no physical memory, while each copy does. */
@@ -6,20 +6,23 @@ const GROWTH_FACTOR = 4;
 
 export class GrowableArray<View extends NumberArray> {
   length = 0;
-  private items: View;
+  /** The storage, which `addItems` can replace. */
+  items: View;
 
   constructor(private readonly ViewType: new (length: number) => View) {
     this.items = new ViewType(INITIAL_CAPACITY);
   }
 
-  /** Returns the storage, with room for `count` items past `length`. The caller advances `length`. */
-  reserveItems(count: number): View {
-    if (this.length + count > this.items.length) {
-      const items = new this.ViewType((this.length + count) * GROWTH_FACTOR);
-      items.set(this.getView());
+  /** Returns the index of the first of `count` new items. */
+  addItems(count: number): number {
+    const start = this.length;
+    this.length = start + count;
+    if (this.length > this.items.length) {
+      const items = new this.ViewType(this.length * GROWTH_FACTOR);
+      items.set(this.items.subarray(0, start));
       this.items = items;
     }
-    return this.items;
+    return start;
   }
 
   getView(): View {

@@ -1,6 +1,6 @@
 import { appendChunkElement } from '../../mesh/chunkElement';
-import type { MeshChunk } from '../../mesh/meshChunk';
-import { getCenter } from '../forms/bounds';
+import type { Bounds, MeshChunk } from '../../mesh/meshChunk';
+import { createEmptyBounds } from '../forms/bounds';
 import {
   createTranslation,
   IDENTITY,
@@ -13,6 +13,7 @@ import type { Vector3 } from '../forms/vector';
 import type { PlacedShape } from '../products/shape';
 import { ChunkGeometry, type IndexRanges } from './chunkGeometry';
 import type { DrawnShape } from './drawnShape';
+import { measureInstanceBounds } from './instanceBounds';
 
 /** Holds a repeated shape as its first use places it, and a matrix from there to each use. */
 export class InstancedChunkBuilder {
@@ -26,9 +27,9 @@ export class InstancedChunkBuilder {
   private readonly shapeIndices: number[] = [];
   private readonly elementRows: number[] = [];
 
-  constructor({ placed, parts, bounds }: DrawnShape) {
-    this.origin = getCenter(bounds);
-    this.ranges = this.geometry.appendParts(parts, this.origin);
+  constructor({ placed, parts, center }: DrawnShape) {
+    this.origin = center;
+    this.ranges = this.geometry.appendParts(parts, this.origin, createEmptyBounds());
     const worldToShape = invertTransform(placed.transform) ?? IDENTITY;
     this.geometryToShape = multiplyTransforms(worldToShape, createTranslation(this.origin));
     this.color = placed.color;
@@ -40,7 +41,9 @@ export class InstancedChunkBuilder {
     return color === this.color && isMirroring(transform) === this.isMirrored;
   }
 
-  addInstance(id: number, shapeIndex: number, { placed, bounds, isClosed }: DrawnShape): void {
+  /** Returns the instance's world bounds. */
+  addInstance(id: number, shapeIndex: number, { placed, parts, isClosed }: DrawnShape): Bounds {
+    const bounds = measureInstanceBounds(parts, placed.useCount);
     const { matrices, origin } = this;
     const translationOffset = matrices.length + 12;
     matrices.push(...multiplyTransforms(placed.transform, this.geometryToShape));
@@ -56,6 +59,7 @@ export class InstancedChunkBuilder {
       transparent,
       edges,
     });
+    return bounds;
   }
 
   buildChunk(): MeshChunk {

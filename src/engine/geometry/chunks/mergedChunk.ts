@@ -1,6 +1,6 @@
 import { appendChunkElement } from '../../mesh/chunkElement';
-import type { MeshChunk } from '../../mesh/meshChunk';
-import { uniteBounds } from '../forms/bounds';
+import type { Bounds, MeshChunk } from '../../mesh/meshChunk';
+import { createEmptyBounds } from '../forms/bounds';
 import type { Vector3 } from '../forms/vector';
 import { ChunkGeometry } from './chunkGeometry';
 import type { DrawnShape } from './drawnShape';
@@ -14,12 +14,14 @@ export class MergedChunkBuilder {
 
   constructor(readonly origin: Vector3) {}
 
-  addElement(id: number, shapeIndex: number, shapes: readonly DrawnShape[]): void {
+  /** Returns the world bounds of `shapes`. */
+  addElement(id: number, shapeIndex: number, shapes: readonly DrawnShape[]): Bounds {
     const { geometry, shapeIndices } = this;
-    const parts = shapes.length === 1 ? shapes[0].parts : shapes.flatMap((shape) => shape.parts);
-    const { opaque, transparent, edges } = geometry.appendParts(parts, this.origin);
-    const bounds = uniteBounds(shapes);
-    const isClosed = shapes.every((shape) => shape.isClosed);
+    const isSingle = shapes.length === 1;
+    const parts = isSingle ? shapes[0].parts : shapes.flatMap((shape) => shape.parts);
+    const isClosed = isSingle ? shapes[0].isClosed : shapes.every((shape) => shape.isClosed);
+    const bounds = createEmptyBounds();
+    const { opaque, transparent, edges } = geometry.appendParts(parts, this.origin, bounds);
     appendChunkElement(this.elementRows, {
       id,
       shapeIndex,
@@ -30,11 +32,9 @@ export class MergedChunkBuilder {
       edges,
     });
 
-    const start = shapeIndices.length;
-    shapeIndices
-      .reserveItems(geometry.vertexCount - start)
-      .fill(shapeIndex, start, geometry.vertexCount);
-    shapeIndices.length = geometry.vertexCount;
+    const start = shapeIndices.addItems(geometry.vertexCount - shapeIndices.length);
+    shapeIndices.items.fill(shapeIndex, start, shapeIndices.length);
+    return bounds;
   }
 
   buildChunk(): MeshChunk {

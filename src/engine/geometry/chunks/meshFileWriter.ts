@@ -1,11 +1,17 @@
 import { encodeChunk } from '../../mesh/chunkCodec';
 import type { Bounds, MeshFileSummary } from '../../mesh/meshChunk';
 import type { JobContext } from '../../worker/jobContext';
-import { createEmptyBounds, includeBounds, uniteBounds } from '../forms/bounds';
+import { createEmptyBounds, includeBounds } from '../forms/bounds';
 import { ChunkBatcher } from './chunkBatcher';
 import type { DrawnShape } from './drawnShape';
 import { findFocusBounds } from './focusBounds';
-import { createMissingShapeRow, createShapeRow, SHAPES_TABLE, type ShapeRow } from './shapeRow';
+import {
+  createMissingShapeRow,
+  createShapeRow,
+  SHAPES_TABLE,
+  TRIANGLE_COUNT_COLUMN,
+  type ShapeRow,
+} from './shapeRow';
 
 const MAX_BATCH_ROW_COUNT = 10_000;
 
@@ -33,11 +39,12 @@ export class MeshFileWriter {
   }
 
   addElement(id: number, shapes: readonly DrawnShape[], problem: string | null): void {
-    const bounds = uniteBounds(shapes);
-    const shapeIndex = this.elementBounds.push(bounds) - 1;
-    this.batcher.addElement(id, shapeIndex, shapes);
-    this.pendingRows.push(createShapeRow(id, shapeIndex, bounds, shapes, problem));
-    this.totals.triangleCount += shapes.reduce((count, shape) => count + shape.triangleCount, 0);
+    const shapeIndex = this.elementBounds.length;
+    const bounds = this.batcher.addElement(id, shapeIndex, shapes);
+    const row = createShapeRow(id, shapeIndex, bounds, shapes, problem);
+    this.elementBounds.push(bounds);
+    this.pendingRows.push(row);
+    this.totals.triangleCount += row[TRIANGLE_COUNT_COLUMN];
     if (problem) this.totals.incompleteCount++;
   }
 

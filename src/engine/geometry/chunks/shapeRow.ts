@@ -2,6 +2,7 @@ import type { Bounds } from '../../mesh/meshChunk';
 import type { DrawnShape } from './drawnShape';
 
 export const SHAPES_TABLE = 'shapes';
+export const TRIANGLE_COUNT_COLUMN = 10;
 
 type Measure = number | null;
 

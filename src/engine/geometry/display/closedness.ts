@@ -7,10 +7,15 @@ import { BORDER_EDGE, type Topology } from './topology';
 const MAX_GAP_FRACTION = 1e-5;
 
 /** Borders that enclose no area, as at a T-junction, leave a mesh closed. */
-export function isClosedMesh(mesh: Mesh, topology: Topology, surfaceArea: number): boolean {
+export function isClosedMesh(
+  mesh: Mesh,
+  topology: Topology,
+  faceNormals: Float64Array,
+  surfaceArea: number,
+): boolean {
   if (topology.borderCount === 0) return true;
   const maxGapArea = surfaceArea * MAX_GAP_FRACTION;
-  if (measureNetArea(topology.faceNormals, mesh.faceCount) > maxGapArea) return false;
+  if (measureNetArea(faceNormals, mesh.faceCount) > maxGapArea) return false;
 
   const { positions, corners } = mesh;
   const borderEdges: number[] = [];
@@ -31,9 +36,9 @@ function measureNetArea(faceNormals: Float64Array, faceCount: number): number {
   let y = 0;
   let z = 0;
   for (let offset = 0; offset < faceCount * 4; offset += 4) {
-    x += faceNormals[offset] * faceNormals[offset + 3];
-    y += faceNormals[offset + 1] * faceNormals[offset + 3];
-    z += faceNormals[offset + 2] * faceNormals[offset + 3];
+    x += faceNormals[offset];
+    y += faceNormals[offset + 1];
+    z += faceNormals[offset + 2];
   }
-  return Math.sqrt(x * x + y * y + z * z);
+  return Math.sqrt(x * x + y * y + z * z) / 2;
 }

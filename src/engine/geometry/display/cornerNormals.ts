@@ -1,9 +1,10 @@
-import type { Creases } from './creases';
+import { END_OF_FAN, type Creases } from './creases';
 import { createScratchArray } from './scratchArray';
 import type { Topology } from './topology';
 
 /** The packed normal of a flat face, which the shader lights from screen-space derivatives. */
 export const FLAT_NORMAL = 0;
+const UNSET_NORMAL = -1;
 
 const borrowNormals = createScratchArray(Int32Array);
 
@@ -20,46 +21,54 @@ export function packNormal(x: number, y: number, z: number): number {
  */
 export function computeCornerNormals(
   cornerCount: number,
-  topology: Topology,
-  creases: Creases,
+  { nextCorners, cornerFaces }: Topology,
+  faceNormals: Float64Array,
+  { fanLinks, curvedFlags, hasCurvedFaces }: Creases,
 ): Int32Array {
-  const normals = borrowNormals(cornerCount).fill(FLAT_NORMAL, 0, cornerCount);
-  if (!creases.hasCurvedFaces) return normals;
+  const normals = borrowNormals(cornerCount);
+  normals.fill(hasCurvedFaces ? UNSET_NORMAL : FLAT_NORMAL, 0, cornerCount);
+  if (!hasCurvedFaces) return normals;
 
-  const { nextCorners, cornerFaces } = topology;
-  const { creaseFlags, curvedFlags } = creases;
   // A fan between creases starts at the corner after one. The other fans are full circles.
   for (let edge = 0; edge < cornerCount; edge++) {
-    if (creaseFlags[edge] === 1) shadeFan(nextCorners[edge], topology, creases, normals);
+    if (fanLinks[edge] !== END_OF_FAN) continue;
+    shadeFan(nextCorners[edge], fanLinks, cornerFaces, faceNormals, curvedFlags, normals);
   }
   for (let corner = 0; corner < cornerCount; corner++) {
-    if (normals[corner] === FLAT_NORMAL && curvedFlags[cornerFaces[corner]] === 1) {
-      shadeFan(corner, topology, creases, normals);
-    }
+    if (normals[corner] !== UNSET_NORMAL) continue;
+    shadeFan(corner, fanLinks, cornerFaces, faceNormals, curvedFlags, normals);
   }
   return normals;
 }
 
 /** Turns about the vertex of corner `first` up to a crease, and gives those corners one normal. */
-function shadeFan(first: number, topology: Topology, creases: Creases, normals: Int32Array): void {
-  const { twins, nextCorners, cornerFaces, faceNormals } = topology;
-  const { creaseFlags, curvedFlags } = creases;
+function shadeFan(
+  first: number,
+  fanLinks: Int32Array,
+  cornerFaces: Int32Array,
+  faceNormals: Float64Array,
+  curvedFlags: Uint8Array,
+  normals: Int32Array,
+): void {
   let x = 0;
   let y = 0;
   let z = 0;
+  let isCurved = 0;
   let corner = first;
   do {
-    const offset = cornerFaces[corner] * 4;
-    const area = faceNormals[offset + 3];
-    x += faceNormals[offset] * area;
-    y += faceNormals[offset + 1] * area;
-    z += faceNormals[offset + 2] * area;
-    corner = creaseFlags[corner] === 1 ? first : nextCorners[twins[corner]];
-  } while (corner !== first);
+    const face = cornerFaces[corner];
+    isCurved |= curvedFlags[face];
+    x += faceNormals[face * 4];
+    y += faceNormals[face * 4 + 1];
+    z += faceNormals[face * 4 + 2];
+    corner = fanLinks[corner];
+  } while (corner !== first && corner !== END_OF_FAN);
 
-  const normal = packNormal(x, y, z);
+  const normal = isCurved ? packNormal(x, y, z) : FLAT_NORMAL;
+  const end = corner;
+  corner = first;
   do {
-    if (curvedFlags[cornerFaces[corner]] === 1) normals[corner] = normal;
-    corner = creaseFlags[corner] === 1 ? first : nextCorners[twins[corner]];
-  } while (corner !== first);
+    normals[corner] = curvedFlags[cornerFaces[corner]] ? normal : FLAT_NORMAL;
+    corner = fanLinks[corner];
+  } while (corner !== end);
 }

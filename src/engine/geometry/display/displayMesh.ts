@@ -1,29 +1,31 @@
-import { getCenter, measureBounds } from '../forms/bounds';
-import { createDoubleArray } from '../forms/doubleArray';
 import type { Mesh } from '../forms/mesh';
+import type { Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { isClosedMesh } from './closedness';
 import { computeCornerNormals } from './cornerNormals';
 import { findCreases } from './creases';
 import { measureFaces } from './measureFaces';
 import { repairMesh } from './repairMesh';
-import { createScratchArray } from './scratchArray';
+import { splitVertices } from './splitVertices';
 import type { Topology } from './topology';
-import { triangulateFace } from './triangulateFace';
+import { triangulateFaces } from './triangulateFaces';
 
 /** A mesh as it is drawn: triangles, shading and feature edges, in its item's own coordinates. */
 export interface DisplayMesh {
-  positions: number[];
-  /** One packed normal a vertex. */
-  normals: number[];
-  /** One packed colour a vertex, where faces have their own. */
+  /** Those of the `Mesh`, which can hold unused vertices. */
+  positions: readonly number[];
+  /** The centre of the bounds of `positions`. */
+  center: Vector3;
+  /** For each drawn vertex: its vertex in `positions`. */
+  sourceVertices: Int32Array;
+  /** For each drawn vertex: a packed normal, with `CLOSED_FLAG` on a closed solid. */
+  normals: Int32Array;
+  /** For each drawn vertex: a packed colour, where faces have their own. */
   colors: (number | undefined)[] | null;
-  triangles: number[];
-  edges: number[];
-  /** As in `Topology`. */
+  triangles: Int32Array;
+  edges: Int32Array;
+  /** As in `FaceMeasures`. */
   faceNormals: Float64Array;
-  /** The lowest and the highest corner of the bounds, in the layout of `positions`. */
-  extremes: number[];
   area: number;
   volume: number;
   isClosed: boolean;
@@ -32,44 +34,41 @@ export interface DisplayMesh {
   isInsideOut: boolean;
 }
 
-const NO_VERTEX = -1;
-const MIN_TERRAIN_FACE_COUNT = 100;
+/** A packed normal's fourth byte on a closed solid: 1 once normalized. */
+export const CLOSED_FLAG = 127 << 24;
 
-const borrowCornerVertices = createScratchArray(Int32Array);
-const borrowLatestCopies = createScratchArray(Int32Array);
-const borrowEarlierCopies = createScratchArray(Int32Array);
+const MIN_TERRAIN_FACE_COUNT = 100;
+/** How many chord tolerances an exporter's facets may deviate from the curve that they stand for. */
+const MAX_FACET_ERROR_FACTOR = 6;
 
 export function createDisplayMesh(
   mesh: Mesh,
-  context: Pick<GeometryContext, 'pointTolerance' | 'chordTolerance'>,
+  { pointTolerance, chordTolerance }: Pick<GeometryContext, 'pointTolerance' | 'chordTolerance'>,
 ): DisplayMesh {
-  const topology = repairMesh(mesh, context.pointTolerance);
-  const isSmooth = mesh.isSmooth || isTerrain(mesh, topology);
-  const creases = findCreases(mesh, topology, isSmooth, context.chordTolerance);
-  const cornerNormals = computeCornerNormals(mesh.corners.length, topology, creases);
-  const { positions, normals, colors, cornerVertices } = splitVertices(
-    mesh,
-    topology,
-    cornerNormals,
-  );
+  const topology = repairMesh(mesh, pointTolerance);
+  const { faceNormals, area, volume } = measureFaces(mesh, pointTolerance);
+  const hasThickness = Math.abs(volume) > area * pointTolerance;
+  const isClosed = hasThickness && isClosedMesh(mesh, topology, faceNormals, area);
 
-  const triangles: number[] = [];
-  const { faceCount } = mesh;
-  for (let face = 0; face < faceCount; face++) {
-    triangulateFace(mesh, face, topology.faceNormals, cornerVertices, triangles);
-  }
-  const bounds = measureBounds(positions);
-  const { area, volume } = measureFaces(mesh, topology.faceNormals, getCenter(bounds));
-  const hasThickness = Math.abs(volume) > area * context.pointTolerance;
-  const isClosed = hasThickness && isClosedMesh(mesh, topology, area);
+  const isSmooth = mesh.isSmooth || isTerrain(mesh, topology);
+  const maxFacetError = isSmooth ? Infinity : chordTolerance * MAX_FACET_ERROR_FACTOR;
+  const creases = findCreases(mesh, topology, faceNormals, maxFacetError);
+  const { sourceVertices, normals, colors, cornerVertices } = splitVertices(
+    mesh,
+    topology.cornerFaces,
+    computeCornerNormals(mesh.corners.length, topology, faceNormals, creases),
+    isClosed ? CLOSED_FLAG : 0,
+  );
+  const { positions } = mesh;
   return {
     positions,
+    center: estimateCenter(positions),
+    sourceVertices,
     normals,
     colors,
-    triangles,
-    edges: listFeatureEdges(mesh.corners.length, topology, creases.creaseFlags, cornerVertices),
-    faceNormals: topology.faceNormals.slice(0, faceCount * 4),
-    extremes: bounds.min.concat(bounds.max),
+    triangles: mapCorners(triangulateFaces(mesh, faceNormals), cornerVertices),
+    edges: mapCorners(creases.edgeCorners, cornerVertices),
+    faceNormals: faceNormals.slice(0, mesh.faceCount * 4),
     area,
     volume: Math.abs(volume),
     isClosed,
@@ -83,56 +82,25 @@ function isTerrain({ faceCount, corners }: Mesh, { borderCount }: Topology): boo
   return borderCount > 0 && faceCount >= MIN_TERRAIN_FACE_COUNT && corners.length === faceCount * 3;
 }
 
-interface SplitVertices extends Pick<DisplayMesh, 'positions' | 'normals' | 'colors'> {
-  cornerVertices: Int32Array;
+function mapCorners(corners: Int32Array, cornerVertices: Int32Array): Int32Array {
+  const vertices = new Int32Array(corners.length);
+  for (let index = corners.length - 1; index >= 0; index--) {
+    vertices[index] = cornerVertices[corners[index]];
+  }
+  return vertices;
 }
 
-/** Makes one copy of a vertex for each distinct normal and colour among its corners. */
-function splitVertices(mesh: Mesh, topology: Topology, cornerNormals: Int32Array): SplitVertices {
-  const { corners, faceColors, vertexCount, positions: sourcePositions } = mesh;
-  const positions = createDoubleArray();
-  const normals: number[] = [];
-  const colors: DisplayMesh['colors'] = faceColors && [];
-  const cornerVertices = borrowCornerVertices(corners.length);
-  const latestCopies = borrowLatestCopies(vertexCount).fill(NO_VERTEX, 0, vertexCount);
-  const earlierCopies = borrowEarlierCopies(corners.length);
-
-  for (let corner = 0; corner < corners.length; corner++) {
-    const vertex = corners[corner];
-    const normal = cornerNormals[corner];
-    const color = faceColors?.[topology.cornerFaces[corner]];
-    let copy = latestCopies[vertex];
-    while (copy !== NO_VERTEX && (normals[copy] !== normal || colors?.[copy] !== color)) {
-      copy = earlierCopies[copy];
-    }
-    if (copy === NO_VERTEX) {
-      const offset = vertex * 3;
-      copy = normals.push(normal) - 1;
-      positions.push(
-        sourcePositions[offset],
-        sourcePositions[offset + 1],
-        sourcePositions[offset + 2],
-      );
-      colors?.push(color);
-      earlierCopies[copy] = latestCopies[vertex];
-      latestCopies[vertex] = copy;
-    }
-    cornerVertices[corner] = copy;
-  }
-  return { positions, normals, colors, cornerVertices };
+function estimateCenter(positions: readonly number[]): Vector3 {
+  return [findMidrange(positions, 0), findMidrange(positions, 1), findMidrange(positions, 2)];
 }
 
-function listFeatureEdges(
-  cornerCount: number,
-  { twins, nextCorners }: Topology,
-  creaseFlags: Uint8Array,
-  cornerVertices: Int32Array,
-): number[] {
-  const edges: number[] = [];
-  for (let edge = 0; edge < cornerCount; edge++) {
-    if (creaseFlags[edge] === 1 && twins[edge] < edge) {
-      edges.push(cornerVertices[edge], cornerVertices[nextCorners[edge]]);
-    }
+function findMidrange(positions: readonly number[], axis: number): number {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let offset = positions.length - 3 + axis; offset >= 0; offset -= 3) {
+    const value = positions[offset];
+    if (value < min) min = value;
+    if (value > max) max = value;
   }
-  return edges;
+  return (min + max) / 2;
 }

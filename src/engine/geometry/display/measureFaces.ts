@@ -1,50 +1,66 @@
+import { addLoopNormal } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
-import { getColumn, type Transform } from '../forms/transform';
-import { crossVectors, type Vector3 } from '../forms/vector';
+import { computeCofactors, type Transform } from '../forms/transform';
+import { createScratchArray } from './scratchArray';
 
-interface Measures {
+export interface FaceMeasures {
+  /**
+   * Four values a face: its Newell normal, and that normal's length, which is twice the face's area
+   * (0 when negligible). Borrowed, and valid until the next call of `measureFaces`.
+   */
+  faceNormals: Float64Array;
   area: number;
-  /** The signed sum about `center`: positive for a solid that faces outward. */
+  /** The signed sum about the first vertex: positive for a solid that faces outward. */
   volume: number;
 }
 
-/** `faceNormals` is that of the mesh's `Topology`. */
-export function measureFaces(mesh: Mesh, faceNormals: Float64Array, center: Vector3): Measures {
-  const { positions, corners, loopStarts, faceStarts, faceCount } = mesh;
-  let area = 0;
-  let tripleVolume = 0;
-  for (let face = 0; face < faceCount; face++) {
-    const offset = face * 4;
-    const faceArea = faceNormals[offset + 3];
-    if (faceArea === 0) continue;
-    const vertex = corners[loopStarts[faceStarts[face]]] * 3;
-    const height =
-      faceNormals[offset] * (positions[vertex] - center[0]) +
-      faceNormals[offset + 1] * (positions[vertex + 1] - center[1]) +
-      faceNormals[offset + 2] * (positions[vertex + 2] - center[2]);
-    area += faceArea;
-    tripleVolume += faceArea * height;
-  }
-  return { area, volume: tripleVolume / 3 };
+const borrowFaceNormals = createScratchArray(Float64Array);
+
+export function measureFaces(mesh: Mesh, pointTolerance: number): FaceMeasures {
+  const { faceCount } = mesh;
+  const faceNormals = borrowFaceNormals(faceCount * 4).fill(0, 0, faceCount * 4);
+  const measures = { faceNormals, area: 0, volume: 0 };
+  const minLength = pointTolerance * pointTolerance;
+  for (let face = 0; face < faceCount; face++) measureFace(mesh, face, minLength, measures);
+  return measures;
 }
 
-/** The faces' area after `transform`, whose cofactor matrix maps each area vector (Nanson's formula). */
+function measureFace(mesh: Mesh, face: number, minLength: number, measures: FaceMeasures): void {
+  const { positions, corners, loopStarts, faceStarts } = mesh;
+  const { faceNormals } = measures;
+  const offset = face * 4;
+  const firstLoop = faceStarts[face];
+  for (let loop = firstLoop, endLoop = faceStarts[face + 1]; loop < endLoop; loop++) {
+    addLoopNormal(positions, corners, loopStarts[loop], loopStarts[loop + 1], faceNormals, offset);
+  }
+  const x = faceNormals[offset];
+  const y = faceNormals[offset + 1];
+  const z = faceNormals[offset + 2];
+  const length = Math.sqrt(x * x + y * y + z * z);
+  if (length <= minLength) return;
+  faceNormals[offset + 3] = length;
+  const vertex = corners[loopStarts[firstLoop]] * 3;
+  const apex = corners[0] * 3;
+  measures.area += length / 2;
+  measures.volume +=
+    (x * (positions[vertex] - positions[apex]) +
+      y * (positions[vertex + 1] - positions[apex + 1]) +
+      z * (positions[vertex + 2] - positions[apex + 2])) /
+    6;
+}
+
+/** The faces' area after `transform`, whose cofactor matrix maps each normal (Nanson's formula). */
 export function measureTransformedArea(faceNormals: Float64Array, transform: Transform): number {
-  const xAxis = getColumn(transform, 0);
-  const yAxis = getColumn(transform, 1);
-  const zAxis = getColumn(transform, 2);
-  const a = crossVectors(yAxis, zAxis);
-  const b = crossVectors(zAxis, xAxis);
-  const c = crossVectors(xAxis, yAxis);
-  let area = 0;
-  for (let offset = 0; offset < faceNormals.length; offset += 4) {
+  const m = computeCofactors(transform, 1);
+  let doubleArea = 0;
+  for (let offset = faceNormals.length - 4; offset >= 0; offset -= 4) {
     const normalX = faceNormals[offset];
     const normalY = faceNormals[offset + 1];
     const normalZ = faceNormals[offset + 2];
-    const x = a[0] * normalX + b[0] * normalY + c[0] * normalZ;
-    const y = a[1] * normalX + b[1] * normalY + c[1] * normalZ;
-    const z = a[2] * normalX + b[2] * normalY + c[2] * normalZ;
-    area += Math.sqrt(x * x + y * y + z * z) * faceNormals[offset + 3];
+    const x = m[0] * normalX + m[3] * normalY + m[6] * normalZ;
+    const y = m[1] * normalX + m[4] * normalY + m[7] * normalZ;
+    const z = m[2] * normalX + m[5] * normalY + m[8] * normalZ;
+    doubleArea += Math.sqrt(x * x + y * y + z * z);
   }
-  return area;
+  return doubleArea / 2;
 }

@@ -1,26 +1,29 @@
 import type { Mesh } from '../forms/mesh';
-import { buildTopology, type Topology } from './topology';
+import { measureFaces } from './measureFaces';
+import { buildTopology, linkEdges, type Topology } from './topology';
 import { weldVertices } from './weldVertices';
 
 /** Welds `mesh` and winds neighbouring faces the same way, in place. Returns its topology. */
 export function repairMesh(mesh: Mesh, pointTolerance: number): Topology {
-  weldVertices(mesh, pointTolerance);
-  const topology = buildTopology(mesh, pointTolerance);
+  const topology = buildTopology(mesh, weldVertices(mesh.positions, pointTolerance));
   const conflicts = topology.windingConflicts;
   if (!conflicts) return topology;
-  const reversedFaces = listReversedFaces(mesh, topology, conflicts);
+  const { faceNormals } = measureFaces(mesh, pointTolerance);
+  const reversedFaces = listReversedFaces(mesh, topology, faceNormals, conflicts);
   for (const face of reversedFaces) mesh.reverseFace(face);
-  return reversedFaces.length > 0 ? buildTopology(mesh, pointTolerance) : topology;
+  if (reversedFaces.length > 0) linkEdges(mesh, topology);
+  return topology;
 }
 
 /** Flood-fills each connected surface. The winding that covers the smaller area is the wrong one. */
 function listReversedFaces(
   mesh: Mesh,
   topology: Topology,
+  faceNormals: Float64Array,
   conflicts: Map<number, number>,
 ): number[] {
   const { loopStarts, faceStarts, faceCount } = mesh;
-  const { twins, cornerFaces, faceNormals } = topology;
+  const { twins, cornerFaces } = topology;
   const windings = new Int8Array(faceCount);
   const reversedFaces: number[] = [];
   for (let seed = 0; seed < faceCount; seed++) {

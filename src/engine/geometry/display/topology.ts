@@ -4,6 +4,7 @@ import { createScratchArray } from './scratchArray';
 /** In `twins`: no face lies across this edge. */
 export const BORDER_EDGE = -1;
 const END_OF_LIST = -1;
+const NO_VERTEX = -1;
 
 /**
  * Half-edge adjacency of a welded mesh. Half-edge `n` runs from corner `n` to the next corner.
@@ -17,84 +18,80 @@ export interface Topology {
   borderCount: number;
   /** Pairs of border half-edges that run the same way along one edge; null when there are none. */
   windingConflicts: Map<number, number> | null;
-  /** Four values a face: its unit normal (zero if it has no area), and its area. */
-  faceNormals: Float64Array;
 }
 
 const borrowNextCorners = createScratchArray(Int32Array);
 const borrowCornerFaces = createScratchArray(Int32Array);
 const borrowTwins = createScratchArray(Int32Array);
-const borrowFaceNormals = createScratchArray(Float64Array);
 const borrowListHeads = createScratchArray(Int32Array);
 const borrowListLinks = createScratchArray(Int32Array);
 
-export function buildTopology(mesh: Mesh, pointTolerance: number): Topology {
-  const cornerCount = mesh.corners.length;
-  const { faceCount } = mesh;
+/** First points each corner of `mesh` at the entry of `replacements` for its vertex, in place. */
+export function buildTopology(mesh: Mesh, replacements: Int32Array): Topology {
+  const { corners } = mesh;
   const topology: Topology = {
-    nextCorners: borrowNextCorners(cornerCount),
-    cornerFaces: borrowCornerFaces(cornerCount),
-    twins: borrowTwins(cornerCount),
+    nextCorners: borrowNextCorners(corners.length),
+    cornerFaces: borrowCornerFaces(corners.length),
+    twins: borrowTwins(corners.length),
     borderCount: 0,
     windingConflicts: null,
-    faceNormals: borrowFaceNormals(faceCount * 4),
   };
-  const minArea = pointTolerance * pointTolerance;
-  for (let face = 0; face < faceCount; face++) describeFace(mesh, face, topology, minArea);
-  const links = matchTwins(mesh, topology);
-  if (topology.borderCount > 0) findWindingConflicts(mesh, topology, links);
+  const keptCount = linkCorners(mesh, replacements, topology);
+  if (keptCount < corners.length) corners.length = keptCount;
+  linkEdges(mesh, topology);
   return topology;
 }
 
-/** Links the face's corners, and computes its normal by Newell's method. */
-function describeFace(mesh: Mesh, face: number, topology: Topology, minArea: number): void {
-  const { positions, corners, loopStarts, faceStarts } = mesh;
-  const { nextCorners, cornerFaces, faceNormals } = topology;
-  const origin = corners[loopStarts[faceStarts[face]]] * 3;
-  const doubleOriginX = 2 * positions[origin];
-  const doubleOriginY = 2 * positions[origin + 1];
-  const doubleOriginZ = 2 * positions[origin + 2];
-  let x = 0;
-  let y = 0;
-  let z = 0;
-  for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
-    const end = loopStarts[loop + 1];
-    for (let next = loopStarts[loop], corner = end - 1; next < end; corner = next++) {
-      nextCorners[corner] = next;
-      cornerFaces[corner] = face;
-      const a = corners[corner] * 3;
-      const b = corners[next] * 3;
-      const ax = positions[a];
-      const ay = positions[a + 1];
-      const az = positions[a + 2];
-      const bx = positions[b];
-      const by = positions[b + 1];
-      const bz = positions[b + 2];
-      x += (ay - by) * (az + bz - doubleOriginZ);
-      y += (az - bz) * (ax + bx - doubleOriginX);
-      z += (ax - bx) * (ay + by - doubleOriginY);
+/** Sets the fields of `topology` that depend on the winding of the faces. */
+export function linkEdges({ corners, vertexCount }: Mesh, topology: Topology): void {
+  const heads = borrowListHeads(vertexCount * 3).fill(END_OF_LIST, 0, vertexCount * 3);
+  const links = borrowListLinks(corners.length);
+  topology.borderCount = corners.length - 2 * matchTwins(corners, topology, heads, links);
+  topology.windingConflicts = null;
+  if (topology.borderCount > 0) findWindingConflicts(corners, topology, links);
+}
+
+/** Drops each corner that repeats the one before it. Returns the number that it keeps. */
+function linkCorners(
+  { corners, loopStarts, faceStarts }: Mesh,
+  replacements: Int32Array,
+  { nextCorners, cornerFaces }: Topology,
+): number {
+  const loopCount = loopStarts.length - 1;
+  let keptCount = 0;
+  for (let loop = 1, face = 0, corner = 0; loop <= loopCount; loop++) {
+    const start = keptCount;
+    let previous = NO_VERTEX;
+    for (const end = loopStarts[loop]; corner < end; corner++) {
+      const vertex = replacements[corners[corner]];
+      if (vertex === previous) continue;
+      corners[keptCount] = previous = vertex;
+      cornerFaces[keptCount] = face;
+      nextCorners[keptCount] = ++keptCount;
     }
+    keptCount -= corners[start] === previous ? 1 : 0;
+    if (keptCount > start) nextCorners[keptCount - 1] = start;
+    loopStarts[loop] = keptCount;
+    if (faceStarts[face + 1] === loop) face++;
   }
-  const length = Math.sqrt(x * x + y * y + z * z);
-  const scale = length > minArea ? 1 / length : 0;
-  faceNormals[face * 4] = x * scale;
-  faceNormals[face * 4 + 1] = y * scale;
-  faceNormals[face * 4 + 2] = z * scale;
-  faceNormals[face * 4 + 3] = length > minArea ? length / 2 : 0;
+  return keptCount;
 }
 
 /**
- * Keeps the unmatched half-edges in linked lists, and returns their links. A list is chosen by both
- * ends of an edge, so that it stays short at the tip of a cone of many faces.
+ * Returns the number of pairs. The unmatched half-edges stay in linked lists. A list is chosen by
+ * both ends of an edge, so that it stays short at the tip of a cone of many faces.
  */
-function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Array {
-  const { nextCorners, twins } = topology;
-  const heads = borrowListHeads(vertexCount * 3).fill(END_OF_LIST, 0, vertexCount * 3);
-  const links = borrowListLinks(corners.length);
-  for (let edge = 0; edge < corners.length; edge++) {
+function matchTwins(
+  corners: readonly number[],
+  { nextCorners, twins }: Topology,
+  heads: Int32Array,
+  links: Int32Array,
+): number {
+  const edgeCount = corners.length;
+  let pairCount = 0;
+  for (let edge = 0; edge < edgeCount; edge++) {
     const start = corners[edge];
     const end = corners[nextCorners[edge]];
-    const ownList = start * 2 + end;
     const twinList = end * 2 + start;
     let previous = END_OF_LIST;
     let twin = heads[twinList];
@@ -103,26 +100,30 @@ function matchTwins({ corners, vertexCount }: Mesh, topology: Topology): Int32Ar
       twin = links[twin];
     }
     if (twin === END_OF_LIST) {
+      const ownList = start * 2 + end;
       twins[edge] = BORDER_EDGE;
       links[edge] = heads[ownList];
       heads[ownList] = edge;
-      topology.borderCount++;
     } else {
       if (previous === END_OF_LIST) heads[twinList] = links[twin];
       else links[previous] = links[twin];
       twins[edge] = twin;
       twins[twin] = edge;
-      topology.borderCount--;
+      pairCount++;
     }
   }
-  return links;
+  return pairCount;
 }
 
 /** `links` leads from each border half-edge to the earlier ones in its list. */
-function findWindingConflicts({ corners }: Mesh, topology: Topology, links: Int32Array): void {
-  const { twins } = topology;
-  for (let edge = 0; edge < corners.length; edge++) {
-    if (twins[edge] !== BORDER_EDGE) continue;
+function findWindingConflicts(
+  corners: readonly number[],
+  topology: Topology,
+  links: Int32Array,
+): void {
+  const twins = topology.twins.subarray(0, corners.length);
+  let edge = -1;
+  while ((edge = twins.indexOf(BORDER_EDGE, edge + 1)) >= 0) {
     for (let other = links[edge]; other !== END_OF_LIST; other = links[other]) {
       if (corners[other] !== corners[edge]) continue;
       (topology.windingConflicts ??= new Map()).set(edge, other).set(other, edge);

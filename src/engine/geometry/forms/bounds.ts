@@ -4,7 +4,9 @@ import { IDENTITY, type Transform } from './transform';
 import type { Vector3 } from './vector';
 
 export function createEmptyBounds(): Bounds {
-  return { min: [Infinity, Infinity, Infinity], max: [-Infinity, -Infinity, -Infinity] };
+  const min: Vector3 = [Infinity, Infinity, Infinity];
+  const max: Vector3 = [-Infinity, -Infinity, -Infinity];
+  return { min, max };
 }
 
 /** Grows `bounds` to hold each of `positions` after the transform `m`. */
@@ -49,11 +51,6 @@ export function getDiagonal({ min, max }: Bounds): number {
 
 export function measureBounds(positions: readonly number[], transform = IDENTITY): Bounds {
   return includePositions(createEmptyBounds(), positions, transform);
-}
-
-export function uniteBounds(owners: readonly { bounds: Bounds }[]): Bounds {
-  if (owners.length === 1) return owners[0].bounds;
-  return owners.reduce((union, owner) => includeBounds(union, owner.bounds), createEmptyBounds());
 }
 
 export function areOverlapping(a: Bounds, b: Bounds, margin = 0): boolean {

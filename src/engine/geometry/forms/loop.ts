@@ -2,26 +2,54 @@ import { vec3 } from 'gl-matrix';
 import { createDoubleArray } from './doubleArray';
 import type { Vector3 } from './vector';
 
-/** Newell's normal of a loop of vertex indices. Its length is twice the loop's area. */
-export function computeLoopNormal(positions: readonly number[], loop: readonly number[]): Vector3 {
-  let x = 0;
-  let y = 0;
-  let z = 0;
-  const origin = loop[0] * 3;
-  for (let index = 2; index < loop.length; index++) {
-    const a = loop[index - 1] * 3;
-    const b = loop[index] * 3;
-    const ax = positions[a] - positions[origin];
-    const ay = positions[a + 1] - positions[origin + 1];
-    const az = positions[a + 2] - positions[origin + 2];
-    const bx = positions[b] - positions[origin];
-    const by = positions[b + 1] - positions[origin + 1];
-    const bz = positions[b + 2] - positions[origin + 2];
+const normalBuffer = new Float64Array(3);
+
+/**
+ * Adds to `target`, at `targetOffset`, Newell's normal of the loop of `vertices` from `start` to
+ * `end`. Its length is twice the loop's area.
+ */
+export function addLoopNormal(
+  positions: readonly number[],
+  vertices: readonly number[],
+  start: number,
+  end: number,
+  target: Float64Array,
+  targetOffset: number,
+): void {
+  if (end - start < 3) return;
+  let offset = vertices[start] * 3;
+  const originX = positions[offset];
+  const originY = positions[offset + 1];
+  const originZ = positions[offset + 2];
+  offset = vertices[start + 1] * 3;
+  let ax = positions[offset] - originX;
+  let ay = positions[offset + 1] - originY;
+  let az = positions[offset + 2] - originZ;
+  let x = target[targetOffset];
+  let y = target[targetOffset + 1];
+  let z = target[targetOffset + 2];
+  for (let index = start + 2; index < end; index++) {
+    offset = vertices[index] * 3;
+    const bx = positions[offset] - originX;
+    const by = positions[offset + 1] - originY;
+    const bz = positions[offset + 2] - originZ;
     x += ay * bz - az * by;
     y += az * bx - ax * bz;
     z += ax * by - ay * bx;
+    ax = bx;
+    ay = by;
+    az = bz;
   }
-  return [x, y, z];
+  target[targetOffset] = x;
+  target[targetOffset + 1] = y;
+  target[targetOffset + 2] = z;
+}
+
+/** The normal of `addLoopNormal` for a loop of vertex indices. */
+export function computeLoopNormal(positions: readonly number[], loop: readonly number[]): Vector3 {
+  normalBuffer[0] = normalBuffer[1] = normalBuffer[2] = 0;
+  addLoopNormal(positions, loop, 0, loop.length, normalBuffer, 0);
+  return [normalBuffer[0], normalBuffer[1], normalBuffer[2]];
 }
 
 /** Reverses, in place, each of `holes` that winds the same way as `outer`. Returns `holes`. */
@@ -37,16 +65,43 @@ export function orientHoles(
   return holes;
 }
 
-/** Drops the axis nearest to `normal`. A loop that winds about `normal` comes out counter-clockwise. */
+interface ProjectionAxes {
+  uAxis: number;
+  vAxis: number;
+}
+
+/** For the normals +X, +Y, +Z, -X, -Y and -Z. */
+const PROJECTION_AXES: ProjectionAxes[] = [
+  { uAxis: 1, vAxis: 2 },
+  { uAxis: 2, vAxis: 0 },
+  { uAxis: 0, vAxis: 1 },
+  { uAxis: 2, vAxis: 1 },
+  { uAxis: 0, vAxis: 2 },
+  { uAxis: 1, vAxis: 0 },
+];
+
+/** Drops the axis nearest to a normal. A loop that winds about it comes out counter-clockwise. */
+export function findProjectionAxes(x: number, y: number, z: number): ProjectionAxes {
+  let axis = 1;
+  let component = y;
+  if (x * x > y * y) {
+    axis = 0;
+    component = x;
+  }
+  if (z * z > component * component) {
+    axis = 2;
+    component = z;
+  }
+  return PROJECTION_AXES[axis + (component > 0 ? 0 : 3)];
+}
+
+/** A flat list of the coordinates of `vertices` on the axes of `findProjectionAxes`. */
 export function projectVertices(
   positions: readonly number[],
   vertices: readonly number[],
   normal: Vector3,
 ): number[] {
-  let axis = Math.abs(normal[0]) > Math.abs(normal[1]) ? 0 : 1;
-  if (Math.abs(normal[2]) > Math.abs(normal[axis])) axis = 2;
-  const uAxis = (axis + (normal[axis] > 0 ? 1 : 2)) % 3;
-  const vAxis = 3 - axis - uAxis;
+  const { uAxis, vAxis } = findProjectionAxes(normal[0], normal[1], normal[2]);
   const points = createDoubleArray();
   for (let index = 0; index < vertices.length; index++) {
     const offset = vertices[index] * 3;

@@ -55,18 +55,34 @@ export function getDeterminant(m: Transform): number {
   );
 }
 
+const cofactors = new Float64Array(9);
+
+/**
+ * The column-major 3×3 matrix that maps a loop's Newell normal to that of the transformed loop,
+ * times `sign`. Valid until the next call.
+ */
+export function computeCofactors(m: Transform, sign: number): Float64Array {
+  for (let column = 0; column < 3; column++) {
+    const a = ((column + 1) % 3) * 4;
+    const b = ((column + 2) % 3) * 4;
+    cofactors[column * 3] = sign * (m[a + 1] * m[b + 2] - m[a + 2] * m[b + 1]);
+    cofactors[column * 3 + 1] = sign * (m[a + 2] * m[b] - m[a] * m[b + 2]);
+    cofactors[column * 3 + 2] = sign * (m[a] * m[b + 1] - m[a + 1] * m[b]);
+  }
+  return cofactors;
+}
+
 export function isMirroring(transform: Transform): boolean {
   return getDeterminant(transform) < 0;
 }
 
 /** True when `m` keeps angles: it only moves, turns, mirrors and scales evenly. */
-export function isSimilarity(m: Transform): boolean {
+export function isSimilarity(m: Transform, determinant = getDeterminant(m)): boolean {
   const xScale = m[0] * m[0] + m[1] * m[1] + m[2] * m[2];
   const yScale = m[4] * m[4] + m[5] * m[5] + m[6] * m[6];
   const zScale = m[8] * m[8] + m[9] * m[9] + m[10] * m[10];
   // Axes of a given total length span the most volume when they are equal and perpendicular.
   const mean = (xScale + yScale + zScale) / 3;
-  const determinant = getDeterminant(m);
   return determinant * determinant > mean * mean * mean * (1 - 1e-12);
 }
 

@@ -5,7 +5,8 @@ import type { Mesh } from '../forms/mesh';
 /** Measures a mesh in metres as it would be drawn. `volume` is negative when it is inside out. */
 export function measureMesh(mesh: Mesh) {
   const display = createDisplayMesh(mesh, { pointTolerance: 1e-6, chordTolerance: 0.002 });
-  const { bounds, area, volume } = measureTriangles(display.positions, display.triangles);
+  const triangles = Array.from(display.triangles, (vertex) => display.sourceVertices[vertex]);
+  const { bounds, area, volume } = measureTriangles(display.positions, triangles);
   return {
     ...bounds,
     area,
