@@ -9,17 +9,21 @@ export interface FaceMeasures {
    * (0 when negligible). Borrowed, and valid until the next call of `measureFaces`.
    */
   faceNormals: Float64Array;
+  /** Each face's share of `volume`. Borrowed likewise. */
+  faceVolumes: Float64Array;
   area: number;
   /** The signed sum about the first vertex: positive for a solid that faces outward. */
   volume: number;
 }
 
 const borrowFaceNormals = createScratchArray(Float64Array);
+const borrowFaceVolumes = createScratchArray(Float64Array);
 
 export function measureFaces(mesh: Mesh, pointTolerance: number): FaceMeasures {
   const { faceCount } = mesh;
   const faceNormals = borrowFaceNormals(faceCount * 4).fill(0, 0, faceCount * 4);
-  const measures = { faceNormals, area: 0, volume: 0 };
+  const faceVolumes = borrowFaceVolumes(faceCount).fill(0, 0, faceCount);
+  const measures = { faceNormals, faceVolumes, area: 0, volume: 0 };
   const minLength = pointTolerance * pointTolerance;
   for (let face = 0; face < faceCount; face++) measureFace(mesh, face, minLength, measures);
   return measures;
@@ -42,7 +46,7 @@ function measureFace(mesh: Mesh, face: number, minLength: number, measures: Face
   const vertex = corners[loopStarts[firstLoop]] * 3;
   const apex = corners[0] * 3;
   measures.area += length / 2;
-  measures.volume +=
+  measures.volume += measures.faceVolumes[face] =
     (x * (positions[vertex] - positions[apex]) +
       y * (positions[vertex + 1] - positions[apex + 1]) +
       z * (positions[vertex + 2] - positions[apex + 2])) /
