@@ -9,7 +9,6 @@ import { hashGuid, hashPlainGuid } from './guidHash';
 import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
 import { IfcRecord } from './ifcRecord';
-import { readPlainList } from './plainList';
 import type { RecordIndex } from './recordIndex';
 import { NO_ADDRESS, type RecordStore } from './recordStore';
 import type { StepHeader } from './stepHeader';
@@ -36,8 +35,6 @@ export function mergeRows(classes: FileClass[]): Int32Array {
   }
   return allRows.sort();
 }
-
-const coordinateBuffer = new Float64Array(3);
 
 /** An indexed STEP file whose records decode on demand. */
 export class IfcModel {
@@ -124,35 +121,20 @@ export class IfcModel {
    * Writes the x, y and z (0 when absent) of a point or direction record. Returns false when the
    * record is missing or does not start with a list of up to three valid numbers.
    */
-  readCoordinates(id: number, target: Float64Array | number[], targetOffset: number): boolean {
+  readCoordinates(id: number, target: number[], targetOffset: number): boolean {
     const row = this.findRowInMemory(id);
     if (row < 0) return false;
     const address = this.index.addresses[row];
     const bytes = this.store.getPage(address);
     let position = skipTrivia(bytes, this.store.getPosition(address) + 1);
     if (bytes[position] !== Char.OpenParenthesis) return false;
-    coordinateBuffer[1] = coordinateBuffer[2] = 0;
-    for (let axis = 0; axis < 3 && bytes[position] !== Char.CloseParenthesis; axis++) {
-      position = parseNumber(bytes, skipTrivia(bytes, position + 1), coordinateBuffer, axis);
-      if (Number.isNaN(coordinateBuffer[axis])) return false;
+    for (let offset = targetOffset; offset < targetOffset + 3; offset++) {
+      target[offset] = 0;
+      if (bytes[position] === Char.CloseParenthesis) continue;
+      position = parseNumber(bytes, skipTrivia(bytes, position + 1), target, offset);
+      if (position < 0) return false;
     }
-    if (bytes[position] !== Char.CloseParenthesis) return false;
-    target[targetOffset] = coordinateBuffer[0];
-    target[targetOffset + 1] = coordinateBuffer[1];
-    target[targetOffset + 2] = coordinateBuffer[2];
-    return true;
-  }
-
-  /** `getNumbers` of a record's first attribute, such as a face's indices; empty when missing. */
-  readLeadingIntegers(id: number): number[] {
-    const row = this.findRowInMemory(id);
-    if (row < 0) return [];
-    const { store } = this;
-    const address = this.index.addresses[row];
-    const items = readPlainList(store.getPage(address), store.getPosition(address) + 1, false);
-    if (items) return items;
-    const record = this.getRecordAt(row);
-    return record.getNumbers(record.ifcClass.attributeNames[0]);
+    return bytes[position] === Char.CloseParenthesis;
   }
 
   /** The record's position in `index`, or -1 where `getRecord` returns null. */

@@ -1,6 +1,6 @@
 import type { IfcClass } from '../schema/ifcClass';
 import { Char } from './characterCodes';
-import { readPlainList } from './plainList';
+import { readPlainReferences } from './plainList';
 import { StepCursor } from './stepCursor';
 import { skipTrivia, skipValue } from './stepTokens';
 import type { StepValue } from './stepValue';
@@ -68,7 +68,7 @@ export class IfcRecord {
   /** Every reference in the attribute, nested lists flattened. */
   getReferenceIds(attributeName: string): number[] {
     if (!this.seekAttribute(attributeName)) return [];
-    return readPlainList(this.bytes, cursor.position, true) ?? cursor.readReferenceIds();
+    return readPlainReferences(this.bytes, cursor.position) ?? cursor.readReferenceIds();
   }
 
   getRecord(attributeName: string): IfcRecord | null {

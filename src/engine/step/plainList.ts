@@ -1,30 +1,38 @@
 import { Char } from './characterCodes';
 
 /**
- * Reads a list such as `(#1,#2)` or `(1, 2)` in one loop with no calls, which is fast even before
- * the JIT compiler has seen it. Returns null for any other value, which needs `StepCursor`.
+ * Appends the run of values such as `#1,#2` or `1, 2` at `start` to `items`, and returns the
+ * position of the first byte that is no part of it. It makes no calls, so it is fast even before the
+ * JIT compiler has seen it.
  */
-export function readPlainList(
+export function appendPlainItems(
   bytes: Uint8Array,
   start: number,
   hasReferences: boolean,
-): number[] | null {
-  if (bytes[start] !== Char.OpenParenthesis) return null;
-  const items: number[] = [];
+  items: number[],
+): number {
+  const prefixLength = hasReferences ? 1 : 0;
   let position = start;
-  let code: number;
-  do {
-    do code = bytes[++position];
-    while (code <= Char.Space);
-    if ((code === Char.Hash) !== hasReferences) return null;
-    position += hasReferences ? 1 : 0;
-    const digitsStart = position;
+  let code = bytes[position];
+  for (;;) {
+    while (code === Char.Comma || code <= Char.Space) code = bytes[++position];
+    if ((code === Char.Hash) !== hasReferences) return position;
+    code = bytes[(position += prefixLength)];
+    if (code < Char.Zero || code > Char.Nine) return position;
     let item = 0;
-    for (code = bytes[position]; code >= Char.Zero && code <= Char.Nine; code = bytes[++position]) {
+    do {
       item = item * 10 + (code - Char.Zero);
-    }
-    if (position === digitsStart) return null;
+      code = bytes[++position];
+    } while (code >= Char.Zero && code <= Char.Nine);
     items.push(item);
-  } while (code === Char.Comma);
-  return code === Char.CloseParenthesis ? items : null;
+  }
+}
+
+/** Reads a list such as `(#1,#2)`. Returns null for any other value, which needs `StepCursor`. */
+export function readPlainReferences(bytes: Uint8Array, start: number): number[] | null {
+  if (bytes[start] !== Char.OpenParenthesis) return null;
+  const ids: number[] = [];
+  return bytes[appendPlainItems(bytes, start + 1, true, ids)] === Char.CloseParenthesis
+    ? ids
+    : null;
 }

@@ -21,7 +21,7 @@ export const enum RecordFlaw {
 }
 
 const SINGLE_BYTE_TOKENS = createByteTable(/[,$*]/);
-const numberBuffer = new Float64Array(1);
+const numberBuffer = [NaN];
 
 /**
  * Finds the extent, references and flaws of any one record. `bytes` must hold null bytes from `end`
@@ -92,8 +92,9 @@ export class RecordScanner {
       wordEnd > start && bytes[skipTrivia(bytes, wordEnd)] === Char.OpenParenthesis;
     if (isTypeName) return wordEnd;
     const numberEnd = parseNumber(bytes, start, numberBuffer, 0);
-    if (Number.isNaN(numberBuffer[0])) this.flaws |= RecordFlaw.InvalidNumber;
-    return Math.max(numberEnd, wordEnd, start + 1);
+    if (numberEnd >= 0) return numberEnd;
+    this.flaws |= RecordFlaw.InvalidNumber;
+    return Math.max(~numberEnd, wordEnd, start + 1);
   }
 
   private scanReference(bytes: Uint8Array, start: number): number {

@@ -1,3 +1,4 @@
+import { createDoubleArray } from '../doubleArray';
 import { Char, createByteTable, isDigit, KEYWORD_CODES } from './characterCodes';
 import { parseNumber } from './stepNumber';
 import { decodeUtf8, unescapeStepString } from './stepString';
@@ -13,7 +14,14 @@ import { StepEnum, StepReference, StepTypedValue, type StepValue } from './stepV
 import { decodeAscii } from './textCache';
 
 const NON_NUMBER_START_BYTES = createByteTable(/['"#$*(),]/);
-const numberBuffer = new Float64Array(1);
+const PUNCTUATION_BYTES = createByteTable(/[(), ]/);
+const numberBuffer = [NaN];
+
+/** Returns the position of the `,` or `)` after the value. */
+function appendNumber(bytes: Uint8Array, start: number, numbers: number[]): number {
+  const end = parseNumber(bytes, start, numbers, numbers.push(0) - 1);
+  return end < 0 ? skipValue(bytes, start) : end;
+}
 
 /** Decodes values from the parameters of a record that the scanner accepted. */
 export class StepCursor {
@@ -68,8 +76,7 @@ export class StepCursor {
 
   readNumber(): number | null {
     if (!this.isAtNumber()) return null;
-    this.position = parseNumber(this.bytes, this.position, numberBuffer, 0);
-    return Number.isNaN(numberBuffer[0]) ? null : numberBuffer[0];
+    return parseNumber(this.bytes, this.position, numberBuffer, 0) < 0 ? null : numberBuffer[0];
   }
 
   readBoolean(): boolean | null {
@@ -114,15 +121,21 @@ export class StepCursor {
 
   /** An invalid number is NaN, so that the others keep their indexes. */
   readNumbers(): number[] {
-    const numbers: number[] = [];
+    const { bytes } = this;
+    const numbers = createDoubleArray();
+    this.enterTypedValue();
+    let { position } = this;
     let depth = 0;
     do {
-      depth += this.enterLists();
-      if (this.isAtNumber()) {
-        this.position = parseNumber(this.bytes, this.position, numberBuffer, 0);
-        numbers.push(numberBuffer[0]);
+      const code = bytes[position];
+      if (code === Char.Minus || (code >= Char.Zero && code <= Char.Nine)) {
+        position = appendNumber(bytes, position, numbers);
+      } else if (PUNCTUATION_BYTES[code] === 1) {
+        depth += code === Char.OpenParenthesis ? 1 : code === Char.CloseParenthesis ? -1 : 0;
+        position++;
+      } else {
+        position = this.readRareItem(position, numbers);
       }
-      depth = this.advanceToNextItem(depth);
     } while (depth > 0);
     return numbers;
   }
@@ -138,6 +151,15 @@ export class StepCursor {
     }
     this.position++;
     return items;
+  }
+
+  /** For `readNumbers`: moves past a comment, a type's name, or a value that starts unlike a number. */
+  private readRareItem(start: number, numbers: number[]): number {
+    const { bytes } = this;
+    this.position = skipTrivia(bytes, start);
+    if (this.position > start) return this.position;
+    if (this.enterTypedValue()) return skipKeyword(bytes, start);
+    return this.isAtNumber() ? appendNumber(bytes, start, numbers) : skipValue(bytes, start);
   }
 
   private readKeyword(start: number): string {

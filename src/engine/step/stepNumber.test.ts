@@ -6,7 +6,7 @@ import { parseNumber } from './stepNumber';
 const OPTIONS = { ...PROPERTY_TEST_OPTIONS, numRuns: 5000 };
 
 function parseText(text: string): number {
-  const target = new Float64Array(1);
+  const target = [0];
   parseNumber(new TextEncoder().encode(`${text})`), 0, target, 0);
   return target[0];
 }

@@ -1,4 +1,5 @@
 import type { IfcModel } from '../step/ifcModel';
+import { LeadingListReader } from '../step/leadingLists';
 import { UserFacingError } from '../userFacingError';
 
 function readEveryAttribute(model: IfcModel, id: number): unknown[] {
@@ -16,7 +17,9 @@ function readEveryAttribute(model: IfcModel, id: number): unknown[] {
     record.getValues(),
     attributes,
     model.readCoordinates(id, [], 0),
-    model.readLeadingIntegers(id),
+    ...[true, false].map((hasReferences) =>
+      new LeadingListReader(model, [record.className], hasReferences).readLists([id]),
+    ),
     model.findIdenticalId(id),
   ];
 }

@@ -1,8 +1,8 @@
 import type { IfcRecord } from '../../step/ifcRecord';
 import { findItemColor } from '../colors/itemColors';
+import { addPolygon } from '../forms/arrangeLoops';
 import { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
-import { addPolygon } from '../items/polyLoopFaces';
 import { MIN_LOOP_VERTICES } from '../profiles/math/rings';
 import { getShapeProblem } from '../shapeError';
 import type { ParametricSurface } from '../surfaces/math/parametricSurface';

@@ -54,12 +54,8 @@ function createManifold(kernel: ManifoldToplevel, mesh: Mesh, context: GeometryC
 
 /** Unlike earcut, the kernel's triangulator keeps collinear vertices, so every edge keeps its twin. */
 function triangulateExactly(kernel: ManifoldToplevel, mesh: Mesh, face: number): number[] {
-  const { positions, corners, loopStarts, faceStarts } = mesh;
-  const loops: number[][] = [];
-  for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
-    const vertices = corners.slice(loopStarts[loop], loopStarts[loop + 1]);
-    if (vertices.length > 2) loops.push(vertices);
-  }
+  const { positions } = mesh;
+  const loops = mesh.listLoops(face).filter((loop) => loop.length > 2);
   const vertices = loops.flat();
   if (vertices.length <= 3) return vertices;
 

@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 import type { Bounds } from '../../mesh/meshChunk';
 import { measureBounds } from '../forms/bounds';
-import { createDoubleArray } from '../forms/doubleArray';
+import { createDoubleArray } from '../../doubleArray';
 import { getVertex, type Vector3 } from '../forms/vector';
 import type { Face, Polyhedron } from './polyhedron';
 

@@ -5,9 +5,15 @@ import { packColor, type PackedColor } from './packedColor';
 import { indexByReference } from './referenceIndex';
 
 /** Each IfcStyledItem, by the id of the item or face that it styles. */
-export const getStyledItems = memoizeByContext(({ model }) =>
+const getStyledItems = memoizeByContext(({ model }) =>
   indexByReference(model, 'IfcStyledItem', 'Item'),
 );
+
+/** The ids of the plain IfcFace records that have a style. Few models have any. */
+export const getStyledFaceIds = memoizeByContext((context) => {
+  const ids = [...getStyledItems(context).keys()];
+  return new Set(ids.filter((id) => context.model.getClass(id)?.name === 'IfcFace'));
+});
 
 /** The colour that an IfcStyledItem gives to a representation item or a face. */
 export function findItemColor(itemId: number, context: GeometryContext): PackedColor | undefined {

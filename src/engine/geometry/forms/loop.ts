@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { createDoubleArray } from './doubleArray';
+import { createDoubleArray } from '../../doubleArray';
 import type { Vector3 } from './vector';
 
 const normalBuffer = new Float64Array(3);

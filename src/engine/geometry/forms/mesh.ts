@@ -1,4 +1,4 @@
-import { createDoubleArray } from './doubleArray';
+import { createDoubleArray } from '../../doubleArray';
 import { isMirroring, transformPositions, type Transform } from './transform';
 
 /**
@@ -107,14 +107,27 @@ export class Mesh {
   }
 
   reverseFace(face: number): void {
-    const { corners, loopStarts, faceStarts } = this;
-    for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
-      for (let low = loopStarts[loop], high = loopStarts[loop + 1] - 1; low < high; low++, high--) {
-        const vertex = corners[low];
-        corners[low] = corners[high];
-        corners[high] = vertex;
-      }
+    const { faceStarts } = this;
+    for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) this.reverseLoop(loop);
+  }
+
+  reverseLoop(loop: number): void {
+    const { corners, loopStarts } = this;
+    for (let low = loopStarts[loop], high = loopStarts[loop + 1] - 1; low < high; low++, high--) {
+      const vertex = corners[low];
+      corners[low] = corners[high];
+      corners[high] = vertex;
     }
+  }
+
+  /** The vertex indices of each loop of `face`. */
+  listLoops(face: number): number[][] {
+    const { corners, loopStarts, faceStarts } = this;
+    const loops: number[][] = [];
+    for (let loop = faceStarts[face]; loop < faceStarts[face + 1]; loop++) {
+      loops.push(corners.slice(loopStarts[loop], loopStarts[loop + 1]));
+    }
+    return loops;
   }
 
   private pushCorners(vertices: readonly number[]): void {

@@ -1,5 +1,5 @@
 import { mat4 } from 'gl-matrix';
-import { createDoubleArray } from './doubleArray';
+import { createDoubleArray } from '../../doubleArray';
 import type { Vector3 } from './vector';
 
 /** An affine 4×4 matrix of doubles, in gl-matrix's column-major order. Never mutated. */

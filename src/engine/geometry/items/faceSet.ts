@@ -1,31 +1,60 @@
 import type { IfcRecord } from '../../step/ifcRecord';
+import { MISSING_ITEM } from '../../step/leadingLists';
 import { buildAdvancedFaces } from '../advanced-brep/advancedFaces';
-import { findItemColor, getStyledItems } from '../colors/itemColors';
-import { Mesh } from '../forms/mesh';
+import { findItemColor, getStyledFaceIds } from '../colors/itemColors';
+import type { Mesh } from '../forms/mesh';
 import type { GeometryContext } from '../geometryContext';
 import { SHAPE_PROBLEMS } from '../shapeError';
-import { PolyLoopFaces } from './polyLoopFaces';
+import { readPolyLoopFaces } from './polyLoopFaces';
 
 /** Builds an IfcConnectedFaceSet, which includes open and closed shells. */
 export function buildFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
-  const { model } = context;
-  const mesh = new Mesh();
-  const polyLoopFaces = new PolyLoopFaces(mesh, model);
-  const styledItems = getStyledItems(context);
-  const advancedFaces: IfcRecord[] = [];
   const faceIds = faceSet.getReferenceIds('CfsFaces');
-  for (let index = 0; index < faceIds.length; index++) {
-    const faceId = faceIds[index];
-    const status = polyLoopFaces.addFace(faceId);
-    const advancedFace = status === 'advanced' ? model.getRecord(faceId) : null;
-    if (advancedFace) advancedFaces.push(advancedFace);
-    else if (status === 'missing') mesh.problem = SHAPE_PROBLEMS.missingFaces;
-    else if (styledItems.has(faceId)) {
-      mesh.colorFacesFrom(mesh.faceCount - 1, findItemColor(faceId, context));
-    }
+  if (faceIds.length > 0 && context.model.getClass(faceIds[0])?.name === 'IfcFace') {
+    const mesh = buildPolygons(faceIds, context);
+    if (!mesh.corners.includes(MISSING_ITEM)) return mesh;
   }
-  if (advancedFaces.length === 0) return mesh;
-  const advancedMesh = buildAdvancedFaces(advancedFaces, context);
-  advancedMesh.addMesh(mesh);
-  return advancedMesh;
+  return buildMixedFaces(faceIds, context);
+}
+
+function buildPolygons(faceIds: number[], context: GeometryContext): Mesh {
+  const mesh = readPolyLoopFaces(faceIds, context);
+  const styledIds = getStyledFaceIds(context);
+  if (styledIds.size > 0) {
+    const colors = faceIds.map((id) =>
+      styledIds.has(id) ? findItemColor(id, context) : undefined,
+    );
+    if (colors.some((color) => color !== undefined)) mesh.faceColors = colors;
+  }
+  return mesh;
+}
+
+/** Leaves out the polygons that lack a record. */
+function buildMixedFaces(faceIds: number[], context: GeometryContext): Mesh {
+  const advancedFaces: IfcRecord[] = [];
+  const polygonIds: number[] = [];
+  for (const faceId of faceIds) {
+    const face = context.model.getRecord(faceId);
+    if (face && isAdvancedFace(face)) advancedFaces.push(face);
+    else polygonIds.push(faceId);
+  }
+  const mesh = buildAdvancedFaces(advancedFaces, context);
+  if (polygonIds.length === 0) return mesh;
+
+  const polygons = readPolyLoopFaces(polygonIds, context);
+  const completeIds = polygonIds.filter(
+    (_, face) => !polygons.listLoops(face).some((loop) => loop.includes(MISSING_ITEM)),
+  );
+  if (completeIds.length < polygonIds.length) mesh.problem ??= SHAPE_PROBLEMS.missingFaces;
+  mesh.addMesh(buildPolygons(completeIds, context));
+  return mesh;
+}
+
+function isAdvancedFace(face: IfcRecord): boolean {
+  return (
+    face.isA('IfcFaceSurface') ||
+    face
+      .getRecords('Bounds')
+      .some((bound) => bound.getRecord('Bound')?.isA('IfcPolyLoop') === false)
+  );
 }

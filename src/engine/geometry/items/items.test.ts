@@ -47,6 +47,14 @@ describe('a faceted brep', () => {
     expectSolid(await drawItem('IfcFacetedBrep', file.addShell(CUBE_CORNERS, faces)), 8);
   });
 
+  it('turns each of its separate solids outward when half their faces are wound inward', async () => {
+    const corners = [...CUBE_CORNERS, ...listBoxCorners([5, 0, 0], [7, 2, 2])];
+    const faces = [...BOX_FACES, ...BOX_FACES.map((face) => face.map((corner) => corner + 8))].map(
+      (face, index) => (index >= 3 && index < 9 ? [...face].reverse() : face),
+    );
+    expectSolid(await drawItem('IfcFacetedBrep', file.addShell(corners, faces)), 16);
+  });
+
   it('loses the volume of a void, whichever way that is wound', async () => {
     const cavity = file.addShell(listBoxCorners([0.5, 0.5, 0.5], [1.5, 1.5, 1.5]));
     expectSolid(
@@ -76,6 +84,20 @@ describe('a surface model', () => {
   it('finds the hole of a face that lists it first', async () => {
     expectMeasure((await drawFaces([file.addFace(INNER_SQUARE, SQUARE)])).area, 3);
   });
+
+  it.each(['IfcFaceBound', 'IfcPolyLoop', 'IfcCartesianPoint'])(
+    'leaves out only the face whose %s is missing',
+    async (missingClass) => {
+      const addUnlessMissing: BuildingFile['add'] = (className, ...values) =>
+        className === missingClass ? '#999' : file.add(className, ...values);
+      const points = INNER_SQUARE.map((point) => addUnlessMissing('IfcCartesianPoint', point));
+      const bound = addUnlessMissing('IfcFaceBound', addUnlessMissing('IfcPolyLoop', points), true);
+      expect(await drawFaces([file.addFace(SQUARE), file.add('IfcFace', [bound])])).toMatchObject({
+        area: 4,
+        problem: SHAPE_PROBLEMS.missingFaces,
+      });
+    },
+  );
 
   it('keeps its other faces when one is missing', async () => {
     expect(await drawFaces(['#999', file.addFace(SQUARE)])).toMatchObject({

@@ -1,57 +1,70 @@
 import type { IfcRecord } from '../../step/ifcRecord';
+import { LeadingListReader } from '../../step/leadingLists';
 import { requireRecord } from '../attributes';
 import { findFaceColors } from '../colors/faceColors';
 import { orientHoles } from '../forms/loop';
 import { Mesh } from '../forms/mesh';
-import type { GeometryContext } from '../geometryContext';
+import { memoizeByContext, type GeometryContext } from '../geometryContext';
 import { SHAPE_PROBLEMS } from '../shapeError';
+
+const FACE_CLASS_NAMES = ['IfcIndexedPolygonalFace', 'IfcIndexedPolygonalFaceWithVoids'];
+const MISSING_VERTEX = -1;
+
+const getFaceReader = memoizeByContext(
+  ({ model }) => new LeadingListReader(model, FACE_CLASS_NAMES, false),
+);
 
 /** Also builds an IfcTriangulatedIrregularNetwork, whose negative flags mark voids and holes. */
 export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
-  const mesh = createMeshWithVertices(faceSet);
   const indices = faceSet.getNumbers('CoordIndex');
-  const pointIndices = readPointIndices(faceSet);
+  indices.length -= indices.length % 3;
+  const mesh = createMesh(faceSet, indices, listMultiples(indices.length / 3, 3), context);
   const flags = faceSet.getNumbers('Flags');
-  const colors = findFaceColors(faceSet.id, context);
-  for (let face = 0; face * 3 + 2 < indices.length; face++) {
-    if (face < flags.length && flags[face] < 0) continue;
-    if (!pushCorners(mesh, indices, face * 3, face * 3 + 3, pointIndices)) continue;
-    mesh.endFace();
-    if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[face]);
-  }
   mesh.isSmooth = faceSet.isA('IfcTriangulatedIrregularNetwork');
-  return mesh;
+  if (!mesh.corners.includes(MISSING_VERTEX) && !flags.some((flag) => flag < 0)) return mesh;
+  return rebuildFaces(mesh, (face) => (flags[face] < 0 ? null : []));
 }
 
 export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
-  const mesh = createMeshWithVertices(faceSet);
-  const { model } = context;
-  const faceWithVoidsClass = model.schema.findClass('IfcIndexedPolygonalFaceWithVoids');
   const faceIds = faceSet.getReferenceIds('Faces');
+  const { items, starts, extendedIndexes } = getFaceReader(context).readLists(faceIds);
+  const mesh = createMesh(faceSet, items, starts, context);
+  if (!mesh.corners.includes(MISSING_VERTEX) && extendedIndexes.length === 0) return mesh;
+  const extendedFaces = new Set(extendedIndexes);
   const pointIndices = readPointIndices(faceSet);
-  const colors = findFaceColors(faceSet.id, context);
-  for (let index = 0; index < faceIds.length; index++) {
-    const faceId = faceIds[index];
-    const indices = model.readLeadingIntegers(faceId);
-    if (!pushCorners(mesh, indices, 0, indices.length, pointIndices)) continue;
-    const faceWithVoids = model.getClass(faceId) === faceWithVoidsClass && model.getRecord(faceId);
-    if (faceWithVoids) {
-      const outer = mesh.corners.splice(-indices.length);
-      const holes = readHoles(mesh, faceWithVoids, pointIndices);
-      mesh.addFace(outer, orientHoles(mesh.positions, outer, holes));
-    } else {
-      mesh.endFace();
-    }
-    if (colors) mesh.colorFacesFrom(mesh.faceCount - 1, colors[index]);
-  }
-  return mesh;
+  return rebuildFaces(mesh, (face) => {
+    const lists =
+      extendedFaces.has(face) &&
+      context.model.getRecord(faceIds[face])?.getValue('InnerCoordIndices');
+    if (!Array.isArray(lists)) return [];
+    return lists.map((list) =>
+      listVertices([list].flat().map(Number), pointIndices, mesh.vertexCount),
+    );
+  });
 }
 
-function createMeshWithVertices(faceSet: IfcRecord): Mesh {
+/** A mesh with one loop a face, whose corners may be `MISSING_VERTEX`. */
+function createMesh(
+  faceSet: IfcRecord,
+  indices: readonly number[],
+  loopStarts: number[],
+  context: GeometryContext,
+): Mesh {
   const mesh = new Mesh();
   mesh.positions = requireRecord(faceSet, 'Coordinates').getNumbers('CoordList');
   mesh.positions.length -= mesh.positions.length % 3;
+  mesh.corners = listVertices(indices, readPointIndices(faceSet), mesh.vertexCount);
+  mesh.loopStarts = loopStarts;
+  mesh.faceStarts = listMultiples(loopStarts.length - 1, 1);
+  mesh.faceColors = findFaceColors(faceSet.id, context);
   return mesh;
+}
+
+/** From 0 to `count * step`. */
+function listMultiples(count: number, step: number): number[] {
+  const multiples = [0];
+  for (let index = 1; index <= count; index++) multiples.push(index * step);
+  return multiples;
 }
 
 /** The first release of IFC4 has NormalIndex, a list of lists, where later ones have PnIndex. */
@@ -60,34 +73,44 @@ function readPointIndices(faceSet: IfcRecord): number[] | null {
   return Array.isArray(value) && typeof value[0] === 'number' ? value.map(Number) : null;
 }
 
-function readHoles(mesh: Mesh, face: IfcRecord, pointIndices: number[] | null): number[][] {
-  const holes: number[][] = [];
-  const lists = face.getValue('InnerCoordIndices');
-  for (const list of Array.isArray(lists) ? lists : []) {
-    const indices = [list].flat().map(Number);
-    if (pushCorners(mesh, indices, 0, indices.length, pointIndices))
-      holes.push(mesh.corners.splice(-indices.length));
+/** The vertex of each of the one-based `indices`. */
+function listVertices(
+  indices: readonly number[],
+  pointIndices: number[] | null,
+  vertexCount: number,
+): number[] {
+  const vertices: number[] = [];
+  const count = indices.length;
+  for (let index = 0; index < count; index++) {
+    const pointNumber = (pointIndices ? pointIndices[indices[index] - 1] : indices[index]) | 0;
+    vertices.push(
+      pointNumber >= 1 && pointNumber <= vertexCount ? pointNumber - 1 : MISSING_VERTEX,
+    );
   }
-  return holes;
+  return vertices;
 }
 
-/** Pushes a range of one-based `indices`. If a point is missing, pushes none and notes a problem. */
-function pushCorners(
-  mesh: Mesh,
-  indices: number[],
-  start: number,
-  end: number,
-  pointIndices: number[] | null,
-): boolean {
-  const { corners, vertexCount } = mesh;
-  let isValid = end > start;
-  for (let index = start; index < end; index++) {
-    const pointNumber = pointIndices ? pointIndices[indices[index] - 1] : indices[index];
-    isValid &&= pointNumber >= 1 && pointNumber <= vertexCount;
-    corners.push((pointNumber - 1) | 0);
+/**
+ * Gives each face of `source` the holes from `listHoles`, or leaves it out for null. A loop with a
+ * missing vertex is left out too, as a problem.
+ */
+function rebuildFaces(source: Mesh, listHoles: (face: number) => number[][] | null): Mesh {
+  const mesh = new Mesh();
+  mesh.positions = source.positions;
+  mesh.isSmooth = source.isSmooth;
+  const checkLoop = (loop: number[]): boolean => {
+    if (loop.includes(MISSING_VERTEX)) mesh.problem = SHAPE_PROBLEMS.missingFaces;
+    return loop.length > 0 && !loop.includes(MISSING_VERTEX);
+  };
+  for (let face = 0; face < source.faceCount; face++) {
+    const holes = listHoles(face);
+    const outer = source.listLoops(face)[0];
+    if (!holes || !checkLoop(outer)) continue;
+    mesh.addFace(
+      outer,
+      holes.length > 0 ? orientHoles(mesh.positions, outer, holes.filter(checkLoop)) : holes,
+    );
+    mesh.colorFacesFrom(mesh.faceCount - 1, source.faceColors?.[face]);
   }
-  if (isValid) return true;
-  corners.length -= end - start;
-  mesh.problem = SHAPE_PROBLEMS.missingFaces;
-  return false;
+  return mesh;
 }
