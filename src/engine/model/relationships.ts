@@ -1,4 +1,4 @@
-import { FieldReader } from '../step/fields/fieldReader';
+import { AttributeReferences } from '../step/attributeReferences';
 import type { IfcModel } from '../step/ifcModel';
 
 /** An objectified relationship, read from the objects that it applies to. */
@@ -17,19 +17,21 @@ export const RELATIONSHIPS = {
   classification: ['IfcRelAssociatesClassification', 'RelatedObjects', 'RelatingClassification'],
 } as const;
 
-/** Visits each target that exists, with the sources that it applies to. */
-function forEachTarget(
+/** Visits each pair of a source and a target that exists, in file order. */
+function forEachPair(
   model: IfcModel,
   [className, sourceAttribute, targetAttribute]: Relationship,
-  visitTarget: (targetId: number, sourceIds: number[]) => void,
+  visitPair: (sourceId: number, targetId: number) => void,
 ): void {
-  const reader = new FieldReader(model, {
-    from: ['referenceIds', sourceAttribute],
-    to: ['referenceIds', targetAttribute],
-  } as const);
-  reader.forEachRow(model.listRows(className), ({ from, to }) => {
-    for (let index = 0; index < to.length; index++) {
-      if (model.hasRecord(to[index])) visitTarget(to[index], from);
+  const sources = new AttributeReferences(model, sourceAttribute);
+  const targets = new AttributeReferences(model, targetAttribute);
+  model.listRows(className).forEach((row) => {
+    const sourceCount = sources.readRow(row);
+    const targetCount = targets.readRow(row);
+    for (let targetIndex = 0; targetIndex < targetCount; targetIndex++) {
+      const targetId = targets.ids[targetIndex];
+      if (!model.hasRecord(targetId)) continue;
+      for (let index = 0; index < sourceCount; index++) visitPair(sources.ids[index], targetId);
     }
   });
 }
@@ -37,12 +39,10 @@ function forEachTarget(
 /** Maps each source id to all of its targets that exist, in file order. */
 export function mapAllTargets(model: IfcModel, relationship: Relationship): Map<number, number[]> {
   const targetIdsBySource = new Map<number, number[]>();
-  forEachTarget(model, relationship, (targetId, sourceIds) => {
-    for (let index = 0; index < sourceIds.length; index++) {
-      const targetIds = targetIdsBySource.get(sourceIds[index]);
-      if (targetIds) targetIds.push(targetId);
-      else targetIdsBySource.set(sourceIds[index], [targetId]);
-    }
+  forEachPair(model, relationship, (sourceId, targetId) => {
+    const targetIds = targetIdsBySource.get(sourceId);
+    if (targetIds) targetIds.push(targetId);
+    else targetIdsBySource.set(sourceId, [targetId]);
   });
   return targetIdsBySource;
 }
@@ -54,11 +54,8 @@ export function mapFirstTarget(
 ): Map<number, number> {
   const targetIdBySource = new Map<number, number>();
   for (const relationship of relationships) {
-    forEachTarget(model, relationship, (targetId, sourceIds) => {
-      for (let index = 0; index < sourceIds.length; index++) {
-        const sourceId = sourceIds[index];
-        if (!targetIdBySource.has(sourceId)) targetIdBySource.set(sourceId, targetId);
-      }
+    forEachPair(model, relationship, (sourceId, targetId) => {
+      if (!targetIdBySource.has(sourceId)) targetIdBySource.set(sourceId, targetId);
     });
   }
   return targetIdBySource;

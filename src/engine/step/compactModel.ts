@@ -6,7 +6,7 @@ import { IfcModel } from './ifcModel';
  * with `skipGeometry`. It still counts the other records, but cannot classify or locate any.
  */
 export function compactModel(model: IfcModel): IfcModel {
-  const { header, schema, problems, store, blocks } = model;
+  const { header, schema, problems, store, references, blocks } = model;
   const index = model.index.selectStoredRows();
   const idLookup = new IdLookup(index.fileSizeBytes);
   idLookup.addRows(index.ids, 0, index.count);
@@ -16,5 +16,15 @@ export function compactModel(model: IfcModel): IfcModel {
     ...fileClass,
     rows: rowGroups[classIndex],
   }));
-  return new IfcModel(header, schema, problems, classes, index, store, idLookup, blocks);
+  return new IfcModel(
+    header,
+    schema,
+    problems,
+    classes,
+    index,
+    store,
+    references,
+    idLookup,
+    blocks,
+  );
 }

@@ -3,6 +3,7 @@ import type { IfcSchema, SchemaName } from '../schema/ifcSchema';
 import { getSchemaName } from '../schema/schemaName';
 import type { BlockStatistics } from './blockStatistics';
 import { Char } from './characterCodes';
+import type { ReferenceStore } from './referenceStore';
 import type { RecordLocation } from './fetchRecords';
 import type { FileProblem } from './fileProblems';
 import { hashGuid, hashPlainGuid } from './guidHash';
@@ -50,6 +51,7 @@ export class IfcModel {
     readonly classes: FileClass[],
     readonly index: RecordIndex,
     readonly store: RecordStore,
+    readonly references: ReferenceStore,
     private readonly idLookup: IdLookup,
     readonly blocks: BlockStatistics,
   ) {

@@ -4,6 +4,7 @@ import { resolveAlignmentClass } from './alignmentClass';
 import { BlockStatistics } from './blockStatistics';
 import { MAX_CLASS_COUNT } from './classNameTable';
 import { invalidateDecimalCommas } from './decimalCommas';
+import { ReferenceStore } from './referenceStore';
 import { addFileProblem, type FileProblem } from './fileProblems';
 import { IdLookup } from './idLookup';
 import { IfcModel, type FileClass } from './ifcModel';
@@ -31,6 +32,13 @@ const GEOMETRY_CLASS_NAMES = [
   'IfcPresentationLayerAssignment',
 ];
 
+/** What stays in memory of a class's records. */
+const enum StorageMode {
+  Skipped,
+  Bytes,
+  BytesAndReferences,
+}
+
 export interface BuildOptions {
   /**
    * Leaves shapes, profiles and their presentation out of memory. They are still indexed, counted and
@@ -46,11 +54,12 @@ export interface BuildOptions {
 /** Collects the records that a `StepScanner` finds into an `IfcModel`. */
 export class ModelBuilder implements RecordSink {
   private readonly classes: IfcClass[] = [];
-  /** By class index: 1 when its records stay in memory. */
-  private readonly storedFlags = new Uint8Array(MAX_CLASS_COUNT);
+  /** By class index. */
+  private readonly storageModes = new Uint8Array(MAX_CLASS_COUNT);
   private readonly decimalCommaIds: number[] = [];
   private readonly index: RecordIndex;
   private readonly store: RecordStore;
+  private readonly references: ReferenceStore;
   private idLookup: IdLookup;
   private blocks = new BlockStatistics();
   private schemaIdentifier = '';
@@ -64,6 +73,7 @@ export class ModelBuilder implements RecordSink {
       fileSizeBytes > TIGHT_STORE_FILE_BYTES
         ? new RecordStore(0, TIGHT_STORE_ALLOCATION_LENGTH)
         : new RecordStore(MAX_KEPT_GAP_LENGTH);
+    this.references = new ReferenceStore(fileSizeBytes);
     this.idLookup = new IdLookup(fileSizeBytes);
   }
 
@@ -76,6 +86,7 @@ export class ModelBuilder implements RecordSink {
     const firstRow = this.index.count;
     this.checkDecimalCommas(batch, windowBytes);
     this.index.reserveRows(batch.recordCount);
+    this.references.reserveBatch(batch);
     this.storeRecords(batch, windowBytes, firstRow);
     this.index.addBatch(batch);
     if (batch.recordCount > 0) this.addLookupRows(firstRow, this.index.count);
@@ -93,10 +104,20 @@ export class ModelBuilder implements RecordSink {
       addFileProblem(problems, 'missingRecords', `#${id}`);
     }
     if (this.idLookup.replacedRows.length > 0) this.removeReplacedRows(problems);
-    const { index, store, idLookup, blocks } = this;
+    const { index, store, references, idLookup, blocks } = this;
     const classes = this.finishClasses();
     const schema = getSchema(this.schemaIdentifier);
-    const model = new IfcModel(header, schema, problems, classes, index, store, idLookup, blocks);
+    const model = new IfcModel(
+      header,
+      schema,
+      problems,
+      classes,
+      index,
+      store,
+      references,
+      idLookup,
+      blocks,
+    );
     resolveAlignmentClass(model);
     resolveUnknownClasses(model);
     if (!this.options.skipChecks) checkPlacementChains(model);
@@ -104,16 +125,20 @@ export class ModelBuilder implements RecordSink {
   }
 
   private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): void {
-    const { storedFlags, store, index } = this;
-    const { addresses, ordinaryLengths, storedRows } = index;
+    const { storageModes, store, index, references } = this;
+    const { addresses, ordinaryLengths, referenceEntries, storedRows } = index;
     const { recordCount, classIndexes, parameterStarts, ends } = batch;
     for (let row = 0; row < recordCount; row++) {
-      if (storedFlags[classIndexes[row]] === 0) continue;
+      const storageMode = storageModes[classIndexes[row]];
+      if (storageMode === StorageMode.Skipped) continue;
       const start = parameterStarts[row];
       const length = ends[row] - start;
       storedRows[index.storedCount++] = firstRow + row;
       addresses[firstRow + row] = store.addRange(bytes, start, start + length);
       ordinaryLengths[firstRow + row] = length <= MAX_ORDINARY_LENGTH ? length : 0;
+      if (storageMode === StorageMode.BytesAndReferences) {
+        referenceEntries[firstRow + row] = references.addRecord(batch, row);
+      }
     }
   }
 
@@ -124,7 +149,10 @@ export class ModelBuilder implements RecordSink {
       const ifcClass = schema.findClass(name) ?? new IfcClass(name, null);
       const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
       const isSkipped = skipGeometry && isGeometry && !isClassRequired?.(ifcClass);
-      this.storedFlags[this.classes.length] = isSkipped ? 0 : 1;
+      const geometryMode = isSkipped ? StorageMode.Skipped : StorageMode.Bytes;
+      this.storageModes[this.classes.length] = isGeometry
+        ? geometryMode
+        : StorageMode.BytesAndReferences;
       this.classes.push(ifcClass);
     }
   }
@@ -154,7 +182,7 @@ export class ModelBuilder implements RecordSink {
   private finishClasses(): FileClass[] {
     const counts = this.classes.map((_, classIndex) => this.blocks.countClass(classIndex));
     const rowGroups = this.index.groupStoredRows(
-      counts.map((count, index) => count * this.storedFlags[index]),
+      counts.map((count, index) => (this.storageModes[index] === StorageMode.Skipped ? 0 : count)),
     );
     return this.classes.map((ifcClass, index) => ({
       ifcClass,

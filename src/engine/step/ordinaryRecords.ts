@@ -1,112 +1,96 @@
 /**
- * The fast path of indexing. A model is opened once, by cold code. So these functions are small, and
- * every record runs nearly every line: they are optimised early and never deoptimised.
+ * The fast path of indexing. A model is opened once, by cold code. So one small function reads every
+ * byte, and every record runs nearly all of it: it is optimised early and never deoptimised.
  */
-import { Char, createByteTable } from './characterCodes';
-import { hashName, type ClassNameTable } from './classNameTable';
-import { State, STATES_AFTER_REFERENCE, TRANSITIONS } from './parameterAutomaton';
+import { Char, KEYWORD_CODES } from './characterCodes';
+import type { ClassNameTable } from './classNameTable';
+import { Transition, TRANSITIONS } from './recordAutomaton';
 import { Capacity, type RecordBatch } from './recordBatch';
+import { Action } from './recordGrammar';
 
 const enum Scan {
-  NotOrdinary = -1,
   MaxIdDigits = 9,
+  /** The 32-bit FNV prime. */
+  NameHashMultiplier = 0x01000193,
+  /** Optimised code takes over at the next call, so calls are kept short. */
+  RecordsPerCall = 32,
 }
 
-const SEPARATOR_BYTES = createByteTable(/[; \t\r\n]/);
-const nameHash = new Int32Array(1);
-
-/** Writes the digits at `start` to `target[targetIndex]`, and returns the position after them. */
-function readId(
+type RunAutomaton = (
   bytes: Uint8Array,
   start: number,
-  target: Uint32Array,
-  targetIndex: number,
-): number {
-  let position = start;
-  let id = 0;
-  for (let code = bytes[position]; code >= Char.Zero && code <= Char.Nine; code = bytes[position]) {
-    id = (id * 10 + (code - Char.Zero)) | 0;
-    position++;
-  }
-  target[targetIndex] = id;
-  return position > start && position - start <= Scan.MaxIdDigits ? position : Scan.NotOrdinary;
-}
-
-function skipSeparators(bytes: Uint8Array, start: number): number {
-  let position = start;
-  while (SEPARATOR_BYTES[bytes[position]] === 1) position++;
-  return position;
-}
-
-/** Skips one `=` and the spaces around it. */
-function skipEqualsSign(bytes: Uint8Array, start: number): number {
-  let position = start;
-  let signCount = 0;
-  for (
-    let code = bytes[position];
-    code === Char.Equals || code === Char.Space;
-    code = bytes[++position]
-  ) {
-    if (code === Char.Equals) signCount++;
-  }
-  return signCount === 1 ? position : Scan.NotOrdinary;
-}
-
-/** Reads `#id=NAME` into the batch's next row, and returns the position of the `(` after it. */
-function readHeading(
-  bytes: Uint8Array,
-  start: number,
-  classNames: ClassNameTable,
+  windowOffset: number,
   batch: RecordBatch,
-): number {
-  if (bytes[start] !== Char.Hash) return Scan.NotOrdinary;
-  const idEnd = readId(bytes, start + 1, batch.ids, batch.recordCount);
-  if (idEnd === Scan.NotOrdinary) return Scan.NotOrdinary;
-  const nameStart = skipEqualsSign(bytes, idEnd);
-  if (nameStart === Scan.NotOrdinary) return Scan.NotOrdinary;
-  const nameEnd = hashName(bytes, nameStart, nameHash);
-  const parametersStart = nameEnd + (bytes[nameEnd] === Char.Space ? 1 : 0);
-  if (bytes[parametersStart] !== Char.OpenParenthesis) return Scan.NotOrdinary;
-
-  const classIndex = classNames.findClassIndex(nameHash[0]);
-  batch.classIndexes[batch.recordCount] =
-    classIndex < 0 ? classNames.addName(bytes, nameStart) : classIndex;
-  return parametersStart;
-}
+  endRow: number,
+) => number;
 
 /** The JIT compiler takes a captured table for a constant, which a bundle's variable is not. */
-function createParameterReader(
-  transitions: Uint16Array,
-): (bytes: Uint8Array, start: number, batch: RecordBatch) => number {
-  return (bytes, start, batch) => {
-    const { referencedIds } = batch;
-    let { referenceCount } = batch;
-    let position = start + 1;
-    let state: number = State.Start;
+function createAutomatonRunner(transitions: Uint16Array, keywordCodes: Uint8Array): RunAutomaton {
+  return (bytes, start, windowOffset, batch, endRow) => {
+    let { recordCount: row, referenceCount } = batch;
+    let position = start;
+    let attributeIndex = 0;
+    let transition: number = Action.None;
     for (;;) {
-      let nextState: number;
+      const state = transition & Transition.StateMask;
       // While the state repeats, the processor need not wait for one lookup to start the next.
-      do nextState = transitions[state | bytes[position++]];
-      while (nextState === state);
-      state = nextState;
-      if (state >= State.Start) continue;
-      if (state < State.Reference || referenceCount === referencedIds.length) break;
-      position = readId(bytes, position, referencedIds, referenceCount++);
-      if (position === Scan.NotOrdinary) break;
-      state = STATES_AFTER_REFERENCE[state - State.Reference];
+      const repetition = state | Action.None;
+      do transition = transitions[state | bytes[position++]];
+      while (transition === repetition);
+      attributeIndex += (transition >> Transition.NextAttributeBit) & 1;
+
+      const action = transition & Transition.ActionMask;
+      if (action === Action.None) continue;
+      const tokenStart = position - 1;
+      if (action === Action.ReadReference || action === Action.ReadRecordId) {
+        let id = 0;
+        for (
+          let code = bytes[position];
+          code >= Char.Zero && code <= Char.Nine;
+          code = bytes[++position]
+        ) {
+          id = (id * 10 + (code - Char.Zero)) | 0;
+        }
+        if (id === 0 || position - tokenStart > 1 + Scan.MaxIdDigits) return row;
+        if (action === Action.ReadRecordId) {
+          batch.ids[row] = id;
+          batch.fileOffsets[row] = windowOffset + tokenStart;
+        } else {
+          if (referenceCount === Capacity.References) return row;
+          batch.referencedIds[referenceCount] = id;
+          batch.referenceAttributeIndexes[referenceCount++] = attributeIndex;
+        }
+      } else if (action === Action.ReadName) {
+        let hash = 0;
+        for (
+          let code = keywordCodes[bytes[position]];
+          code !== 0;
+          code = keywordCodes[bytes[++position]]
+        ) {
+          hash = Math.imul(hash ^ code, Scan.NameHashMultiplier);
+        }
+        batch.nameStarts[row] = tokenStart;
+        batch.nameHashes[row] = hash;
+      } else if (action === Action.StartParameters) {
+        batch.parameterStarts[row] = tokenStart;
+        attributeIndex = 0;
+      } else if (action === Action.EndRecord) {
+        batch.ends[row] = position;
+        batch.referenceEnds[row] = referenceCount;
+        if (++row === endRow) return row;
+      } else {
+        return row;
+      }
     }
-    if (state !== State.Accepted) return Scan.NotOrdinary;
-    batch.referenceCount = referenceCount;
-    return position;
   };
 }
 
-/** Adds the references after the `(` at `start` to `batch`, and returns the position after its `)`. */
-const readParameters = createParameterReader(TRANSITIONS);
+/** Fills the batch's rows up to `endRow`, and returns the first row that it did not complete. */
+const runAutomaton = createAutomatonRunner(TRANSITIONS, KEYWORD_CODES);
 
 /**
  * Adds the flawless, ordinary records from `start` on to `batch` until it is full. Returns the
- * position of the first statement that it did not add. `bytes` must end in null bytes, and
+ * position after the last record that it added, or `start`. `bytes` must end in null bytes, and
  * `windowOffset` is their offset in the file.
  */
 export function scanOrdinaryRecords(
@@ -116,14 +100,17 @@ export function scanOrdinaryRecords(
   classNames: ClassNameTable,
   batch: RecordBatch,
 ): number {
+  const firstRow = batch.recordCount;
   let position = start;
-  for (let row = batch.recordCount; row < Capacity.Records; row++) {
-    const parametersStart = readHeading(bytes, position, classNames, batch);
-    if (parametersStart === Scan.NotOrdinary) break;
-    const end = readParameters(bytes, parametersStart, batch);
-    if (end === Scan.NotOrdinary) break;
-    batch.finishRecord(windowOffset + position, parametersStart, end);
-    position = skipSeparators(bytes, end);
+  let endRow = firstRow;
+  while (batch.recordCount === endRow && !batch.isFull()) {
+    endRow = Math.min(endRow + Scan.RecordsPerCall, Capacity.Records);
+    const recordCount = runAutomaton(bytes, position, windowOffset, batch, endRow);
+    if (recordCount === batch.recordCount) break;
+    batch.recordCount = recordCount;
+    batch.referenceCount = batch.referenceEnds[recordCount - 1];
+    position = batch.ends[recordCount - 1];
   }
+  classNames.assignClassIndexes(batch, firstRow, bytes);
   return position;
 }

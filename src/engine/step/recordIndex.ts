@@ -1,3 +1,4 @@
+import { NO_ENTRY } from './referenceStore';
 import type { IdArray } from './idLookup';
 import type { RecordBatch } from './recordBatch';
 import { NO_ADDRESS } from './recordStore';
@@ -26,9 +27,11 @@ export class RecordIndex {
   addresses: Uint32Array;
   /**
    * The byte length of the parameters of a record in memory. 0 for a long record, and for one that is
-   * not ordinary (see parameterAutomaton.ts).
+   * not ordinary (see recordGrammar.ts).
    */
   ordinaryLengths: Uint16Array;
+  /** The record's entry in the `ReferenceStore`. */
+  referenceEntries: Uint32Array;
   /** The first `storedCount` items are the rows that have an address. */
   storedRows: Int32Array;
   storedCount = 0;
@@ -42,6 +45,7 @@ export class RecordIndex {
     this.fileOffsets = new Uint32Array(capacity);
     this.addresses = new Uint32Array(capacity);
     this.ordinaryLengths = new Uint16Array(capacity);
+    this.referenceEntries = new Uint32Array(capacity);
     this.storedRows = new Int32Array(capacity);
   }
 
@@ -60,6 +64,7 @@ export class RecordIndex {
       if (id > MAX_UINT32 && this.ids instanceof Uint32Array) this.ids = new Float64Array(this.ids);
       this.ids[firstRow + row] = id;
       this.ordinaryLengths[firstRow + row] = 0;
+      this.referenceEntries[firstRow + row] = NO_ENTRY;
     }
     this.count += recordCount;
   }
@@ -103,6 +108,7 @@ export class RecordIndex {
       index.classIndexes[row] = this.classIndexes[oldRow];
       index.addresses[row] = this.addresses[oldRow];
       index.ordinaryLengths[row] = this.ordinaryLengths[oldRow];
+      index.referenceEntries[row] = this.referenceEntries[oldRow];
       index.storedRows[row] = row;
     }
     index.count = index.storedCount = storedCount;
@@ -111,8 +117,15 @@ export class RecordIndex {
 
   removeRows(rows: number[]): void {
     const sortedRows = Uint32Array.from(rows).sort();
-    const { ids, classIndexes, fileOffsets, addresses, ordinaryLengths } = this;
-    for (const column of [ids, classIndexes, fileOffsets, addresses, ordinaryLengths]) {
+    const { ids, classIndexes, fileOffsets, addresses, ordinaryLengths, referenceEntries } = this;
+    for (const column of [
+      ids,
+      classIndexes,
+      fileOffsets,
+      addresses,
+      ordinaryLengths,
+      referenceEntries,
+    ]) {
       sortedRows.forEach((row, removedCount) => {
         column.copyWithin(row - removedCount, row + 1, sortedRows[removedCount + 1] ?? this.count);
       });
@@ -131,6 +144,7 @@ export class RecordIndex {
     this.fileOffsets = copyInto(new Uint32Array(capacity), this.fileOffsets);
     this.addresses = copyInto(new Uint32Array(capacity), this.addresses);
     this.ordinaryLengths = copyInto(new Uint16Array(capacity), this.ordinaryLengths);
+    this.referenceEntries = copyInto(new Uint32Array(capacity), this.referenceEntries);
     this.storedRows = copyInto(new Int32Array(capacity), this.storedRows);
   }
 }

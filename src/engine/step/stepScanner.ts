@@ -34,8 +34,6 @@ const STATEMENT_KEYWORD_BYTES = createByteTable(/[-\w\xef\xbb\xbf]/);
 const LOOKAHEAD_LENGTH = 2;
 /** A window of this length stays in the processor's cache. */
 const SLICE_LENGTH = 256 * 1024;
-/** Enough to send the scanning loops to the JIT compiler, which works while the sink sets up. */
-const FIRST_SLICE_LENGTH = 16 * 1024;
 const INCOMPLETE = -1;
 
 /**
@@ -59,10 +57,8 @@ export class StepScanner {
   constructor(private readonly sink?: RecordSink) {}
 
   write(chunk: Uint8Array): void {
-    for (let start = 0; start < chunk.length;) {
-      const end = start + (this.header ? SLICE_LENGTH : FIRST_SLICE_LENGTH);
-      this.writeSlice(chunk.subarray(start, end));
-      start = end;
+    for (let start = 0; start < chunk.length; start += SLICE_LENGTH) {
+      this.writeSlice(chunk.subarray(start, start + SLICE_LENGTH));
     }
   }
 

@@ -1,3 +1,4 @@
+import { AttributeReferences } from '../../step/attributeReferences';
 import { FieldReader } from '../../step/fields/fieldReader';
 import { IdenticalRecords } from '../../step/identicalRecords';
 import type { FileClass, IfcModel } from '../../step/ifcModel';
@@ -83,9 +84,11 @@ export class PropertySetResolver {
 
   private addTypeSetIds(): void {
     const { model, setIdsByObject } = this;
-    const reader = new FieldReader(model, { setIds: ['referenceIds', 'HasPropertySets'] } as const);
-    reader.forEachRow(model.listRows('IfcTypeObject'), ({ setIds }, row) => {
-      if (setIds.length === 0) return;
+    const sets = new AttributeReferences(model, 'HasPropertySets');
+    model.listRows('IfcTypeObject').forEach((row) => {
+      const setCount = sets.readRow(row);
+      if (setCount === 0) return;
+      const setIds = sets.ids.slice(0, setCount);
       const typeId = model.index.ids[row];
       setIdsByObject.set(typeId, setIds.concat(setIdsByObject.get(typeId) ?? []));
     });
@@ -126,11 +129,12 @@ export class PropertySetResolver {
     const { model, pool, pooledIds } = this;
     const fileClass = model.classes.find(({ ifcClass }) => ifcClass.name === className);
     if (!fileClass) return;
-    const fields = { name: ['text', 'Name'], ids: ['referenceIds', memberAttribute] } as const;
+    const fields = { name: ['text', 'Name'] } as const;
+    const memberReferences = new AttributeReferences(model, memberAttribute);
     let hasEmptySet = false;
     this.readOnce(fileClass, (rows) =>
-      new FieldReader(model, fields).forEachRow(rows, ({ name, ids }, row) => {
-        const members = this.listMembers(ids);
+      new FieldReader(model, fields).forEachRow(rows, ({ name }, row) => {
+        const members = this.listMembers(memberReferences.ids, memberReferences.readRow(row));
         hasEmptySet ||= members.length === 0;
         pooledIds[row] = pool.internSet(name ?? '', kind, members, NO_PROPERTIES).id;
       }),
@@ -142,9 +146,9 @@ export class PropertySetResolver {
     });
   }
 
-  private listMembers(memberIds: number[]): PooledProperty[] {
+  private listMembers(memberIds: number[], memberCount: number): PooledProperty[] {
     const properties: PooledProperty[] = [];
-    for (let index = 0; index < memberIds.length; index++) {
+    for (let index = 0; index < memberCount; index++) {
       const property = this.getSimpleProperty(memberIds[index]);
       if (property) properties.push(property);
       else for (const member of this.getComplexMembers(memberIds[index])) properties.push(member);

@@ -9,6 +9,8 @@ import { FIELD_GETTERS } from './fields';
 // prettier-ignore
 const VALUES = [
   '$', '*', '', "''", "'Tür 壁'", `'12" door, (8'')'`, String.raw`'\X2\00E9\X0\ C:\\ \S\d'`,
+  String.raw`'\X2\D83CDFE0ff21\X0\ \X\E4 \S\"\S\\'`, String.raw`'\X2\FEFF0041\X0\'`, String.raw`'\X2\00E\X0\'`,
+  String.raw`'\PE\\S\d'`, String.raw`'\X4\0001F3E0\X0\'`, String.raw`'C:\Users\Xu\'`,
   '0', '-0.', '007', '+1.5', '1.E-05', '-2.50e+3', '.T.', '.U.', '.SHEAR.', '"0FF"',
   '#1', '#01', '()', '(#1, #20)', '(#1,$)', '((#1),(#2))', "IFCLABEL('a''b')", 'IFCREAL(3.)',
   'IFCBOOLEAN(.T.)', 'IFCBOOLEAN(.F.)', 'IFCLOGICAL(.U.)', 'IFCCOMPLEXNUMBER((1.,2.))', ' IFCINTEGER ( 4 ) ',

@@ -1,10 +1,9 @@
-import { memoizeByKey } from '../../memoize';
 import type { IfcClass } from '../../schema/ifcClass';
 import { Char } from '../characterCodes';
 import type { IfcModel } from '../ifcModel';
 import type { IfcRecord } from '../ifcRecord';
 import { Page } from '../recordStore';
-import { decodeUtf8, unescapeStepString } from '../stepString';
+import { decodeUtf8 } from '../stepString';
 import {
   FIELD_GETTERS,
   listClassFields,
@@ -16,8 +15,6 @@ import { getState, jsonBytes, REJECTING_PROGRAM, transcodeRecord } from './jsonT
 
 /** Small enough that the values of a batch die young. */
 const BATCH_JSON_LENGTH = 32 * 1024;
-/** A JSON string with a backslash or an apostrophe. The text between two strings has neither. */
-const ESCAPED_STRING = /"[^"\\']*(?=[\\'])[^"\\]*(?:\\.[^"\\]*)*"/g;
 
 interface ClassPlan {
   classFields: ClassField[];
@@ -36,7 +33,7 @@ function createPlan({ attributeNames }: IfcClass, fields: Fields): ClassPlan {
   const skipStep = String.fromCharCode(getState('skip0'));
   let nextIndex = 0;
   const members = classFields.map(({ key, kind, attributeIndex }) => {
-    if (attributeIndex < 0) return `"${key}":${kind === 'referenceIds' ? '[]' : 'null'}`;
+    if (attributeIndex < 0) return `"${key}":null`;
     const skipSteps = skipStep.repeat(attributeIndex - nextIndex);
     nextIndex = attributeIndex + 1;
     return `${skipSteps}"${key}":${String.fromCharCode(getState(kind))}`;
@@ -44,19 +41,11 @@ function createPlan({ attributeNames }: IfcClass, fields: Fields): ClassPlan {
   return { classFields, program: encodeProgram(`{${members.join()}}`) };
 }
 
-function unescapeJsonString(json: string): string {
-  return JSON.stringify(unescapeStepString(JSON.parse(json) as string));
-}
-
 function parseBatch<Values>(jsonLength: number): (Values | 0)[] {
   // The bracket replaces the comma before the first record.
   jsonBytes[0] = Char.OpenBracket;
   jsonBytes[jsonLength] = Char.CloseBracket;
-  const json = decodeUtf8(jsonBytes, 0, jsonLength + 1);
-  const hasEscapes = json.includes('\\') || json.includes("'");
-  return JSON.parse(
-    hasEscapes ? json.replace(ESCAPED_STRING, memoizeByKey(unescapeJsonString)) : json,
-  );
+  return JSON.parse(decodeUtf8(jsonBytes, 0, jsonLength + 1));
 }
 
 function callGetters<Values>(record: IfcRecord, classFields: ClassField[]): Values {

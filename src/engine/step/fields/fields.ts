@@ -16,7 +16,6 @@ export const FIELD_GETTERS = {
   number: (record, name): number | null => record.getNumber(name),
   enum: (record, name): string | null => record.getEnum(name),
   referenceId: (record, name): number | null => record.getReferenceId(name),
-  referenceIds: (record, name): number[] => record.getReferenceIds(name),
   typedValue: getTypedScalar,
 } satisfies Record<string, (record: IfcRecord, attributeName: string) => unknown>;
 

@@ -1,7 +1,9 @@
 /** How each kind of field is rewritten from STEP to JSON. The input is a valid, ordinary record. */
-import { DIGITS, LETTERS, WHITESPACE, WORD } from '../characterCodes';
+import { Char, DIGITS, LETTERS, WHITESPACE, WORD } from '../characterCodes';
 
 const MAX_SKIPPED_DEPTH = 3;
+const PRINTABLE_CHARACTER_COUNT = 95;
+const HEX_DIGITS = `${DIGITS}ABCDEFabcdef`;
 
 /**
  * `[characters, target, output]`. A target is a state, `accept`, `acceptUnread` or `reject`. An output
@@ -20,13 +22,47 @@ function createEndRules(output = ''): Rule[] {
   ];
 }
 
-/** STEP's own escapes stay in the text. */
+/** `\S\` adds 128 to the code of the next character, which is then two bytes of UTF-8. */
+function createShiftRules(target: string): Rule[] {
+  return Array.from({ length: PRINTABLE_CHARACTER_COUNT }, (_, index) => {
+    const code = Char.Space + index;
+    const output = String.fromCharCode(0xc2 + (code >> 6), 0x80 + (code & 0x3f));
+    return [String.fromCharCode(code), target, output];
+  });
+}
+
+/** `\X2\` holds UTF-16 code units and `\X\` one of Latin-1. Each becomes JSON's `\u`. */
+// prettier-ignore
+function createHexRules(string: string): Record<string, Rule[]> {
+  const name = (suffix: string): string => `${string}X${suffix}`;
+  return {
+    [name('')]: [['2', name('2')], ['\\', name('Byte'), '\\u00']],
+    [name('Byte')]: [[HEX_DIGITS, name('Byte1'), '&']],
+    [name('Byte1')]: [[HEX_DIGITS, string, '&']],
+    [name('2')]: [['\\', name('Unit')]],
+    [name('Unit')]: [[HEX_DIGITS, name('Unit1'), '\\u&'], ['Ff', name('UnitF'), '\\u&'], ['\\', name('End')]],
+    // U+FEFF is dropped from a text, which the getters do.
+    [name('UnitF')]: [[HEX_DIGITS, name('Unit2'), '&'], ['Ee', 'reject']],
+    [name('Unit1')]: [[HEX_DIGITS, name('Unit2'), '&']],
+    [name('Unit2')]: [[HEX_DIGITS, name('Unit3'), '&']],
+    [name('Unit3')]: [[HEX_DIGITS, name('Unit'), '&']],
+    [name('End')]: [['X', name('End1')]],
+    [name('End1')]: [['0', name('End2')]],
+    [name('End2')]: [['\\', string]],
+  };
+}
+
+/** Rewrites the common escapes of ISO 10303-21, 6.4.3, and rejects any other. */
 // prettier-ignore
 function createStringRules(prefix: string, endRules: Rule[]): Record<string, Rule[]> {
-  const [string, apostrophe] = [`${prefix}String`, `${prefix}Apostrophe`];
+  const string = `${prefix}String`;
   return {
-    [string]: [[ANY, string, '&'], ['"\\', string, '\\&'], ["'", apostrophe]],
-    [apostrophe]: [["'", string, "''"], ...endRules],
+    [string]: [[ANY, string, '&'], ['"', string, '\\&'], ['\\', `${string}Escape`], ["'", `${string}Apostrophe`]],
+    [`${string}Apostrophe`]: [["'", string, '&'], ...endRules],
+    [`${string}Escape`]: [['\\', string, '\\&'], ['S', `${string}S`], ['X', `${string}X`]],
+    [`${string}S`]: [['\\', `${string}Shift`]],
+    [`${string}Shift`]: createShiftRules(string),
+    ...createHexRules(string),
   };
 }
 
@@ -83,16 +119,6 @@ export const RULES_BY_STATE: Record<string, Rule[]> = {
   enumTail: [[WORD, 'enumTail', '&'], ['.', 'skip0', '"']],
 
   referenceId: [[WHITESPACE, 'referenceId'], UNSET_RULE, ['#', 'numberSign']],
-
-  referenceIds: [
-    [WHITESPACE, 'referenceIds'], ['$*', 'skip0', '[]'], ['#', 'loneIdStart', '['], ['(', 'idList', '['],
-  ],
-  loneIdStart: [[DIGITS, 'loneId', '&'], ['0', 'reject']],
-  loneId: [[DIGITS, 'loneId', '&'], ...createEndRules(']')],
-  idList: [[WHITESPACE, 'idList'], ['#', 'listedIdStart'], [')', 'skip0', ']']],
-  nextListedId: [[WHITESPACE, 'nextListedId'], ['#', 'listedIdStart']],
-  listedIdStart: [[DIGITS, 'listedId', '&'], ['0', 'reject']],
-  listedId: [[DIGITS, 'listedId', '&'], [WHITESPACE, 'listedId'], [',', 'nextListedId', ','], [')', 'skip0', ']']],
 
   typedValue: [[WHITESPACE, 'typedValue'], UNSET_RULE, ['I', 'typeName', '["&']],
   typeName: [[WORD, 'typeName', '&'], [WHITESPACE, 'typeName'], ['(', 'typed', '",']],
