@@ -1,12 +1,11 @@
 /**
- * The fast path of indexing. A model is opened once, by cold code. So one small function reads every
- * byte, and every record runs nearly all of it: it is optimised early and never deoptimised.
+ * The fast path of indexing. A model is opened once, by cold code. So one function reads a whole
+ * record, and every record runs nearly all of it: it is optimised once, early, and never deoptimised.
  */
-import { Char, KEYWORD_CODES } from './characterCodes';
+import { Char, createByteTable, KEYWORD_CODES } from './characterCodes';
 import type { ClassNameTable } from './classNameTable';
-import { Transition, TRANSITIONS } from './recordAutomaton';
+import { State, STATES_AFTER_REFERENCE, Transition, TRANSITIONS } from './parameterAutomaton';
 import { Capacity, type RecordBatch } from './recordBatch';
-import { Action } from './recordGrammar';
 
 const enum Scan {
   MaxIdDigits = 9,
@@ -16,7 +15,7 @@ const enum Scan {
   RecordsPerCall = 32,
 }
 
-type RunAutomaton = (
+type RowScanner = (
   bytes: Uint8Array,
   start: number,
   windowOffset: number,
@@ -25,68 +24,82 @@ type RunAutomaton = (
 ) => number;
 
 /** The JIT compiler takes a captured table for a constant, which a bundle's variable is not. */
-function createAutomatonRunner(transitions: Uint16Array, keywordCodes: Uint8Array): RunAutomaton {
+function createRowScanner(
+  separatorBytes: Uint8Array,
+  keywordCodes: Uint8Array,
+  transitions: Uint16Array,
+  statesAfterReference: Uint16Array,
+): RowScanner {
   return (bytes, start, windowOffset, batch, endRow) => {
-    let { recordCount: row, referenceCount } = batch;
+    const { ids, fileOffsets, nameStarts, nameHashes, parameterStarts, ends } = batch;
+    const { referencedIds, referenceAttributeIndexes, referenceEnds } = batch;
+    let { referenceCount } = batch;
     let position = start;
-    let attributeIndex = 0;
-    let transition: number = Action.None;
-    for (;;) {
-      const state = transition & Transition.StateMask;
-      // While the state repeats, the processor need not wait for one lookup to start the next.
-      const repetition = state | Action.None;
-      do transition = transitions[state | bytes[position++]];
-      while (transition === repetition);
-      attributeIndex += (transition >> Transition.NextAttributeBit) & 1;
+    for (let row = batch.recordCount; row < endRow; row++) {
+      // `#id=`
+      let code = bytes[position];
+      while (separatorBytes[code] === 1) code = bytes[++position];
+      if (code !== Char.Hash) return row;
+      const recordStart = position;
+      let id = 0;
+      while ((code = bytes[++position]) >= Char.Zero && code <= Char.Nine) {
+        id = (id * 10 + (code - Char.Zero)) | 0;
+      }
+      if (id === 0 || position - recordStart > 1 + Scan.MaxIdDigits) return row;
+      ids[row] = id;
+      fileOffsets[row] = windowOffset + recordStart;
+      let signCount = 0;
+      for (; code === Char.Equals || code === Char.Space; code = bytes[++position]) {
+        if (code === Char.Equals) signCount++;
+      }
 
-      const action = transition & Transition.ActionMask;
-      if (action === Action.None) continue;
-      const tokenStart = position - 1;
-      if (action === Action.ReadReference || action === Action.ReadRecordId) {
-        let id = 0;
-        for (
-          let code = bytes[position];
-          code >= Char.Zero && code <= Char.Nine;
-          code = bytes[++position]
-        ) {
+      // `NAME(`
+      nameStarts[row] = position;
+      let nameHash = 0;
+      for (code = keywordCodes[code]; code !== 0; code = keywordCodes[bytes[++position]]) {
+        nameHash = Math.imul(nameHash ^ code, Scan.NameHashMultiplier);
+      }
+      position += bytes[position] === Char.Space ? 1 : 0;
+      if (signCount !== 1 || bytes[position] !== Char.OpenParenthesis) return row;
+      nameHashes[row] = nameHash;
+      parameterStarts[row] = position++;
+
+      // The parameters and `)`
+      let state: number = State.Start;
+      let attributeIndex = 0;
+      for (;;) {
+        let transition: number;
+        // While the state repeats, the processor need not wait for one lookup to start the next.
+        do transition = transitions[state | bytes[position++]];
+        while (transition === state);
+        state = transition & Transition.StateMask;
+        attributeIndex += (transition >> Transition.NextAttributeBit) & 1;
+        if (state >= State.Start) continue;
+        if (state < State.Reference || referenceCount === Capacity.References) break;
+        const idStart = position;
+        for (id = 0; (code = bytes[position]) >= Char.Zero && code <= Char.Nine; position++) {
           id = (id * 10 + (code - Char.Zero)) | 0;
         }
-        if (id === 0 || position - tokenStart > 1 + Scan.MaxIdDigits) return row;
-        if (action === Action.ReadRecordId) {
-          batch.ids[row] = id;
-          batch.fileOffsets[row] = windowOffset + tokenStart;
-        } else {
-          if (referenceCount === Capacity.References) return row;
-          batch.referencedIds[referenceCount] = id;
-          batch.referenceAttributeIndexes[referenceCount++] = attributeIndex;
-        }
-      } else if (action === Action.ReadName) {
-        let hash = 0;
-        for (
-          let code = keywordCodes[bytes[position]];
-          code !== 0;
-          code = keywordCodes[bytes[++position]]
-        ) {
-          hash = Math.imul(hash ^ code, Scan.NameHashMultiplier);
-        }
-        batch.nameStarts[row] = tokenStart;
-        batch.nameHashes[row] = hash;
-      } else if (action === Action.StartParameters) {
-        batch.parameterStarts[row] = tokenStart;
-        attributeIndex = 0;
-      } else if (action === Action.EndRecord) {
-        batch.ends[row] = position;
-        batch.referenceEnds[row] = referenceCount;
-        if (++row === endRow) return row;
-      } else {
-        return row;
+        if (id === 0 || position - idStart > Scan.MaxIdDigits) return row;
+        referencedIds[referenceCount] = id;
+        referenceAttributeIndexes[referenceCount++] = attributeIndex;
+        state = statesAfterReference[state - State.Reference];
       }
+      if (state !== State.Accepted) return row;
+      ends[row] = position;
+      referenceEnds[row] = referenceCount;
     }
+    return endRow;
   };
 }
 
 /** Fills the batch's rows up to `endRow`, and returns the first row that it did not complete. */
-const runAutomaton = createAutomatonRunner(TRANSITIONS, KEYWORD_CODES);
+const scanRows = createRowScanner(
+  createByteTable(/[; \t\r\n]/),
+  KEYWORD_CODES,
+  TRANSITIONS,
+  STATES_AFTER_REFERENCE,
+);
 
 /**
  * Adds the flawless, ordinary records from `start` on to `batch` until it is full. Returns the
@@ -105,7 +118,7 @@ export function scanOrdinaryRecords(
   let endRow = firstRow;
   while (batch.recordCount === endRow && !batch.isFull()) {
     endRow = Math.min(endRow + Scan.RecordsPerCall, Capacity.Records);
-    const recordCount = runAutomaton(bytes, position, windowOffset, batch, endRow);
+    const recordCount = scanRows(bytes, position, windowOffset, batch, endRow);
     if (recordCount === batch.recordCount) break;
     batch.recordCount = recordCount;
     batch.referenceCount = batch.referenceEnds[recordCount - 1];

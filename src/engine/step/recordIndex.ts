@@ -27,7 +27,7 @@ export class RecordIndex {
   addresses: Uint32Array;
   /**
    * The byte length of the parameters of a record in memory. 0 for a long record, and for one that is
-   * not ordinary (see recordGrammar.ts).
+   * not ordinary (see parameterAutomaton.ts).
    */
   ordinaryLengths: Uint16Array;
   /** The record's entry in the `ReferenceStore`. */

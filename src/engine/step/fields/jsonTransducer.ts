@@ -1,5 +1,5 @@
 /**
- * Rewrites attributes of ordinary records (see recordGrammar.ts) as JSON. A model is opened
+ * Rewrites attributes of ordinary records (see parameterAutomaton.ts) as JSON. A model is opened
  * once, by cold code, and `JSON.parse` builds strings, numbers and lists at full speed from its first
  * call. The grammar is data, so the one loop that runs it is optimised early and never deoptimised.
  */
