@@ -3,18 +3,21 @@ import {
   closeSync,
   mkdtempSync,
   openSync,
+  read,
   readFileSync,
-  readSync,
   rmSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import type { JobContext } from '../../src/engine/worker/jobContext';
 
 interface RowHandlers {
   onRows?: (tableName: string, rowsJson: string) => Promise<void> | void;
   requestRows?: (sourceName: string) => Promise<string | null>;
 }
+
+const readInto = promisify(read);
 
 let outputDirectory: string | null = null;
 let outputFileCount = 0;
@@ -39,11 +42,13 @@ export class NodeJobContext implements JobContext {
     return new Uint8Array(readFileSync(this.resolvePath(path)));
   }
 
+  /** Another thread reads while the job runs, as the app's host does. */
   async readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
     const descriptor = openSync(this.resolvePath(path), 'r');
     try {
       const bytes = new Uint8Array(length);
-      return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+      const { bytesRead } = await readInto(descriptor, bytes, 0, length, offset);
+      return bytes.subarray(0, bytesRead);
     } finally {
       closeSync(descriptor);
     }
