@@ -1,7 +1,7 @@
 import { isElementClass, isSpatialClass } from '../model/elements';
 import { foldCase } from '../model/foldCase';
 import { memoizeByKey } from '../memoize';
-import { RowBuffer } from '../model/rows/rowBuffer';
+import { BATCH_ROW_COUNT, RowBuffer } from '../model/rows/rowBuffer';
 import { rankNaturally } from '../model/structure/naturalOrder';
 import { readStructure } from '../model/structure/readStructure';
 import type { IfcModel } from '../step/ifcModel';
@@ -12,7 +12,7 @@ import type { Finding, IdsTableName } from './idsResult';
 
 /** Sends failures as rows. Each element, and each distinct list of findings, is sent once a run. */
 export class FailureRowWriter {
-  private readonly rows: RowBuffer<IdsTableName>;
+  private readonly buffer: RowBuffer<IdsTableName>;
   private readonly sentElementIds = new Set<number>();
   private readonly findingListIds = new Map<string, number>();
   private readonly getName = memoizeByKey(
@@ -24,7 +24,7 @@ export class FailureRowWriter {
     private readonly model: IfcModel,
     context: JobContext,
   ) {
-    this.rows = new RowBuffer(context);
+    this.buffer = new RowBuffer(context, { ids_elements: [], ids_findings: [], ids_failures: [] });
   }
 
   async writeFailures(specificationIndex: number, failures: Failure[]): Promise<void> {
@@ -33,18 +33,18 @@ export class FailureRowWriter {
     for (const [index, { record, findings }] of failures.entries()) {
       if (!this.sentElementIds.has(record.id)) this.addElement(record, names[index]);
       const findingListId = this.internFindings(findings);
-      this.rows.addRow('ids_failures', [
+      this.buffer.rows.ids_failures.push([
         specificationIndex,
         sortRanks[index],
         record.id,
         findingListId,
       ]);
-      if (this.rows.hasFullBatches) await this.rows.sendFullBatches();
+      if (index % BATCH_ROW_COUNT === 0) await this.buffer.sendFullBatches();
     }
   }
 
   flushRows(): Promise<void> {
-    return this.rows.sendAllBatches();
+    return this.buffer.sendAllBatches();
   }
 
   private addElement(record: IfcRecord, name: string | null): void {
@@ -55,7 +55,7 @@ export class FailureRowWriter {
     const hasDetail =
       isElementClass(ifcClass) || isSpatialClass(ifcClass) || ifcClass.isA('IfcProject');
     const searchText = foldCase([name, longName, storeyName, guid].join('\n'));
-    this.rows.addRow('ids_elements', [
+    this.buffer.rows.ids_elements.push([
       id,
       ifcClass.name,
       Number(hasDetail),
@@ -84,7 +84,7 @@ export class FailureRowWriter {
     const listId = this.findingListIds.size;
     this.findingListIds.set(key, listId);
     for (const { requirementIndex, found } of findings) {
-      this.rows.addRow('ids_findings', [listId, requirementIndex, found]);
+      this.buffer.rows.ids_findings.push([listId, requirementIndex, found]);
     }
     return listId;
   }

@@ -11,7 +11,7 @@ import {
 } from '../quantities';
 import type { EntityNode } from '../structure/entityTree';
 import { createPropertyCells } from './propertyCells';
-import type { RowBuffer } from './rowBuffer';
+import type { ModelRows } from './modelTables';
 
 /** What an entity's row and its quantity rows need to know of its sets. */
 interface SetDigest {
@@ -44,7 +44,7 @@ export class PropertyRowWriter {
   private readonly foldName = memoizeByKey((name: string) => foldCase(name.trim()));
 
   constructor(
-    private readonly buffer: RowBuffer,
+    private readonly rows: ModelRows,
     pool: PropertyPool,
   ) {
     this.writtenSets = new Array<WrittenSet | undefined>(pool.sets.length + 1);
@@ -65,7 +65,7 @@ export class PropertyRowWriter {
       hash = addHashes(hash, writtenSet.hash);
       quantities = chooseQuantities(quantities, writtenSet.quantities);
     }
-    this.buffer.addRow('entity_property_sets', [id, setIds]);
+    this.rows.entity_property_sets.push([id, setIds]);
     return { hash, quantities, hasPropertySet };
   }
 
@@ -87,7 +87,7 @@ export class PropertyRowWriter {
     usagesBySetName.forEach((usages, setName) => {
       usages.forEach(({ unit, elementCount }, name) => {
         const row = [this.foldName(name), name, setName, unit, elementCount];
-        this.buffer.addRow('property_names', row);
+        this.rows.property_names.push(row);
       });
     });
   }
@@ -105,8 +105,8 @@ export class PropertyRowWriter {
       membersHash = addHashes(membersHash, propertyHash);
     }
     const hash = hashNumber(membersHash, this.hashName(set.name));
-    this.buffer.addRow('property_sets', [set.id, set.name, set.kind, hash]);
-    this.buffer.addRow('set_properties', [set.id, signedIds]);
+    this.rows.property_sets.push([set.id, set.name, set.kind, hash]);
+    this.rows.set_properties.push([set.id, signedIds]);
     const writtenSet = {
       set,
       hash,
@@ -123,7 +123,7 @@ export class PropertyRowWriter {
   private writeProperty(property: PooledProperty): number {
     const { id, name } = property;
     const { valueType, value, siValue, foldedValue, unit, siItems } = createPropertyCells(property);
-    this.buffer.addRow('properties', [
+    this.rows.properties.push([
       id,
       name,
       this.foldName(name),

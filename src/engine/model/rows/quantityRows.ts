@@ -1,6 +1,6 @@
 import { NO_QUANTITIES, type ElementQuantities, type QuantityBasis } from '../quantities';
 import { findWholeOfSameClass, type EntityNode } from '../structure/entityTree';
-import type { RowBuffer } from './rowBuffer';
+import type { ModelRows } from './modelTables';
 
 type QuantitiesByNode = Map<EntityNode, ElementQuantities>;
 
@@ -18,7 +18,7 @@ function isInWhole(
 export function writeQuantityRows(
   node: EntityNode,
   quantitiesByNode: QuantitiesByNode,
-  buffer: RowBuffer,
+  rows: ModelRows,
 ): void {
   const quantities = quantitiesByNode.get(node) ?? NO_QUANTITIES;
   const isAreaInWhole = quantities.area && isInWhole(node, 'area', quantitiesByNode);
@@ -26,7 +26,7 @@ export function writeQuantityRows(
   const writeRow = (basis: QuantityBasis): void => {
     const area = quantities.area?.[basis];
     const volume = quantities.volume?.[basis];
-    buffer.addRow('element_quantities', [
+    rows.element_quantities.push([
       node.id,
       basis,
       area?.value ?? null,

@@ -12,13 +12,14 @@ import {
   type EntityAttributes,
   type EntityType,
 } from './entityRow';
+import { createModelRows } from './modelTables';
 import { PropertyRowWriter } from './propertyRowWriter';
 import { writeQuantityRows } from './quantityRows';
 import { RowBuffer } from './rowBuffer';
 
 const TYPE_FIELDS = { name: ['text', 'Name'], ...PREDEFINED_TYPE_FIELDS } as const;
 /** Full batches are sent after this many entities. */
-const ENTITY_GROUP_LENGTH = 512;
+const ENTITY_GROUP_LENGTH = 256;
 
 function readEntityTypes(model: IfcModel, typeIds: Set<number>): Map<number | null, EntityType> {
   const typesById = new Map<number | null, EntityType>();
@@ -40,11 +41,14 @@ export async function sendModelRows(
   const { model, nodes, typeIds, setResolver } = resolvedModel;
   const typesById = readEntityTypes(model, new Set(typeIds.values()));
   const resolveClassifications = createClassificationResolver(model);
-  const buffer = new RowBuffer(context);
-  const propertyWriter = new PropertyRowWriter(buffer, setResolver.pool);
+  const rows = createModelRows();
+  const buffer = new RowBuffer(context, rows);
+  const propertyWriter = new PropertyRowWriter(rows, setResolver.pool);
   const quantitiesByNode = new Map<EntityNode, ElementQuantities>();
+  let writtenCount = 0;
 
-  function writeEntity(attributes: EntityAttributes, nodeIndex: number): void {
+  function writeEntity(attributes: EntityAttributes): void {
+    const nodeIndex = writtenCount++;
     const node = nodes[nodeIndex];
     const { id } = node;
     const typeId = typeIds.get(id) ?? null;
@@ -58,21 +62,14 @@ export async function sendModelRows(
     const { materials, isFromType } = resolvedModel.materialAssignments[nodeIndex];
     for (let position = 0; position < materials.length; position++) {
       const { name, thickness } = materials[position];
-      buffer.addRow('entity_materials', [id, position, name, thickness, isFromType ? 1 : 0]);
+      rows.entity_materials.push([id, position, name, thickness, isFromType ? 1 : 0]);
     }
 
     const classifications = resolveClassifications(id, typeId);
     for (let position = 0; position < classifications.length; position++) {
       const { classification, isFromType: isInherited } = classifications[position];
       const { system, code, name } = classification;
-      buffer.addRow('entity_classifications', [
-        id,
-        position,
-        system,
-        code,
-        name,
-        isInherited ? 1 : 0,
-      ]);
+      rows.entity_classifications.push([id, position, system, code, name, isInherited ? 1 : 0]);
     }
 
     const entityRow = createEntityRow(node, attributes, {
@@ -88,20 +85,20 @@ export async function sendModelRows(
       hasDuplicateGuid: resolvedModel.duplicateGuidIds.has(id),
       isEmptySet: resolvedModel.emptySetIds.has(id),
     });
-    buffer.addRow('entities', entityRow);
+    rows.entities.push(entityRow);
   }
 
   const entityReader = new FieldReader(model, ENTITY_FIELDS);
-  for (let index = 0; index < nodes.length;) {
-    const rows = resolvedModel.rows.subarray(index, index + ENTITY_GROUP_LENGTH);
-    entityReader.forEachRow(rows, (attributes) => writeEntity(attributes, index++));
-    if (!buffer.hasFullBatches) continue;
+  for (let index = 0; index < nodes.length; index += ENTITY_GROUP_LENGTH) {
+    const recordRows = resolvedModel.rows.subarray(index, index + ENTITY_GROUP_LENGTH);
+    entityReader.forEachRow(recordRows, writeEntity);
     await buffer.sendFullBatches();
-    onProgress(index / nodes.length);
+    onProgress(writtenCount / nodes.length);
   }
-  for (const node of quantitiesByNode.keys()) {
-    writeQuantityRows(node, quantitiesByNode, buffer);
-    if (buffer.hasFullBatches) await buffer.sendFullBatches();
+  const measuredNodes = [...quantitiesByNode.keys()];
+  for (let index = 0; index < measuredNodes.length; index++) {
+    writeQuantityRows(measuredNodes[index], quantitiesByNode, rows);
+    if (index % ENTITY_GROUP_LENGTH === 0) await buffer.sendFullBatches();
   }
   propertyWriter.writePropertyNames();
   await buffer.sendAllBatches();
