@@ -76,10 +76,10 @@ describe('a stored comparison', () => {
 
 describe('reading changes', () => {
   it('keeps their order across stored pages', async () => {
-    const names = Array.from({ length: 1002 }, (_, index) => `Wall ${1002 - index}`);
+    const names = Array.from({ length: 3002 }, (_, index) => `Wall ${3002 - index}`);
     const { user, id } = await compareRevisions([], createWalls(...names));
-    const changes = await listChanges(user, id, { kind: 'added', offset: 999, limit: 2 });
-    expect(changes.map(({ name }) => name)).toEqual(['Wall 1000', 'Wall 1001']);
+    const changes = await listChanges(user, id, { kind: 'added', offset: 2999, limit: 2 });
+    expect(changes.map(({ name }) => name)).toEqual(['Wall 3000', 'Wall 3001']);
   });
 
   it('searches names in any letter case', async () => {

@@ -20,7 +20,8 @@ type ComparedModels = Pick<Comparison, 'id' | 'modelIds'>;
 /** Called between statements, with a fraction from 0 to 1. It can throw to cancel the work. */
 type ProgressListener = (fraction: number) => void;
 
-const PAGE_ELEMENT_COUNT = 1000;
+/** The elements of a page share the work on their sets, and Cancel waits for at most one page. */
+const PAGE_ELEMENT_COUNT = 3000;
 
 const CHANGE_QUERIES: Record<ChangeKind, ChangeQuery> = {
   added: ADDED_QUERY,

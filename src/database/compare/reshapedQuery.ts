@@ -98,11 +98,22 @@ const MATCHED_SHAPES = `(
 
 const IS_UNBUILT = '(a.triangle_count IS 0 OR b.triangle_count IS 0)';
 
-export const UNBUILT_SHAPE_QUERY = `SELECT 1 FROM ${MATCHED_SHAPES} WHERE ${IS_UNBUILT}`;
+function selectUnbuiltIds(model: string): string {
+  return `SELECT id FROM shapes WHERE model_id = ${model} AND triangle_count = 0`;
+}
+
+// The unary plus keeps the planner on the GUID index.
+export const UNBUILT_SHAPE_QUERY = `SELECT 1 FROM ${MATCHED_ELEMENTS}
+  WHERE +a.id IN (${selectUnbuiltIds('?1')}) OR +b.id IN (${selectUnbuiltIds('?2')})`;
+
+/** Rules out most shapes before any tolerance is computed. */
+const IS_IDENTICAL = ['min_x', 'min_y', 'min_z', 'max_x', 'max_y', 'max_z', 'volume', 'area']
+  .map((column) => `a.${column} IS b.${column}`)
+  .join(' AND ');
 
 export const RESHAPED_QUERY: ChangeQuery = {
   candidateQuery: `SELECT id_a, id_b, group_class, sort_rank FROM ${MATCHED_SHAPES}
-    WHERE coalesce(a.id, b.id) IS NOT NULL AND NOT ${IS_UNBUILT}
+    WHERE NOT (${IS_IDENTICAL}) AND NOT ${IS_UNBUILT}
       AND (${MEASURES.map(isMeasureChanged).join(' OR ')})`,
   fieldQuery: `SELECT candidate.*,
       '[' || concat_ws(',', ${MEASURES.map(selectFieldTuple).join(', ')}) || ']' AS fields

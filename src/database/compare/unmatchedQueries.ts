@@ -10,8 +10,9 @@ const WITHOUT_FIELDS = "SELECT position, id_a, id_b, '[]' AS fields FROM candida
 
 function selectElements(side: Side, condition: string): string {
   const { model, ids } = SIDE_SQL[side];
-  return `SELECT ${ids}, group_class, sort_rank FROM entities element
-    WHERE model_id = ${model} AND is_element = 1 AND (${condition})`;
+  return `SELECT ${ids}, group_class, sort_rank FROM entities WHERE model_id = ${model} AND id IN (
+    SELECT id FROM entities element INDEXED BY entities_by_guid
+    WHERE model_id = ${model} AND is_element = 1 AND (${condition}))`;
 }
 
 function createOneSidedQuery(side: Side): ChangeQuery {

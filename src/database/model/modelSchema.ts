@@ -49,7 +49,8 @@ CREATE INDEX IF NOT EXISTS entities_by_parent
   ON entities (parent_id, model_id, is_spatial, is_element);
 CREATE INDEX IF NOT EXISTS spatial_entities
   ON entities (model_id, is_element, is_spatial) WHERE is_spatial;
-CREATE INDEX IF NOT EXISTS entities_by_guid ON entities (guid, model_id);
+CREATE INDEX IF NOT EXISTS entities_by_guid
+  ON entities (model_id, guid, is_element, has_duplicate_guid);
 
 -- Each distinct pair of name and value, once. A member of a complex property is named Outer.Inner.
 CREATE TABLE IF NOT EXISTS properties (
