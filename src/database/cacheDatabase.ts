@@ -49,11 +49,20 @@ export async function listCachedModelIds(cache: SqlDatabase): Promise<Set<string
   return new Set(rows.map((row) => String(row.cached_id)));
 }
 
-export async function deleteCachedRows(cache: SqlDatabase, modelId: string): Promise<void> {
+async function deleteRows(cache: SqlDatabase, whereClause: string): Promise<void> {
   const statements = (await listTableNames(cache)).map(
-    (table) => `DELETE FROM ${table} WHERE model_id = ${Number(modelId)};`,
+    (table) => `DELETE FROM ${table} ${whereClause};`,
   );
   await cache.execAsync(statements.join('\n'));
+}
+
+export function deleteCachedRows(cache: SqlDatabase, modelId: string): Promise<void> {
+  return deleteRows(cache, `WHERE model_id = ${Number(modelId)}`);
+}
+
+/** Without a WHERE clause, SQLite frees a table's pages and neither rewrites nor journals them. */
+export function deleteAllCachedRows(cache: SqlDatabase): Promise<void> {
+  return deleteRows(cache, '');
 }
 
 export async function measureDatabase(database: SqlDatabase): Promise<number> {

@@ -1,9 +1,10 @@
-import { deleteCachedRows } from '../../database/cacheDatabase';
+import { deleteAllCachedRows, deleteCachedRows } from '../../database/cacheDatabase';
 import type { ModelFile } from '../../database/library/modelFile';
 import type { AppServices } from '../../services/appServices';
 import type { FileInfo } from '../../services/fileStorage';
 import { getModelCacheDirectory } from '../../services/storagePaths';
 import { keyValueStorage } from '../keyValueStorage';
+import { useLibraryStore } from '../libraryStore';
 import { notifyCacheReset } from './cacheEvents';
 
 function getStampKey(modelId: string): string {
@@ -27,10 +28,22 @@ export async function hasCurrentCache({ files }: AppServices, model: ModelFile):
   );
 }
 
+function isOtherModelCached(modelId: string): boolean {
+  return useLibraryStore
+    .getState()
+    .models.some(
+      ({ id, parseStatus }) =>
+        id !== modelId && (parseStatus === 'parsing' || parseStatus === 'ready'),
+    );
+}
+
 export async function deleteModelCache(services: AppServices, modelId: string): Promise<void> {
   keyValueStorage.remove(getStampKey(modelId));
   // Files go first: deleting rows needs space for a journal, which a full disk lacks.
   await services.files.removePath(getModelCacheDirectory(modelId));
-  await deleteCachedRows(services.databases.cache, modelId);
+  const { cache } = services.databases;
+  await (isOtherModelCached(modelId)
+    ? deleteCachedRows(cache, modelId)
+    : deleteAllCachedRows(cache));
   notifyCacheReset(modelId);
 }

@@ -14,12 +14,15 @@ export interface StorageUsage {
 /** Deletes all that can be rebuilt. Ready models become pending, and parse when next opened. */
 export async function clearCache(services: AppServices): Promise<void> {
   await services.files.removePath(EXPORTS_DIRECTORY);
+  const clearedIds: string[] = [];
   for (const { id } of useLibraryStore.getState().models) {
     if (findEntry(id)?.parseStatus !== 'ready') continue;
     await abortModelTasks(id);
     await updateEntry(services, id, { parseStatus: 'pending' });
-    await deleteModelCache(services, id);
+    clearedIds.push(id);
   }
+  // Once no model is ready, whole tables are emptied, which is several times faster.
+  for (const id of clearedIds) await deleteModelCache(services, id);
 }
 
 export async function measureStorage({ files, databases }: AppServices): Promise<StorageUsage> {
