@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ListBesideDetail } from '../../components/common/ListBesideDetail';
+import { PaneHeader } from '../../components/common/PaneHeader';
 import { RECORDS_TEXT } from '../../constants/text/recordsText';
 import { createClassSet } from '../../database/overview/overviewDao';
 import type { ClassCount } from '../../engine/model/modelSummary';
@@ -10,7 +11,6 @@ import { compareByClassLabel, getPluralClassLabel } from '../../utils/classLabel
 import { RecordList } from '../records/RecordList';
 import { ClassList } from './ClassList';
 import { useEntitiesStyles } from './entitiesStyles';
-import { ResultBar } from './ResultBar';
 import { ResultPane } from './ResultPane';
 
 interface ClassBrowserProps {
@@ -43,7 +43,7 @@ function InstancePane({
       modelId={modelId}
       className={name}
       header={
-        <ResultBar
+        <PaneHeader
           title={getPluralClassLabel(name)}
           subtitle={RECORDS_TEXT.listSubtitle(name, count)}
         />

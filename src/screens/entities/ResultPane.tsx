@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { PaneHeader } from '../../components/common/PaneHeader';
 import { ELEMENT_LIST_TEXT } from '../../constants/text/elementListText';
 import { ElementList } from '../element-list/ElementList';
 import { useElementOrder } from '../element-list/elementListQueries';
 import { EntitySetActions } from '../element-list/EntitySetActions';
-import { ResultBar } from './ResultBar';
 
 interface ResultPaneProps extends Omit<ComponentProps<typeof ElementList>, 'header'> {
   title: string;
@@ -21,10 +21,16 @@ export function ResultPane({
 }: ResultPaneProps): ReactElement {
   const count = useElementOrder(listProps.entitySet).data?.elementCount;
   const header = (
-    <ResultBar title={title} subtitle={count === undefined ? '…' : describeCount(count)}>
-      {actions}
-      <EntitySetActions entitySet={listProps.entitySet} title={title} isDisabled={!count} />
-    </ResultBar>
+    <PaneHeader
+      title={title}
+      subtitle={count === undefined ? '…' : describeCount(count)}
+      actions={
+        <>
+          {actions}
+          <EntitySetActions entitySet={listProps.entitySet} title={title} isDisabled={!count} />
+        </>
+      }
+    />
   );
   return (
     <ElementList

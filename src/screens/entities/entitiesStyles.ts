@@ -9,13 +9,4 @@ export const useEntitiesStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.line,
   },
   classPane: { maxWidth: 320 },
-  resultBar: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
 }));
