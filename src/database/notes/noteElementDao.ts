@@ -6,12 +6,14 @@ export async function listEntityGuids(
   cache: SqlDatabase,
   { modelId, idQuery, params }: EntitySet,
 ): Promise<string[]> {
-  const row = await cache.getFirstAsync<{ guidsJson: string }>(
-    `SELECT json_group_array(DISTINCT guid) AS guidsJson FROM entities
-     WHERE id IN (${idQuery}) AND model_id = ? AND guid IS NOT NULL`,
+  // DISTINCT on every GUID would take longer than reading them.
+  const [{ uniqueJson, duplicatedJson }] = await cache.getAllAsync<Record<string, string>>(
+    `SELECT json_group_array(guid) FILTER (WHERE NOT has_duplicate_guid) AS uniqueJson,
+       json_group_array(DISTINCT guid) FILTER (WHERE has_duplicate_guid) AS duplicatedJson
+     FROM entities NOT INDEXED WHERE id IN (${idQuery}) AND model_id = ? AND +guid IS NOT NULL`,
     [...params, modelId],
   );
-  return JSON.parse(row?.guidsJson ?? '[]') as string[];
+  return (JSON.parse(uniqueJson) as string[]).concat(JSON.parse(duplicatedJson) as string[]);
 }
 
 export interface GuidMatches {

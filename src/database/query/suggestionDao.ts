@@ -2,6 +2,8 @@ import { foldCase } from '../../engine/model/foldCase';
 import type { SqlDatabase } from '../sqlDatabase';
 
 const SUGGESTION_COUNT = 8;
+/** Sorting every length of a large model would hold up the query that is run next. */
+const MAX_CANDIDATE_COUNT = 1000;
 
 /** Property names that contain `typedText`: those that start with it first, then the most used. */
 export async function suggestPropertyNames(
@@ -29,16 +31,14 @@ export async function suggestPropertyValues(
   typedText: string,
 ): Promise<string[]> {
   const rows = await cache.getAllAsync<{ text: string }>(
-    `SELECT DISTINCT CASE value_type
-         WHEN 'number' THEN format('%.12g', value)
-         WHEN 'text' THEN trim(value)
-         ELSE substr(folded_value, 1, instr(folded_value || char(10), char(10)) - 1)
-       END AS text
-     -- The inner LIMIT keeps the inner order, so that only the first values are formatted.
-     FROM (SELECT value_type, value, folded_value FROM set_values
-       WHERE model_id = ? AND folded_name = ? ORDER BY value LIMIT -1)
-     WHERE text <> '' AND instr(iif(value_type = 'text', folded_value, text), ?)
-     LIMIT ${SUGGESTION_COUNT}`,
+    `SELECT DISTINCT text FROM (
+       SELECT DISTINCT value, value_type, iif(value_type = 'text', trim(value),
+         substr(folded_value, 1, instr(folded_value || char(10), char(10)) - 1)) AS text
+       FROM set_values
+       WHERE model_id = ?1 AND folded_name = ?2 AND instr(folded_value, ?3)
+       LIMIT ${MAX_CANDIDATE_COUNT})
+     WHERE text <> '' AND (value_type = 'text' OR instr(text, ?3))
+     ORDER BY value LIMIT ${SUGGESTION_COUNT}`,
     [modelId, foldCase(propertyName.trim()), foldCase(typedText.trim())],
   );
   return rows.map(({ text }) => text);

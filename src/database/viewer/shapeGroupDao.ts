@@ -6,7 +6,7 @@ import { listIds } from './viewerDao';
 export type Grouping =
   { kind: 'type' | 'storey' | 'material' } | { kind: 'property'; name: string };
 
-/** The drawn elements of one model that share a value. */
+/** Drawn elements of one model that share a value. A property's value can have several groups. */
 export interface ShapeGroup {
   modelId: string;
   /** A class name, a storey's or a material's name, or a property's value. Null for none. */
@@ -30,8 +30,8 @@ const MASKED_ENTRIES = `entity_masks CROSS JOIN list_entries USING (model_id, bl
 const NAMED_VALUES = `model_id = ?1 AND folded_name = ?2 AND value <> ''`;
 
 /**
- * Each gives a row for each value, and puts an entity in one row at most. With `max()`, SQLite takes
- * the other columns from the row of the maximum.
+ * Each gives rows of a value and its entities. An entity in several rows belongs to the first. With
+ * `max()`, SQLite takes the other columns from the row of the maximum.
  */
 const GROUP_QUERIES: Record<Grouping['kind'], string> = {
   type: `
@@ -52,23 +52,24 @@ const GROUP_QUERIES: Record<Grouping['kind'], string> = {
       SELECT entity_id, name, max(coalesce(thickness, -position)) FROM entity_materials
       WHERE model_id = ?1 GROUP BY entity_id)
     GROUP BY name`,
+  // `mask & -mask` is the lowest bit of the mask.
   property: `
-    WITH owner (block, mask, set_id, property_id) AS MATERIALIZED (
-      SELECT block, bit, set_id, property_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 0
-      UNION ALL
-      SELECT owners.block, mask, set_id, property_id
-      FROM shared_set_masks owners CROSS JOIN set_values member USING (model_id, set_id)
-      WHERE ${NAMED_VALUES} AND is_shared = 1 AND member.block = 0 AND owners.family_id IN (
-        SELECT family_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 1))
     SELECT value, value_type, unit, measure,
-      min(iif(value_type = 'number', coalesce(si_value, value), NULL)), group_concat(id_list)
+      iif(value_type = 'number', coalesce(si_value, value), NULL), id_list
     FROM (
-      SELECT property_id, group_concat(id) AS id_list FROM (
-        SELECT id, property_id, max(-set_id) FROM owner CROSS JOIN list_entries USING (block)
-        WHERE model_id = ?1 AND bit BETWEEN mask & -mask AND mask AND bit & mask GROUP BY id)
-      GROUP BY property_id)
+      SELECT min(set_id) AS first_set_id, property_id, group_concat(id) AS id_list
+      FROM set_values CROSS JOIN list_entries USING (model_id, block, bit)
+      WHERE ${NAMED_VALUES} AND is_shared = 0 GROUP BY property_id
+      UNION ALL
+      SELECT family_id, property_id, group_concat((
+        SELECT group_concat(id) FROM list_entries WHERE model_id = ?1 AND block = owners.block
+          AND bit BETWEEN mask & -mask AND mask AND bit & mask))
+      FROM shared_set_masks owners CROSS JOIN set_values member USING (model_id, family_id, set_id)
+      WHERE ${NAMED_VALUES} AND is_shared = 1 AND member.block = 0 AND family_id IN (
+        SELECT family_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 1)
+      GROUP BY family_id, property_id)
     CROSS JOIN properties ON model_id = ?1 AND id = property_id
-    GROUP BY value, value_type, unit`,
+    ORDER BY first_set_id`,
 };
 
 export async function listShapeGroups(

@@ -72,12 +72,17 @@ async function findFloorLevel(
   return null;
 }
 
-function listRooms(cache: SqlDatabase, modelId: string, storeyId: number): Promise<PlanRoom[]> {
-  return cache.getAllAsync<PlanRoom>(
-    `SELECT e.id, e.name, e.long_name AS longName, q.area, q.area_unit AS areaUnit,
-       (SELECT si_value FROM properties_of_entity p
-        WHERE p.model_id = e.model_id AND p.entity_id = e.id
-          AND p.set_kind = 'quantity' AND p.name = q.area_name) AS siArea
+async function listRooms(
+  cache: SqlDatabase,
+  modelId: string,
+  storeyId: number,
+): Promise<PlanRoom[]> {
+  const [{ roomsJson }] = await cache.getAllAsync<{ roomsJson: string }>(
+    `SELECT json_group_array(json_object(
+       'id', e.id, 'name', e.name, 'longName', e.long_name, 'area', q.area, 'areaUnit', q.area_unit,
+       'siArea', (SELECT si_value FROM properties_of_entity p
+         WHERE p.model_id = e.model_id AND p.entity_id = q.entity_id
+           AND p.set_kind = 'quantity' AND p.name = q.area_name))) AS roomsJson
      FROM ${STOREY_SHAPES}
      CROSS JOIN entities e ON e.model_id = s.model_id AND e.id = s.id
      LEFT JOIN element_quantities q
@@ -85,6 +90,7 @@ function listRooms(cache: SqlDatabase, modelId: string, storeyId: number): Promi
      WHERE ${IN_STOREY} AND m.group_class = 'IfcSpace'`,
     [modelId, storeyId],
   );
+  return JSON.parse(roomsJson) as PlanRoom[];
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   useWindowDimensions,
   View,
@@ -31,7 +31,7 @@ interface GroupedElementsProps {
  * Rows of one known height let VirtualizedList open and seek in constant time. FlashList would
  * build a layout object for each of 100,000 rows first, and its recycling breaks the Tab order.
  */
-export function GroupedElements({
+export const GroupedElements = memo(function GroupedElements({
   order,
   subtitleKind,
   selectedId,
@@ -127,4 +127,4 @@ export function GroupedElements({
       />
     </View>
   );
-}
+});

@@ -27,7 +27,7 @@ export interface ElementOrder {
   groups: EntityGroup[];
 }
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 const RETENTION_MS = 60_000;
 
 /** A search runs at each keystroke. One that is replaced while it waits here never reaches SQLite. */

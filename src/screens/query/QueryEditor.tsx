@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { memo, useState, type ReactElement } from 'react';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { COMMON_TEXT } from '../../constants/text/commonText';
@@ -18,23 +18,26 @@ import { SavedQueryList } from './SavedQueryList';
 import { useChangeSavedQueries } from './useSavedQueries';
 
 interface QueryEditorProps {
+  form: UseFormReturn<QueryFormValues>;
   modelId: string;
   classCounts: ClassCount[];
-  isRunning: boolean;
+  isBusy: boolean;
   onRun: (rows: QueryRow[], title: string) => void;
   /** Called instead of `onRun` when the rows fail validation. */
   onInvalid: () => void;
 }
 
-export function QueryEditor({
+/** Memoised, since its inputs take longer to render than most queries take to run. */
+export const QueryEditor = memo(function QueryEditor({
+  form,
   modelId,
   classCounts,
-  isRunning,
+  isBusy,
   onRun,
   onInvalid,
 }: QueryEditorProps): ReactElement {
   const styles = useQueryStyles();
-  const { control, handleSubmit, reset } = useFormContext<QueryFormValues>();
+  const { control, handleSubmit, reset } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
   const changeSavedQueries = useChangeSavedQueries();
   const [rowsToSave, setRowsToSave] = useState<QueryRow[] | null>(null);
@@ -56,6 +59,7 @@ export function QueryEditor({
         {fields.map(({ id }, index) => (
           <QueryRowCard
             key={id}
+            form={form}
             modelId={modelId}
             classCounts={classCounts}
             index={index}
@@ -81,7 +85,7 @@ export function QueryEditor({
         <Button
           label={QUERY_TEXT.run}
           icon="play"
-          isBusy={isRunning}
+          isBusy={isBusy}
           onPress={() => void submitRun()}
           style={layoutStyles.fill}
         />
@@ -98,4 +102,4 @@ export function QueryEditor({
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
@@ -20,6 +20,7 @@ import { listTypeOptions } from './typeOptions';
 import { useSuggestions } from './useSuggestions';
 
 interface QueryRowCardProps {
+  form: UseFormReturn<QueryFormValues>;
   modelId: string;
   classCounts: ClassCount[];
   index: number;
@@ -37,6 +38,7 @@ const OPERATOR_OPTIONS = QUERY_OPERATORS.map((value) => ({
 const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function QueryRowCard({
+  form,
   modelId,
   classCounts,
   index,
@@ -44,15 +46,19 @@ export function QueryRowCard({
   onRemove,
 }: QueryRowCardProps): ReactElement {
   const styles = useQueryStyles();
-  const { control, formState, setFocus, setValue, trigger } = useFormContext<QueryFormValues>();
+  const { control, getErrors, setFocus, setValue, trigger } = form;
   const row = useWatch({ control, name: `rows.${index}` });
   const suggestions = useSuggestions(modelId, row);
+  const typeOptions = useMemo(
+    () => listTypeOptions(classCounts, row.type),
+    [classCounts, row.type],
+  );
   // Not reset on blur, which would remove a suggestion before the press on it lands.
   const [suggestedField, setSuggestedField] = useState<'propName' | 'value' | null>(null);
 
   // An error in one field can be resolved in another, such as the operator.
   const revalidateForm = (): void => {
-    if (formState.isSubmitted) void trigger();
+    if (getErrors('rows')) void trigger();
   };
   const setField = (field: keyof QueryRow, text: string): void => {
     setValue(`rows.${index}.${field}`, text);
@@ -83,7 +89,7 @@ export function QueryRowCard({
       <Select
         label={QUERY_TEXT.type}
         value={row.type}
-        options={listTypeOptions(classCounts, row.type)}
+        options={typeOptions}
         onChange={(type) => setField('type', type)}
       />
       <FormTextField

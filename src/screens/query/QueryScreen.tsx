@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useQueryDraftStore } from '../../store/queryDraftStore';
 import { useModelSummary } from '../../store/useModelSummary';
 import { useLayout } from '../../theme/useLayout';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { ResultPane } from '../entities/ResultPane';
 import { QueryEditor } from './QueryEditor';
 import { BLANK_QUERY_ROW, QUERY_FORM_SCHEMA, type QueryFormValues } from './queryForm';
@@ -28,6 +29,8 @@ export function QueryScreen({ route }: RootScreenProps<'Query'>): ReactElement {
   const summaryQuery = useModelSummary(modelId);
   const classCounts = summaryQuery.data?.classCounts ?? [];
   const { result, error, isRunning, requestResult } = useQueryResult(modelId, classCounts);
+  // Most queries finish before a spinner could be seen.
+  const isSlow = useDebouncedValue(isRunning);
   const [isEditing, setIsEditing] = useState(true);
   const isEditorHidden = !isWide && !isEditing && !isRunning && result !== null;
   const showEditor = (): void => setIsEditing(true);
@@ -39,22 +42,25 @@ export function QueryScreen({ route }: RootScreenProps<'Query'>): ReactElement {
   const { getValues } = form;
   useEffect(() => () => useQueryDraftStore.setState(getValues()), [getValues]);
 
-  const runQuery = (rows: QueryRow[], title: string): void => {
-    if (!isWide) Keyboard.dismiss();
-    setIsEditing(false);
-    requestResult({ title, rows });
-  };
+  const runQuery = useCallback(
+    (rows: QueryRow[], title: string): void => {
+      if (!isWide) Keyboard.dismiss();
+      setIsEditing(false);
+      requestResult({ title, rows });
+    },
+    [isWide, requestResult],
+  );
+  const clearResult = useCallback(() => requestResult(null), [requestResult]);
 
   const editor = (
-    <FormProvider {...form}>
-      <QueryEditor
-        modelId={modelId}
-        classCounts={classCounts}
-        isRunning={isRunning}
-        onRun={runQuery}
-        onInvalid={() => requestResult(null)}
-      />
-    </FormProvider>
+    <QueryEditor
+      form={form}
+      modelId={modelId}
+      classCounts={classCounts}
+      isBusy={isRunning && isSlow}
+      onRun={runQuery}
+      onInvalid={clearResult}
+    />
   );
   const results = result && (
     <ResultPane

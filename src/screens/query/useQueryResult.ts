@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { EntitySet } from '../../database/entity-set/entitySet';
 import { runQuery } from '../../database/query/queryDao';
 import type { QueryRow } from '../../database/query/queryRow';
@@ -23,7 +23,7 @@ interface QueryResultState {
   error: Error | null;
   isRunning: boolean;
   /** Null clears the result. */
-  requestResult(request: QueryRequest | null): void;
+  requestResult: (request: QueryRequest | null) => void;
 }
 
 /** Loads a requested list before it is shown. The list then reads the same cached order. */
@@ -40,11 +40,8 @@ export function useQueryResult(modelId: string, classCounts: ClassCount[]): Quer
     onError: undefined,
   });
 
-  return {
-    result,
-    error,
-    isRunning: isPending,
-    requestResult(request): void {
+  const requestResult = useCallback(
+    (request: QueryRequest | null): void => {
       if (request) {
         mutate(request, { onSuccess: (nextResult) => setResult(nextResult) });
       } else {
@@ -52,5 +49,8 @@ export function useQueryResult(modelId: string, classCounts: ClassCount[]): Quer
         setResult(null);
       }
     },
-  };
+    [mutate, reset],
+  );
+
+  return { result, error, isRunning: isPending, requestResult };
 }
