@@ -112,6 +112,15 @@ describe('a modified element', () => {
     ]);
   });
 
+  it('finds no change in a set that a new set only displaces', async () => {
+    const quantities = { NetVolume: 2 };
+    const { listFields } = await compareRevisions(
+      createWall({ quantities }),
+      createWall({ quantities, properties: { Finish: "IFCLABEL('Paint')" } }),
+    );
+    expect(await listFields('modified')).toEqual([['Finish', null, 'Paint']]);
+  });
+
   it('gives the change of a shared set for each element that has it', async () => {
     const rateWalls = (rating: string) =>
       createWalls('North', 'South').map((wall) => ({ ...wall, properties: { Rating: rating } }));

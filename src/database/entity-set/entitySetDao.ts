@@ -131,7 +131,7 @@ function narrowToText(modelId: string, query: SqlCondition, searchText: string):
   const match = selectTextMask(searchText);
   return {
     sql: `SELECT block, mask & ${match.sql} AS mask
-      FROM (${query.sql}) CROSS JOIN search_blocks USING (block) WHERE model_id = ?`,
+      FROM (${query.sql}) CROSS JOIN label_prefixes USING (block) WHERE model_id = ?`,
     params: [...match.params, ...query.params, modelId],
   };
 }

@@ -45,7 +45,7 @@ function selectItemMask(
   };
 }
 
-/** The mask of the matches of `createTextCondition`, as an expression on `search_blocks`. */
+/** The mask of the matches of `createTextCondition`, as an expression on `label_prefixes`. */
 export function selectTextMask(typedText: string): SqlCondition {
   const text = typedText.trim();
   const foldedText = foldCase(text);
@@ -57,7 +57,9 @@ export function selectTextMask(typedText: string): SqlCondition {
       ? selectItemMask('guids', pattern, containsText)
       : selectItemMask('guids', `"${pattern}"`, { sql: 'value = ?', params: [foldedText] });
   return {
-    sql: `iif(instr(common_prefix, ?), ~0, ${labelMask.sql} | ${guidMask.sql})`,
+    sql: `iif(instr(common_prefix, ?), ~0, (
+      SELECT ${labelMask.sql} | ${guidMask.sql} FROM search_blocks
+      WHERE model_id = label_prefixes.model_id AND block = label_prefixes.block))`,
     params: [foldedText, ...labelMask.params, ...guidMask.params],
   };
 }

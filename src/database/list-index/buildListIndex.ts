@@ -23,7 +23,7 @@ const ENTITY_MASK_COLUMNS = `is_element, is_spatial, storey_id, class_name, cont
   has_classification, has_duplicate_guid, is_empty_set`;
 const CHILD_MASK_COLUMNS = 'is_element, is_spatial, child_count > 0';
 
-const LABEL_LENGTH = 'length(search_text) - ifnull(length(guid), 0)';
+const LABEL = 'substr(search_text, 1, length(search_text) - ifnull(length(guid), 0))';
 
 /** A binary search for the length that `first_label` and `last_label` share, up to 255. */
 const COMMON_PREFIX = `(
@@ -36,13 +36,17 @@ const COMMON_PREFIX = `(
   SELECT substr(first_label, 1, max(length)) FROM prefix)`;
 
 const ENTITY_STATEMENTS = [
+  // SQLite feeds an order-sensitive aggregate in its subquery's order.
   `INSERT INTO search_blocks
-   SELECT ?1, block, ${COMMON_PREFIX}, labels, guids FROM (
-     SELECT block, min(label) AS first_label, max(label) AS last_label,
-       json_group_array(label) AS labels, json_group_array(folded_guid) AS guids
-     FROM (SELECT block, substr(search_text, 1, ${LABEL_LENGTH}) AS label, ifnull(lower(guid), '') AS folded_guid
-       FROM ${LISTED_ENTITIES} WHERE model_id = ?1 ORDER BY block, bit)
-     GROUP BY block)`,
+   SELECT ?1, block, json_group_array(label), json_group_array(folded_guid) FROM (
+     SELECT block, ${LABEL} AS label, ifnull(lower(guid), '') AS folded_guid
+     FROM ${LISTED_ENTITIES} WHERE model_id = ?1 ORDER BY block, bit)
+   GROUP BY block`,
+
+  `INSERT INTO label_prefixes
+   SELECT ?1, block, ${COMMON_PREFIX} FROM (
+     SELECT block, min(value) AS first_label, max(value) AS last_label
+     FROM search_blocks, json_each(labels) WHERE model_id = ?1 GROUP BY block)`,
 
   `INSERT INTO entity_masks
    SELECT ?1, group_class, block, sum(bit), count(*), ${ENTITY_MASK_COLUMNS}

@@ -28,9 +28,16 @@ CREATE UNIQUE INDEX IF NOT EXISTS list_entries_by_id ON list_entries (model_id, 
 CREATE TABLE IF NOT EXISTS search_blocks (
   model_id INTEGER NOT NULL,
   block INTEGER NOT NULL,
-  common_prefix TEXT NOT NULL, -- of the labels
-  labels TEXT NOT NULL,        -- name, LongName and Tag
+  labels TEXT NOT NULL, -- name, LongName and Tag
   guids TEXT NOT NULL,
+  PRIMARY KEY (model_id, block)
+) WITHOUT ROWID;
+
+-- Sorted names start alike, so a match here often spares reading a block's labels.
+CREATE TABLE IF NOT EXISTS label_prefixes (
+  model_id INTEGER NOT NULL,
+  block INTEGER NOT NULL,
+  common_prefix TEXT NOT NULL,
   PRIMARY KEY (model_id, block)
 ) WITHOUT ROWID;
 

@@ -31,10 +31,12 @@ export async function suggestPropertyValues(
   typedText: string,
 ): Promise<string[]> {
   const rows = await cache.getAllAsync<{ text: string }>(
-    `SELECT DISTINCT text FROM (
-       SELECT DISTINCT value, value_type, iif(value_type = 'text', trim(value),
-         substr(folded_value, 1, instr(folded_value || char(10), char(10)) - 1)) AS text
-       FROM set_values
+    `SELECT DISTINCT CASE value_type
+         WHEN 'number' THEN format('%.12g', value)
+         WHEN 'text' THEN trim(value)
+         ELSE substr(folded_value, 1, instr(folded_value || char(10), char(10)) - 1)
+       END AS text
+     FROM (SELECT DISTINCT value, value_type, folded_value FROM set_values
        WHERE model_id = ?1 AND folded_name = ?2 AND instr(folded_value, ?3)
        LIMIT ${MAX_CANDIDATE_COUNT})
      WHERE text <> '' AND (value_type = 'text' OR instr(text, ?3))

@@ -34,14 +34,24 @@ export async function insertShapeRows(
 
 export async function deleteShapes(cache: SqlDatabase, modelId: string): Promise<void> {
   await cache.runAsync('DELETE FROM geometry_caches WHERE model_id = ?', [modelId]);
+  await cache.runAsync('DELETE FROM drawn_entities WHERE model_id = ?', [modelId]);
   await cache.runAsync('DELETE FROM shapes WHERE model_id = ?', [modelId]);
 }
 
+/** Call after the last batch of shape rows. */
 export async function saveGeometryCache(
   cache: SqlDatabase,
   modelId: string,
   { meshPath, summary }: GeometryCache,
 ): Promise<void> {
+  await cache.runAsync(
+    `INSERT OR REPLACE INTO drawn_entities
+     SELECT model_id, group_class, block, sum(bit), storey_id, group_concat(id)
+     FROM entity_masks CROSS JOIN list_entries USING (model_id, block)
+     CROSS JOIN shapes USING (model_id, id)
+     WHERE model_id = ? AND bit & mask AND triangle_count > 0 GROUP BY group_class, block, mask`,
+    [modelId],
+  );
   await cache.runAsync('INSERT OR REPLACE INTO geometry_caches VALUES (?, ?, ?, ?)', [
     modelId,
     meshPath,

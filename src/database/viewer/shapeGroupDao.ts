@@ -24,9 +24,6 @@ interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
   idList: string | null;
 }
 
-const MASKED_ENTRIES = `entity_masks CROSS JOIN list_entries USING (model_id, block)
-  WHERE model_id = ?1 AND bit & mask`;
-
 const NAMED_VALUES = `model_id = ?1 AND folded_name = ?2 AND value <> ''`;
 
 /**
@@ -35,16 +32,13 @@ const NAMED_VALUES = `model_id = ?1 AND folded_name = ?2 AND value <> ''`;
  */
 const GROUP_QUERIES: Record<Grouping['kind'], string> = {
   type: `
-    SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id)
-    FROM ${MASKED_ENTRIES} AND (is_element OR is_spatial) GROUP BY group_class`,
-  // The inner GROUP BY is in primary key order, so only a row for each mask is sorted.
+    SELECT group_class, NULL, NULL, NULL, NULL, group_concat(id_list)
+    FROM drawn_entities WHERE model_id = ?1 GROUP BY group_class`,
   storey: `
     SELECT coalesce(name, long_name, '#' || id), NULL, NULL, NULL, elevation, group_concat(id_list)
-    FROM (
-      SELECT storey_id AS node_id, group_concat(id) AS id_list FROM ${MASKED_ENTRIES}
-      GROUP BY group_class, block, mask)
-    CROSS JOIN entities ON model_id = ?1 AND id = node_id
-    GROUP BY id ORDER BY elevation`,
+    FROM drawn_entities drawn
+    LEFT JOIN entities storey ON storey.model_id = ?1 AND storey.id = drawn.storey_id
+    WHERE drawn.model_id = ?1 GROUP BY id ORDER BY elevation`,
   // The thickest layer, or else the first material.
   material: `
     SELECT name, NULL, NULL, NULL, NULL, group_concat(entity_id)
@@ -72,26 +66,40 @@ const GROUP_QUERIES: Record<Grouping['kind'], string> = {
     ORDER BY first_set_id`,
 };
 
+async function listValueGroups(
+  cache: SqlDatabase,
+  modelId: string,
+  grouping: Grouping,
+): Promise<ShapeGroup[]> {
+  const rows = await cache.getAllAsync<ShapeGroupRow>(
+    `WITH shape_group (value, valueType, unit, measure, magnitude, idList)
+     AS (${GROUP_QUERIES[grouping.kind]}) SELECT * FROM shape_group`,
+    grouping.kind === 'property' ? [modelId, foldCase(grouping.name)] : [modelId],
+  );
+  return rows.map(({ valueType, value, idList, ...group }) => ({
+    ...group,
+    modelId,
+    value: valueType === 'boolean' ? value === 1 : value,
+    ids: parseIdList(idList),
+  }));
+}
+
 export async function listShapeGroups(
   cache: SqlDatabase,
   modelId: string,
   grouping: Grouping,
 ): Promise<ShapeGroup[]> {
-  const [drawnIds, rows] = await Promise.all([
-    listIds(cache, 'SELECT id FROM shapes WHERE model_id = ? AND triangle_count > 0', [modelId]),
-    cache.getAllAsync<ShapeGroupRow>(
-      `WITH shape_group (value, valueType, unit, measure, magnitude, idList)
-       AS (${GROUP_QUERIES[grouping.kind]}) SELECT * FROM shape_group`,
-      grouping.kind === 'property' ? [modelId, foldCase(grouping.name)] : [modelId],
-    ),
-  ]);
+  const valueGroups = await listValueGroups(cache, modelId, grouping);
+  // These already hold each drawn entity once.
+  if (grouping.kind === 'type' || grouping.kind === 'storey') return valueGroups;
+
   // A join with `shapes` would search it once for each element, which takes several times as long.
-  const ungroupedIds = new Set(drawnIds);
-  const groups = rows.map(({ valueType, value, idList, ...group }) => ({
+  const ungroupedIds = new Set(
+    await listIds(cache, 'SELECT id_list AS id FROM drawn_entities WHERE model_id = ?', [modelId]),
+  );
+  const groups = valueGroups.map((group) => ({
     ...group,
-    modelId,
-    value: valueType === 'boolean' ? value === 1 : value,
-    ids: parseIdList(idList).filter((id) => ungroupedIds.delete(id)),
+    ids: group.ids.filter((id) => ungroupedIds.delete(id)),
   }));
   const noValue = { value: null, unit: null, magnitude: null, measure: null };
   return [...groups, { ...noValue, modelId, ids: [...ungroupedIds] }].filter(

@@ -19,6 +19,17 @@ CREATE TABLE IF NOT EXISTS shapes (
   PRIMARY KEY (model_id, id)
 ) WITHOUT ROWID;
 
+-- The members of each row of \`entity_masks\` that have triangles.
+CREATE TABLE IF NOT EXISTS drawn_entities (
+  model_id INTEGER NOT NULL,
+  group_class TEXT NOT NULL,
+  block INTEGER NOT NULL,
+  mask INTEGER NOT NULL,
+  storey_id INTEGER,
+  id_list TEXT NOT NULL, -- comma-separated
+  PRIMARY KEY (model_id, group_class, block, mask)
+) WITHOUT ROWID;
+
 -- Written last, so a row means that the mesh file and the shape rows are complete.
 CREATE TABLE IF NOT EXISTS geometry_caches (
   model_id INTEGER PRIMARY KEY,

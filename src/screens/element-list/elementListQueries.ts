@@ -78,7 +78,7 @@ export function useElementOrder(entitySet: EntitySet): UseQueryResult<ElementOrd
   return useQuery({ ...createOrderQuery(cache, entitySet), placeholderData: keepPreviousData });
 }
 
-/** Undefined while the row's page loads. The neighbouring pages are read ahead of the scroll. */
+/** Undefined while the row's page loads. A page's middle row reads the neighbouring pages ahead. */
 export function useElementRow(
   order: ElementOrder,
   elementIndex: number,
@@ -91,12 +91,13 @@ export function useElementRow(
     throwOnError: true,
   });
 
+  const isMiddleRow = elementIndex % PAGE_SIZE === PAGE_SIZE / 2;
   useEffect(() => {
-    if (!page) return;
+    if (!isMiddleRow) return;
     [pageIndex + 1, pageIndex - 1]
       .filter((index) => index >= 0 && index * PAGE_SIZE < order.elementCount)
       .forEach((index) => void queryClient.prefetchQuery(createPageQuery(cache, order, index)));
-  }, [queryClient, cache, order, pageIndex, page]);
+  }, [queryClient, cache, order, pageIndex, isMiddleRow]);
 
   return page?.[elementIndex % PAGE_SIZE];
 }

@@ -1,7 +1,7 @@
 import { buildMeshes } from '../../../engine/geometry/buildMeshes';
 import type { Databases } from '../../sqlDatabase';
 import { openTestModel } from '../../testing/openTestModel';
-import { insertShapeRows } from '../shapeDao';
+import { insertShapeRows, saveGeometryCache } from '../shapeDao';
 
 export type MeshedModel = Awaited<ReturnType<typeof openMeshedModel>>;
 
@@ -14,6 +14,7 @@ export async function openMeshedModel(
   const { cache } = databases;
   context.sendRows = (_tableName, rowsJson) => insertShapeRows(cache, modelId, rowsJson);
   const summary = await buildMeshes({ file: stepFile, meshPath: 'mesh' }, context);
+  await saveGeometryCache(cache, modelId, { meshPath: 'mesh', summary });
   const entities = await cache.getAllAsync<{ id: number; name: string }>(
     'SELECT id, name FROM entities WHERE model_id = ?',
     [modelId],
