@@ -11,7 +11,7 @@ import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
 import { IfcRecord } from './ifcRecord';
 import type { RecordIndex } from './recordIndex';
-import { NO_ADDRESS, type RecordStore } from './recordStore';
+import { NO_ADDRESS, Page, type RecordStore } from './recordStore';
 import type { StepHeader } from './stepHeader';
 import { parseNumber } from './stepNumber';
 import { skipTrivia } from './stepTokens';
@@ -127,8 +127,8 @@ export class IfcModel {
     const row = this.findRowInMemory(id);
     if (row < 0) return false;
     const address = this.index.addresses[row];
-    const bytes = this.store.getPage(address);
-    let position = skipTrivia(bytes, this.store.getPosition(address) + 1);
+    const bytes = this.store.pages[address >>> Page.Bits];
+    let position = skipTrivia(bytes, (address & Page.PositionMask) + 1);
     if (bytes[position] !== Char.OpenParenthesis) return false;
     for (let offset = targetOffset; offset < targetOffset + 3; offset++) {
       target[offset] = 0;
@@ -156,8 +156,8 @@ export class IfcModel {
     return new IfcRecord(
       index.ids[row],
       this.getClassAt(row),
-      store.getPage(address),
-      store.getPosition(address),
+      store.pages[address >>> Page.Bits],
+      address & Page.PositionMask,
       this,
     );
   }

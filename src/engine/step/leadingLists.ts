@@ -1,3 +1,4 @@
+import { forEachIndex } from '../forEachIndex';
 import { Char } from './characterCodes';
 import type { IfcModel } from './ifcModel';
 import { appendPlainItems } from './plainList';
@@ -34,16 +35,17 @@ export class LeadingListReader {
   /** `ids` may hold `MISSING_ITEM`, so that one call's items can be the ids of the next. */
   readLists(ids: readonly number[]): LeadingLists {
     const items: number[] = [];
-    const starts = [0];
+    // Each item is overwritten. Growing the array instead would copy it many times.
+    const starts = [0].concat(ids);
     const extendedIndexes: number[] = [];
-    for (let index = 0; index < ids.length; index++) {
+    forEachIndex(ids.length, (index) => {
       const row = this.findRow(ids[index]);
       if (row < 0 || !this.appendPlainRecord(row, items)) {
         this.replaceItems(row, items, starts[index]);
         extendedIndexes.push(index);
       }
-      starts.push(items.length);
-    }
+      starts[index + 1] = items.length;
+    });
     return { items, starts, extendedIndexes };
   }
 

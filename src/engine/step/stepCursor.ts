@@ -1,6 +1,6 @@
 import { createDoubleArray } from '../doubleArray';
 import { Char, createByteTable, isDigit, KEYWORD_CODES } from './characterCodes';
-import { parseNumber } from './stepNumber';
+import { parseExactNumber, parseNumber } from './stepNumber';
 import { decodeUtf8, unescapeStepString } from './stepString';
 import {
   findPlainStringEnd,
@@ -14,14 +14,8 @@ import { StepEnum, StepReference, StepTypedValue, type StepValue } from './stepV
 import { decodeAscii } from './textCache';
 
 const NON_NUMBER_START_BYTES = createByteTable(/['"#$*(),]/);
+const USUAL_NUMBER_START_BYTES = createByteTable(/[-\d]/);
 const PUNCTUATION_BYTES = createByteTable(/[(), ]/);
-const numberBuffer = [NaN];
-
-/** Returns the position of the `,` or `)` after the value. */
-function appendNumber(bytes: Uint8Array, start: number, numbers: number[]): number {
-  const end = parseNumber(bytes, start, numbers, numbers.push(0) - 1);
-  return end < 0 ? skipValue(bytes, start) : end;
-}
 
 /** Decodes values from the parameters of a record that the scanner accepted. */
 export class StepCursor {
@@ -75,8 +69,7 @@ export class StepCursor {
   }
 
   readNumber(): number | null {
-    if (!this.isAtNumber()) return null;
-    return parseNumber(this.bytes, this.position, numberBuffer, 0) < 0 ? null : numberBuffer[0];
+    return this.isAtNumber() ? parseExactNumber(this.bytes, this.position) : null;
   }
 
   readBoolean(): boolean | null {
@@ -119,7 +112,7 @@ export class StepCursor {
     return ids;
   }
 
-  /** An invalid number is NaN, so that the others keep their indexes. */
+  /** As precise as `parseNumber`. An invalid number is NaN, so that the others keep their indexes. */
   readNumbers(): number[] {
     const { bytes } = this;
     const numbers = createDoubleArray();
@@ -128,13 +121,14 @@ export class StepCursor {
     let depth = 0;
     do {
       const code = bytes[position];
-      if (code === Char.Minus || (code >= Char.Zero && code <= Char.Nine)) {
-        position = appendNumber(bytes, position, numbers);
-      } else if (PUNCTUATION_BYTES[code] === 1) {
-        depth += code === Char.OpenParenthesis ? 1 : code === Char.CloseParenthesis ? -1 : 0;
+      if (PUNCTUATION_BYTES[code] === 1) {
+        depth += (code === Char.OpenParenthesis ? 1 : 0) - (code === Char.CloseParenthesis ? 1 : 0);
         position++;
+      } else if (USUAL_NUMBER_START_BYTES[code] === 0 && this.skipNonNumber(position)) {
+        position = this.position;
       } else {
-        position = this.readRareItem(position, numbers);
+        const end = parseNumber(bytes, position, numbers, numbers.push(0) - 1);
+        position = end < 0 ? skipValue(bytes, position) : end;
       }
     } while (depth > 0);
     return numbers;
@@ -153,13 +147,14 @@ export class StepCursor {
     return items;
   }
 
-  /** For `readNumbers`: moves past a comment, a type's name, or a value that starts unlike a number. */
-  private readRareItem(start: number, numbers: number[]): number {
+  /** Moves past the comment, type name or value at `start`. Returns false when that is a number. */
+  private skipNonNumber(start: number): boolean {
     const { bytes } = this;
     this.position = skipTrivia(bytes, start);
-    if (this.position > start) return this.position;
-    if (this.enterTypedValue()) return skipKeyword(bytes, start);
-    return this.isAtNumber() ? appendNumber(bytes, start, numbers) : skipValue(bytes, start);
+    if (this.position > start) return true;
+    if (this.enterTypedValue()) this.position = skipKeyword(bytes, start);
+    else if (!this.isAtNumber()) this.position = skipValue(bytes, start);
+    return this.position > start;
   }
 
   private readKeyword(start: number): string {

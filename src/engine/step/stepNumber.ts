@@ -1,25 +1,24 @@
-import { Char, isDigit, KEYWORD_CODES } from './characterCodes';
+import { Char, KEYWORD_CODES } from './characterCodes';
 import { decodeUtf8 } from './stepString';
-import { isDelimiter, skipTrivia } from './stepTokens';
+import { skipTrivia } from './stepTokens';
 
-/** 10^22 is the largest power of ten that a double holds exactly. */
-const MAX_EXACT_EXPONENT = 22;
-const POWERS_OF_TEN = Float64Array.from({ length: MAX_EXACT_EXPONENT + 1 }, (_, exponent) =>
-  Number(`1e${exponent}`),
-);
-
-const enum Mantissa {
+const enum Limit {
   /** Below this, appending a digit gives an integer that the JavaScript engine need not box. */
-  MaxExtensibleHead = 1e8,
+  ExtensibleHead = 1e8,
   /** After a head of nine digits, a double holds this many more exactly. */
-  MaxExactTailDigits = 6,
-  MaxTailDigits = 15,
+  ExactTailDigits = 6,
+  /** 10^22 is the largest power of ten that a double holds exactly. */
+  ExactExponent = 22,
+  TabulatedExponent = 80,
 }
 
-const DEKKER_SPLITTER = 2 ** 27 + 1;
-const ROUNDING_MARGIN = 2 ** -90;
-const MAX_SCALE = 200;
+const POWERS_OF_TEN = Float64Array.from({ length: Limit.TabulatedExponent + 1 }, (_, exponent) =>
+  Number(`1e${exponent}`),
+);
+const numberBuffer = [NaN];
 
+/** True when the last result of `parseNumber` took one rounding only. */
+let isCorrectlyRounded = true;
 /** The digits read so far, which stand for `head * 10^tailDigitCount + tail`. */
 const digits = { head: 0, tail: 0, tailDigitCount: 0 };
 
@@ -32,7 +31,7 @@ function appendDigits(bytes: Uint8Array, start: number): number {
     code >= Char.Zero && code <= Char.Nine;
     code = bytes[++position]
   ) {
-    if (head < Mantissa.MaxExtensibleHead) {
+    if (head < Limit.ExtensibleHead) {
       head = head * 10 + (code - Char.Zero);
     } else {
       tail = tail * 10 + (code - Char.Zero);
@@ -45,52 +44,13 @@ function appendDigits(bytes: Uint8Array, start: number): number {
   return position;
 }
 
-/** Returns the rounding error of `left * right` (Dekker, 1971). */
-function getProductError(left: number, right: number): number {
-  const leftHigh = left * DEKKER_SPLITTER - (left * DEKKER_SPLITTER - left);
-  const rightHigh = right * DEKKER_SPLITTER - (right * DEKKER_SPLITTER - right);
-  const leftLow = left - leftHigh;
-  const rightLow = right - rightHigh;
-  return (
-    leftHigh * rightHigh -
-    left * right +
-    leftHigh * rightLow +
-    leftLow * rightHigh +
-    leftLow * rightLow
-  );
-}
-
 /**
- * Computes `(head * 10^tailDigitCount + tail) / 10^scale` in double-double arithmetic. Returns
- * null when that cannot guarantee the correctly rounded result.
- */
-function scaleMantissa(
-  head: number,
-  tail: number,
-  tailDigitCount: number,
-  scale: number,
-): number | null {
-  if (tailDigitCount === 0 && scale < 0 && scale >= -MAX_EXACT_EXPONENT) {
-    return head * POWERS_OF_TEN[-scale];
-  }
-  if (tailDigitCount > Mantissa.MaxTailDigits || scale < 0 || scale > MAX_SCALE) return null;
-  const shifted = head * POWERS_OF_TEN[tailDigitCount];
-  let high = shifted + tail;
-  let low = tail - (high - shifted) + getProductError(head, POWERS_OF_TEN[tailDigitCount]);
-  for (let remaining = scale; remaining > 0; remaining -= MAX_EXACT_EXPONENT) {
-    const divisor = POWERS_OF_TEN[Math.min(remaining, MAX_EXACT_EXPONENT)];
-    const quotient = high / divisor;
-    low = (high - quotient * divisor - getProductError(quotient, divisor) + low) / divisor;
-    high = quotient;
-  }
-  const margin = high * ROUNDING_MARGIN;
-  return high + (low + margin) === high + (low - margin) ? high + low : null;
-}
-
-/**
- * Writes the number at `start` to `target[targetIndex]`, rounded exactly as `Number()` would, and
- * returns the position of the `,` or `)` after it. When the value is no number, writes NaN and
- * returns the complement (`~`) of the position where reading stopped.
+ * Writes the number at `start` to `target[targetIndex]`, and returns the position of the `,` or `)`
+ * after it. Beyond 15 significant digits or 22 decimals, the last two bits may differ from those of
+ * `Number()`. When the value is no number, it writes NaN and returns the complement (`~`) of the
+ * position where reading stopped.
+ *
+ * Every valid number runs the same operations, so a rare form does not discard the compiled code.
  */
 export function parseNumber(
   bytes: Uint8Array,
@@ -99,34 +59,50 @@ export function parseNumber(
   targetIndex: number,
 ): number {
   const sign = bytes[start];
-  const digitsStart = start + (sign === Char.Minus || sign === Char.Plus ? 1 : 0);
+  const wholeStart = start + (sign === Char.Minus || sign === Char.Plus ? 1 : 0);
   digits.head = digits.tail = digits.tailDigitCount = 0;
-  const wholeEnd = appendDigits(bytes, digitsStart);
+  const wholeEnd = appendDigits(bytes, wholeStart);
   const fractionStart = wholeEnd + (bytes[wholeEnd] === Char.Dot ? 1 : 0);
-  let position = appendDigits(bytes, fractionStart);
-  let scale = position - fractionStart;
-  let isValid = wholeEnd - digitsStart + scale > 0;
+  const fractionEnd = appendDigits(bytes, fractionStart);
   const { head, tail, tailDigitCount } = digits;
 
-  if (KEYWORD_CODES[bytes[position]] === Char.UpperE) {
-    const exponentSign = bytes[++position];
-    position += exponentSign === Char.Minus || exponentSign === Char.Plus ? 1 : 0;
-    isValid &&= isDigit(bytes[position]);
-    digits.head = 0;
-    position = appendDigits(bytes, position);
-    scale += Math.imul(digits.head, exponentSign === Char.Minus ? 1 : -1);
-  }
+  const hasExponent = KEYWORD_CODES[bytes[fractionEnd]] === Char.UpperE;
+  const signPosition = fractionEnd + (hasExponent ? 1 : 0);
+  const exponentSign = bytes[signPosition];
+  const hasSign = (exponentSign === Char.Minus || exponentSign === Char.Plus) && hasExponent;
+  const exponentStart = signPosition + (hasSign ? 1 : 0);
+  digits.head = 0;
+  const numberEnd = appendDigits(bytes, exponentStart);
+  const shift = fractionEnd - fractionStart - (exponentSign === Char.Minus ? 0 : digits.head);
+  const scale = shift + (exponentSign === Char.Minus ? digits.head : 0);
+  const divisorExponent = scale > 0 ? scale : 0;
+  const factorExponent = divisorExponent - scale;
 
-  const magnitude =
-    tailDigitCount <= Mantissa.MaxExactTailDigits && scale >= 0 && scale <= MAX_EXACT_EXPONENT
-      ? (head * POWERS_OF_TEN[tailDigitCount] + tail) / POWERS_OF_TEN[scale]
-      : (scaleMantissa(head, tail, tailDigitCount, scale) ??
-        Number(decodeUtf8(bytes, digitsStart, position)));
-  position = skipTrivia(bytes, position);
-  if (isValid && magnitude < Infinity && isDelimiter(bytes[position])) {
+  const mantissa = head * POWERS_OF_TEN[tailDigitCount] + tail;
+  let magnitude = (mantissa / POWERS_OF_TEN[divisorExponent]) * POWERS_OF_TEN[factorExponent];
+  if (!(magnitude < Infinity)) magnitude = Number(decodeUtf8(bytes, wholeStart, numberEnd));
+  isCorrectlyRounded =
+    divisorExponent + factorExponent <= Limit.ExactExponent &&
+    tailDigitCount <= Limit.ExactTailDigits;
+
+  const end = skipTrivia(bytes, numberEnd);
+  const delimiter = bytes[end];
+  if (
+    fractionEnd - fractionStart + wholeEnd > wholeStart &&
+    numberEnd > exponentStart === hasExponent &&
+    magnitude < Infinity &&
+    (delimiter === Char.Comma || delimiter === Char.CloseParenthesis)
+  ) {
     target[targetIndex] = magnitude * (sign === Char.Minus ? -1 : 1);
-    return position;
+    return end;
   }
   target[targetIndex] = NaN;
-  return ~position;
+  return ~end;
+}
+
+/** The number at `start`, rounded exactly as `Number()` would. Null when the value is no number. */
+export function parseExactNumber(bytes: Uint8Array, start: number): number | null {
+  const end = parseNumber(bytes, start, numberBuffer, 0);
+  if (end < 0) return null;
+  return isCorrectlyRounded ? numberBuffer[0] : parseFloat(decodeUtf8(bytes, start, end));
 }

@@ -1,10 +1,14 @@
+import { forEachIndex } from '../../forEachIndex';
 import { END_OF_FAN, type Creases } from './creases';
 import { createScratchArray } from './scratchArray';
 import type { Topology } from './topology';
 
 /** The packed normal of a flat face, which the shader lights from screen-space derivatives. */
 export const FLAT_NORMAL = 0;
-const UNSET_NORMAL = -1;
+
+/** What `computeCornerNormals` holds for a corner until it has a normal. */
+const START_OF_FAN = -1;
+const WITHIN_FAN = -2;
 
 const borrowNormals = createScratchArray(Int32Array);
 
@@ -26,49 +30,43 @@ export function computeCornerNormals(
   { fanLinks, curvedFlags, hasCurvedFaces }: Creases,
 ): Int32Array {
   const normals = borrowNormals(cornerCount);
-  normals.fill(hasCurvedFaces ? UNSET_NORMAL : FLAT_NORMAL, 0, cornerCount);
+  normals.fill(hasCurvedFaces ? WITHIN_FAN : FLAT_NORMAL, 0, cornerCount);
   if (!hasCurvedFaces) return normals;
 
-  // A fan between creases starts at the corner after one. The other fans are full circles.
-  for (let edge = 0; edge < cornerCount; edge++) {
-    if (fanLinks[edge] !== END_OF_FAN) continue;
-    shadeFan(nextCorners[edge], fanLinks, cornerFaces, faceNormals, curvedFlags, normals);
-  }
-  for (let corner = 0; corner < cornerCount; corner++) {
-    if (normals[corner] !== UNSET_NORMAL) continue;
-    shadeFan(corner, fanLinks, cornerFaces, faceNormals, curvedFlags, normals);
+  markFanStarts(fanLinks, nextCorners, normals);
+  // The fans that remain after those between creases are full circles.
+  for (const mark of [START_OF_FAN, WITHIN_FAN]) {
+    forEachIndex(cornerCount, (first) => {
+      if (normals[first] !== mark) return;
+      let x = 0;
+      let y = 0;
+      let z = 0;
+      let isCurved = 0;
+      let corner = first;
+      do {
+        const face = cornerFaces[corner];
+        isCurved |= curvedFlags[face];
+        x += faceNormals[face * 4];
+        y += faceNormals[face * 4 + 1];
+        z += faceNormals[face * 4 + 2];
+        corner = fanLinks[corner];
+      } while (corner !== first && corner !== END_OF_FAN);
+
+      const normal = isCurved ? packNormal(x, y, z) : FLAT_NORMAL;
+      const end = corner;
+      corner = first;
+      do {
+        normals[corner] = curvedFlags[cornerFaces[corner]] ? normal : FLAT_NORMAL;
+        corner = fanLinks[corner];
+      } while (corner !== end);
+    });
   }
   return normals;
 }
 
-/** Turns about the vertex of corner `first` up to a crease, and gives those corners one normal. */
-function shadeFan(
-  first: number,
-  fanLinks: Int32Array,
-  cornerFaces: Int32Array,
-  faceNormals: Float64Array,
-  curvedFlags: Uint8Array,
-  normals: Int32Array,
-): void {
-  let x = 0;
-  let y = 0;
-  let z = 0;
-  let isCurved = 0;
-  let corner = first;
-  do {
-    const face = cornerFaces[corner];
-    isCurved |= curvedFlags[face];
-    x += faceNormals[face * 4];
-    y += faceNormals[face * 4 + 1];
-    z += faceNormals[face * 4 + 2];
-    corner = fanLinks[corner];
-  } while (corner !== first && corner !== END_OF_FAN);
-
-  const normal = isCurved ? packNormal(x, y, z) : FLAT_NORMAL;
-  const end = corner;
-  corner = first;
-  do {
-    normals[corner] = curvedFlags[cornerFaces[corner]] ? normal : FLAT_NORMAL;
-    corner = fanLinks[corner];
-  } while (corner !== end);
+/** A fan between creases starts at the corner after one. */
+function markFanStarts(fanLinks: Int32Array, nextCorners: Int32Array, marks: Int32Array): void {
+  for (let edge = fanLinks.length - 1; edge >= 0; edge--) {
+    if (fanLinks[edge] === END_OF_FAN) marks[nextCorners[edge]] = START_OF_FAN;
+  }
 }

@@ -33,7 +33,7 @@ export function findCreases(
   const { corners, faceCount } = mesh;
   const creases = {
     edgeCorners: borrowEdgeCorners(corners.length * 2),
-    fanLinks: borrowFanLinks(corners.length).fill(END_OF_FAN, 0, corners.length),
+    fanLinks: borrowFanLinks(corners.length).subarray(0, corners.length).fill(END_OF_FAN),
     curvedFlags: borrowCurvedFlags(faceCount).subarray(0, faceCount).fill(0),
     hasCurvedFaces: false,
   };

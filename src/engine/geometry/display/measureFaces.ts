@@ -1,3 +1,4 @@
+import { forEachIndex } from '../../forEachIndex';
 import { addLoopNormal } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
 import { computeCofactors, type Transform } from '../forms/transform';
@@ -20,37 +21,45 @@ const borrowFaceNormals = createScratchArray(Float64Array);
 const borrowFaceVolumes = createScratchArray(Float64Array);
 
 export function measureFaces(mesh: Mesh, pointTolerance: number): FaceMeasures {
-  const { faceCount } = mesh;
+  const { positions, corners, loopStarts, faceStarts, faceCount } = mesh;
   const faceNormals = borrowFaceNormals(faceCount * 4).fill(0, 0, faceCount * 4);
   const faceVolumes = borrowFaceVolumes(faceCount).fill(0, 0, faceCount);
   const measures = { faceNormals, faceVolumes, area: 0, volume: 0 };
   const minLength = pointTolerance * pointTolerance;
-  for (let face = 0; face < faceCount; face++) measureFace(mesh, face, minLength, measures);
-  return measures;
-}
-
-function measureFace(mesh: Mesh, face: number, minLength: number, measures: FaceMeasures): void {
-  const { positions, corners, loopStarts, faceStarts } = mesh;
-  const { faceNormals } = measures;
-  const offset = face * 4;
-  const firstLoop = faceStarts[face];
-  for (let loop = firstLoop, endLoop = faceStarts[face + 1]; loop < endLoop; loop++) {
-    addLoopNormal(positions, corners, loopStarts[loop], loopStarts[loop + 1], faceNormals, offset);
-  }
-  const x = faceNormals[offset];
-  const y = faceNormals[offset + 1];
-  const z = faceNormals[offset + 2];
-  const length = Math.sqrt(x * x + y * y + z * z);
-  if (length <= minLength) return;
-  faceNormals[offset + 3] = length;
-  const vertex = corners[loopStarts[firstLoop]] * 3;
   const apex = corners[0] * 3;
-  measures.area += length / 2;
-  measures.volume += measures.faceVolumes[face] =
-    (x * (positions[vertex] - positions[apex]) +
-      y * (positions[vertex + 1] - positions[apex + 1]) +
-      z * (positions[vertex + 2] - positions[apex + 2])) /
-    6;
+  const apexX = positions[apex];
+  const apexY = positions[apex + 1];
+  const apexZ = positions[apex + 2];
+  forEachIndex(faceCount, (face) => {
+    const offset = face * 4;
+    const firstLoop = faceStarts[face];
+    for (let loop = firstLoop, endLoop = faceStarts[face + 1]; loop < endLoop; loop++) {
+      addLoopNormal(
+        positions,
+        corners,
+        loopStarts[loop],
+        loopStarts[loop + 1],
+        faceNormals,
+        offset,
+      );
+    }
+    const x = faceNormals[offset];
+    const y = faceNormals[offset + 1];
+    const z = faceNormals[offset + 2];
+    const length = Math.sqrt(x * x + y * y + z * z);
+    if (length <= minLength) return;
+    const vertex = corners[loopStarts[firstLoop]] * 3;
+    const volume =
+      (x * (positions[vertex] - apexX) +
+        y * (positions[vertex + 1] - apexY) +
+        z * (positions[vertex + 2] - apexZ)) /
+      6;
+    faceNormals[offset + 3] = length;
+    faceVolumes[face] = volume;
+    measures.area += length / 2;
+    measures.volume += volume;
+  });
+  return measures;
 }
 
 /** The faces' area after `transform`, whose cofactor matrix maps each normal (Nanson's formula). */

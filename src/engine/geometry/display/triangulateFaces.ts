@@ -1,3 +1,4 @@
+import { forEachIndex } from '../../forEachIndex';
 import { addToRange } from '../forms/indexRange';
 import { findProjectionAxes, projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
@@ -30,8 +31,8 @@ function writeFans(
   concaveFaces: number[],
 ): number {
   let count = 0;
-  for (let face = 0; face < faceCount; face++) {
-    if (faceNormals[face * 4 + 3] === 0) continue;
+  forEachIndex(faceCount, (face) => {
+    if (faceNormals[face * 4 + 3] === 0) return;
     const loop = faceStarts[face];
     const start = loopStarts[loop];
     const end = loopStarts[loop + 1];
@@ -41,7 +42,7 @@ function writeFans(
       apex = findFanApex(positions, corners, start, end, faceNormals, face * 4);
     if (apex === NO_APEX) {
       concaveFaces.push(face);
-      continue;
+      return;
     }
     for (let corner = start, previous = end - 1; corner < end; previous = corner++) {
       if (corner === apex || previous === apex) continue;
@@ -49,7 +50,7 @@ function writeFans(
       triangles[count++] = previous;
       triangles[count++] = corner;
     }
-  }
+  });
   return count;
 }
 

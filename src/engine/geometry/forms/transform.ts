@@ -35,8 +35,16 @@ export function createTranslation(offset: Vector3): Transform {
 export function multiplyTransforms(outer: Transform, inner: Transform): Transform {
   if (inner === IDENTITY) return outer;
   if (outer === IDENTITY) return inner;
-  const product = outer.slice();
-  mat4.multiply(product, outer, inner);
+  const product = inner.slice();
+  for (let row = 0; row < 3; row++) {
+    const x = outer[row];
+    const y = outer[row + 4];
+    const z = outer[row + 8];
+    for (let offset = 0; offset < 16; offset += 4) {
+      product[offset + row] = x * inner[offset] + y * inner[offset + 1] + z * inner[offset + 2];
+    }
+    product[row + 12] += outer[row + 12];
+  }
   return product;
 }
 

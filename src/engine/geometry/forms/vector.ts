@@ -1,5 +1,3 @@
-import { vec3 } from 'gl-matrix';
-
 /** A plain array, because gl-matrix's own constructors make single-precision vectors. */
 export type Vector3 = [x: number, y: number, z: number];
 
@@ -14,16 +12,21 @@ export function crossVectors(a: Vector3, b: Vector3): Vector3 {
 
 /** Returns null when `vector` is too short to have a direction. */
 export function normalizeVector(vector: Vector3, minLength = MIN_DIRECTION_LENGTH): Vector3 | null {
-  const length = Math.sqrt(vec3.squaredLength(vector));
-  if (!(length > minLength)) return null;
-  return [vector[0] / length, vector[1] / length, vector[2] / length];
+  const x = vector[0];
+  const y = vector[1];
+  const z = vector[2];
+  const length = Math.sqrt(x * x + y * y + z * z);
+  return length > minLength ? [x / length, y / length, z / length] : null;
 }
 
 /** The unit vector nearest to `hint` that is perpendicular to the unit vector `axis`. */
 function projectPerpendicular(hint: Vector3, axis: Vector3): Vector3 | null {
-  const projection: Vector3 = [0, 0, 0];
-  vec3.scaleAndAdd(projection, hint, axis, -vec3.dot(hint, axis));
-  return normalizeVector(projection);
+  const height = hint[0] * axis[0] + hint[1] * axis[1] + hint[2] * axis[2];
+  return normalizeVector(
+    height === 0
+      ? hint
+      : [hint[0] - axis[0] * height, hint[1] - axis[1] * height, hint[2] - axis[2] * height],
+  );
 }
 
 /** IfcFirstProjAxis: the X axis for `zAxis`, with the default when `hint` is unset or parallel. */

@@ -1,3 +1,4 @@
+import { forEachIndex } from '../../forEachIndex';
 import type { IfcModel } from '../../step/ifcModel';
 import { LeadingListReader, MISSING_ITEM } from '../../step/leadingLists';
 import { arrangeLoops } from '../forms/arrangeLoops';
@@ -71,12 +72,12 @@ function numberVertices(corners: number[]): number[] {
 function readPositions(mesh: Mesh, pointIds: readonly number[], model: IfcModel): void {
   const { positions } = mesh;
   const missingVertices = new Set<number>();
-  for (let vertex = 0; vertex < pointIds.length; vertex++) {
+  forEachIndex(pointIds.length, (vertex) => {
     const pointId = pointIds[vertex];
     positions.push(0, 0, 0);
-    if (pointId !== MISSING_ITEM && model.readCoordinates(pointId, positions, vertex * 3)) continue;
+    if (pointId !== MISSING_ITEM && model.readCoordinates(pointId, positions, vertex * 3)) return;
     missingVertices.add(vertex);
-  }
+  });
   if (missingVertices.size === 0) return;
   mesh.corners = mesh.corners.map((vertex) =>
     missingVertices.has(vertex) ? MISSING_ITEM : vertex,

@@ -16,9 +16,15 @@ const getFaceReader = memoizeByContext(
 
 /** Also builds an IfcTriangulatedIrregularNetwork, whose negative flags mark voids and holes. */
 export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
-  const indices = faceSet.getNumbers('CoordIndex');
-  indices.length -= indices.length % 3;
-  const mesh = createMesh(faceSet, indices, listMultiples(indices.length / 3, 3), context);
+  const values = faceSet.getNumbers('CoordIndex');
+  const indices: number[] = [];
+  const loopStarts = [0];
+  for (let offset = 0; offset + 2 < values.length; offset += 3) {
+    loopStarts.push(
+      indices.push(values[offset] | 0, values[offset + 1] | 0, values[offset + 2] | 0),
+    );
+  }
+  const mesh = createMesh(faceSet, indices, loopStarts, context);
   const flags = faceSet.getNumbers('Flags');
   mesh.isSmooth = faceSet.isA('IfcTriangulatedIrregularNetwork');
   if (!mesh.corners.includes(MISSING_VERTEX) && !flags.some((flag) => flag < 0)) return mesh;
@@ -38,7 +44,7 @@ export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryConte
       context.model.getRecord(faceIds[face])?.getValue('InnerCoordIndices');
     if (!Array.isArray(lists)) return [];
     return lists.map((list) =>
-      listVertices([list].flat().map(Number), pointIndices, mesh.vertexCount),
+      convertToVertices([list].flat().map(Number), pointIndices, mesh.vertexCount),
     );
   });
 }
@@ -46,25 +52,23 @@ export function buildPolygonalFaceSet(faceSet: IfcRecord, context: GeometryConte
 /** A mesh with one loop a face, whose corners may be `MISSING_VERTEX`. */
 function createMesh(
   faceSet: IfcRecord,
-  indices: readonly number[],
+  indices: number[],
   loopStarts: number[],
   context: GeometryContext,
 ): Mesh {
   const mesh = new Mesh();
   mesh.positions = requireRecord(faceSet, 'Coordinates').getNumbers('CoordList');
   mesh.positions.length -= mesh.positions.length % 3;
-  mesh.corners = listVertices(indices, readPointIndices(faceSet), mesh.vertexCount);
+  mesh.corners = convertToVertices(indices, readPointIndices(faceSet), mesh.vertexCount);
   mesh.loopStarts = loopStarts;
-  mesh.faceStarts = listMultiples(loopStarts.length - 1, 1);
+  mesh.faceStarts = fillWithIndices(loopStarts.slice());
   mesh.faceColors = findFaceColors(faceSet.id, context);
   return mesh;
 }
 
-/** From 0 to `count * step`. */
-function listMultiples(count: number, step: number): number[] {
-  const multiples = [0];
-  for (let index = 1; index <= count; index++) multiples.push(index * step);
-  return multiples;
+function fillWithIndices(items: number[]): number[] {
+  for (let index = 0; index < items.length; index++) items[index] = index;
+  return items;
 }
 
 /** The first release of IFC4 has NormalIndex, a list of lists, where later ones have PnIndex. */
@@ -73,21 +77,17 @@ function readPointIndices(faceSet: IfcRecord): number[] | null {
   return Array.isArray(value) && typeof value[0] === 'number' ? value.map(Number) : null;
 }
 
-/** The vertex of each of the one-based `indices`. */
-function listVertices(
-  indices: readonly number[],
+/** Replaces each of the one-based `indices` with its vertex, in place. */
+function convertToVertices(
+  indices: number[],
   pointIndices: number[] | null,
   vertexCount: number,
 ): number[] {
-  const vertices: number[] = [];
-  const count = indices.length;
-  for (let index = 0; index < count; index++) {
-    const pointNumber = (pointIndices ? pointIndices[indices[index] - 1] : indices[index]) | 0;
-    vertices.push(
-      pointNumber >= 1 && pointNumber <= vertexCount ? pointNumber - 1 : MISSING_VERTEX,
-    );
+  for (let index = indices.length - 1; index >= 0; index--) {
+    const vertex = ((pointIndices ? pointIndices[indices[index] - 1] : indices[index]) | 0) - 1;
+    indices[index] = vertex >= 0 && vertex < vertexCount ? vertex : MISSING_VERTEX;
   }
-  return vertices;
+  return indices;
 }
 
 /**

@@ -1,8 +1,7 @@
-import { vec3 } from 'gl-matrix';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, requirePoint } from '../attributes';
 import { createTransform, createTranslation, IDENTITY, type Transform } from '../forms/transform';
-import { crossVectors, deriveXAxis, X_AXIS, Z_AXIS, type Vector3 } from '../forms/vector';
+import { crossVectors, deriveXAxis, Z_AXIS, type Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 
 /** IfcBuildAxes: a right-handed frame from the unit vector `zAxis` and a hint for the X axis. */
@@ -21,7 +20,8 @@ export function readAxisPlacement(
   const zAxis = readDirection(placement, 'Axis', context);
   const xHint = readDirection(placement, 'RefDirection', context);
   const isRotated =
-    (zAxis && !vec3.exactEquals(zAxis, Z_AXIS)) || (xHint && !vec3.exactEquals(xHint, X_AXIS));
+    (zAxis && (zAxis[0] !== 0 || zAxis[1] !== 0 || zAxis[2] < 0)) ||
+    (xHint && (xHint[0] < 0 || xHint[1] !== 0 || xHint[2] !== 0));
   if (isRotated) return createFrame(origin, zAxis ?? Z_AXIS, xHint);
   const isMoved = origin[0] !== 0 || origin[1] !== 0 || origin[2] !== 0;
   return isMoved ? createTranslation(origin) : IDENTITY;

@@ -1,9 +1,21 @@
-import { vec3 } from 'gl-matrix';
+import { mat4, vec3 } from 'gl-matrix';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { readDirection, readPoint } from '../attributes';
 import { createTransform, IDENTITY, type Transform } from '../forms/transform';
 import { crossVectors, deriveXAxis, type Vector3 } from '../forms/vector';
-import type { GeometryContext } from '../geometryContext';
+import { memoizeByRecordKey, type GeometryContext } from '../geometryContext';
+
+const MAX_CACHED_OPERATOR_COUNT = 16;
+
+/** Exporters give most mapped items one operator, which does nothing. */
+export const getMappingTarget = memoizeByRecordKey(
+  (operator) => operator.id,
+  (operator, context): Transform => {
+    const transform = readTransformationOperator(operator, context);
+    return mat4.exactEquals(transform, IDENTITY) ? IDENTITY : transform;
+  },
+  MAX_CACHED_OPERATOR_COUNT,
+);
 
 /** Reads any IfcCartesianTransformationOperator, with the axes of IfcBaseAxis; identity for null. */
 export function readTransformationOperator(

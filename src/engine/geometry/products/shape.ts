@@ -7,7 +7,7 @@ import type { GeometryContext } from '../geometryContext';
 import { buildItem } from '../items/buildItem';
 import { placeExtrudedAreaSolid } from '../items/extrudedAreaSolid';
 import { readAxisPlacement } from '../placement/axisPlacement';
-import { readTransformationOperator } from '../placement/transformationOperator';
+import { getMappingTarget } from '../placement/transformationOperator';
 import { getShapeProblem, SHAPE_PROBLEMS, ShapeError } from '../shapeError';
 import type { ShapeNode, ShapeUse } from './shapeGraph';
 
@@ -41,13 +41,13 @@ export function placeShape(
   const { node, mappedItem } = use;
   try {
     if (!node) throw new ShapeError(SHAPE_PROBLEMS.missingItems);
-    const target = readTransformationOperator(
-      mappedItem?.getRecord('MappingTarget') ?? null,
-      context,
-    );
+    const operator = mappedItem?.getRecord('MappingTarget');
+    const transform = operator
+      ? multiplyTransforms(parent, getMappingTarget(operator, context))
+      : parent;
     return {
       shape: (node.shape ??= buildShape(node, context)),
-      transform: multiplyTransforms(parent, target),
+      transform,
       color: mappedItem ? findItemColor(mappedItem.id, context) : undefined,
       useCount: node.useCount,
     };
@@ -73,7 +73,9 @@ function buildShape(node: ShapeNode, context: GeometryContext): Shape {
       node.record.className === 'IfcExtrudedAreaSolid'
         ? placeExtrudedAreaSolid(node.record, context)
         : shareMesh(buildItem(node.record, context), context);
-    return { parts: [{ geometry, transform, color }], problem: geometry.mesh.problem };
+    const part = { geometry, transform, color };
+    const parts = [part];
+    return { parts, problem: geometry.mesh.problem };
   }
 
   if (node.isBuilding) throw new ShapeError(SHAPE_PROBLEMS.nestedShape);
