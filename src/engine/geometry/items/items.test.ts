@@ -47,10 +47,13 @@ describe('a faceted brep', () => {
     expectSolid(await drawItem('IfcFacetedBrep', file.addShell(CUBE_CORNERS, faces)), 8);
   });
 
-  it('turns each of its separate solids outward when half their faces are wound inward', async () => {
+  it.each([
+    ['half of each', 3, 9],
+    ['all but one face', 1, 12],
+  ])('turns two separate solids outward when %s is wound inward', async (_, start, end) => {
     const corners = [...CUBE_CORNERS, ...listBoxCorners([5, 0, 0], [7, 2, 2])];
     const faces = [...BOX_FACES, ...BOX_FACES.map((face) => face.map((corner) => corner + 8))].map(
-      (face, index) => (index >= 3 && index < 9 ? [...face].reverse() : face),
+      (face, index) => (index >= start && index < end ? [...face].reverse() : face),
     );
     expectSolid(await drawItem('IfcFacetedBrep', file.addShell(corners, faces)), 16);
   });
