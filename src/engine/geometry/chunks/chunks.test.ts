@@ -70,6 +70,16 @@ describe('the first view', () => {
     expectMeasure(await getFocusEnd([0, 4, 8, 12, 16, 5000]), 20);
   });
 
+  it('ignores a small marker that stands apart from the building', async () => {
+    // prettier-ignore
+    file.addWall(file.addPrism([[35, 0], [35.5, 0], [35, 0.5]], 0.5));
+    expectMeasure(await getFocusEnd([0, 4, 8, 12, 16]), 20);
+  });
+
+  it('holds a wall that stands as far apart', async () => {
+    expectMeasure(await getFocusEnd([0, 4, 8, 12, 16, 35]), 39);
+  });
+
   it('holds all of a long, evenly built line', async () => {
     expectMeasure(await getFocusEnd([0, 1000, 2000, 3000, 4000, 5000]), 5004);
   });
