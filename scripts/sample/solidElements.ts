@@ -1,5 +1,6 @@
 import type { IfcWriter } from '../../src/engine/writer/ifcWriter';
-import { getSignedArea, type PlanPoint } from '../../src/engine/writer/planGeometry';
+import { getSignedArea } from '../../src/engine/signedArea';
+import { type PlanPoint } from '../../src/engine/writer/planGeometry';
 import { addProduct, type Product } from '../../src/engine/writer/products';
 import {
   addBaseQuantities,
@@ -43,8 +44,11 @@ export function measurePrism({ outline, holes = [], depth }: Prism): {
   netArea: number;
   volumes: Record<string, number>;
 } {
-  const grossArea = Math.abs(getSignedArea(outline));
-  const netArea = holes.reduce((area, hole) => area - Math.abs(getSignedArea(hole)), grossArea);
+  const grossArea = Math.abs(getSignedArea(outline.flat()));
+  const netArea = holes.reduce(
+    (area, hole) => area - Math.abs(getSignedArea(hole.flat())),
+    grossArea,
+  );
   return {
     grossArea,
     netArea,

@@ -1,9 +1,10 @@
 import { vec2 } from 'gl-matrix';
+import { findMinimum } from '../findMinimum';
+import { getSignedArea } from '../signedArea';
 import {
   getDistanceToSegment,
   getLength,
   getMidpoint,
-  getSignedArea,
   getTurnAngle,
   listEdges,
   toPlanPoint,
@@ -11,7 +12,6 @@ import {
   type PlanPoint,
   type PlanSegment,
 } from '../writer/planGeometry';
-import { findMinimum } from './findMinimum';
 
 /** The corners of a closed outline are a simple polygon, clockwise seen from above. */
 export type ScanOutline =
@@ -86,7 +86,7 @@ export function buildScanOutline(walls: readonly PlanSegment[]): ScanOutline {
   if (!chain) return { state: 'open' };
   const corners = listCorners(chain);
   if (isSelfIntersecting(corners)) return { state: 'selfIntersecting' };
-  const signedArea = getSignedArea(corners);
+  const signedArea = getSignedArea(corners.flat());
   if (Math.abs(signedArea) < MIN_ROOM_AREA) return { state: 'open' };
   return { state: 'closed', corners: signedArea > 0 ? corners.reverse() : corners };
 }

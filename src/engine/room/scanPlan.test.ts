@@ -1,11 +1,6 @@
 import { assert, describe, expect, it } from 'vitest';
-import {
-  createRectangle,
-  getLength,
-  getSignedArea,
-  listEdges,
-  type PlanPoint,
-} from '../writer/planGeometry';
+import { getSignedArea } from '../signedArea';
+import { createRectangle, getLength, listEdges, type PlanPoint } from '../writer/planGeometry';
 import { layOutWalls } from '../writer/wallLayout';
 import { buildScanOutline } from './scanOutline';
 import { buildPlanFromScan, type DetectedOpening, type DetectedWall } from './scanPlan';
@@ -37,7 +32,7 @@ describe('a scanned room', () => {
   it('is clockwise whatever the order and direction of its walls', () => {
     const [top, right, bottom, left] = WALLS;
     const plan = buildClosedPlan([{ ...top, start: top.end, end: top.start }, bottom, left, right]);
-    expect(getSignedArea(plan.corners)).toBeCloseTo(-12);
+    expect(getSignedArea(plan.corners.flat())).toBeCloseTo(-12);
   });
 
   it('extends walls to a corner that was hidden', () => {

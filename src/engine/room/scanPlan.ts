@@ -1,3 +1,4 @@
+import { findMinimum } from '../findMinimum';
 import {
   getDistanceToSegment,
   getLength,
@@ -7,7 +8,6 @@ import {
   type PlanSegment,
 } from '../writer/planGeometry';
 import { getClearSpan, layOutWalls, type OpeningKind, type WallLayout } from '../writer/wallLayout';
-import { findMinimum } from './findMinimum';
 import {
   DEFAULT_WALL_THICKNESS,
   findOpeningProblem,

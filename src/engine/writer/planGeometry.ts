@@ -47,14 +47,6 @@ export function listEdges(polygon: readonly PlanPoint[]): PlanSegment[] {
   return polygon.map((start, index) => ({ start, end: polygon[(index + 1) % polygon.length] }));
 }
 
-/** Positive for a counter-clockwise polygon. */
-export function getSignedArea(polygon: readonly PlanPoint[]): number {
-  return listEdges(polygon).reduce(
-    (sum, { start, end }) => sum + (start[0] * end[1] - end[0] * start[1]) / 2,
-    0,
-  );
-}
-
 export function getPerimeter(polygon: readonly PlanPoint[]): number {
   return listEdges(polygon).reduce((sum, edge) => sum + getLength(edge), 0);
 }

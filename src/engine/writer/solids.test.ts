@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
+import { getSignedArea } from '../signedArea';
 import { parseModel } from '../step/loadModel';
 import { createRandomGuid } from './guid';
 import { IfcWriter } from './ifcWriter';
-import { createRectangle, getSignedArea, type PlanPoint } from './planGeometry';
+import { createRectangle } from './planGeometry';
 import { addPrism } from './solids';
 
 it('writes a frame counter-clockwise and its void clockwise', () => {
@@ -15,7 +16,7 @@ it('writes a frame counter-clockwise and its void clockwise', () => {
     .listRecords('IfcPolyline')
     .map((polyline) =>
       getSignedArea(
-        polyline.getRecords('Points').map((point) => point.getNumbers('Coordinates') as PlanPoint),
+        polyline.getRecords('Points').flatMap((point) => point.getNumbers('Coordinates')),
       ),
     );
   expect(signedAreas).toEqual([9, -1]);

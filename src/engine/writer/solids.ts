@@ -1,6 +1,7 @@
+import { getSignedArea } from '../signedArea';
 import type { StepReference } from '../step/stepValue';
 import type { IfcWriter } from './ifcWriter';
-import { createRectangle, getSignedArea, type PlanPoint } from './planGeometry';
+import { createRectangle, type PlanPoint } from './planGeometry';
 
 export type Point3 = [number, number, number];
 
@@ -60,7 +61,7 @@ function addClosedPolyline(
   polygon: PlanPoint[],
   winding: 'clockwise' | 'counterClockwise',
 ): StepReference {
-  const currentWinding = getSignedArea(polygon) < 0 ? 'clockwise' : 'counterClockwise';
+  const currentWinding = getSignedArea(polygon.flat()) < 0 ? 'clockwise' : 'counterClockwise';
   const vertices = currentWinding === winding ? polygon : [...polygon].reverse();
   const points = vertices.map((point) => writer.add('IfcCartesianPoint', { Coordinates: point }));
   return writer.add('IfcPolyline', { Points: [...points, points[0]] });

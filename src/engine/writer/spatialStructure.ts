@@ -1,6 +1,7 @@
+import { getSignedArea } from '../signedArea';
 import type { StepReference } from '../step/stepValue';
 import type { IfcWriter } from './ifcWriter';
-import { getPerimeter, getSignedArea, type PlanPoint } from './planGeometry';
+import { getPerimeter, type PlanPoint } from './planGeometry';
 import { addModelContext, addProduct, listReferences, type Product } from './products';
 import { addBaseQuantities } from './propertySets';
 
@@ -86,7 +87,7 @@ export function addSpace(writer: IfcWriter, storey: Product, options: SpaceOptio
   });
   addAggregation(writer, storey.reference, [space]);
 
-  const floorArea = Math.abs(getSignedArea(corners));
+  const floorArea = Math.abs(getSignedArea(corners.flat()));
   const perimeter = getPerimeter(corners);
   addBaseQuantities(writer, space, {
     lengths: { Height: height, GrossPerimeter: perimeter },

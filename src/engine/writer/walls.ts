@@ -1,6 +1,7 @@
+import { getSignedArea } from '../signedArea';
 import { addFilling } from './fillings';
 import type { IfcWriter } from './ifcWriter';
-import { getDirection, getSignedArea } from './planGeometry';
+import { getDirection } from './planGeometry';
 import { addProduct, type Product } from './products';
 import { addBaseQuantities, type Quantities } from './propertySets';
 import { createBox, type SurfaceStyle } from './solids';
@@ -27,7 +28,7 @@ export interface AddedWall {
 
 /** Qto_WallBaseQuantities measures the length and the side areas in the wall's middle plane. */
 function measureWall({ layout, height, openings }: WallOptions): Quantities {
-  const footprintArea = getSignedArea(getWallFootprint(layout));
+  const footprintArea = getSignedArea(getWallFootprint(layout).flat());
   const length = footprintArea / layout.thickness;
   const openingArea = openings.reduce((sum, opening) => sum + opening.width * opening.height, 0);
   const netSideArea = length * height - openingArea;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { ROOM_TEXT } from '../../constants/text/roomText';
 import { getWallName } from '../../engine/room/roomLabels';
-import { getLength, getSignedArea, listEdges, toPlanPoint } from '../../engine/writer/planGeometry';
+import { getSignedArea } from '../../engine/signedArea';
+import { getLength, listEdges, toPlanPoint } from '../../engine/writer/planGeometry';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { formatMetres, formatQuantity } from '../../utils/formatNumber';
 import { PlanView, type PlanLine } from './PlanView';
@@ -23,7 +24,7 @@ function listPlanLines({ plan, hasAllWallLengths }: SketchDraft): PlanLine[] {
 }
 
 export function SketchPlan({ draft }: { draft: SketchDraft }): ReactElement {
-  const floorArea = formatQuantity(Math.abs(getSignedArea(draft.plan.corners)), 'm²');
+  const floorArea = formatQuantity(Math.abs(getSignedArea(draft.plan.corners.flat())), 'm²');
   return (
     <>
       <PlanView lines={listPlanLines(draft)} />

@@ -1,4 +1,5 @@
 import { vec3 } from 'gl-matrix';
+import { findMinimumIndex } from '../../findMinimum';
 import { chainLoops, listLoopEdges } from '../forms/loop';
 import { getVertex } from '../forms/vector';
 
@@ -30,8 +31,9 @@ function findBridges(positions: readonly number[], edges: readonly number[]): nu
       (balance > 0 ? starts : ends).push(vertex);
   }
   return ends.flatMap((end) => {
-    const gaps = starts.map((start) => measureLength(positions, [end, start]));
-    const nearestIndex = gaps.reduce((best, gap, index) => (gap < gaps[best] ? index : best), 0);
+    const nearestIndex = findMinimumIndex(starts.length, (index) =>
+      measureLength(positions, [end, starts[index]]),
+    );
     return [end, ...starts.splice(nearestIndex, 1)];
   });
 }

@@ -3,7 +3,8 @@ import { getRange } from '../curves/math/numeric';
 import { expectMeasure, expectPoint } from '../curves/testing/assertions';
 import { ShapeFile } from '../curves/testing/shapeFile';
 import { buildProfile } from './buildProfile';
-import { getSignedArea, listRingPoints, listRings } from './math/rings';
+import { getSignedArea } from '../../signedArea';
+import { listRingPoints, listRings } from './math/rings';
 
 /** The area between a square corner and its fillet of radius 1. */
 const FILLET_AREA = 1 - Math.PI / 4;

@@ -7,7 +7,8 @@ import { readBoundedCurve } from '../curves/readCurve';
 import type { Profile, Ring } from '../forms/profile';
 import { Z_AXIS } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
-import { createAreaProfile, getSignedArea } from './math/rings';
+import { getSignedArea } from '../../signedArea';
+import { createAreaProfile } from './math/rings';
 
 function createSide(stations: Station[], distance: number): Ring {
   return {

@@ -66,20 +66,6 @@ export function getRange(values: number[]): [number, number] {
   return [min, max];
 }
 
-/** The first index below `count` at which `getCost` is smallest. */
-export function findMinimumIndex(count: number, getCost: (index: number) => number): number {
-  let bestIndex = 0;
-  let bestCost = Infinity;
-  for (let index = 0; index < count; index++) {
-    const cost = getCost(index);
-    if (cost < bestCost) {
-      bestCost = cost;
-      bestIndex = index;
-    }
-  }
-  return bestIndex;
-}
-
 /** Five-point Gauss-Legendre quadrature over `panelCount` equal panels. */
 export function integrateFunction(
   integrand: (input: number) => number,

@@ -1,5 +1,6 @@
+import { findMinimumIndex } from '../../../findMinimum';
 import { crossVectors, type Vector3 } from '../../forms/vector';
-import { findMinimumIndex, interpolateValue } from './numeric';
+import { interpolateValue } from './numeric';
 import { addScaled, getSegmentDistance, getUnitVector, projectOntoSegment } from './vector';
 
 export interface CurveVertex {

@@ -1,6 +1,7 @@
+import { findMinimumIndex } from '../../../findMinimum';
 import type { Vector3 } from '../../forms/vector';
 import { areCoincident } from './faceting';
-import { RADIANS_PER_DEGREE, clampValue, findInterval, findMinimumIndex } from './numeric';
+import { RADIANS_PER_DEGREE, clampValue, findInterval } from './numeric';
 import type { CurveVertex, ParametricCurve } from './parametricCurve';
 import { getDotProduct, getDistance, getLength } from './vector';
 

@@ -1,3 +1,4 @@
+import { getSignedArea } from '../../../signedArea';
 import { areCoincident } from '../../curves/math/faceting';
 import { facetCurve, type ParametricCurve } from '../../curves/math/parametricCurve';
 import { areTangent } from '../../curves/math/piecewiseCurve';
@@ -56,17 +57,6 @@ export function createClosedRing(curve: ParametricCurve, tolerances: Tolerances)
     points.pop();
   }
   return ring;
-}
-
-/** The area of a flat list of x and y; positive when counter-clockwise. */
-export function getSignedArea(points: number[]): number {
-  let doubleArea = 0;
-  for (let offset = 4; offset < points.length; offset += 2) {
-    doubleArea +=
-      (points[offset - 2] - points[0]) * (points[offset + 1] - points[1]) -
-      (points[offset - 1] - points[1]) * (points[offset] - points[0]);
-  }
-  return doubleArea / 2;
 }
 
 export function selectRingVertices(ring: Ring, indices: number[]): Ring {

@@ -1,10 +1,6 @@
+import { findMinimum } from '../../../findMinimum';
 import { countArcSegments } from '../../curves/math/faceting';
-import {
-  FULL_TURN,
-  divideInterval,
-  findMinimumIndex,
-  wrapToPeriod,
-} from '../../curves/math/numeric';
+import { FULL_TURN, divideInterval, wrapToPeriod } from '../../curves/math/numeric';
 import { facetCurve, isBounded, type ParametricCurve } from '../../curves/math/parametricCurve';
 import {
   addScaled,
@@ -46,7 +42,7 @@ function getRadial(point: Vector3, axis: RotationAxis): Vector3 {
 /** The perpendicular from `axis` to the farthest of `points`. */
 export function findLongestRadial(points: Vector3[], axis: RotationAxis): Vector3 {
   const radials = points.map((point) => getRadial(point, axis));
-  return radials[findMinimumIndex(radials.length, (index) => -getLength(radials[index]))];
+  return findMinimum(radials, (radial) => -getLength(radial));
 }
 
 /** `curve(v)` turned by the angle `u` about `axis`, which lies in the curve's plane. */

@@ -1,4 +1,5 @@
-import { findMinimumIndex, findRoot, unwrapNear } from '../../curves/math/numeric';
+import { findMinimumIndex } from '../../../findMinimum';
+import { findRoot, unwrapNear } from '../../curves/math/numeric';
 import { getPeriodicSpan } from '../../curves/math/trimCurve';
 import { getDotProduct, subtractVectors, type Vector2 } from '../../curves/math/vector';
 import type { Vector3 } from '../../forms/vector';

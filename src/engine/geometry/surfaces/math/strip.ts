@@ -1,4 +1,4 @@
-import { findMinimumIndex } from '../../curves/math/numeric';
+import { findMinimumIndex } from '../../../findMinimum';
 import type { Vector3 } from '../../forms/vector';
 import { getOrientation, type Triangle } from './triangulation';
 

@@ -4,7 +4,7 @@ import { getSegmentDistance, type Vector2 } from '../../curves/math/vector';
 import { containsPoint } from '../../forms/loop';
 import type { Mesh } from '../../forms/mesh';
 import type { Vector3 } from '../../forms/vector';
-import { getSignedArea } from '../../profiles/math/rings';
+import { getSignedArea } from '../../../signedArea';
 import { addPoint } from '../../sweeps/math/skewQuad';
 import { getSurfacePoint, listGridLines, type ParametricSurface } from './parametricSurface';
 import { triangulateStrip } from './strip';

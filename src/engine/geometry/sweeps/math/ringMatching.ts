@@ -1,4 +1,5 @@
-import { findMinimumIndex, getFraction, getRange } from '../../curves/math/numeric';
+import { findMinimum, findMinimumIndex } from '../../../findMinimum';
+import { getFraction, getRange } from '../../curves/math/numeric';
 import { getDistance } from '../../curves/math/vector';
 import type { Ring } from '../../forms/profile';
 import type { Vector3 } from '../../forms/vector';
@@ -29,8 +30,7 @@ function pairIndices(
       [first, second + 1],
     ];
     const candidates = steps.filter((step) => step[0] <= firstEnd && step[1] <= secondEnd);
-    [first, second] =
-      candidates[findMinimumIndex(candidates.length, (index) => getCost(candidates[index]))];
+    [first, second] = findMinimum(candidates, getCost);
     pairs.push([first, second]);
   }
   return pairs;
