@@ -19,6 +19,7 @@ export async function loadModel(
   const scanner = new StepScanner(builder);
   await readChunks(file, context, (chunk, fraction) => {
     scanner.write(chunk);
+    builder.store.recycleBytes(chunk);
     if (options.onProgress) options.onProgress(fraction);
     else context.reportProgress(fraction);
   });

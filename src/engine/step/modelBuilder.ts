@@ -58,7 +58,7 @@ export class ModelBuilder implements RecordSink {
   private readonly storageModes = new Uint8Array(MAX_CLASS_COUNT);
   private readonly decimalCommaIds: number[] = [];
   private readonly index: RecordIndex;
-  private readonly store: RecordStore;
+  readonly store: RecordStore;
   private readonly references: ReferenceStore;
   private idLookup: IdLookup;
   private blocks = new BlockStatistics();
@@ -105,6 +105,7 @@ export class ModelBuilder implements RecordSink {
     }
     if (this.idLookup.replacedRows.length > 0) this.removeReplacedRows(problems);
     const { index, store, references, idLookup, blocks } = this;
+    index.trimIds();
     const classes = this.finishClasses();
     const schema = getSchema(this.schemaIdentifier);
     const model = new IfcModel(
@@ -175,8 +176,8 @@ export class ModelBuilder implements RecordSink {
   }
 
   private finishIdLookup(): void {
-    this.index.trimIds();
-    this.idLookup.finishRows(this.index.ids, Math.max(...this.blocks.maxIds));
+    const { ids, count } = this.index;
+    this.idLookup.finishRows(ids.subarray(0, count), Math.max(...this.blocks.maxIds));
   }
 
   private finishClasses(): FileClass[] {

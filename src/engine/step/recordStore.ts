@@ -21,7 +21,8 @@ export class RecordStore {
   private runStart = 0;
   private runEnd = 0;
   /** The unused end of the latest allocation. */
-  private freeBytes = new Uint8Array(0);
+  private freeBytes: Uint8Array = new Uint8Array(0);
+  private spareBytes: Uint8Array = new Uint8Array(0);
 
   constructor(
     /** Ranges up to this far apart are copied as one run: faster, but the gap is kept too. */
@@ -52,6 +53,11 @@ export class RecordStore {
     this.compactedLength = this.runStart = this.runEnd = 0;
   }
 
+  /** Takes ownership of `bytes` for later segments. Writing to new memory costs a page fault for each 4 KB. */
+  recycleBytes(bytes: Uint8Array): void {
+    this.spareBytes = bytes;
+  }
+
   getPage(address: number): Uint8Array {
     return this.pages[address >>> Page.Bits];
   }
@@ -62,7 +68,10 @@ export class RecordStore {
 
   private allocateSegment(length: number): Uint8Array {
     if (length > this.freeBytes.length) {
-      this.freeBytes = new Uint8Array(Math.max(length, this.minAllocationLength));
+      const allocationLength = Math.max(length, this.minAllocationLength);
+      const canRecycle = this.spareBytes.length >= allocationLength;
+      this.freeBytes = canRecycle ? this.spareBytes : new Uint8Array(allocationLength);
+      this.spareBytes = new Uint8Array(0);
     }
     const segment = this.freeBytes.subarray(0, length);
     this.freeBytes = this.freeBytes.subarray(length);

@@ -7,6 +7,7 @@ export interface StoredFile {
 
 /** All input and output of a job. An output waits for the host to store the one before it. */
 export interface JobContext {
+  /** The caller owns the result. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** The first call for `path` in a job creates or truncates the file. Takes ownership of `bytes`. */
   appendToFile(path: string, bytes: Uint8Array): Promise<void>;
