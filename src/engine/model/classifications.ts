@@ -16,6 +16,8 @@ interface ClassificationAssignment {
   isFromType: boolean;
 }
 
+const NO_ASSIGNMENTS: ClassificationAssignment[] = [];
+
 function readCode(reference: IfcRecord): string | null {
   // IFC2X3 has ItemReference in place of Identification, and notations made of facets.
   const facetValues = reference
@@ -51,10 +53,10 @@ export function createClassificationResolver(
   const getClassification = memoizeByKey((id: number) => readClassification(model.getRecord(id)));
 
   return (objectId, typeId) => {
-    if (referenceIds.size === 0) return [];
+    if (referenceIds.size === 0) return NO_ASSIGNMENTS;
     const ownIds = referenceIds.get(objectId) ?? [];
     const typeIds = (typeId !== null && referenceIds.get(typeId)) || [];
-    if (ownIds.length + typeIds.length === 0) return [];
+    if (ownIds.length + typeIds.length === 0) return NO_ASSIGNMENTS;
     return [...new Set([...ownIds, ...typeIds])].map((id) => ({
       classification: getClassification(id),
       isFromType: !ownIds.includes(id),

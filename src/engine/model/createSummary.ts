@@ -95,7 +95,7 @@ function readProject(model: IfcModel): ModelSummary['project'] {
 export function createSummary(resolvedModel: ResolvedModel): ModelSummary {
   const { model, nodes } = resolvedModel;
   const classCounts = countClasses(model);
-  const lengthUnit = resolvedModel.setResolver.valueReader.projectUnits.get('LENGTHUNIT');
+  const lengthUnit = resolvedModel.setResolver.valueReader.getProjectUnit('LENGTHUNIT');
   const problems = listProblems(resolvedModel);
   return {
     schema: model.schemaName,

@@ -71,7 +71,8 @@ export function createQuantityReader(): (properties: Property[]) => ElementQuant
   return (properties) => {
     let area: QuantityChoice | null = null;
     let volume: QuantityChoice | null = null;
-    for (const property of properties) {
+    for (let index = 0; index < properties.length; index++) {
+      const property = properties[index];
       if (property.kind !== 'quantity') continue;
       const typeName = property.values[0]?.typeName;
       if (typeName === 'IFCAREAMEASURE') {

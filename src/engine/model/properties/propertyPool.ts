@@ -90,6 +90,10 @@ export class PropertyPool {
   private readonly lastPasses: number[] = [];
   private pass = 0;
 
+  get nameCount(): number {
+    return this.lastPasses.length;
+  }
+
   getProperty(id: number): PooledProperty {
     return this.properties[id - 1];
   }

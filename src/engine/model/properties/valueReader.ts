@@ -3,7 +3,7 @@ import type { IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { StepEnum, StepTypedValue, type StepValue } from '../../step/stepValue';
 import { memoizeByKey } from '../../memoize';
-import { getUnitType, readProjectUnits } from '../units/projectUnits';
+import { createProjectUnitReader, getUnitType } from '../units/projectUnits';
 import { readUnit, type Unit } from '../units/readUnit';
 import { describeRecord } from './describeRecord';
 import type { PropertyValue } from './property';
@@ -15,14 +15,14 @@ export function getDeclaredTypeName(ifcClass: IfcClass, attributeName: string): 
 
 /** Reads attribute values with their type and unit: their own, or else the project's. */
 export class ValueReader {
-  readonly projectUnits: Map<string, Unit>;
-  private readonly getProjectUnit: (typeName: string) => Unit | null;
+  readonly getProjectUnit: (unitType: string) => Unit | null;
+  private readonly getMeasureUnit: (typeName: string) => Unit | null;
   private readonly getUnit: (unitId: number) => Unit | null;
 
   constructor(private readonly model: IfcModel) {
-    this.projectUnits = readProjectUnits(model);
-    this.getProjectUnit = memoizeByKey(
-      (typeName) => this.projectUnits.get(getUnitType(typeName) ?? '') ?? null,
+    this.getProjectUnit = createProjectUnitReader(model);
+    this.getMeasureUnit = memoizeByKey((typeName) =>
+      this.getProjectUnit(getUnitType(typeName) ?? ''),
     );
     const readUnitOnce = memoizeByKey((unitId: number) => {
       const record = model.getRecord(unitId);
@@ -37,7 +37,7 @@ export class ValueReader {
     unitId: number | null,
   ): PropertyValue {
     const ownUnit = unitId === null ? null : this.getUnit(unitId);
-    const unit = ownUnit ?? (typeof value === 'number' ? this.getProjectUnit(typeName) : null);
+    const unit = ownUnit ?? (typeof value === 'number' ? this.getMeasureUnit(typeName) : null);
     return { value, typeName, unit };
   }
 

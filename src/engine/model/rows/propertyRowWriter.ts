@@ -1,6 +1,5 @@
 import { foldCase } from '../foldCase';
 import { addHashes, hashNumber, hashText } from '../contentHash';
-import { memoizeByKey } from '../../memoize';
 import { hashProperty } from '../properties/hashProperty';
 import type { PooledProperty, PooledSet, PropertyPool } from '../properties/propertyPool';
 import {
@@ -23,13 +22,36 @@ interface SetDigest {
 const EMPTY_DIGEST: SetDigest = { hash: 0, quantities: NO_QUANTITIES, hasPropertySet: false };
 
 interface WrittenSet extends SetDigest {
-  set: PooledSet;
+  name: string;
+  properties: PooledProperty[];
   elementCount: number;
 }
 
+interface NameForms {
+  foldedName: string;
+  hash: number;
+}
+
 interface NameUsage {
+  firstProperty: PooledProperty;
   unit: string | null;
   elementCount: number;
+}
+
+function countUsages(
+  { properties, elementCount }: WrittenSet,
+  usagesByNameId: Map<number, NameUsage>,
+): void {
+  for (let index = 0; index < properties.length; index++) {
+    const property = properties[index];
+    let usage = usagesByNameId.get(property.nameId);
+    if (!usage) {
+      usage = { firstProperty: property, unit: null, elementCount: 0 };
+      usagesByNameId.set(property.nameId, usage);
+    }
+    usage.unit ??= property.values[0]?.unit?.label ?? null;
+    usage.elementCount += elementCount;
+  }
 }
 
 /** Writes each distinct set and property when an entity first uses it. */
@@ -39,9 +61,9 @@ export class PropertyRowWriter {
   private readonly setsInWrittenOrder: WrittenSet[] = [];
   /** By property id. Unset until the property is written. */
   private readonly propertyHashes: (number | undefined)[];
-  private readonly hashName = memoizeByKey((name: string) => hashText(name, 0));
+  /** By name id. */
+  private readonly nameForms: (NameForms | undefined)[];
   private readonly readQuantities = createQuantityReader();
-  private readonly foldName = memoizeByKey((name: string) => foldCase(name.trim()));
 
   constructor(
     private readonly rows: ModelRows,
@@ -49,18 +71,20 @@ export class PropertyRowWriter {
   ) {
     this.writtenSets = new Array<WrittenSet | undefined>(pool.sets.length + 1);
     this.propertyHashes = new Array<number | undefined>(pool.properties.length + 1);
+    this.nameForms = new Array<NameForms | undefined>(pool.nameCount);
   }
 
   writeEntitySets({ id, traits }: EntityNode, sets: PooledSet[]): SetDigest {
     if (sets.length === 0) return EMPTY_DIGEST;
-    const setIds: number[] = [];
+    const setIds = new Array<number>(sets.length);
     let hash = 0;
     let hasPropertySet = false;
     let quantities = NO_QUANTITIES;
     for (let index = 0; index < sets.length; index++) {
-      const writtenSet = this.writtenSets[sets[index].id] ?? this.writeSet(sets[index]);
+      const set = sets[index];
+      const writtenSet = this.writtenSets[set.id] ?? this.writeSet(set);
       if (traits.isElement) writtenSet.elementCount++;
-      setIds.push(sets[index].id);
+      setIds[index] = set.id;
       hasPropertySet ||= writtenSet.hasPropertySet;
       hash = addHashes(hash, writtenSet.hash);
       quantities = chooseQuantities(quantities, writtenSet.quantities);
@@ -71,23 +95,22 @@ export class PropertyRowWriter {
 
   /** Call once, after the last entity. */
   writePropertyNames(): void {
-    const usagesBySetName = new Map<string, Map<string, NameUsage>>();
-    this.setsInWrittenOrder.forEach(({ elementCount, set }) => {
-      const usages = usagesBySetName.get(set.name) ?? new Map<string, NameUsage>();
+    const usagesBySetName = new Map<string, Map<number, NameUsage>>();
+    this.setsInWrittenOrder.forEach((set) => {
+      const usages = usagesBySetName.get(set.name) ?? new Map<number, NameUsage>();
       usagesBySetName.set(set.name, usages);
-      const countUsage = ({ name, values }: PooledProperty): void => {
-        let usage = usages.get(name);
-        if (!usage) usages.set(name, (usage = { unit: null, elementCount: 0 }));
-        usage.unit ??= values[0]?.unit?.label ?? null;
-        usage.elementCount += elementCount;
-      };
-      set.ownProperties.forEach(countUsage);
-      set.typeProperties.forEach(countUsage);
+      countUsages(set, usages);
     });
     usagesBySetName.forEach((usages, setName) => {
-      usages.forEach(({ unit, elementCount }, name) => {
-        const row = [this.foldName(name), name, setName, unit, elementCount];
-        this.rows.property_names.push(row);
+      usages.forEach(({ firstProperty, unit, elementCount }) => {
+        const { foldedName } = this.getNameForms(firstProperty);
+        this.rows.property_names.push([
+          foldedName,
+          firstProperty.name,
+          setName,
+          unit,
+          elementCount,
+        ]);
       });
     });
   }
@@ -95,20 +118,21 @@ export class PropertyRowWriter {
   private writeSet(set: PooledSet): WrittenSet {
     const { ownProperties, typeProperties } = set;
     const properties =
-      typeProperties.length > 0 ? [...ownProperties, ...typeProperties] : ownProperties;
-    const signedIds: number[] = [];
+      typeProperties.length > 0 ? ownProperties.concat(typeProperties) : ownProperties;
+    const signedIds = new Array<number>(properties.length);
     let membersHash = 0;
     for (let index = 0; index < properties.length; index++) {
       const property = properties[index];
       const propertyHash = this.propertyHashes[property.id] ?? this.writeProperty(property);
-      signedIds.push(index < ownProperties.length ? property.id : -property.id);
+      signedIds[index] = index < ownProperties.length ? property.id : -property.id;
       membersHash = addHashes(membersHash, propertyHash);
     }
-    const hash = hashNumber(membersHash, this.hashName(set.name));
+    const hash = hashNumber(membersHash, this.getNameForms(set).hash);
     this.rows.property_sets.push([set.id, set.name, set.kind, hash]);
     this.rows.set_properties.push([set.id, signedIds]);
     const writtenSet = {
-      set,
+      name: set.name,
+      properties,
       hash,
       quantities: this.readQuantities(properties),
       hasPropertySet: set.kind === 'property',
@@ -119,14 +143,22 @@ export class PropertyRowWriter {
     return writtenSet;
   }
 
+  private getNameForms({ name, nameId }: PooledProperty | PooledSet): NameForms {
+    return (this.nameForms[nameId] ??= {
+      foldedName: foldCase(name.trim()),
+      hash: hashText(name, 0),
+    });
+  }
+
   /** Returns the property's hash. */
   private writeProperty(property: PooledProperty): number {
     const { id, name } = property;
+    const nameForms = this.getNameForms(property);
     const { valueType, value, siValue, foldedValue, unit, siItems } = createPropertyCells(property);
     this.rows.properties.push([
       id,
       name,
-      this.foldName(name),
+      nameForms.foldedName,
       valueType,
       value,
       siValue,
@@ -135,7 +167,7 @@ export class PropertyRowWriter {
       siValue === null ? null : (unit?.measure ?? null),
       siItems ?? null,
     ]);
-    const hash = hashProperty(property, this.hashName(name));
+    const hash = hashProperty(property, nameForms.hash);
     this.propertyHashes[id] = hash;
     return hash;
   }

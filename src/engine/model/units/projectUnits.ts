@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../../memoize';
 import type { IfcModel } from '../../step/ifcModel';
 import { readUnit, type Unit } from './readUnit';
 
@@ -15,18 +16,19 @@ export function getUnitType(typeName: string): string | null {
   return match && (IRREGULAR_UNIT_TYPES[typeName] ?? `${match[1]}UNIT`);
 }
 
-/** The project's default units by unit type, such as `LENGTHUNIT`. */
-export function readProjectUnits(model: IfcModel): Map<string, Unit> {
-  const [project] = model.listRecords('IfcProject');
+/** Creates a function that gives the project's default unit of a type such as `LENGTHUNIT`. */
+export function createProjectUnitReader(model: IfcModel): (unitType: string) => Unit | null {
+  const project = model.listRecords('IfcProject').at(0);
   const assignment =
     project?.getRecord('UnitsInContext') ?? model.listRecords('IfcUnitAssignment').at(0);
-  const unitsByType = new Map<string, Unit>();
-  for (const record of assignment?.getRecords('Units') ?? []) {
-    const unitType = record.isA('IfcMonetaryUnit') ? 'MONETARYUNIT' : record.getEnum('UnitType');
-    const unit = readUnit(record);
-    if (unitType && unit && !unitsByType.has(unitType)) unitsByType.set(unitType, unit);
-  }
-  return unitsByType;
+  const records = assignment?.getRecords('Units') ?? [];
+  const unitTypes = records.map((record) =>
+    record.isA('IfcMonetaryUnit') ? 'MONETARYUNIT' : record.getEnum('UnitType'),
+  );
+  return memoizeByKey((unitType) => {
+    const index = unitTypes.indexOf(unitType);
+    return index < 0 ? null : readUnit(records[index]);
+  });
 }
 
 interface UnitFactors {
@@ -37,9 +39,9 @@ interface UnitFactors {
 }
 
 export function readUnitFactors(model: IfcModel): UnitFactors {
-  const unitsByType = readProjectUnits(model);
+  const getUnit = createProjectUnitReader(model);
   return {
-    lengthFactor: unitsByType.get('LENGTHUNIT')?.factor ?? 1,
-    angleFactor: unitsByType.get('PLANEANGLEUNIT')?.factor ?? 1,
+    lengthFactor: getUnit('LENGTHUNIT')?.factor ?? 1,
+    angleFactor: getUnit('PLANEANGLEUNIT')?.factor ?? 1,
   };
 }
