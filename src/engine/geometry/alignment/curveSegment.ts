@@ -1,19 +1,22 @@
 import type { IfcRecord } from '../../step/ifcRecord';
-import { requireNumber, requireRecord } from '../attributes';
+import { readPoint, requireNumber, requireRecord } from '../attributes';
 import { isParameterValue } from '../curves/curveAttributes';
 import { ArcLengthCurve, findParameterAtLength } from '../curves/math/arcLength';
+import { LazyCurve } from '../curves/math/lazyCurve';
 import { MovedCurve } from '../curves/math/movedCurve';
 import type { ParametricCurve } from '../curves/math/parametricCurve';
 import { Subcurve } from '../curves/math/subcurve';
 import { getLength } from '../curves/math/vector';
 import { readCurve } from '../curves/readCurve';
 import { readSpiral } from '../curves/spiral';
-import { X_AXIS, normalizeVector } from '../forms/vector';
+import { X_AXIS, normalizeVector, type Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { readAnyAxisPlacement } from './axisPlacementLinear';
 import { createTangentFrame } from './math/alignment';
 
 const CONSTANT_SPEED_CLASSES = ['IfcLine', 'IfcCircle', 'IfcSpiral'];
+/** These hold no other curve, so building one later evades no limit on nesting. */
+const ELEMENTARY_CLASSES = [...CONSTANT_SPEED_CLASSES, 'IfcPolynomialCurve'];
 
 /** The part of the parent curve that the segment selects. A negative length runs backward. */
 export function trimParentCurve(segment: IfcRecord, context: GeometryContext): ParametricCurve {
@@ -39,8 +42,22 @@ export function trimParentCurve(segment: IfcRecord, context: GeometryContext): P
   return new ArcLengthCurve(new Subcurve(parent, toParameter(start), toParameter(start + length)));
 }
 
-/** An IfcCurveSegment by arc length. It starts at its Placement, tangent to the X axis. */
+/**
+ * An IfcCurveSegment by arc length. It starts at its Placement, tangent to the X axis. A model often
+ * covers a few of its alignment's segments, so the usual kinds are built on first use.
+ */
 export function readCurveSegment(segment: IfcRecord, context: GeometryContext): ParametricCurve {
+  const buildCurve = (): ParametricCurve => buildCurveSegment(segment, context);
+  const length = segment.getNumber('SegmentLength');
+  if (length === null || isParameterValue(segment, 'SegmentLength')) return buildCurve();
+  const parent = requireRecord(segment, 'ParentCurve');
+  if (!ELEMENTARY_CLASSES.some((className) => parent.isA(className))) return buildCurve();
+  const getStartPoint = (): Vector3 =>
+    readPoint(requireRecord(segment, 'Placement'), 'Location', context) ?? buildCurve().getPoint(0);
+  return new LazyCurve(Math.abs(length), getStartPoint, buildCurve);
+}
+
+function buildCurveSegment(segment: IfcRecord, context: GeometryContext): ParametricCurve {
   const curve = trimParentCurve(segment, context);
   const tangent = normalizeVector(curve.getDerivative(0)) ?? X_AXIS;
   const placement = readAnyAxisPlacement(requireRecord(segment, 'Placement'), context);

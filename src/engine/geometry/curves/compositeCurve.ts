@@ -3,7 +3,7 @@ import { requireRecord } from '../attributes';
 import type { Vector3 } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
 import { requireRecords } from './curveAttributes';
-import { areCoincident } from './math/faceting';
+import { areCoincident, isNegligible } from './math/faceting';
 import type { ParametricCurve } from './math/parametricCurve';
 import { PiecewiseCurve } from './math/piecewiseCurve';
 import { Subcurve, reverseCurve } from './math/subcurve';
@@ -46,7 +46,11 @@ function chainOpenPieces(pieces: ParametricCurve[], chordError: number): Paramet
 
 export function readCompositeCurve(record: IfcRecord, context: GeometryContext): ParametricCurve {
   const { chordTolerance } = context;
-  const pieces = requireRecords(record, 'Segments').map((segment) => readSegment(segment, context));
-  const chain = chainOpenPieces(pieces, chordTolerance);
+  const segments = requireRecords(record, 'Segments');
+  const pieces = segments.map((segment) => readSegment(segment, context));
+  // An IfcCurveSegment has a known length, and no sense that could be wrong.
+  const chain = segments[0].isA('IfcCurveSegment')
+    ? pieces.filter((piece) => !isNegligible(piece.end - piece.start, chordTolerance))
+    : chainOpenPieces(pieces, chordTolerance);
   return new PiecewiseCurve(chain.length > 0 ? chain : pieces, chordTolerance);
 }

@@ -17,8 +17,12 @@ const STEP_ROUNDING = 0.01;
 /** The equivalent arc of a free-form span is an estimate, so a small excess is not subdivided. */
 const FREE_FORM_SLACK = 0.85;
 
+export function isNegligible(distance: number, chordError: number): boolean {
+  return distance <= chordError * NEGLIGIBLE_FRACTION;
+}
+
 export function areCoincident(a: Vector3, b: Vector3, chordError: number): boolean {
-  return getDistance(a, b) <= chordError * NEGLIGIBLE_FRACTION;
+  return isNegligible(getDistance(a, b), chordError);
 }
 
 /** Chord count for an arc of `angle` radians. A full circle gets a vertex on each of its axes. */
