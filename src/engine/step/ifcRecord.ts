@@ -79,8 +79,9 @@ export class IfcRecord {
   /** Every referenced record that exists, nested lists flattened. */
   getRecords(attributeName: string): IfcRecord[] {
     const records: IfcRecord[] = [];
-    for (const id of this.getReferenceIds(attributeName)) {
-      const record = this.model.getRecord(id);
+    const ids = this.getReferenceIds(attributeName);
+    for (let index = 0; index < ids.length; index++) {
+      const record = this.model.getRecord(ids[index]);
       if (record) records.push(record);
     }
     return records;

@@ -17,13 +17,10 @@ export function facetEdgeCurve(
   if (className === 'IfcLine') return ends;
   if (className === 'IfcPolyline' && geometry.getReferenceIds('Points').length === 2) return ends;
   if (className === 'IfcTrimmedCurve') {
+    const basis = requireRecord(geometry, 'BasisCurve');
+    if (basis.className === 'IfcLine') return ends;
     const isSameSense = geometry.getBoolean('SenseAgreement') ?? true;
-    return facetEdgeCurve(
-      requireRecord(geometry, 'BasisCurve'),
-      ends,
-      isForward === isSameSense,
-      context,
-    );
+    return facetEdgeCurve(basis, ends, isForward === isSameSense, context);
   }
   const basis = readCurve(geometry, context);
   const curve = trimCurve(

@@ -15,7 +15,7 @@ export function closeSection(positions: readonly number[], edges: number[]): num
   if (measureLength(positions, bridges) <= measureLength(positions, edges) * MAX_GAP_FRACTION) {
     return edges.concat(bridges);
   }
-  return chainLoops(edges).flatMap(listLoopEdges);
+  return chainLoops(edges, positions.length / 3).flatMap(listLoopEdges);
 }
 
 /** Edges from the end of each open chain to the nearest start of one. */

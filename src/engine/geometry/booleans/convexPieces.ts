@@ -1,6 +1,7 @@
-import { BEHIND, classifyEdges, findFacePlane, flipPlane, IN_FRONT, type Plane } from './plane';
+import { findFacePlane, flipPlane, type Plane } from './plane';
 import type { Polyhedron } from './polyhedron';
 import { subtractHalfSpace } from './subtractHalfSpace';
+import { BEHIND, IN_FRONT, VertexSides } from './vertexSides';
 
 /**
  * Splits `solid` along its own faces until each piece is convex, and returns each piece's outward
@@ -29,16 +30,17 @@ interface FacePlanes {
   splittingPlane: Plane | null;
 }
 
-function classifyFacePlanes({ positions, faces, tolerance }: Polyhedron): FacePlanes {
-  const allEdges: number[] = [];
+function classifyFacePlanes(solid: Polyhedron): FacePlanes {
+  const { positions, faces, tolerance } = solid;
+  const vertices: number[] = [];
   for (const { edges } of faces) {
-    for (let offset = 0; offset < edges.length; offset++) allEdges.push(edges[offset]);
+    for (let offset = 0; offset < edges.length; offset += 2) vertices.push(edges[offset]);
   }
   const boundingPlanes: Plane[] = [];
   for (const face of faces) {
     const plane = findFacePlane(positions, face.edges, tolerance);
     if (!plane) continue;
-    const sides = classifyEdges(plane, positions, allEdges, tolerance) & (BEHIND | IN_FRONT);
+    const sides = new VertexSides(solid, plane).classifyVertices(vertices) & (BEHIND | IN_FRONT);
     if (sides === BEHIND) boundingPlanes.push(plane);
     else if (sides === IN_FRONT) boundingPlanes.push(flipPlane(plane));
     else if (sides !== 0) return { boundingPlanes, splittingPlane: plane };

@@ -32,30 +32,6 @@ export function measureDistance(
   );
 }
 
-export const BEHIND = 1;
-export const ON_PLANE = 2;
-export const IN_FRONT = 4;
-
-/** The union of the flags above for the vertices of `edges`, which must form closed loops. */
-export function classifyEdges(
-  { normal, offset }: Plane,
-  positions: readonly number[],
-  edges: readonly number[],
-  tolerance: number,
-): number {
-  const x = normal[0];
-  const y = normal[1];
-  const z = normal[2];
-  let sides = 0;
-  for (let index = 0; index < edges.length; index += 2) {
-    const start = edges[index] * 3;
-    const distance =
-      x * positions[start] + y * positions[start + 1] + z * positions[start + 2] - offset;
-    sides |= distance > tolerance ? IN_FRONT : distance < -tolerance ? BEHIND : ON_PLANE;
-  }
-  return sides;
-}
-
 /** Returns null for a face too small to give a direction. */
 export function findFacePlane(
   positions: readonly number[],

@@ -1,6 +1,7 @@
 import { measureDistance, type Plane } from './plane';
 import type { Polyhedron } from './polyhedron';
 import { closeSection } from './closeSection';
+import { IN_FRONT, ON_PLANE, type VertexSides } from './vertexSides';
 
 /** In `sourceOffsets`: the edge runs along the plane, and was no part of the face before. */
 export const NEW_EDGE = -1;
@@ -19,21 +20,23 @@ export class PlaneSection {
   /** The two faces at an edge share its crossing vertex, so the result has no cracks. */
   private readonly crossingsByEdge = new Map<number, number>();
   private readonly vertexCount: number;
-  private readonly maxKeptDistance: number;
+  private readonly removedSides: number;
 
   constructor(
     private readonly solid: Polyhedron,
     private readonly plane: Plane,
+    /** Classifies each face before it is clipped. */
+    private readonly vertexSides: VertexSides,
     keepsVerticesOnPlane: boolean,
   ) {
     this.vertexCount = solid.positions.length / 3;
-    this.maxKeptDistance = keepsVerticesOnPlane ? solid.tolerance : -solid.tolerance;
+    this.removedSides = keepsVerticesOnPlane ? IN_FRONT : IN_FRONT | ON_PLANE;
   }
 
   /** `inputOffsets` is `sourceOffsets` from the face's previous clip, if it had one. */
   clipFace(inputEdges: readonly number[], inputOffsets: readonly number[] | null): ClippedEdges {
-    const { plane, maxKeptDistance } = this;
-    const { positions, tolerance } = this.solid;
+    const { removedSides } = this;
+    const sides = this.vertexSides.entries;
     const edges: number[] = [];
     const sourceOffsets: number[] = [];
     const exits: number[] = [];
@@ -41,17 +44,15 @@ export class PlaneSection {
     for (let offset = 0; offset < inputEdges.length; offset += 2) {
       let start = inputEdges[offset];
       let end = inputEdges[offset + 1];
-      const startDistance = measureDistance(plane, positions, start);
-      const endDistance = measureDistance(plane, positions, end);
-      if (startDistance <= tolerance && startDistance >= -tolerance) {
-        this.contactEdges.push(start, Math.abs(endDistance) <= tolerance ? end : start);
-      }
-      if (startDistance > maxKeptDistance) {
-        if (endDistance > maxKeptDistance) continue;
-        start = this.findCrossing(end, endDistance, start, startDistance);
+      const startSide = sides[start];
+      const endSide = sides[end];
+      if (startSide & ON_PLANE) this.contactEdges.push(start, endSide & ON_PLANE ? end : start);
+      if (startSide & removedSides) {
+        if (endSide & removedSides) continue;
+        start = this.findCrossing(end, start);
         entries.push(start);
-      } else if (endDistance > maxKeptDistance) {
-        end = this.findCrossing(start, startDistance, end, endDistance);
+      } else if (endSide & removedSides) {
+        end = this.findCrossing(start, end);
         exits.push(end);
       }
       if (start === end) continue;
@@ -59,7 +60,7 @@ export class PlaneSection {
       sourceOffsets.push(inputOffsets ? inputOffsets[offset / 2] : offset);
     }
 
-    if (exits.length > 1) sortAlongLine(positions, exits, entries);
+    if (exits.length > 1) sortAlongLine(this.solid.positions, exits, entries);
     for (let index = 0; index < exits.length; index++) {
       if (exits[index] === entries[index]) continue;
       edges.push(exits[index], entries[index]);
@@ -75,20 +76,18 @@ export class PlaneSection {
     return isWatertight ? this.capEdges : closeSection(positions, this.capEdges);
   }
 
-  private findCrossing(
-    kept: number,
-    keptDistance: number,
-    removed: number,
-    removedDistance: number,
-  ): number {
-    const { positions, tolerance } = this.solid;
-    if (keptDistance >= -tolerance) return kept;
-    if (removedDistance <= tolerance) return removed;
+  private findCrossing(kept: number, removed: number): number {
+    const sides = this.vertexSides.entries;
+    if (sides[kept] & ON_PLANE) return kept;
+    if (sides[removed] & ON_PLANE) return removed;
+    const { positions } = this.solid;
     const key = kept * this.vertexCount + removed;
     let crossing = this.crossingsByEdge.get(key);
     if (crossing === undefined) {
       crossing = positions.length / 3;
-      const fraction = keptDistance / (keptDistance - removedDistance);
+      const keptDistance = measureDistance(this.plane, positions, kept);
+      const fraction =
+        keptDistance / (keptDistance - measureDistance(this.plane, positions, removed));
       for (let axis = 0; axis < 3; axis++) {
         const start = positions[kept * 3 + axis];
         positions.push(start + fraction * (positions[removed * 3 + axis] - start));

@@ -48,7 +48,7 @@ export function convertToMesh({ positions, faces, tolerance }: Polyhedron): Mesh
   mesh.positions = positions;
   for (const { edges, color } of faces) {
     const firstFaceIndex = mesh.faceCount;
-    const loops = chainLoops(edges);
+    const loops = chainLoops(edges, mesh.vertexCount);
     if (loops.length > 1) addRegions(mesh, loops, tolerance);
     else if (loops[0]?.length > 2) mesh.addFace(loops[0]);
     mesh.colorFacesFrom(firstFaceIndex, color);

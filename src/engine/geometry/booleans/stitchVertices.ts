@@ -1,5 +1,5 @@
-import { vec3 } from 'gl-matrix';
 import type { Bounds } from '../../mesh/meshChunk';
+import { getDistance } from '../curves/math/vector';
 import { measureBounds } from '../forms/bounds';
 import { createDoubleArray } from '../../doubleArray';
 import { getVertex, type Vector3 } from '../forms/vector';
@@ -39,9 +39,7 @@ export function stitchVertices(
   const replacements = new Map<number, number>();
   for (const index of vertexIndices) {
     const point = getVertex(positions, index);
-    const match = vertices.find(
-      (other) => vec3.squaredDistance(point, other.point) < tolerance ** 2,
-    );
+    const match = vertices.find((other) => getDistance(point, other.point) < tolerance);
     if (match) replacements.set(index, match.index);
     else vertices.push({ index, point });
   }
@@ -89,19 +87,27 @@ function listVerticesOnEdge(
   end: number,
   vertices: Vertex[],
 ): number[] {
-  const from = getVertex(positions, start);
-  const direction = getVertex(positions, end);
-  vec3.subtract(direction, direction, from);
-  const length = Math.sqrt(vec3.squaredLength(direction));
-  const offset: Vector3 = [0, 0, 0];
+  const startX = positions[start * 3];
+  const startY = positions[start * 3 + 1];
+  const startZ = positions[start * 3 + 2];
+  const edgeX = positions[end * 3] - startX;
+  const edgeY = positions[end * 3 + 1] - startY;
+  const edgeZ = positions[end * 3 + 2] - startZ;
+  const length = Math.sqrt(edgeX * edgeX + edgeY * edgeY + edgeZ * edgeZ);
+  const maxDistance = length - tolerance;
   const hits: { index: number; distance: number }[] = [];
-  for (const { index, point } of vertices) {
-    vec3.subtract(offset, point, from);
-    const distance = vec3.dot(offset, direction) / length;
-    const isBetween = distance > tolerance && distance < length - tolerance;
-    if (isBetween && vec3.squaredLength(offset) - distance * distance < tolerance * tolerance) {
+  for (let candidate = 0; candidate < vertices.length; candidate++) {
+    const { index, point } = vertices[candidate];
+    if (index === start || index === end) continue;
+    const x = point[0] - startX;
+    const y = point[1] - startY;
+    const z = point[2] - startZ;
+    const distance = (x * edgeX + y * edgeY + z * edgeZ) / length;
+    const isBetween = distance > tolerance && distance < maxDistance;
+    if (isBetween && x * x + y * y + z * z - distance * distance < tolerance * tolerance) {
       hits.push({ index, distance });
     }
   }
+  if (hits.length === 0) return [];
   return hits.sort((a, b) => a.distance - b.distance).map((hit) => hit.index);
 }

@@ -1,7 +1,8 @@
-import { BEHIND, classifyEdges, IN_FRONT, type Plane } from './plane';
+import type { Plane } from './plane';
 import { NEW_EDGE, PlaneSection } from './planeSection';
 import type { Polyhedron } from './polyhedron';
 import { stitchVertices } from './stitchVertices';
+import { BEHIND, IN_FRONT, VertexSides } from './vertexSides';
 
 /** In `hostFaceIndex`: the fragment lies on one of the cutter's planes. */
 const CUTTER_FACE = -1;
@@ -65,15 +66,16 @@ function clipFragments(
   contactEdges: number[],
 ): Fragment[] {
   const clipped: Fragment[] = [];
+  const vertexSides = new VertexSides(host, plane);
   let section: PlaneSection | null = null;
   let allSides = 0;
   for (let index = 0; index < fragments.length; index++) {
     const fragment = fragments[index];
-    const sides = classifyEdges(plane, host.positions, fragment.edges, host.tolerance);
+    const sides = vertexSides.classifyVertices(fragment.edges);
     allSides |= sides;
     if (!(sides & IN_FRONT)) clipped.push(fragment);
     else if (sides !== IN_FRONT) {
-      section ??= new PlaneSection(host, plane, true);
+      section ??= new PlaneSection(host, plane, vertexSides, true);
       const { edges, sourceOffsets } = section.clipFace(fragment.edges, fragment.sourceOffsets);
       if (edges.length > 0) {
         clipped.push({ hostFaceIndex: fragment.hostFaceIndex, edges, sourceOffsets });

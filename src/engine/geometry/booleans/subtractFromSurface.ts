@@ -10,9 +10,10 @@ import {
 } from '../forms/transform';
 import { getVertex } from '../forms/vector';
 import { createFrame } from '../placement/axisPlacement';
-import { BEHIND, classifyEdges, findFacePlane, IN_FRONT, type Plane } from './plane';
+import { findFacePlane, type Plane } from './plane';
 import { PlaneSection } from './planeSection';
 import type { Face, Polyhedron } from './polyhedron';
+import { BEHIND, IN_FRONT, VertexSides } from './vertexSides';
 
 /** Clipper works in integers; this many of its steps make one plane tolerance. */
 const STEPS_PER_TOLERANCE = 1000;
@@ -53,7 +54,7 @@ function subtractSection(
       return { x: Math.round(x), y: Math.round(y) };
     });
 
-  const faceLoops = chainLoops(face.edges);
+  const faceLoops = chainLoops(face.edges, positions.length / 3);
   const facePaths = faceLoops.map((loop) => projectLoop(positions, loop));
   const sectionPaths = listNearSectionLoops(volume, plane).map((loop) =>
     projectLoop(volume.positions, loop),
@@ -89,10 +90,11 @@ function listNearSectionLoops(volume: Polyhedron, { normal, offset }: Plane): nu
 }
 
 function listSectionLoops(volume: Polyhedron, plane: Plane): number[][] {
-  const section = new PlaneSection(volume, plane, false);
+  const vertexSides = new VertexSides(volume, plane);
+  const section = new PlaneSection(volume, plane, vertexSides, false);
   for (const { edges } of volume.faces) {
-    const sides = classifyEdges(plane, volume.positions, edges, volume.tolerance);
+    const sides = vertexSides.classifyVertices(edges);
     if (sides !== BEHIND && sides !== IN_FRONT) section.clipFace(edges, null);
   }
-  return chainLoops(section.getCapEdges());
+  return chainLoops(section.getCapEdges(), volume.positions.length / 3);
 }

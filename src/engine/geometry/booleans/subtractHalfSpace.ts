@@ -1,15 +1,17 @@
-import { BEHIND, classifyEdges, flipPlane, IN_FRONT, type Plane } from './plane';
+import { flipPlane, type Plane } from './plane';
 import { PlaneSection } from './planeSection';
 import type { Face, Polyhedron } from './polyhedron';
+import { BEHIND, IN_FRONT, VertexSides } from './vertexSides';
 
 /** The part of `solid` in front of `plane`, with a cap on the cut. It shares `solid.positions`. */
 export function subtractHalfSpace(solid: Polyhedron, plane: Plane): Polyhedron {
   const boundary = flipPlane(plane);
-  const section = new PlaneSection(solid, boundary, false);
+  const vertexSides = new VertexSides(solid, boundary);
+  const section = new PlaneSection(solid, boundary, vertexSides, false);
   const faces: Face[] = [];
   let allSides = 0;
   for (const face of solid.faces) {
-    const sides = classifyEdges(boundary, solid.positions, face.edges, solid.tolerance);
+    const sides = vertexSides.classifyVertices(face.edges);
     allSides |= sides;
     if (sides === BEHIND) faces.push(face);
     else if (sides & BEHIND) {

@@ -1,9 +1,10 @@
 import type { Bounds } from '../../mesh/meshChunk';
 import type { Vector3 } from '../forms/vector';
-import { classifyEdges, flipPlane, ON_PLANE, type Plane } from './plane';
+import { flipPlane, type Plane } from './plane';
 import type { Polyhedron } from './polyhedron';
 import { subtractConvex } from './subtractConvex';
 import { subtractHalfSpace } from './subtractHalfSpace';
+import { ON_PLANE, VertexSides } from './vertexSides';
 
 /** Each cut visits every face that earlier ones made, which is cheap up to this many cutters. */
 const MAX_SEQUENTIAL_CUTTER_COUNT = 48;
@@ -36,11 +37,10 @@ export function subtractInHalves(host: Polyhedron, cutters: PiecewiseCutter[]): 
   const { plane } = split;
   const back = subtractInHalves(subtractHalfSpace(host, flipPlane(plane)), split.cuttersBehind);
   const front = subtractInHalves(subtractHalfSpace(host, plane), split.cuttersInFront);
+  const vertexSides = new VertexSides(host, plane);
   const faces = back.faces
     .concat(front.faces)
-    .filter(
-      ({ edges }) => classifyEdges(plane, host.positions, edges, host.tolerance) !== ON_PLANE,
-    );
+    .filter(({ edges }) => vertexSides.classifyVertices(edges) !== ON_PLANE);
   return { ...host, faces };
 }
 

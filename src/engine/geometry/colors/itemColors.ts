@@ -39,19 +39,33 @@ export function readStyledItemColor(
   styledItem: IfcRecord,
   context: GeometryContext,
 ): PackedColor | undefined {
-  const styles = styledItem.getRecords('Styles');
+  return findStyleColor(styledItem, readAssignedColor, context);
+}
+
+/** The first colour among the `Styles` of `owner`. */
+function findStyleColor(
+  owner: IfcRecord,
+  readColor: (style: IfcRecord, context: GeometryContext) => PackedColor | undefined,
+  context: GeometryContext,
+): PackedColor | undefined {
+  const styles = owner.getRecords('Styles');
   for (let index = 0; index < styles.length; index++) {
-    const color = readStyleColor(styles[index], context);
+    const color = readColor(styles[index], context);
     if (color !== undefined) return color;
   }
   return undefined;
 }
 
-/** IFC2X3 wraps each style in an IfcPresentationStyleAssignment. */
-const readStyleColor = memoizeByRecord((style): PackedColor | undefined => {
-  const styles = style.isA('IfcPresentationStyleAssignment') ? style.getRecords('Styles') : [style];
-  const shading = styles
-    .flatMap((surfaceStyle) => surfaceStyle.getRecords('Styles'))
+/** IFC2X3 wraps styles in an IfcPresentationStyleAssignment, often a new one for each item. */
+const readAssignedColor = memoizeByRecord((style, context) =>
+  style.isA('IfcPresentationStyleAssignment')
+    ? findStyleColor(style, readSurfaceStyleColor, context)
+    : readSurfaceStyleColor(style, context),
+);
+
+const readSurfaceStyleColor = memoizeByRecord((style): PackedColor | undefined => {
+  const shading = style
+    .getRecords('Styles')
     .find((element) => element.isA('IfcSurfaceStyleShading'));
   const rgb = shading?.getRecord('SurfaceColour');
   if (!shading || !rgb) return undefined;

@@ -24,7 +24,7 @@ export function isClosedMesh(
     borderEdges.push(corners[edge], corners[topology.nextCorners[edge]]);
   }
   let gapArea = 0;
-  for (const loop of chainLoops(borderEdges)) {
+  for (const loop of chainLoops(borderEdges, mesh.vertexCount)) {
     gapArea += vec3.length(computeLoopNormal(positions, loop)) / 2;
   }
   return gapArea <= maxGapArea;

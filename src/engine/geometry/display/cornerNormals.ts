@@ -1,6 +1,6 @@
 import { forEachIndex } from '../../forEachIndex';
 import { END_OF_FAN, type Creases } from './creases';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 import type { Topology } from './topology';
 
 /** The packed normal of a flat face, which the shader lights from screen-space derivatives. */

@@ -1,5 +1,5 @@
 import type { Mesh } from '../forms/mesh';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 import { BORDER_EDGE, type Topology } from './topology';
 
 const COPLANAR_COSINE = Math.cos((0.5 * Math.PI) / 180);

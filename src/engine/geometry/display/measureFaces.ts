@@ -2,7 +2,7 @@ import { forEachIndex } from '../../forEachIndex';
 import { addLoopNormal } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
 import { computeCofactors, type Transform } from '../forms/transform';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 
 export interface FaceMeasures {
   /**

@@ -1,5 +1,5 @@
 import type { Mesh } from '../forms/mesh';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 
 const NO_VERTEX = -1;
 
@@ -58,8 +58,10 @@ function assignCopies(
     const normal = cornerNormals[corner] | normalFlag;
     const color = faceColors?.[cornerFaces[corner]];
     let copy = latestCopies[vertex];
-    while (copy !== NO_VERTEX && (normals[copy] !== normal || colors?.[copy] !== color)) {
-      copy = earlierCopies[copy];
+    while (copy !== NO_VERTEX) {
+      const earlierCopy = earlierCopies[copy];
+      if (normals[copy] === normal && colors?.[copy] === color) break;
+      copy = earlierCopy;
     }
     if (copy === NO_VERTEX) {
       copy = copyCount++;

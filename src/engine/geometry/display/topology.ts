@@ -1,5 +1,5 @@
 import type { Mesh } from '../forms/mesh';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 
 /** In `twins`: no face lies across this edge. */
 export const BORDER_EDGE = -1;

@@ -2,7 +2,7 @@ import { forEachIndex } from '../../forEachIndex';
 import { addToRange } from '../forms/indexRange';
 import { findProjectionAxes, projectVertices } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 import { triangulatePolygon } from './triangulatePolygon';
 
 const NO_APEX = -1;

@@ -1,5 +1,5 @@
 import { HASH_MULTIPLIER } from '../../step/textCache';
-import { createScratchArray } from './scratchArray';
+import { createScratchArray } from '../forms/scratchArray';
 
 /** Keeps round coordinates away from the cell borders, where rounding noise would part them. */
 const GRID_OFFSET = 0.437;

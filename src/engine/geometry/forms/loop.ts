@@ -1,8 +1,14 @@
 import { vec3 } from 'gl-matrix';
 import { createDoubleArray } from '../../doubleArray';
+import { createScratchArray } from './scratchArray';
 import type { Vector3 } from './vector';
 
+const NO_EDGE = -1;
+
 const normalBuffer = new Float64Array(3);
+const borrowLastEdges = createScratchArray(Int32Array);
+const borrowEarlierEdges = createScratchArray(Int32Array);
+const borrowPathIndices = createScratchArray(Int32Array);
 
 /**
  * Adds to `target`, at `targetOffset`, Newell's normal of the loop of `vertices` from `start` to
@@ -118,24 +124,29 @@ export function listLoopEdges(loop: readonly number[]): number[] {
  * Chains directed edges, given as pairs of vertex indices, into loops that pass no vertex twice.
  * Edges that close no loop are left out.
  */
-export function chainLoops(edges: readonly number[]): number[][] {
-  const endsByStart = new Map<number, number[]>();
+export function chainLoops(edges: readonly number[], vertexCount: number): number[][] {
+  // For each vertex, a linked list of the offsets of the unused edges that start there.
+  const lastEdges = borrowLastEdges(vertexCount);
+  const earlierEdges = borrowEarlierEdges(edges.length);
+  for (let offset = 0; offset < edges.length; offset++) lastEdges[edges[offset]] = NO_EDGE;
   for (let offset = 0; offset < edges.length; offset += 2) {
-    const ends = endsByStart.get(edges[offset]);
-    if (ends) ends.push(edges[offset + 1]);
-    else endsByStart.set(edges[offset], [edges[offset + 1]]);
+    earlierEdges[offset] = lastEdges[edges[offset]];
+    lastEdges[edges[offset]] = offset;
   }
 
   const loops: number[][] = [];
-  const pathIndices = new Map<number, number>();
+  const pathIndices = borrowPathIndices(vertexCount);
   for (let offset = 0; offset < edges.length; offset += 2) {
-    let vertex: number | undefined = edges[offset];
-    if (!endsByStart.get(vertex)?.length) continue;
-    const path: number[] = [];
-    for (; vertex !== undefined; vertex = endsByStart.get(vertex)?.pop()) {
-      const pathIndex: number = pathIndices.get(vertex) ?? path.length;
+    let vertex = edges[offset];
+    if (lastEdges[vertex] === NO_EDGE) continue;
+    const path = [vertex];
+    pathIndices[vertex] = 0;
+    for (let edge = lastEdges[vertex]; edge !== NO_EDGE; edge = lastEdges[vertex]) {
+      lastEdges[vertex] = earlierEdges[edge];
+      vertex = edges[edge + 1];
+      const pathIndex = pathIndices[vertex];
       if (pathIndex < path.length && path[pathIndex] === vertex) loops.push(path.splice(pathIndex));
-      pathIndices.set(vertex, path.push(vertex) - 1);
+      pathIndices[vertex] = path.push(vertex) - 1;
     }
   }
   return loops;
