@@ -7,7 +7,7 @@ interface AppFixtures {
   browserGuard: void;
 }
 
-/** Fails a test on a console error, an uncaught exception or a request to another origin. */
+/** Fails a test on a console warning or error, an uncaught exception or a request to another origin. */
 export const test = baseTest.extend<AppFixtures>({
   expectedConsoleError: [null, { option: true }],
   browserGuard: [
@@ -15,7 +15,7 @@ export const test = baseTest.extend<AppFixtures>({
       const errors: string[] = [];
       const foreignUrls: string[] = [];
       context.on('console', (message) => {
-        if (message.type() === 'error') errors.push(message.text());
+        if (['warning', 'error'].includes(message.type())) errors.push(message.text());
       });
       context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
       context.on('request', (request) => {
@@ -26,7 +26,7 @@ export const test = baseTest.extend<AppFixtures>({
       await runTest();
       expect(
         errors.filter((error) => !expectedConsoleError?.test(error)),
-        'console errors',
+        'console warnings and errors',
       ).toEqual([]);
       expect(foreignUrls, 'requests to another origin').toEqual([]);
     },
