@@ -2,8 +2,9 @@
  * Replaces the native modules with stand-ins that follow each library's source. The file libraries
  * share a temporary directory, SQLite is sql.js, and the web view runs the real bundles.
  */
-import { afterAll, jest } from '@jest/globals';
+import { afterAll, afterEach, jest } from '@jest/globals';
 import { timeoutManager } from '@tanstack/react-query';
+import { cleanup } from '@testing-library/react-native/pure';
 import timers from 'node:timers';
 import { deleteDeviceFiles } from './device';
 
@@ -31,4 +32,6 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: timers.clearInterval,
 });
 
+// The library's own cleanup first yields to timers, whose state updates would be outside `act`.
+afterEach(cleanup);
 afterAll(deleteDeviceFiles);
