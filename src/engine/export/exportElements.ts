@@ -44,23 +44,24 @@ function readElementPages(context: JobContext, elementCount: number): AsyncItera
   return trackProgress(context, readRowPages<ElementRow>(context, 'elements'), elementCount);
 }
 
+function formatSetMember(setName: string, properties: PropertyRow[]): string {
+  const values = Object.fromEntries(properties.map(([name, value]) => [name, value]));
+  return `${JSON.stringify(setName)}:${JSON.stringify(values)}`;
+}
+
+/** Each set is serialised once, however many elements share it. */
 async function* formatElementJson(input: ElementExportInput, context: JobContext): OutputChunks {
-  const getSetEntries = await readPropertySets(context, (setName, properties) => [
-    [setName, Object.fromEntries(properties.map(([name, value]) => [name, value]))] as const,
+  const getSetMembers = await readPropertySets(context, (setName, properties) => [
+    [setName, formatSetMember(setName, properties)] as const,
   ]);
+  const formatElement = ([guid, type, name, storey, setIds]: ElementRow): string => {
+    const fixedMembers = JSON.stringify({ guid, type, name, storey }).slice(1, -1);
+    // The map keeps one set of each name, since the keys of a JSON object should be unique.
+    const setMembers = [...new Map(getSetMembers(setIds)).values()];
+    return `{${fixedMembers},"psets":{${setMembers.join(',')}}}`;
+  };
   yield `{"project":${JSON.stringify(input.project)},"entities":`;
-  yield* formatJsonArray(
-    mapRowPages(
-      readElementPages(context, input.elementCount),
-      ([guid, type, name, storey, setIds]) => ({
-        guid,
-        type,
-        name,
-        storey,
-        psets: Object.fromEntries(getSetEntries(setIds)),
-      }),
-    ),
-  );
+  yield* formatJsonArray(mapRowPages(readElementPages(context, input.elementCount), formatElement));
   yield '}\n';
 }
 

@@ -2,12 +2,12 @@ import { mapRowPages } from './rowPages';
 import type { Table } from './table';
 import type { OutputChunks } from './writeChunks';
 
-/** Formats a JSON array with one item on each line. */
-export async function* formatJsonArray(pages: AsyncIterable<object[]>): OutputChunks {
+/** Formats a JSON array with one item on each line. Each item is JSON text. */
+export async function* formatJsonArray(pages: AsyncIterable<string[]>): OutputChunks {
   let separator = '\n';
   yield '[';
   for await (const items of pages) {
-    yield separator + items.map((item) => JSON.stringify(item)).join(',\n');
+    yield separator + items.join(',\n');
     separator = ',\n';
   }
   yield '\n]';
@@ -17,7 +17,7 @@ export async function* formatJsonArray(pages: AsyncIterable<object[]>): OutputCh
 export async function* formatJson({ headers, pages }: Table): OutputChunks {
   yield* formatJsonArray(
     mapRowPages(pages, (cells) =>
-      Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
+      JSON.stringify(Object.fromEntries(headers.map((header, index) => [header, cells[index]]))),
     ),
   );
   yield '\n';

@@ -17,20 +17,19 @@ function formatComponent(component: BcfComponent): string {
   ]);
 }
 
-function formatVisibility({
-  isXray,
-  selection,
-  isVisibleByDefault,
-  exceptions,
-}: BcfVisualization): string {
+function formatVisibility(
+  { isXray, isVisibleByDefault, exceptions }: BcfVisualization,
+  selectionXml: string[],
+): string {
   // BCF has no X-ray. Isolating the selection keeps it from being hidden behind solid elements.
-  const isIsolated = isXray && selection.length > 0;
+  const isIsolated = isXray && selectionXml.length > 0;
   return formatElement('Visibility', { DefaultVisibility: isVisibleByDefault && !isIsolated }, [
-    formatList('Exceptions', (isIsolated ? selection : exceptions).map(formatComponent)),
+    formatList('Exceptions', isIsolated ? selectionXml : exceptions.map(formatComponent)),
   ]);
 }
 
 function formatComponents(visualization: BcfVisualization): string {
+  const selectionXml = visualization.selection.map(formatComponent);
   const colors = visualization.coloring.map(({ color, components }) =>
     formatElement('Color', { Color: color }, components.map(formatComponent)),
   );
@@ -40,8 +39,8 @@ function formatComponents(visualization: BcfVisualization): string {
       SpaceBoundariesVisible: visualization.areSpaceBoundariesVisible,
       OpeningsVisible: visualization.areOpeningsVisible,
     }),
-    formatList('Selection', visualization.selection.map(formatComponent)),
-    formatVisibility(visualization),
+    formatList('Selection', selectionXml),
+    formatVisibility(visualization, selectionXml),
     formatList('Coloring', colors),
   ]);
 }
