@@ -245,3 +245,15 @@ test.describe('on a phone in landscape', () => {
     await expectPixelCount(page, isRoofGreen).toBeGreaterThan(500);
   });
 });
+
+test.describe('on a tablet in portrait', () => {
+  test.use({ viewport: { width: 768, height: 1024 }, hasTouch: true });
+
+  test('the side panel covers no part of the building', async ({ page, pointer }) => {
+    await openPavilion(page);
+    const roof = await findPixels(page, isRoofGreen);
+    await pointer.tap((await findPixels(page, isWallRed)).center);
+    await expect(getSelectionPanel(page)).toBeVisible();
+    expect((await findPixels(page, isRoofGreen)).right).toBe(roof.right);
+  });
+});

@@ -12,10 +12,16 @@ export const MIN_FULL_HEIGHT = 400;
 const TOP_ROW_HEIGHT = 56;
 const TOOL_BAR_HEIGHT = 72;
 export const SHEET_HEIGHT = 190;
+const PORTRAIT_PANEL_HEIGHT_SHARE = 0.42;
 
 /** The side panel leaves room for the dock. */
 export function getSidePanelWidth({ width }: ViewSize): number {
   return Math.min(SIDE_PANEL_WIDTH, width - DOCK_WIDTH - 2 * SPACING.sm);
+}
+
+/** In portrait the side panel sits beside the dock, and leaves the full width above to the model. */
+export function getPortraitPanelHeight({ height }: ViewSize): number {
+  return Math.round(height * PORTRAIT_PANEL_HEIGHT_SHARE);
 }
 
 /** The parts of the viewport that framing keeps clear of. */
@@ -24,8 +30,11 @@ export function getViewInsets(
   size: ViewSize,
   { isWide, isLandscape }: { isWide: boolean; isLandscape: boolean },
 ): ViewInsets {
-  const right = (isWide || isLandscape) && selection?.entityId ? getSidePanelWidth(size) : 0;
-  if (!isLandscape) return { top: TOP_ROW_HEIGHT, right, bottom: SHEET_HEIGHT, left: 0 };
+  if (!isLandscape) {
+    const bottom = isWide ? getPortraitPanelHeight(size) : SHEET_HEIGHT;
+    return { top: TOP_ROW_HEIGHT, right: 0, bottom, left: 0 };
+  }
+  const right = selection?.entityId ? getSidePanelWidth(size) : 0;
   return activeTool
     ? { top: 0, right, bottom: 0, left: DOCK_WIDTH }
     : { top: 0, right, bottom: TOOL_BAR_HEIGHT, left: 0 };

@@ -44,7 +44,7 @@ function useSheetIndex(onClose: () => void): SharedValue<number> {
 export function SelectionSheet(entity: SelectedEntity): ReactElement {
   const styles = useSelectionStyles();
   const viewer = useViewer();
-  useUncoveredPick({ right: 0, bottom: SHEET_HEIGHT });
+  useUncoveredPick({ width: viewer.size.width, height: SHEET_HEIGHT });
   const animatedIndex = useSheetIndex(() => clearSelection(viewer));
   return (
     <BottomSheet

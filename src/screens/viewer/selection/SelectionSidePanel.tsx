@@ -4,10 +4,11 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import { useModelFile } from '../../../store/libraryStore';
+import { useLayout } from '../../../theme/useLayout';
 import { ElementDetailView } from '../../element-detail/ElementDetailView';
 import { clearSelection } from '../viewerCommands';
 import { useViewer } from '../viewerContext';
-import { getSidePanelWidth } from '../viewerLayout';
+import { getPortraitPanelHeight, getSidePanelWidth } from '../viewerLayout';
 import { SelectionActions, type SelectedEntity } from './SelectionActions';
 import { useSelectionStyles } from './selectionStyles';
 import { useUncoveredPick } from './useUncoveredPick';
@@ -20,9 +21,15 @@ export function SelectionSidePanel(entity: SelectedEntity): ReactElement {
   const viewer = useViewer();
   const modelName = useModelFile(entity.modelId)?.name;
   const width = getSidePanelWidth(viewer.size);
-  useUncoveredPick({ right: width, bottom: 0 });
+  const { isLandscape } = useLayout();
+  const height = isLandscape ? viewer.size.height : getPortraitPanelHeight(viewer.size);
+  useUncoveredPick({ width, height });
   return (
-    <View role="region" aria-label={TEXT.label} style={[styles.sidePanel, { width }]}>
+    <View
+      role="region"
+      aria-label={TEXT.label}
+      style={[styles.sidePanel, !isLandscape && styles.portraitPanel, { width, height }]}
+    >
       <View style={[styles.actions, styles.ruled]}>
         <SelectionActions {...entity} />
         <IconButton icon="close" label={TEXT.clear} onPress={() => clearSelection(viewer)} />

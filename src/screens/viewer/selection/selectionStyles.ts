@@ -27,12 +27,17 @@ export const useSelectionStyles = createThemedStyles((colors) => ({
   modelName: { flexShrink: 0, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   sidePanel: {
     position: 'absolute',
-    top: 0,
     right: 0,
     bottom: 0,
     borderLeftWidth: 1,
     borderLeftColor: colors.line,
     backgroundColor: colors.background,
     boxShadow: `-2px 0 12px ${colors.shadow}`,
+  },
+  portraitPanel: {
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    borderTopLeftRadius: RADIUS.lg,
   },
 }));
