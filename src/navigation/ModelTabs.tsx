@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../components/common/Deferred';
 import { EntitiesScreen } from '../screens/entities/EntitiesScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
@@ -21,18 +22,20 @@ export function ModelTabs({ route }: RootScreenProps<'ModelTabs'>): ReactElement
   const { isWide } = useLayout();
   return (
     <ModelIdContext value={modelId}>
-      <Tabs.Navigator
-        backBehavior="none"
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-        screenLayout={({ children }) => <TabLayout key={modelId}>{children}</TabLayout>}
-        tabBar={(props) => <ModelTabBar {...props} />}
-      >
-        <Tabs.Screen name="Overview" component={OverviewScreen} />
-        <Tabs.Screen name="Tree" component={TreeScreen} />
-        <Tabs.Screen name="Entities" component={EntitiesScreen} />
-        <Tabs.Screen name="Viewer" component={ViewerScreen} />
-        <Tabs.Screen name="More" component={MoreScreen} />
-      </Tabs.Navigator>
+      <Deferred>
+        <Tabs.Navigator
+          backBehavior="none"
+          screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+          screenLayout={({ children }) => <TabLayout key={modelId}>{children}</TabLayout>}
+          tabBar={(props) => <ModelTabBar {...props} />}
+        >
+          <Tabs.Screen name="Overview" component={OverviewScreen} />
+          <Tabs.Screen name="Tree" component={TreeScreen} />
+          <Tabs.Screen name="Entities" component={EntitiesScreen} />
+          <Tabs.Screen name="Viewer" component={ViewerScreen} />
+          <Tabs.Screen name="More" component={MoreScreen} />
+        </Tabs.Navigator>
+      </Deferred>
     </ModelIdContext>
   );
 }

@@ -17,6 +17,10 @@ export function useImportProgress(modelId: string): ImportProgress | undefined {
   return useProgressStore((state) => state.progressByModelId[modelId]);
 }
 
+export function useIsImporting(modelId: string): boolean {
+  return useProgressStore((state) => state.progressByModelId[modelId] !== undefined);
+}
+
 export function setImportProgress(modelId: string, progress: ImportProgress | undefined): void {
   useProgressStore.setState(({ progressByModelId }) => ({
     progressByModelId: { ...progressByModelId, [modelId]: progress },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import logo from '../../assets/icons/favicon.png';
 import { ActionButton } from '../../components/common/ActionButton';
@@ -27,7 +27,8 @@ export function LibraryScreen({ navigation }: RootScreenProps<'Library'>): React
   const styles = useLibraryStyles();
   const { isWide } = useLayout();
   const canScan = useServices().depthScanner !== null;
-  const models = useLibraryStore((state) => state.models);
+  // Deferred, so that mounting a new card does not block the thread that relays its import.
+  const models = useDeferredValue(useLibraryStore((state) => state.models));
   const { addModel, openEntry } = useModelOpening();
   const [isAdding, setIsAdding] = useState(false);
   const closeAddDialog = (): void => setIsAdding(false);

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
-import { ProgressBar } from '../../components/common/ProgressBar';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { COMMON_TEXT } from '../../constants/text/commonText';
 import { LIBRARY_TEXT } from '../../constants/text/libraryText';
 import type { ModelFile } from '../../database/library/modelFile';
 import { useServices } from '../../services/servicesContext';
-import { cancelImport } from '../../store/library/libraryActions';
-import { useImportProgress } from '../../store/progressStore';
+import { useIsImporting } from '../../store/progressStore';
 import { showErrorNotice, showNotice } from '../../utils/showNotice';
+import { ImportProgressBar } from './ImportProgressBar';
 import { useLibraryStyles } from './libraryStyles';
 import { ModelFacts } from './ModelFacts';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -26,7 +25,7 @@ export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
   const { id, name, source, localPath } = model;
   const styles = useLibraryStyles();
   const { sharing } = useServices();
-  const progress = useImportProgress(id);
+  const isImporting = useIsImporting(id);
   const { warning, requestRemoval, confirmRemoval, cancelRemoval } = useModelRemoval(model);
 
   async function shareModel(path: string): Promise<void> {
@@ -40,7 +39,7 @@ export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
         {(isSwiping) => (
           <Card
             title={name}
-            onPress={progress ? undefined : () => !isSwiping && onOpen()}
+            onPress={isImporting ? undefined : () => !isSwiping && onOpen()}
             style={styles.stretch}
             actions={
               <>
@@ -58,17 +57,9 @@ export function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
                 />
               </>
             }
-            footer={
-              progress && (
-                <ProgressBar
-                  label={LIBRARY_TEXT.phases[progress.phase]}
-                  fraction={progress.fraction}
-                  onCancel={() => cancelImport(id).catch(showErrorNotice)}
-                />
-              )
-            }
+            footer={isImporting ? <ImportProgressBar modelId={id} /> : undefined}
           >
-            <ModelFacts model={model} isImporting={progress !== undefined} />
+            <ModelFacts model={model} isImporting={isImporting} />
           </Card>
         )}
       </SwipeToRemove>
