@@ -24,6 +24,9 @@ const isCutFace: ColorMatcher = (red, green, blue) =>
   red === 0x39 && green === 0x43 && blue === 0x4f;
 const isDuctMagenta: ColorMatcher = (red, green, blue) => red > 140 && green < 20 && blue > 140;
 const isFadedGreen: ColorMatcher = (red, green) => green - red > 80;
+const isMeasureBlue: ColorMatcher = (red, green, blue) =>
+  red === 0x11 && green === 0x5b && blue === 0xa1;
+const isLabelInk: ColorMatcher = (red, green, blue) => red < 0x80 && red === green && red === blue;
 /** The legend's first colour, in any shade. */
 const isAmber: ColorMatcher = (red, green, blue) =>
   red > 140 && Math.abs(green / red - 0.73) < 0.02 && Math.abs(blue / red - 0.215) < 0.02;
@@ -32,6 +35,10 @@ async function expectMeasurement(page: Page, lengths: Record<string, string>) {
   for (const [name, length] of Object.entries(lengths)) {
     await expect(page.getByRole('status', { name })).toHaveText(name + length);
   }
+}
+
+async function sharePicture(page: Page) {
+  return captureDownload(page.getByRole('button', { name: 'Share Picture' }));
 }
 
 for (const [device, options] of Object.entries(INPUT_DEVICES)) {
@@ -143,7 +150,7 @@ for (const [device, options] of Object.entries(INPUT_DEVICES)) {
 
     test('a shared picture shows what the view shows', async ({ page }) => {
       const wall = await findPixels(page, isWallRed);
-      const picture = await captureDownload(page.getByRole('button', { name: 'Share Picture' }));
+      const picture = await sharePicture(page);
       expect(picture.name).toBe('pavilion.png');
       expect(findPixelsInPng(picture.content, isWallRed).pixelCount).toBe(wall.pixelCount);
     });
@@ -168,5 +175,38 @@ test.describe('a plan', () => {
     const cut = await findPixels(page, isCutFace);
     await pointer.tap({ x: cut.center.x, y: cut.top + 6 });
     await expect(getSelectionPanel(page)).toContainText('Back wall');
+  });
+});
+
+test.describe('a shared picture on a dense screen', () => {
+  test.use({ ...INPUT_DEVICES.touch, deviceScaleFactor: 2 });
+  test.beforeEach(({ page }) => openPavilion(page));
+
+  test('of a plan names the room at its centre', async ({ page, activate }) => {
+    await activate('Plan');
+    await expect(page.getByText('Hall', { exact: true })).toBeVisible();
+
+    const { content } = await sharePicture(page);
+    const { top, bottom } = findPixelsInPng(content, isCutFace);
+    const label = findPixelsInPng(content, isLabelInk);
+    expect(Math.abs(label.center.y - (top + bottom) / 2)).toBeLessThan(20);
+  });
+
+  test('shows the measured line between the corners of the wall', async ({
+    page,
+    pointer,
+    activate,
+  }) => {
+    await activate('View');
+    await activate('Front');
+    await activate('Measure');
+    const wall = await findPixels(page, isWallRed);
+    await pointer.tap({ x: wall.left + 5, y: wall.top + 5 });
+    await pointer.tap({ x: wall.right - 5, y: wall.top + 5 });
+    await expectMeasurement(page, { Distance: '6 m' });
+
+    const line = findPixelsInPng((await sharePicture(page)).content, isMeasureBlue);
+    expect(Math.abs(line.left / 2 - wall.left)).toBeLessThan(10);
+    expect(Math.abs(line.right / 2 - wall.right)).toBeLessThan(10);
   });
 });

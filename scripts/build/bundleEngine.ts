@@ -17,16 +17,19 @@ function writeModule(name: string, content: object): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const [engineScript, fileWorkerScript, hostPageScript, previewScript] = await Promise.all([
-    bundleScript('src/engine/worker/workerMain.ts'),
-    bundleScript('src/services/desktop/fileWorkerMain.ts'),
-    bundleScript('src/services/phone/engine/hostPageMain.ts'),
-    bundleScript('src/preview/previewMain.ts', 'neutral'),
-  ]);
+  const [engineScript, fileWorkerScript, pictureWorkerScript, hostPageScript, previewScript] =
+    await Promise.all([
+      bundleScript('src/engine/worker/workerMain.ts'),
+      bundleScript('src/services/desktop/fileWorkerMain.ts'),
+      bundleScript('src/services/desktop/pictureWorkerMain.ts'),
+      bundleScript('src/services/phone/engine/hostPageMain.ts'),
+      bundleScript('src/preview/previewMain.ts', 'neutral'),
+    ]);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const cacheVersion = computeCacheVersion(engineScript);
   await writeModule('engine', { script: engineScript, cacheVersion });
   await writeModule('fileWorker', { script: fileWorkerScript });
+  await writeModule('pictureWorker', { script: pictureWorkerScript });
   await writeModule('hostPage', { script: hostPageScript });
   await writeFile('targets/preview/preview.jsbundle', previewScript);
 }

@@ -11,5 +11,10 @@ export async function pickDocuments(
     multiple: kind === 'model',
     base64: false,
   });
-  return (assets ?? []).map(({ name, uri, size }) => ({ name, uri, sizeBytes: size ?? null }));
+  return (assets ?? []).map(({ name, uri, size, file }) => ({
+    name,
+    uri,
+    sizeBytes: size ?? null,
+    blob: file,
+  }));
 }

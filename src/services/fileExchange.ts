@@ -4,6 +4,8 @@ export interface ExternalFile {
   uri: string;
   /** Null when the sender does not report a size. */
   sizeBytes: number | null;
+  /** On the desktop, the content of a picked, dropped or double-clicked file. */
+  blob?: Blob;
 }
 
 export type FileKind = 'model' | 'ids' | 'bcf';

@@ -180,7 +180,9 @@ export class ModelScene {
       if (this.models.get(source.modelId) === model) this.removeModel(source.modelId);
       throw error;
     }
-    if (source.focusBounds) model.setFocusBounds(createBox(source.focusBounds));
+    // A build reports progress far more often than it adds a chunk, and that needs no frame.
+    if (!source.focusBounds) return;
+    model.setFocusBounds(createBox(source.focusBounds));
     this.camera.setStartingState(this.getStartingCamera());
   }
 

@@ -7,6 +7,8 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { DARK_SCENE_COLORS, LIGHT_SCENE_COLORS } from '../../theme/sceneColors';
 import { useTheme } from '../../theme/useTheme';
 import type { SceneAppearance } from '../../viewer/modelScene';
+import { CANVAS_CONTEXT_ATTRIBUTES } from '../../viewer/render/createRenderer';
+import { Deferred } from '../common/Deferred';
 import type { ViewportHandle } from './useViewport';
 import { useViewportInput } from './useViewportInput';
 import type { ViewportInput } from './viewportInput';
@@ -48,7 +50,10 @@ export function Viewport({
       setSize({ width: layout.width, height: layout.height });
   };
   // Only the web's GLView reports a loss. Every platform calls `onContextCreate` after one.
-  const contextLossProps: object = { onContextLost: () => setSurface(null) };
+  const webProps: object = {
+    onContextLost: () => setSurface(null),
+    webglContextAttributes: CANVAS_CONTEXT_ATTRIBUTES,
+  };
 
   return (
     <View style={[styles.viewport, { backgroundColor: colors.background }]}>
@@ -63,13 +68,16 @@ export function Viewport({
       >
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={layoutStyles.fill}>
-            <GLView
-              {...contextLossProps}
-              msaaSamples={0}
-              onContextCreate={(gl) => setSurface({ gl })}
-              onLayout={measureSurface}
-              style={StyleSheet.absoluteFill}
-            />
+            {/* Creating a GL context blocks the thread, so it gets a task of its own. */}
+            <Deferred>
+              <GLView
+                {...webProps}
+                msaaSamples={0}
+                onContextCreate={(gl) => setSurface({ gl })}
+                onLayout={measureSurface}
+                style={StyleSheet.absoluteFill}
+              />
+            </Deferred>
           </View>
         </GestureDetector>
       </View>

@@ -1,9 +1,7 @@
-import { VIEWER_TEXT } from '../../constants/text/viewerText';
-import { UserFacingError } from '../../engine/userFacingError';
 import type { FileStorage } from '../../services/fileStorage';
 import { getMeshPath } from '../../services/storagePaths';
+import { classifyGeometryError } from '../../store/viewer/classifyGeometryError';
 import { useMeshBuildStore } from '../../store/viewer/meshBuildStore';
-import { GeometryBudgetError } from '../../viewer/model/geometryBudget';
 import type { MeshSource, ModelScene } from '../../viewer/modelScene';
 
 function findMeshSource(files: FileStorage, modelId: string): MeshSource | null {
@@ -26,8 +24,6 @@ export async function loadMeshes(
   try {
     await scene.loadModels(modelIds.flatMap((modelId) => findMeshSource(files, modelId) ?? []));
   } catch (error) {
-    // A failed array allocation throws a RangeError.
-    const isOutOfMemory = error instanceof GeometryBudgetError || error instanceof RangeError;
-    throw isOutOfMemory ? new UserFacingError(VIEWER_TEXT.geometryTooLarge) : error;
+    throw classifyGeometryError(error);
   }
 }

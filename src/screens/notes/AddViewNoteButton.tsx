@@ -4,6 +4,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { NOTES_TEXT } from '../../constants/text/notesText';
 import { createEntitySetOfIds } from '../../database/viewer/viewerDao';
 import { useServices } from '../../services/servicesContext';
+import { useViewPicture } from '../viewer/useViewPicture';
 import { useViewer } from '../viewer/viewerContext';
 import { captureViewer } from './captureView';
 import { useStartNote } from './useStartNote';
@@ -12,9 +13,10 @@ import { useStartNote } from './useStartNote';
 export function AddViewNoteButton(): ReactElement {
   const viewer = useViewer();
   const services = useServices();
+  const saveViewPicture = useViewPicture();
   const startNote = useStartNote();
   const capture = useMutation({
-    mutationFn: () => captureViewer(services, viewer),
+    mutationFn: () => captureViewer(services, viewer, saveViewPicture),
     onSuccess: (view) => {
       const entitySet = createEntitySetOfIds(viewer.modelId, view.viewpoint.selectedIds);
       startNote(viewer.modelId, { view, entitySet });

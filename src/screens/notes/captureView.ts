@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { saveModelPicture, saveScenePicture } from '../../components/viewport/savePicture';
 import type { EntitySet } from '../../database/entity-set/entitySet';
 import { listIdsWithParts } from '../../database/viewer/viewerDao';
 import type { AppServices } from '../../services/appServices';
 import { getTemporaryPath } from '../../services/storagePaths';
 import type { CapturedView } from '../../store/notes/noteActions';
 import { WHOLE_MODEL_VIEWPOINT } from '../../store/notes/noteViewpoints';
+import { saveModelPicture } from '../../store/viewer/saveModelPicture';
 import type { Viewer } from '../viewer/viewerContext';
 import { readViewpoint } from '../viewer/viewpoints';
 
@@ -14,12 +14,13 @@ function createPicturePath(): string {
 }
 
 export async function captureViewer(
-  { files, databases }: AppServices,
+  { databases }: AppServices,
   viewer: Viewer,
+  saveViewPicture: (path: string) => Promise<void>,
 ): Promise<CapturedView> {
   const picturePath = createPicturePath();
   const viewpoint = await readViewpoint(viewer, databases.cache);
-  await saveScenePicture(files, viewer.scene, picturePath);
+  await saveViewPicture(picturePath);
   return { viewpoint, picturePath };
 }
 
@@ -30,7 +31,9 @@ export async function captureElements(
 ): Promise<CapturedView | null> {
   const picturePath = createPicturePath();
   const ids = await listIdsWithParts(services.databases.cache, elements);
-  const camera = await saveModelPicture(services, elements.modelId, picturePath, ids);
+  const camera = await saveModelPicture(services, elements.modelId, picturePath, {
+    entityIds: ids,
+  });
   if (!camera) return null;
   return { viewpoint: { ...WHOLE_MODEL_VIEWPOINT, camera, isXray: ids.length > 0 }, picturePath };
 }

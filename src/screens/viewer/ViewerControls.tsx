@@ -47,7 +47,7 @@ export const ViewerControls = memo(function ViewerControls(): ReactElement {
 
   return (
     <>
-      {plan && <RoomLabels plan={plan} />}
+      {plan && <RoomLabels key={plan.storey.id} plan={plan} />}
       {activeTool === 'section' && <SectionHandles />}
       {activeTool === 'measure' && <MeasureOverlay />}
       <View

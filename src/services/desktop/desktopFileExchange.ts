@@ -3,7 +3,7 @@ import { getFile } from './fileWorker';
 
 /** The URL refers to the file on disk, so keeping it holds none of its bytes in memory. */
 function toExternalFile(file: File): ExternalFile {
-  return { name: file.name, uri: URL.createObjectURL(file), sizeBytes: file.size };
+  return { name: file.name, uri: URL.createObjectURL(file), sizeBytes: file.size, blob: file };
 }
 
 export const desktopIncomingFiles: IncomingFiles = {

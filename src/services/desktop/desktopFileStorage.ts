@@ -1,6 +1,6 @@
-import { decodeBase64, encodeBase64 } from '../base64';
+import { decodeBase64, encodeBase64 } from '../../engine/base64';
 import type { FileStorage } from '../fileStorage';
-import { fileWorker, getFile } from './fileWorker';
+import { fileWorker, getFile, writeBlob } from './fileWorker';
 import { allowMissing, getDirectoryHandle } from './opfsHandles';
 
 async function listHandles(path: string): Promise<FileSystemHandle[]> {
@@ -18,16 +18,11 @@ async function measureDirectory(path: string): Promise<number> {
   return sizeBytes;
 }
 
-/** About three times as fast as `response.blob()` with `createWritable`, which copy twice. */
-async function writeStream(path: string, stream: ReadableStream<Uint8Array>): Promise<void> {
-  await fileWorker.writeRange(path, 0, new Uint8Array());
-  const reader = stream.getReader();
-  let offset = 0;
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    const { length } = chunk.value;
-    await fileWorker.writeRange(path, offset, chunk.value);
-    offset += length;
-  }
+/** Reads one of the app's own assets, which the service worker holds. */
+async function fetchAsset(url: string): Promise<Blob> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`Reading ${url} gave status ${response.status}.`);
+  return response.blob();
 }
 
 export const desktopFileStorage: FileStorage = {
@@ -37,13 +32,7 @@ export const desktopFileStorage: FileStorage = {
   hasFreeSpace: fileWorker.hasFreeSpace,
   measureDirectory,
 
-  async copyIn(source, path) {
-    // `uri` is a blob URL, or the URL of an asset that the service worker holds.
-    const response = await fetch(source.uri);
-    if (!response.ok || !response.body)
-      throw new Error(`Reading ${source.uri} gave status ${response.status}.`);
-    await writeStream(path, response.body);
-  },
+  copyIn: async ({ blob, uri }, path) => writeBlob(path, blob ?? (await fetchAsset(uri))),
 
   async readBase64(path) {
     return encodeBase64(new Uint8Array(await (await getFile(path)).arrayBuffer()));

@@ -8,6 +8,7 @@ import { FILE_EXTENSIONS } from '../fileExchange';
 import { openSqliteDatabases } from '../sqliteDatabases';
 import { desktopIncomingFiles, desktopSharing } from './desktopFileExchange';
 import { desktopFileStorage } from './desktopFileStorage';
+import { desktopPictureWriter } from './desktopPictureWriter';
 import { fileWorker } from './fileWorker';
 import { listenForShortcuts } from './keyboardShortcuts';
 import { acquireWindowLock, reloadIfFilesLocked } from './windowLock';
@@ -30,6 +31,7 @@ export async function openDesktopServices(onBlocked: () => void): Promise<Platfo
     files: desktopFileStorage,
     archives: createEngineArchiveExtractor(engine),
     engine,
+    pictures: desktopPictureWriter,
     databases: await openSqliteDatabases('TRUNCATE', engineBundle.cacheVersion).catch(
       reloadIfFilesLocked,
     ),

@@ -40,6 +40,10 @@ export const fileOperations = {
     }
   },
 
+  async writeBlobRange(path: string, offset: number, blob: Blob): Promise<void> {
+    await fileOperations.writeRange(path, offset, new Uint8Array(await blob.arrayBuffer()));
+  },
+
   async findFile(path: string): Promise<File | null> {
     closeHandles();
     return (await allowMissing(getFileHandle(path)))?.getFile() ?? null;

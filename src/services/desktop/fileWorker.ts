@@ -2,6 +2,9 @@ import fileWorkerBundle from '../../../generated/fileWorker.json';
 import { createScriptUrl } from '../engine/browserWorker';
 import type { FileOperations, FileReply } from './fileOperations';
 
+/** Bounds the worker's memory, and the time for which a copy delays other operations. */
+const BLOB_SLICE_BYTES = 8 * 1024 * 1024;
+
 const worker = new Worker(createScriptUrl(fileWorkerBundle.script), { name: 'files' });
 
 function createRemoteOperation<Name extends keyof FileOperations>(
@@ -25,6 +28,7 @@ function createRemoteOperation<Name extends keyof FileOperations>(
 export const fileWorker: FileOperations = {
   readRange: createRemoteOperation('readRange'),
   writeRange: createRemoteOperation('writeRange'),
+  writeBlobRange: createRemoteOperation('writeBlobRange'),
   findFile: createRemoteOperation('findFile'),
   moveFile: createRemoteOperation('moveFile'),
   removePath: createRemoteOperation('removePath'),
@@ -35,4 +39,13 @@ export async function getFile(path: string): Promise<File> {
   const file = await fileWorker.findFile(path);
   if (!file) throw new Error(`No file exists at ${path}.`);
   return file;
+}
+
+/** The worker reads `blob` itself, so none of its bytes pass through the main thread. */
+export async function writeBlob(path: string, blob: Blob): Promise<void> {
+  let offset = 0;
+  do {
+    await fileWorker.writeBlobRange(path, offset, blob.slice(offset, offset + BLOB_SLICE_BYTES));
+    offset += BLOB_SLICE_BYTES;
+  } while (offset < blob.size);
 }

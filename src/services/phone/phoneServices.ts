@@ -13,6 +13,7 @@ import { phoneArchiveExtractor } from './phoneArchiveExtractor';
 import { phoneFileStorage } from './phoneFileStorage';
 import { phoneIncomingFiles } from './phoneIncomingFiles';
 import { getDocumentFile, STAGING_DIRECTORIES } from './phonePaths';
+import { phonePictureWriter } from './phonePictureWriter';
 
 const phoneSharing: FileSharing = {
   async shareFile(path, mimeType) {
@@ -33,6 +34,7 @@ export async function openPhoneServices(): Promise<PlatformServices> {
     files: phoneFileStorage,
     archives: phoneArchiveExtractor,
     engine: createEngineHost(phoneEnginePlatform),
+    pictures: phonePictureWriter,
     databases: await openSqliteDatabases('WAL', engineBundle.cacheVersion),
     // Providers report no consistent MIME type for these files, so a filter would disable them.
     filePicker: { pickFiles: (kind) => pickDocuments(kind, ['*/*']) },

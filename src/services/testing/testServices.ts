@@ -23,6 +23,10 @@ export interface TestServices extends AppServices {
   takeDiskSnapshot(): DiskSnapshot;
 }
 
+function rejectPicture(): Promise<never> {
+  return Promise.reject(new Error('Node has no GL context.'));
+}
+
 /** The real engine and real SQLite, over files in memory. */
 export async function createTestServices(snapshot?: DiskSnapshot): Promise<TestServices> {
   const sqlJs = await initSqlJs();
@@ -42,6 +46,7 @@ export async function createTestServices(snapshot?: DiskSnapshot): Promise<TestS
     files,
     archives: createEngineArchiveExtractor(engine),
     engine,
+    pictures: { writeScenePicture: rejectPicture, writeModelPicture: rejectPicture },
     databases,
     filePicker: { pickFiles: async () => [] },
     incomingFiles: { subscribe: () => () => {} },

@@ -1,4 +1,3 @@
-import { VIEWER_TEXT } from '../../constants/text/viewerText';
 import {
   deleteShapes,
   getGeometryCache,
@@ -6,12 +5,12 @@ import {
   saveGeometryCache,
 } from '../../database/viewer/shapeDao';
 import type { MeshFileSummary } from '../../engine/mesh/meshChunk';
-import { UserFacingError } from '../../engine/userFacingError';
 import type { AppServices } from '../../services/appServices';
-import { EngineOutOfMemoryError, JobCancelledError } from '../../services/engine/engineHost';
+import { JobCancelledError } from '../../services/engine/engineHost';
 import { getMeshPath } from '../../services/storagePaths';
 import { getModelInputFiles } from '../library/modelInputFiles';
 import { runModelTask } from '../library/modelTasks';
+import { classifyGeometryError } from './classifyGeometryError';
 import { setMeshBuild, useMeshBuildStore } from './meshBuildStore';
 
 interface RunningBuild {
@@ -64,9 +63,7 @@ async function buildMeshes(
   } catch (error) {
     await services.files.removePath(meshPath);
     await deleteShapes(cache, modelId);
-    throw error instanceof EngineOutOfMemoryError
-      ? new UserFacingError(VIEWER_TEXT.geometryTooLarge)
-      : error;
+    throw classifyGeometryError(error);
   }
 }
 

@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { openMeshedModel, type MeshedModel } from '../../database/viewer/testing/openMeshedModel';
 import { createPavilionText, SITE_ORIGIN } from '../testing/pavilion';
 import { StateFlag } from './elementStates';
-import { GeometryBudget, GeometryBudgetError } from './geometryBudget';
+import { GeometryBudget } from './geometryBudget';
 import { SceneModel } from './sceneModel';
 
 let pavilion: MeshedModel;
@@ -21,7 +21,7 @@ async function loadPavilion(budget = new GeometryBudget(Infinity)) {
 test('a second view of a model is refused when the two together exceed the budget', async () => {
   const budget = new GeometryBudget(pavilion.summary.byteLength * 1.5);
   await loadPavilion(budget);
-  await expect(loadPavilion(budget)).rejects.toThrow(GeometryBudgetError);
+  await expect(loadPavilion(budget)).rejects.toThrow(RangeError);
 });
 
 test('closing a view returns its bytes to the budget', async () => {

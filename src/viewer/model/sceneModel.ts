@@ -26,6 +26,16 @@ interface LoadedChunk {
   stateFlags: number;
 }
 
+function getRowBounds(chunk: Pick<MeshChunk, 'elements'>, rowIndices: Iterable<number>): Box3 {
+  const box = new Box3();
+  const corner = new Vector3();
+  for (const rowIndex of rowIndices) {
+    const { min, max } = readChunkElement(chunk, rowIndex).bounds;
+    box.expandByPoint(corner.fromArray(min)).expandByPoint(corner.fromArray(max));
+  }
+  return box;
+}
+
 /** One model's mesh file in a scene. */
 export class SceneModel {
   readonly bounds = new Box3();
@@ -93,24 +103,37 @@ export class SceneModel {
     return this.idByShapeIndex.filter((_, index) => this.states.isVisible(index) === isVisible);
   }
 
+  /** An element without a shape has no entry. */
+  getBoundsById(ids: readonly number[]): Map<number, Box3> {
+    const boundsById = new Map<number, Box3>();
+    for (const { source, rowIndices } of this.findRows(ids)) {
+      for (const rowIndex of rowIndices) {
+        const { id, bounds } = readChunkElement(source, rowIndex);
+        const partBounds = createBox(bounds);
+        boundsById.set(id, boundsById.get(id)?.union(partBounds) ?? partBounds);
+      }
+    }
+    return boundsById;
+  }
+
   getElementBounds(ids: readonly number[]): Box3 {
-    const rows = this.findRows(ids);
-    return mergeBoxes(rows.map(([chunk, row]) => createBox(readChunkElement(chunk, row).bounds)));
+    return mergeBoxes(
+      this.findRows(ids).map(({ source, rowIndices }) => getRowBounds(source, rowIndices)),
+    );
   }
 
   /** Reads from the mesh file again, since the arrays were freed after the upload. Keyed by id. */
   async readGeometries(ids: readonly number[]): Promise<Record<number, ElementGeometry>> {
     const geometries: Record<number, ElementGeometry> = {};
     for (const id of ids) geometries[id] = { edges: [], triangles: [] };
-    for (const [source, rowIndex] of this.findRows(ids)) {
-      if (this.lastRead?.source !== source) {
-        const chunk = this.host.readRange(source.offset, source.byteLength).then(decodeChunk);
-        this.lastRead = { source, chunk };
+    for (const { source, rowIndices } of this.findRows(ids)) {
+      const chunk = await this.readChunk(source);
+      for (const rowIndex of rowIndices) {
+        const part = extractElementGeometry(chunk, rowIndex);
+        const geometry = geometries[this.getEntityId(source.shapeIndexByRow[rowIndex])];
+        geometry.edges = geometry.edges.concat(part.edges);
+        geometry.triangles = geometry.triangles.concat(part.triangles);
       }
-      const part = extractElementGeometry(await this.lastRead.chunk, rowIndex);
-      const geometry = geometries[this.getEntityId(source.shapeIndexByRow[rowIndex])];
-      geometry.edges = geometry.edges.concat(part.edges);
-      geometry.triangles = geometry.triangles.concat(part.triangles);
     }
     return geometries;
   }
@@ -124,31 +147,41 @@ export class SceneModel {
     this.states.texture.dispose();
   }
 
-  private findRows(ids: readonly number[]): [chunk: LoadedChunk, rowIndex: number][] {
-    const shapeIndices = new Set(ids.map((id) => this.shapeIndexById.get(id)));
-    const rows: [LoadedChunk, number][] = [];
-    for (const chunk of this.chunks) {
-      chunk.shapeIndexByRow.forEach((shapeIndex, rowIndex) => {
-        if (shapeIndices.has(shapeIndex)) rows.push([chunk, rowIndex]);
-      });
+  /** The chunks that hold a part of any of `ids`, each with the rows of those parts. */
+  private findRows(ids: readonly number[]): { source: LoadedChunk; rowIndices: number[] }[] {
+    const isRequested = new Uint8Array(this.idByShapeIndex.length);
+    for (const id of ids) {
+      const shapeIndex = this.shapeIndexById.get(id);
+      if (shapeIndex !== undefined) isRequested[shapeIndex] = 1;
     }
-    return rows;
+    return this.chunks.flatMap((source) => {
+      const rowIndices: number[] = [];
+      source.shapeIndexByRow.forEach((shapeIndex, rowIndex) => {
+        if (isRequested[shapeIndex]) rowIndices.push(rowIndex);
+      });
+      return rowIndices.length > 0 ? { source, rowIndices } : [];
+    });
+  }
+
+  private readChunk(source: LoadedChunk): Promise<MeshChunk> {
+    if (this.lastRead?.source !== source) {
+      const chunk = this.host.readRange(source.offset, source.byteLength).then(decodeChunk);
+      this.lastRead = { source, chunk };
+    }
+    return this.lastRead.chunk;
   }
 
   private addChunk(chunk: MeshChunk, byteLength: number): void {
     this.host.budget.reserveBytes(byteLength);
-    const chunkBounds = new Box3();
-    const corner = new Vector3();
     const shapeIndexByRow: number[] = [];
     for (let rowIndex = 0; rowIndex < countChunkElements(chunk); rowIndex++) {
-      const { id, shapeIndex, bounds } = readChunkElement(chunk, rowIndex);
+      const { id, shapeIndex } = readChunkElement(chunk, rowIndex);
       this.shapeIndexById.set(id, shapeIndex);
       this.idByShapeIndex[shapeIndex] = id;
       shapeIndexByRow.push(shapeIndex);
-      chunkBounds.expandByPoint(corner.fromArray(bounds.min));
-      chunkBounds.expandByPoint(corner.fromArray(bounds.max));
     }
 
+    const chunkBounds = getRowBounds(chunk, shapeIndexByRow.keys());
     const objects = createChunkObjects(chunk, chunkBounds);
     const elements = chunk.elements.slice();
     const offset = this.loadedBytes;

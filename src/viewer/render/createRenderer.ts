@@ -4,6 +4,12 @@ import { WebGLRenderer } from 'three';
 export type SceneContext = WebGL2RenderingContext & { endFrameEXP(): void };
 
 /**
+ * The scene has its own target, so a canvas needs no depth buffer and no multisampling, which
+ * would make creating and resizing it several times slower.
+ */
+export const CANVAS_CONTEXT_ATTRIBUTES: WebGLContextAttributes = { antialias: false, depth: false };
+
+/**
  * Android destroys the context of a view that leaves the screen. expo-gl's `isContextLost` stays
  * false, but every other call returns undefined. This parameter is read without blocking.
  */
@@ -26,5 +32,7 @@ export function createRenderer(gl: SceneContext): WebGLRenderer {
   const renderer = new WebGLRenderer({ context: gl, canvas: gl.canvas ?? createCanvasStub(gl) });
   renderer.autoClear = false;
   renderer.sortObjects = false;
+  // Each check of a shader blocks the thread until the GPU has answered.
+  renderer.debug.checkShaderErrors = process.env.NODE_ENV !== 'production';
   return renderer;
 }

@@ -97,6 +97,7 @@ export class SceneRenderer {
   }
 
   private scheduleFrame(): void {
+    if (this.size === INITIAL_SIZE) return;
     this.pendingFrame ??= requestAnimationFrame(() => {
       this.pendingFrame = null;
       if (this.hasContext) this.drawFrame();
@@ -104,6 +105,8 @@ export class SceneRenderer {
   }
 
   private drawFrame(copyFramebuffer?: WebGLFramebuffer): void {
+    if (this.pendingFrame !== null) cancelAnimationFrame(this.pendingFrame);
+    this.pendingFrame = null;
     if (this.isSceneStale) this.presenter.drawScene(this.getFrame());
     this.isSceneStale = false;
     this.presenter.copyToScreen(this.magnifier);

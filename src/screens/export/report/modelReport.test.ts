@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { saveModelPicture } from '../../../components/viewport/savePicture';
+import { saveModelPicture } from '../../../store/viewer/saveModelPicture';
 import { HOSTILE_NAMES } from '../../../database/entities/testing/hostileNames';
 import type { TestElement } from '../../../database/entities/testing/testBuilding';
 import { createArrayRowSource } from '../../../database/export/rowSource';
@@ -11,7 +11,7 @@ import { createReportExport } from './reportExport';
 import type { SectionBuilder } from './sectionBuilder';
 
 vi.mock('react-native-mmkv', () => import('../../../store/library/testing/standInMmkv'));
-vi.mock('../../../components/viewport/savePicture', () => ({ saveModelPicture: vi.fn() }));
+vi.mock('../../../store/viewer/saveModelPicture', () => ({ saveModelPicture: vi.fn() }));
 
 const FACADE: TestElement = { name: 'Facade', quantities: { NetSideArea: 1234.5 } };
 

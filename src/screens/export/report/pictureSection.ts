@@ -1,10 +1,10 @@
-import { saveModelPicture } from '../../../components/viewport/savePicture';
 import { REPORT_TEXT } from '../../../constants/text/reportText';
 import type { ReportSection } from '../../../engine/export/report/report';
 import { JobCancelledError } from '../../../services/engine/engineHost';
 import { getTemporaryPath } from '../../../services/storagePaths';
 import { cancelMeshBuild } from '../../../store/viewer/meshBuildActions';
 import { useMeshBuildStore } from '../../../store/viewer/meshBuildStore';
+import { saveModelPicture } from '../../../store/viewer/saveModelPicture';
 import { describeError } from '../../../utils/describeError';
 import type { SectionContext } from './sectionBuilder';
 
@@ -25,7 +25,7 @@ export async function buildPictureSection({
   });
 
   try {
-    if (!(await saveModelPicture(services, modelFile.id, PICTURE_PATH))) return null;
+    if (!(await saveModelPicture(services, modelFile.id, PICTURE_PATH, { signal }))) return null;
     const pngBase64 = await services.files.readBase64(PICTURE_PATH);
     return {
       title: null,

@@ -1,22 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import type { LineMark } from '../../../engine/export/picture/pictureMark';
 import type { ScreenPoint } from '../../../viewer/camera/cameraState';
 import type { SnappedPoint } from '../../../viewer/measure/snapping';
 import { LINE_WIDTH, useMeasureStyles } from './measureStyles';
 
-// A point behind the camera is null, and draws nothing.
-
-interface MeasureLineProps {
-  start: ScreenPoint | null;
-  end: ScreenPoint | null;
-  /** The horizontal or vertical part of a distance. */
-  isPart?: boolean;
-}
-
-export function MeasureLine({ start, end, isPart = false }: MeasureLineProps): ReactElement | null {
+export function MeasureLine({ start, end, isPart }: LineMark): ReactElement {
   const styles = useMeasureStyles();
-  if (!start || !end) return null;
   const width = Math.hypot(end.x - start.x, end.y - start.y);
   const placement = {
     width,
@@ -28,6 +19,7 @@ export function MeasureLine({ start, end, isPart = false }: MeasureLineProps): R
 }
 
 interface MeasureMarkerProps {
+  /** Null for a point behind the camera. */
   position: ScreenPoint | null;
   kind: SnappedPoint['kind'];
 }

@@ -5,9 +5,10 @@ import { useCameraState } from '../../../components/viewport/useViewCamera';
 import { useViewportStyles } from '../../../components/viewport/viewportStyles';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
 import { projectPoint, type ScreenPoint } from '../../../viewer/camera/cameraState';
-import { findRightAngleCorner, measureBetween } from '../../../viewer/measure/measurement';
+import { measureBetween } from '../../../viewer/measure/measurement';
 import { DragHandle } from '../DragHandle';
 import { useViewer, useViewerState } from '../viewerContext';
+import { layOutDimension } from './dimensionLayout';
 import { Magnifier } from './Magnifier';
 import { dragMeasurePoint } from './measureCommands';
 import { MeasureLine, MeasureMarker, MeasureTag } from './MeasureMarks';
@@ -15,9 +16,6 @@ import { useLengthFormat } from './useLengthFormat';
 import { useMeasurePoints } from './useMeasurePoints';
 
 const TEXT = VIEWER_TEXT.measure;
-/** The tag of a shorter line sits above it, clear of its markers. */
-const MIN_TAGGED_LINE_PIXELS = 120;
-const TAG_OFFSET = 24;
 
 interface DimensionProps {
   start: Vector3;
@@ -25,24 +23,18 @@ interface DimensionProps {
   projectToScreen: (point: Vector3) => ScreenPoint | null;
 }
 
-function findTagPosition(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
-  const isShort = Math.hypot(b.x - a.x, b.y - a.y) < MIN_TAGGED_LINE_PIXELS;
-  return { x: (a.x + b.x) / 2, y: isShort ? Math.min(a.y, b.y) - TAG_OFFSET : (a.y + b.y) / 2 };
-}
-
 function Dimension({ start, end, projectToScreen }: DimensionProps): ReactElement {
   const formatLength = useLengthFormat();
   const isMagnifying = useViewerState((state) => state.measureProbe?.isPressed);
-  const [a, b] = [projectToScreen(start), projectToScreen(end)];
-  const corner = findRightAngleCorner(start, end);
+  const { lines, tagPosition } = layOutDimension(start, end, projectToScreen);
   return (
     <>
-      {corner && <MeasureLine start={a} end={projectToScreen(corner)} isPart />}
-      {corner && <MeasureLine start={b} end={projectToScreen(corner)} isPart />}
-      <MeasureLine start={a} end={b} />
-      {a && b && !isMagnifying && (
+      {lines.map((line, index) => (
+        <MeasureLine key={index} {...line} />
+      ))}
+      {tagPosition && !isMagnifying && (
         <MeasureTag
-          position={findTagPosition(a, b)}
+          position={tagPosition}
           text={formatLength(measureBetween(start, end).distance)}
         />
       )}

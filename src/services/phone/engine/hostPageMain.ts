@@ -1,6 +1,6 @@
 /** The script of the hidden web view. It converts between bridge text and worker messages. */
 import type { HostMessage } from '../../../engine/worker/protocol';
-import { decodeBase64, encodeBase64 } from '../../base64';
+import { decodeBase64, encodeBase64 } from '../../../engine/base64';
 import { createScriptUrl, startBrowserWorker } from '../../engine/browserWorker';
 import { decodeBridgeText, encodeBridgeText, type PageMessage } from './bridgeText';
 import { ENGINE_SCRIPT_ELEMENT_ID } from './hostPageHtml';

@@ -1,4 +1,7 @@
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { useEffect } from 'react';
+import { CACHES_DIRECTORY, writeDeviceFile } from './device';
 
 interface GLViewProps {
   onContextCreate(gl: object): void;
@@ -65,3 +68,13 @@ export function GLView(props: GLViewProps) {
   useEffect(() => createSurface(), []);
   return null;
 }
+
+export const SNAPSHOT_CONTENT = 'snapshot bytes';
+
+GLView.createContextAsync = async () => createContext({ isDestroyed: false });
+GLView.destroyContextAsync = async () => true;
+GLView.takeSnapshotAsync = async () => {
+  const filePath = path.join(CACHES_DIRECTORY, 'GLView', 'snapshot.png');
+  writeDeviceFile(filePath, SNAPSHOT_CONTENT);
+  return { localUri: pathToFileURL(filePath).href };
+};

@@ -1,4 +1,4 @@
-/** For browser pages. The React Native thread leaves base64 to native code. */
+/** For browser pages and workers. The React Native thread leaves base64 to native code. */
 
 // String.fromCharCode takes each byte as an argument, and engines limit the argument count.
 const BLOCK_BYTES = 8192;
@@ -12,7 +12,7 @@ export function encodeBase64(bytes: Uint8Array): string {
   return btoa(binaryText);
 }
 
-export function decodeBase64(base64: string): Uint8Array {
+export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
   const binaryText = atob(base64);
   const bytes = new Uint8Array(binaryText.length);
   for (let index = 0; index < bytes.length; index++) bytes[index] = binaryText.charCodeAt(index);
