@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../services/servicesContext';
+import { GeometryTooLargeError } from '../../store/viewer/classifyGeometryError';
 import { startMeshBuilds } from '../../store/viewer/meshBuildActions';
 import { useMeshBuildStore, type MeshBuild } from '../../store/viewer/meshBuildStore';
 import type { ModelScene } from '../../viewer/modelScene';
@@ -18,6 +19,13 @@ interface LoadResult {
   scene: ModelScene;
   builds: Builds;
   error?: unknown;
+}
+
+/** Unlike a `LoadResult`, it outlasts a build's progress, which only adds to the geometry. */
+interface Overflow {
+  scene: ModelScene;
+  modelIds: readonly string[];
+  error: GeometryTooLargeError;
 }
 
 function getFraction(build: MeshBuild | undefined): number {
@@ -49,8 +57,11 @@ export function useMeshLoading(
     useShallow((state) => modelIds.map((modelId) => state[modelId])),
   );
   const [result, setResult] = useState<LoadResult | null>(null);
+  const [overflow, setOverflow] = useState<Overflow | null>(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const needsBuild = builds.includes(undefined);
+  const overflowError =
+    overflow?.scene === scene && overflow.modelIds === modelIds ? overflow.error : null;
 
   useEffect(() => startMeshBuilds(services, modelIds), [services, modelIds, attemptCount]);
   useEffect(() => {
@@ -58,24 +69,30 @@ export function useMeshLoading(
   }, [services, modelIds, needsBuild]);
 
   useEffect(() => {
-    if (!scene) return undefined;
+    if (!scene || overflowError) return undefined;
     let isCurrent = true;
     loadMeshes(services.files, scene, modelIds).then(
       () => isCurrent && setResult({ scene, builds }),
-      (error: unknown) => isCurrent && setResult({ scene, builds, error }),
+      (error: unknown) => {
+        if (error instanceof GeometryTooLargeError) setOverflow({ scene, modelIds, error });
+        else if (isCurrent) setResult({ scene, builds, error });
+      },
     );
     return () => {
       isCurrent = false;
     };
-  }, [services, scene, modelIds, builds, attemptCount]);
+  }, [services, scene, modelIds, builds, attemptCount, overflowError]);
 
-  const loadState = useMemo(
-    () =>
-      getLoadState(builds, result?.scene === scene && result?.builds === builds ? result : null),
-    [builds, result, scene],
-  );
+  const loadState = useMemo((): LoadState => {
+    if (overflowError) return { status: 'failed', error: overflowError };
+    return getLoadState(
+      builds,
+      result?.scene === scene && result?.builds === builds ? result : null,
+    );
+  }, [builds, result, scene, overflowError]);
   const retryLoading = useCallback(() => {
     setResult(null);
+    setOverflow(null);
     setAttemptCount((count) => count + 1);
   }, []);
   return { loadState, retryLoading };
