@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
 import { createWallsText } from '../src/engine/testing/wallsText';
 import { createEngineHost } from '../src/services/engine/createEngineHost';
 import {
@@ -8,10 +9,12 @@ import {
 } from '../src/services/engine/engineHost';
 import { countChunkElements } from '../src/engine/mesh/chunkElement';
 import { decodeChunk } from '../src/engine/mesh/chunkCodec';
+import { LIGHT_COLORS } from '../src/theme/colors';
 import { crashPage } from './support/crashPage';
 import { SAMPLE_HOUSE_PATH } from './support/files';
 import { expect, test } from './support/fixtures';
 import { ChromiumPhonePlatform } from './support/phoneRelay';
+import { findPixelsInPng } from './support/viewer';
 
 async function createHost(
   platform: ChromiumPhonePlatform,
@@ -103,4 +106,24 @@ test('a page that dies fails its job as out of memory, and the next job runs', a
   const failedJob = openModel({ onRows: async () => crashPage(await platform.pages[0]) });
   await expect(failedJob).rejects.toThrow(EngineOutOfMemoryError);
   expect((await openModel()).entityCount).toBe(3);
+});
+
+test("a length is drawn onto a picture under the host page's security policy", async ({
+  context,
+}) => {
+  const platform = new ChromiumPhonePlatform(context);
+  const { engine, file } = await createHost(
+    platform,
+    PNG.sync.write(new PNG({ width: 100, height: 100 })),
+  );
+  await engine.runJob('annotatePicture', {
+    file,
+    viewWidth: 100,
+    marks: [{ kind: 'tag', center: { x: 50, y: 50 }, text: '6 m' }],
+    colors: LIGHT_COLORS,
+  });
+  const picture = Buffer.from(platform.files.getBytes(file.path));
+  expect(findPixelsInPng(picture, (_red, _green, blue) => blue > 0).pixelCount).toBeGreaterThan(
+    500,
+  );
 });

@@ -1,5 +1,5 @@
 import { afterEach, expect, it } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CLIENT_IDS_TEXT } from '../../engine/ids/testing/clientHouse';
 import { addProvidedFile, deleteDeviceFiles } from '../../services/phone/testing/device';
 import { openUrlInApp } from '../../services/phone/testing/standInLinking';
@@ -13,8 +13,7 @@ it('keeps an IDS file from another app, and lists the wall that fails it', async
 
   openUrlInApp(addProvidedFile('client.ids', CLIENT_IDS_TEXT));
   expect(await screen.findByText('client.ids is in your IDS files.')).toBeTruthy();
-  const runButton = await screen.findByRole('button', { name: 'Run' });
-  await act(async () => fireEvent.press(runButton));
+  await pressControl('Run');
   await pressControl(/^Walls are specified/);
 
   expect(await screen.findByRole('button', { name: 'Show Facade in 3D' })).toBeTruthy();

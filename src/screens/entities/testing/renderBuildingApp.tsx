@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { App } from '../../../../App';
 import {
   createBuildingLines,
@@ -14,7 +14,8 @@ import { recoverLibrary } from '../../../store/library/recoverLibrary';
 configure({ asyncUtilTimeout: 30_000 });
 
 export async function pressControl(name: string | RegExp, role: 'button' | 'tab' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // Async, because a mutation sets its first state in a microtask after the press.
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 /** Renders the phone app on its own services, and shares the model to it. */

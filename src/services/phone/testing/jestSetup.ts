@@ -4,7 +4,7 @@
  */
 import { afterAll, afterEach, jest } from '@jest/globals';
 import { timeoutManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import timers from 'node:timers';
 import { deleteDeviceFiles } from './device';
 
@@ -33,5 +33,5 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 });
 
 // The library's own cleanup first yields to timers, whose state updates would be outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 afterAll(deleteDeviceFiles);

@@ -22,6 +22,8 @@ function createContext(surface: { isDestroyed: boolean }) {
   let indexCount = 0;
   const members: Record<string, unknown> = {
     canvas: undefined,
+    // Otherwise `await` would take the proxy for a promise.
+    then: undefined,
     drawingBufferWidth: 1,
     drawingBufferHeight: 1,
     getContextAttributes: () => ({ alpha: true }),
