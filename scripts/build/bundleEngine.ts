@@ -1,6 +1,7 @@
 /** Bundles the scripts that run outside Metro's bundle. */
 import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { LIST_INDEX_STATEMENTS } from '../../src/database/list-index/buildListIndex';
 import { CACHE_SCHEMA } from '../../src/database/schemas';
 import { bundleScript } from './bundleScript';
 
@@ -8,7 +9,11 @@ const OUTPUT_DIRECTORY = 'generated';
 
 /** A positive 32-bit integer, as SQLite's `user_version` is. A new database has version 0. */
 function computeCacheVersion(engineScript: string): number {
-  const digest = createHash('sha256').update(engineScript).update(CACHE_SCHEMA).digest();
+  const digest = createHash('sha256')
+    .update(engineScript)
+    .update(CACHE_SCHEMA)
+    .update(LIST_INDEX_STATEMENTS.join())
+    .digest();
   return (digest.readUInt32BE() >>> 2) + 1;
 }
 

@@ -15,6 +15,9 @@ export interface Databases {
   cache: SqlDatabase;
 }
 
+/** Called between statements, with a fraction from 0 to 1. It can throw to cancel the work. */
+export type ProgressListener = (fraction: number) => void;
+
 /** SQLite on the web has no write-ahead log. */
 export type JournalMode = 'WAL' | 'TRUNCATE';
 

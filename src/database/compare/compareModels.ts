@@ -1,5 +1,5 @@
 import { getModelSummary } from '../model/modelDao';
-import type { Databases, SqlDatabase } from '../sqlDatabase';
+import type { Databases, ProgressListener, SqlDatabase } from '../sqlDatabase';
 import { CHANGE_TUPLE } from './changeJson';
 import { MATCHED_ELEMENTS, type ChangeQuery } from './changeQuery';
 import {
@@ -16,9 +16,6 @@ import { RESHAPED_QUERY, UNBUILT_SHAPE_QUERY } from './reshapedQuery';
 import { ADDED_QUERY, NOT_COMPARABLE_QUERY, REMOVED_QUERY } from './unmatchedQueries';
 
 type ComparedModels = Pick<Comparison, 'id' | 'modelIds'>;
-
-/** Called between statements, with a fraction from 0 to 1. It can throw to cancel the work. */
-type ProgressListener = (fraction: number) => void;
 
 /** The elements of a page share the work on their sets, and Cancel waits for at most one page. */
 const PAGE_ELEMENT_COUNT = 3000;

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../sqlDatabase';
+import type { ProgressListener, SqlDatabase } from '../sqlDatabase';
 import { BLOCK_SIZE } from './listIndexSchema';
 
 const LISTED_ENTITIES = 'entities NOT INDEXED CROSS JOIN list_entries USING (model_id, id)';
@@ -137,6 +137,13 @@ export const LIST_INDEX_STATEMENTS: readonly string[] = [
 ];
 
 /** Fills the tables of `LIST_INDEX_SCHEMA` from the parsed tables. */
-export async function buildListIndex(cache: SqlDatabase, modelId: string): Promise<void> {
-  for (const sql of LIST_INDEX_STATEMENTS) await cache.runAsync(sql, [Number(modelId)]);
+export async function buildListIndex(
+  cache: SqlDatabase,
+  modelId: string,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (const [index, sql] of LIST_INDEX_STATEMENTS.entries()) {
+    onProgress?.(index / LIST_INDEX_STATEMENTS.length);
+    await cache.runAsync(sql, [Number(modelId)]);
+  }
 }

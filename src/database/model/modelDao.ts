@@ -2,7 +2,7 @@ import type { ModelSummary } from '../../engine/model/modelSummary';
 import type { ModelTableName, PropertyValueType } from '../../engine/model/rows/modelTables';
 import { buildListIndex } from '../list-index/buildListIndex';
 import { selectCells, WITH_BATCH } from '../rowBatch';
-import type { SqlDatabase, SqlValue } from '../sqlDatabase';
+import type { ProgressListener, SqlDatabase, SqlValue } from '../sqlDatabase';
 
 /** A row holds a table's columns after `model_id`, in order. */
 const ROW_SELECTS: Record<ModelTableName, string> = {
@@ -37,8 +37,9 @@ export async function saveModelSummary(
   cache: SqlDatabase,
   modelId: string,
   summary: ModelSummary,
+  onIndexProgress?: ProgressListener,
 ): Promise<void> {
-  await buildListIndex(cache, modelId);
+  await buildListIndex(cache, modelId, onIndexProgress);
   await cache.runAsync('INSERT OR REPLACE INTO model_summaries VALUES (?, ?)', [
     modelId,
     JSON.stringify(summary),
@@ -55,6 +56,7 @@ export async function storeModel(
   cache: SqlDatabase,
   modelId: string,
   parseModel: (insertRows: InsertRows) => Promise<{ summary: ModelSummary }>,
+  onIndexProgress?: ProgressListener,
 ): Promise<ModelSummary> {
   let hasBegun = false;
   try {
@@ -64,7 +66,7 @@ export async function storeModel(
       hasBegun = true;
       await insertModelRows(cache, modelId, tableName, rowsJson);
     });
-    await saveModelSummary(cache, modelId, summary);
+    await saveModelSummary(cache, modelId, summary, onIndexProgress);
     if (hasBegun) await cache.execAsync('COMMIT');
     return summary;
   } catch (error) {

@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { createWallsText } from '../../engine/testing/wallsText';
-import { removeModel } from './libraryActions';
+import { useProgressStore } from '../progressStore';
+import { cancelImport, removeModel } from './libraryActions';
 import { updateEntry } from './libraryEntries';
 import { clearCache } from './storageActions';
 import { importContent, launchApp, listStoredData } from './testing/libraryFixture';
@@ -13,6 +14,17 @@ async function launchWithTwoModels() {
   await importContent(services, createWallsText(3));
   return services;
 }
+
+it('cancelling while the index is built leaves no rows', async () => {
+  const services = await launchApp();
+  const unsubscribe = useProgressStore.subscribe(({ progressByModelId }) => {
+    const progress = progressByModelId['1'];
+    if (progress?.phase === 'parsing' && progress.fraction > 0.9) void cancelImport('1');
+  });
+  await importContent(services);
+  unsubscribe();
+  expect((await listStoredData(services)).cachedModelIds).toEqual([]);
+});
 
 it('removing one model keeps the rows of another', async () => {
   const services = await launchWithTwoModels();

@@ -11,6 +11,9 @@ import { findEntry, updateEntry } from './libraryEntries';
 import { deleteModelCache, saveCacheStamp } from './modelCache';
 import { getModelCopy } from './modelInputFiles';
 
+/** The part of the progress bar for the engine's rows. The rest is for their index. */
+const ROWS_FRACTION = 0.75;
+
 /** Rebuilds a model's cache from the app's copy. It is ready only once every row is committed. */
 export async function parseModelCopy(
   services: AppServices,
@@ -35,13 +38,21 @@ export async function parseModelCopy(
     convertedPath: getConvertedStepPath(modelId),
     indexPath: getRecordIndexPath(modelId),
   };
-  const { schema, entityCount } = await storeModel(cache, modelId, (onRows) =>
-    services.engine.runJob('openModel', input, {
-      signal,
-      needsFreshWorker: true,
-      onProgress,
-      onRows,
-    }),
+  const onIndexProgress = (fraction: number): void => {
+    if (signal.aborted) throw new JobCancelledError();
+    onProgress(ROWS_FRACTION + fraction * (1 - ROWS_FRACTION));
+  };
+  const { schema, entityCount } = await storeModel(
+    cache,
+    modelId,
+    (onRows) =>
+      services.engine.runJob('openModel', input, {
+        signal,
+        needsFreshWorker: true,
+        onProgress: (fraction) => onProgress(fraction * ROWS_FRACTION),
+        onRows,
+      }),
+    onIndexProgress,
   );
   saveCacheStamp(modelId, copy);
   await updateEntry(services, modelId, { parseStatus: 'ready', schema, entityCount });
