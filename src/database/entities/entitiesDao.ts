@@ -24,10 +24,6 @@ export function createElementSet(modelId: string, ...conditions: SqlCondition[])
   return createEntitySet(modelId, { sql: 'is_element', params: [] }, ...conditions);
 }
 
-export function createEmptySet(modelId: string): EntitySet {
-  return createElementSet(modelId, { sql: 'FALSE', params: [] });
-}
-
 /** Matches `classNames` exactly, so the caller lists the subtypes. */
 export function createClassCondition(classNames: string[]): SqlCondition {
   const placeholders = classNames.map(() => '?').join(', ');

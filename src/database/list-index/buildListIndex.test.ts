@@ -24,7 +24,7 @@ function createWall(wallNumber: number): TestElement {
   };
 }
 
-const DOOR_NAMES = ['Door 36" x 84"', 'Door [A]', 'Door *', 'Door \\ left', 'Door ?'];
+const DOOR_NAMES = ['Door 36" x 84"', 'Door [A]', 'Door *', 'Door \\ left', 'Door ?', 'Door\0rear'];
 
 const { cache, modelId, summary, listNames } = await openTestBuilding([
   ...WALL_NUMBERS.map(createWall),
@@ -52,7 +52,7 @@ async function queryWallNames(...conditions: [string, QueryOperator, string?][])
 describe('a list of more walls than fit one block', () => {
   it('counts the elements of each class', async () => {
     expect(await listEntityGroups(cache, createAllElementsSet(modelId))).toMatchObject([
-      { className: 'IfcDoor', entityCount: 5 },
+      { className: 'IfcDoor', entityCount: 6 },
       { className: 'IfcWall', entityCount: 100 },
     ]);
   });
@@ -89,6 +89,10 @@ describe('a search', () => {
 
   it.each(['" x', '[', '*', '\\', '?'])('takes %s as plain text', async (text) => {
     expect(await searchNames(text)).toEqual(DOOR_NAMES.filter((name) => name.includes(text)));
+  });
+
+  it('finds text after a NUL in a name', async () => {
+    expect(await searchNames('rear')).toHaveLength(1);
   });
 
   it('does not match the separator between two stored names', async () => {

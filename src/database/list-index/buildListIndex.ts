@@ -23,7 +23,9 @@ const ENTITY_MASK_COLUMNS = `is_element, is_spatial, storey_id, class_name, cont
   has_classification, has_duplicate_guid, is_empty_set`;
 const CHILD_MASK_COLUMNS = 'is_element, is_spatial, child_count > 0';
 
-const LABEL = 'substr(search_text, 1, length(search_text) - ifnull(length(guid), 0))';
+/** `search_text` without its GUID. It is cut as bytes, since text functions stop at a NUL. */
+const LABEL = `CAST(substr(CAST(search_text AS BLOB), 1,
+  octet_length(search_text) - ifnull(octet_length(guid), 0)) AS TEXT)`;
 
 /** A binary search for the length that `first_label` and `last_label` share, up to 255. */
 const COMMON_PREFIX = `(

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
 import { COMMON_TEXT } from '../../constants/text/commonText';
