@@ -73,26 +73,24 @@ export function parseNumber(
   const exponentStart = signPosition + (hasSign ? 1 : 0);
   digits.head = 0;
   const numberEnd = appendDigits(bytes, exponentStart);
-  const shift = fractionEnd - fractionStart - (exponentSign === Char.Minus ? 0 : digits.head);
-  const scale = shift + (exponentSign === Char.Minus ? digits.head : 0);
+  const exponent = (digits.head * (exponentSign === Char.Minus ? -1 : 1)) | 0;
+  const scale = fractionEnd - fractionStart - exponent;
   const divisorExponent = scale > 0 ? scale : 0;
   const factorExponent = divisorExponent - scale;
 
   const mantissa = head * POWERS_OF_TEN[tailDigitCount] + tail;
   let magnitude = (mantissa / POWERS_OF_TEN[divisorExponent]) * POWERS_OF_TEN[factorExponent];
+  // A power beyond the table gives NaN.
   if (!(magnitude < Infinity)) magnitude = Number(decodeUtf8(bytes, wholeStart, numberEnd));
   isCorrectlyRounded =
     divisorExponent + factorExponent <= Limit.ExactExponent &&
     tailDigitCount <= Limit.ExactTailDigits;
 
   const end = skipTrivia(bytes, numberEnd);
-  const delimiter = bytes[end];
-  if (
-    fractionEnd - fractionStart + wholeEnd > wholeStart &&
-    numberEnd > exponentStart === hasExponent &&
-    magnitude < Infinity &&
-    (delimiter === Char.Comma || delimiter === Char.CloseParenthesis)
-  ) {
+  const hasDigits = fractionEnd - fractionStart + wholeEnd > wholeStart;
+  const hasExponentDigits = numberEnd > exponentStart;
+  const isDelimited = bytes[end] === Char.Comma || bytes[end] === Char.CloseParenthesis;
+  if (hasDigits && hasExponentDigits === hasExponent && isDelimited && magnitude < Infinity) {
     target[targetIndex] = magnitude * (sign === Char.Minus ? -1 : 1);
     return end;
   }

@@ -57,6 +57,14 @@ describe('an element placed along an IFC4X3 alignment', () => {
     expectPoint(placeAlong(file, file.add('IfcCompositeCurve', [segment]), 20).origin, [5, 20, 0]);
   });
 
+  it('stands on its own segment though a later one is broken', () => {
+    const file = new ShapeFile();
+    const segments = [file.addLine(), file.addCircle(0)].map((parent) =>
+      addCurveSegment(file, parent, 50),
+    );
+    expectPoint(placeAlong(file, file.add('IfcCompositeCurve', segments), 20).origin, [20, 0, 0]);
+  });
+
   it('follows the Fresnel integrals on a clothoid', () => {
     const file = new ShapeFile();
     const curve = addPlanCurve(file, file.add('IfcClothoid', null, 100 / Math.sqrt(Math.PI)));

@@ -1,6 +1,6 @@
+import { closeSection } from './closeSection';
 import { measureDistance, type Plane } from './plane';
 import type { Polyhedron } from './polyhedron';
-import { closeSection } from './closeSection';
 import { IN_FRONT, ON_PLANE, type VertexSides } from './vertexSides';
 
 /** In `sourceOffsets`: the edge runs along the plane, and was no part of the face before. */

@@ -1,7 +1,7 @@
+import { createDoubleArray } from '../../doubleArray';
 import type { Bounds } from '../../mesh/meshChunk';
 import { getDistance } from '../curves/math/vector';
 import { measureBounds } from '../forms/bounds';
-import { createDoubleArray } from '../../doubleArray';
 import { getVertex, type Vector3 } from '../forms/vector';
 import type { Face, Polyhedron } from './polyhedron';
 

@@ -1,7 +1,7 @@
+import { createDoubleArray } from '../../doubleArray';
 import type { Bounds } from '../../mesh/meshChunk';
 import type { DisplayMesh } from '../display/displayMesh';
 import { createEmptyBounds, includePositions, measureBounds } from '../forms/bounds';
-import { createDoubleArray } from '../../doubleArray';
 import type { Transform } from '../forms/transform';
 import type { DrawnPart } from './chunkGeometry';
 

@@ -1,10 +1,10 @@
 import { forEachIndex } from '../../forEachIndex';
-import { END_OF_FAN, type Creases } from './creases';
 import { createScratchArray } from '../forms/scratchArray';
+import { END_OF_FAN, type Creases } from './creases';
 import type { Topology } from './topology';
 
 /** The packed normal of a flat face, which the shader lights from screen-space derivatives. */
-export const FLAT_NORMAL = 0;
+const FLAT_NORMAL = 0;
 
 /** What `computeCornerNormals` holds for a corner until it has a normal. */
 const START_OF_FAN = -1;

@@ -1,8 +1,8 @@
 import { forEachIndex } from '../../forEachIndex';
 import { addLoopNormal } from '../forms/loop';
 import type { Mesh } from '../forms/mesh';
-import { computeCofactors, type Transform } from '../forms/transform';
 import { createScratchArray } from '../forms/scratchArray';
+import { computeCofactors, type Transform } from '../forms/transform';
 
 export interface FaceMeasures {
   /**

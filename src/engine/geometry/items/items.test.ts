@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectMeasure, expectPoint, expectSolid } from '../curves/testing/assertions';
+import { computeLoopNormal } from '../forms/loop';
 import { SHAPE_PROBLEMS } from '../shapeError';
 import { BOX_FACES, BuildingFile, listBoxCorners, listStarPoints } from '../testing/buildingFile';
 
@@ -101,6 +102,18 @@ describe('a surface model', () => {
       });
     },
   );
+
+  it('reverses a loop whose bound has a false orientation', async () => {
+    const loop = file.add(
+      'IfcPolyLoop',
+      SQUARE.map((point) => file.addPoint(point)),
+    );
+    const { chunk } = await drawFaces([
+      file.add('IfcFace', [file.add('IfcFaceBound', loop, false)]),
+    ]);
+    const normal = computeLoopNormal([...chunk.positions], [...chunk.opaqueIndices.subarray(0, 3)]);
+    expect(normal[2] * computeLoopNormal(SQUARE.flat(), [0, 1, 2])[2]).toBeLessThan(0);
+  });
 
   it('keeps its other faces when one is missing', async () => {
     expect(await drawFaces(['#999', file.addFace(SQUARE)])).toMatchObject({

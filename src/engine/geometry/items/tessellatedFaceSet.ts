@@ -62,7 +62,7 @@ function createMesh(
   mesh.corners = convertToVertices(indices, readPointIndices(faceSet), mesh.vertexCount);
   mesh.loopStarts = loopStarts;
   mesh.faceStarts = fillWithIndices(loopStarts.slice());
-  mesh.faceColors = findFaceColors(faceSet.id, context);
+  mesh.faceColors = findFaceColors(faceSet.id, context)?.slice(0, mesh.faceCount) ?? null;
   return mesh;
 }
 

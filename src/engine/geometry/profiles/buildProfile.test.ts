@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { getSignedArea } from '../../signedArea';
 import { getRange } from '../curves/math/numeric';
 import { expectMeasure, expectPoint } from '../curves/testing/assertions';
 import { ShapeFile } from '../curves/testing/shapeFile';
 import { buildProfile } from './buildProfile';
-import { getSignedArea } from '../../signedArea';
 import { listRingPoints, listRings } from './math/rings';
 
 /** The area between a square corner and its fillet of radius 1. */

@@ -1,3 +1,4 @@
+import { getSignedArea } from '../../signedArea';
 import type { IfcRecord } from '../../step/ifcRecord';
 import { requireRecord } from '../attributes';
 import { requirePositive } from '../curves/curveAttributes';
@@ -7,7 +8,6 @@ import { readBoundedCurve } from '../curves/readCurve';
 import type { Profile, Ring } from '../forms/profile';
 import { Z_AXIS } from '../forms/vector';
 import type { GeometryContext } from '../geometryContext';
-import { getSignedArea } from '../../signedArea';
 import { createAreaProfile } from './math/rings';
 
 function createSide(stations: Station[], distance: number): Ring {

@@ -1,6 +1,6 @@
 import { createDisplayMesh } from '../display/displayMesh';
-import { measureTriangles } from './measureTriangles';
 import type { Mesh } from '../forms/mesh';
+import { measureTriangles } from './measureTriangles';
 
 /** Measures a mesh in metres as it would be drawn. `volume` is negative when it is inside out. */
 export function measureMesh(mesh: Mesh) {

@@ -49,8 +49,9 @@ export class Polyline implements ParametricCurve {
   }
 
   getPoint(parameter: number): Vector3 {
+    const isVertex = (parameter | 0) === parameter && parameter >= 0 && parameter <= this.end;
+    if (isVertex) return this.points[parameter | 0];
     const index = this.findSegment(parameter);
-    if (parameter === index || parameter === index + 1) return this.points[parameter];
     return interpolatePoints(this.points[index], this.points[index + 1], parameter - index);
   }
 
@@ -64,7 +65,8 @@ export class Polyline implements ParametricCurve {
   }
 
   facet(start: number, end: number): CurveVertex[] {
-    const vertices = [{ parameter: start, point: this.getPoint(start), isSmooth: false }];
+    const vertices: CurveVertex[] = [];
+    vertices.push({ parameter: start, point: this.getPoint(start), isSmooth: false });
     const limit = Math.min(end, this.end);
     for (let index = Math.max(Math.floor(start) + 1, 1); index < limit; index++) {
       vertices.push({ parameter: index, point: this.points[index], isSmooth: false });

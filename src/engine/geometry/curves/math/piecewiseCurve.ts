@@ -58,7 +58,7 @@ export class PiecewiseCurve implements ParametricCurve {
         index === firstIndex ? this.toPieceParameter(index, start) : piece.start,
         index === lastIndex ? this.toPieceParameter(index, end) : piece.end,
       );
-      const joint = vertices.at(-1);
+      const joint = index > firstIndex ? vertices[vertices.length - 1] : null;
       const isJoined = joint && areCoincident(joint.point, pieceVertices[0].point, this.chordError);
       if (isJoined) {
         const isCurved = pieceVertices[1].isSmooth || vertices[vertices.length - 2].isSmooth;

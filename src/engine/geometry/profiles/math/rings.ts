@@ -1,9 +1,9 @@
+import { createDoubleArray } from '../../../doubleArray';
 import { getSignedArea } from '../../../signedArea';
 import { areCoincident } from '../../curves/math/faceting';
 import { facetCurve, type ParametricCurve } from '../../curves/math/parametricCurve';
 import { areTangent } from '../../curves/math/piecewiseCurve';
 import { getDistance } from '../../curves/math/vector';
-import { createDoubleArray } from '../../../doubleArray';
 import type { Profile, Region, Ring } from '../../forms/profile';
 import { IDENTITY, type Transform } from '../../forms/transform';
 import type { Vector3 } from '../../forms/vector';

@@ -1,10 +1,10 @@
+import { getSignedArea } from '../../../signedArea';
 import { findInterval, getFraction, getRange } from '../../curves/math/numeric';
 import { checkPartCount } from '../../curves/math/sizeLimit';
 import { getSegmentDistance, type Vector2 } from '../../curves/math/vector';
 import { containsPoint } from '../../forms/loop';
 import type { Mesh } from '../../forms/mesh';
 import type { Vector3 } from '../../forms/vector';
-import { getSignedArea } from '../../../signedArea';
 import { addPoint } from '../../sweeps/math/skewQuad';
 import { getSurfacePoint, listGridLines, type ParametricSurface } from './parametricSurface';
 import { triangulateStrip } from './strip';
