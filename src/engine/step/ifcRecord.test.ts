@@ -59,6 +59,11 @@ describe('a record', () => {
     expect(requireRecord(model, 7).getNumbers('Segments')).toEqual([1, 2, 2, 3, 4]);
   });
 
+  it.each(['((1,2,3), (4,5,6))', '((1,2,3),(4.,+5,6))'])('flattens the integers of %s', (list) => {
+    const faceSet = requireRecord(createModel(`#1=IFCTRIANGULATEDFACESET($,$,$,${list},$);`), 1);
+    expect(faceSet.getIntegers('CoordIndex')).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
   it('keeps the index of each coordinate after an invalid one', () => {
     expect(requireRecord(model, 8).getNumbers('CoordList')).toEqual([1, NaN, 3, 4]);
   });

@@ -1,6 +1,6 @@
 import type { IfcClass } from '../schema/ifcClass';
 import { Char } from './characterCodes';
-import { readPlainReferences } from './plainList';
+import { readPlainList } from './plainList';
 import { StepCursor } from './stepCursor';
 import { skipTrivia, skipValue } from './stepTokens';
 import type { StepValue } from './stepValue';
@@ -68,7 +68,7 @@ export class IfcRecord {
   /** Every reference in the attribute, nested lists flattened. */
   getReferenceIds(attributeName: string): number[] {
     if (!this.seekAttribute(attributeName)) return [];
-    return readPlainReferences(this.bytes, cursor.position) ?? cursor.readReferenceIds();
+    return readPlainList(this.bytes, cursor.position, true) ?? cursor.readReferenceIds();
   }
 
   getRecord(attributeName: string): IfcRecord | null {
@@ -90,6 +90,15 @@ export class IfcRecord {
   /** Every number in the attribute, nested lists flattened. An invalid number is NaN. */
   getNumbers(attributeName: string): number[] {
     return this.seekAttribute(attributeName) ? cursor.readNumbers() : [];
+  }
+
+  /** Every integer in the attribute, nested lists flattened. An invalid one is 0. */
+  getIntegers(attributeName: string): number[] {
+    if (!this.seekAttribute(attributeName)) return [];
+    return (
+      readPlainList(this.bytes, cursor.position, false) ??
+      cursor.readNumbers().map((value) => value | 0)
+    );
   }
 
   private seekSimpleValue(attributeName: string): boolean {

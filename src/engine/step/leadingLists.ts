@@ -83,8 +83,8 @@ export class LeadingListReader {
     if (row >= 0) {
       const record = this.model.getRecordAt(row);
       const name = record.ifcClass.attributeNames[0];
-      const values = this.hasReferences ? record.getReferenceIds(name) : record.getNumbers(name);
-      for (const value of values) items.push(this.hasReferences ? value : value | 0);
+      const values = this.hasReferences ? record.getReferenceIds(name) : record.getIntegers(name);
+      for (const value of values) items.push(value);
     }
     if (items.length === start) items.push(MISSING_ITEM);
   }

@@ -28,11 +28,22 @@ export function appendPlainItems(
   }
 }
 
-/** Reads a list such as `(#1,#2)`. Returns null for any other value, which needs `StepCursor`. */
-export function readPlainReferences(bytes: Uint8Array, start: number): number[] | null {
+/**
+ * Reads a list such as `(#1,#2)` or `((1,2),(3,4))`, flattened. Returns null for any other value,
+ * which needs `StepCursor`.
+ */
+export function readPlainList(
+  bytes: Uint8Array,
+  start: number,
+  hasReferences: boolean,
+): number[] | null {
   if (bytes[start] !== Char.OpenParenthesis) return null;
-  const ids: number[] = [];
-  return bytes[appendPlainItems(bytes, start + 1, true, ids)] === Char.CloseParenthesis
-    ? ids
-    : null;
+  const items: number[] = [];
+  for (let position = start, depth = 1; depth > 0;) {
+    position = appendPlainItems(bytes, position + 1, hasReferences, items);
+    const isOpening = bytes[position] === Char.OpenParenthesis;
+    if (!isOpening && bytes[position] !== Char.CloseParenthesis) return null;
+    depth += isOpening ? 1 : -1;
+  }
+  return items;
 }

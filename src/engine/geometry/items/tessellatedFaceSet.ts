@@ -16,14 +16,9 @@ const getFaceReader = memoizeByContext(
 
 /** Also builds an IfcTriangulatedIrregularNetwork, whose negative flags mark voids and holes. */
 export function buildTriangulatedFaceSet(faceSet: IfcRecord, context: GeometryContext): Mesh {
-  const values = faceSet.getNumbers('CoordIndex');
-  const indices: number[] = [];
-  const loopStarts = [0];
-  for (let offset = 0; offset + 2 < values.length; offset += 3) {
-    loopStarts.push(
-      indices.push(values[offset] | 0, values[offset + 1] | 0, values[offset + 2] | 0),
-    );
-  }
+  const indices = faceSet.getIntegers('CoordIndex');
+  indices.length -= indices.length % 3;
+  const loopStarts = listMultiples(indices.length / 3, 3);
   const mesh = createMesh(faceSet, indices, loopStarts, context);
   const flags = faceSet.getNumbers('Flags');
   mesh.isSmooth = faceSet.isA('IfcTriangulatedIrregularNetwork');
@@ -61,14 +56,16 @@ function createMesh(
   mesh.positions.length -= mesh.positions.length % 3;
   mesh.corners = convertToVertices(indices, readPointIndices(faceSet), mesh.vertexCount);
   mesh.loopStarts = loopStarts;
-  mesh.faceStarts = fillWithIndices(loopStarts.slice());
+  mesh.faceStarts = listMultiples(loopStarts.length - 1, 1);
   mesh.faceColors = findFaceColors(faceSet.id, context)?.slice(0, mesh.faceCount) ?? null;
   return mesh;
 }
 
-function fillWithIndices(items: number[]): number[] {
-  for (let index = 0; index < items.length; index++) items[index] = index;
-  return items;
+/** From 0 to `count * step`. */
+function listMultiples(count: number, step: number): number[] {
+  const multiples = [0];
+  for (let index = 1; index <= count; index++) multiples.push(index * step);
+  return multiples;
 }
 
 /** The first release of IFC4 has NormalIndex, a list of lists, where later ones have PnIndex. */
