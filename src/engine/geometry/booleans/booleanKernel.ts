@@ -8,12 +8,8 @@ export class KernelNotLoadedError extends Error {
 let kernel: ManifoldToplevel | null = null;
 
 export async function loadBooleanKernel(): Promise<void> {
-  const { default: createModule } = await import('manifold-3d');
-  const { default: wasmBinary } = await import('manifold-3d/manifold.wasm');
-  // Without `locateFile`, Emscripten builds a URL from `import.meta.url`, which a blob worker lacks.
-  const options = { wasmBinary, locateFile: () => 'manifold.wasm' };
-  kernel = await createModule(options);
-  kernel.setup();
+  const { createManifoldModule } = await import('./manifoldModule');
+  kernel = await createManifoldModule();
 }
 
 /** Returns null where there is no WebAssembly, as in iOS Lockdown Mode. */
