@@ -116,7 +116,8 @@ export const GroupedElements = memo(function GroupedElements({
         keyExtractor={({ group, elementIndex }) => String(elementIndex ?? group.className)}
         renderItem={renderItem}
         stickyHeaderIndices={layout.headerIndices}
-        initialNumToRender={visibleRowCount}
+        // Later items wait for an idle callback, so the first ones fill the window even as headers.
+        initialNumToRender={Math.ceil(windowHeight / headerHeight)}
         maxToRenderPerBatch={16}
         updateCellsBatchingPeriod={16}
         windowSize={9}
