@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
+import { Deferred } from '../../components/common/Deferred';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { OVERVIEW_TEXT } from '../../constants/text/overviewText';
@@ -32,10 +33,12 @@ export function OverviewScreen(): ReactElement {
               />
             )}
             <ClassTiles modelId={modelId} summary={summary} />
-            <View style={[styles.sections, isWide && styles.wideSections]}>
-              <TotalsSection modelId={modelId} summary={summary} />
-              <MaterialsSection modelId={modelId} summary={summary} />
-            </View>
+            <Deferred>
+              <View style={[styles.sections, isWide && styles.wideSections]}>
+                <TotalsSection modelId={modelId} summary={summary} />
+                <MaterialsSection modelId={modelId} summary={summary} />
+              </View>
+            </Deferred>
           </>
         )}
       </QueryState>
