@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { LIBRARY_TEXT } from '../../constants/text/libraryText';
-import { useServices } from '../../services/servicesContext';
 import { cancelImport } from '../../store/library/libraryActions';
 import { useImportProgress } from '../../store/progressStore';
 import { showErrorNotice } from '../../utils/showNotice';
