@@ -38,6 +38,10 @@ async function expectMeasurement(page: Page, lengths: Record<string, string>) {
   }
 }
 
+async function startMeasuringFromFront(activate: (name: string) => Promise<unknown>) {
+  for (const name of ['View', 'Front', 'Measure']) await activate(name);
+}
+
 async function sharePicture(page: Page) {
   return captureDownload(page.getByRole('button', { name: 'Share Picture' }));
 }
@@ -93,9 +97,7 @@ for (const [device, options] of Object.entries(INPUT_DEVICES)) {
       pointer,
       activate,
     }) => {
-      await activate('View');
-      await activate('Front');
-      await activate('Measure');
+      await startMeasuringFromFront(activate);
       const wall = await findPixels(page, isWallRed);
 
       await pointer.tap({ x: wall.left + 5, y: wall.top + 5 });
@@ -198,9 +200,7 @@ test.describe('a shared picture on a dense screen', () => {
     pointer,
     activate,
   }) => {
-    await activate('View');
-    await activate('Front');
-    await activate('Measure');
+    await startMeasuringFromFront(activate);
     const wall = await findPixels(page, isWallRed);
     await pointer.tap({ x: wall.left + 5, y: wall.top + 5 });
     await pointer.tap({ x: wall.right - 5, y: wall.top + 5 });
