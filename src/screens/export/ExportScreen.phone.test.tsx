@@ -1,5 +1,5 @@
 import { afterEach, expect, it, jest } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getExportPath } from '../../services/storagePaths';
 import { deleteDeviceFiles } from '../../services/phone/testing/device';
 import { SNAPSHOT_CONTENT } from '../../services/phone/testing/standInGl';
@@ -21,7 +21,10 @@ it('keeps the file in the cache, and says so, when sharing is unavailable', asyn
   await pressControl('Export CSV');
 
   expect(await screen.findByText("The file stays in the app's cache.")).toBeTruthy();
-  const content = Buffer.from(await files.readBase64(getExportPath('Depot.csv')), 'base64');
+  const content = Buffer.from(
+    await act(() => files.readBase64(getExportPath('Depot.csv'))),
+    'base64',
+  );
   expect(content.toString()).toContain('IfcWall,Facade,Level 1');
 });
 
@@ -36,5 +39,5 @@ it('puts a snapshot from a headless GL context into the report', async () => {
   await screen.findByText(/\.html$/);
 
   const [reportPath = ''] = shareFile.mock.lastCall ?? [];
-  expect(atob(await files.readBase64(reportPath))).toContain(btoa(SNAPSHOT_CONTENT));
+  expect(atob(await act(() => files.readBase64(reportPath)))).toContain(btoa(SNAPSHOT_CONTENT));
 });

@@ -1,5 +1,5 @@
 import { afterEach, expect, it, jest } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createBcf21Files,
   TOPIC_GUID,
@@ -24,7 +24,7 @@ it('exports a note that another app sent, with its snapshot', async () => {
   await pressControl('Export 1 note as BCF');
   await screen.findByText('Depot - Notes.bcf');
 
-  const base64 = await files.readBase64(getExportPath('Depot - Notes.bcf'));
+  const base64 = await act(() => files.readBase64(getExportPath('Depot - Notes.bcf')));
   expect(unzipFiles(Buffer.from(base64, 'base64'))[`${TOPIC_GUID}/snapshot.png`]).toBe(
     'snapshot bytes',
   );
