@@ -1,3 +1,4 @@
+import { hashGuids } from '../step/guidHash';
 import type { IfcModel } from '../step/ifcModel';
 
 /** Finds the rows that share the hash of their GUID, without holding a million strings in memory. */
@@ -9,15 +10,16 @@ function findCandidateRows(model: IfcModel): Int32Array {
   const hashes = new Int32Array(slotMask + 1);
   const latestRows = new Int32Array(slotMask + 1);
   const candidateRows = new Set<number>();
-  function addRow(row: number): void {
-    const hash = model.hashGuidAt(row) | 1;
-    let slot = hash >>> hashShift;
-    while (hashes[slot] !== 0 && hashes[slot] !== hash) slot = (slot + 1) & slotMask;
-    if (hashes[slot] === hash) candidateRows.add(latestRows[slot]).add(row);
-    hashes[slot] = hash;
-    latestRows[slot] = row;
+  for (const { rows } of rootClasses) {
+    hashGuids(model, rows).forEach((guidHash, index) => {
+      const hash = guidHash | 1;
+      let slot = hash >>> hashShift;
+      while (hashes[slot] !== 0 && hashes[slot] !== hash) slot = (slot + 1) & slotMask;
+      if (hashes[slot] === hash) candidateRows.add(latestRows[slot]).add(rows[index]);
+      hashes[slot] = hash;
+      latestRows[slot] = rows[index];
+    });
   }
-  for (const { rows } of rootClasses) rows.forEach(addRow);
   return Int32Array.from(candidateRows).sort();
 }
 

@@ -6,7 +6,6 @@ import { Char } from './characterCodes';
 import type { ReferenceStore } from './referenceStore';
 import type { RecordLocation } from './fetchRecords';
 import type { FileProblem } from './fileProblems';
-import { hashGuid, hashPlainGuid } from './guidHash';
 import { IdenticalRecords } from './identicalRecords';
 import type { IdLookup } from './idLookup';
 import { IfcRecord } from './ifcRecord';
@@ -159,16 +158,6 @@ export class IfcModel {
       store.pages[address >>> Page.Bits],
       address & Page.PositionMask,
       this,
-    );
-  }
-
-  /** A 32-bit hash of an IfcRoot's GUID, however it is escaped. A usual one is not decoded. */
-  hashGuidAt(row: number): number {
-    const { store } = this;
-    const address = this.index.addresses[row];
-    return (
-      hashPlainGuid(store.getPage(address), store.getPosition(address) + 1) ||
-      hashGuid(this.getRecordAt(row).getString('GlobalId') ?? '')
     );
   }
 
