@@ -3,7 +3,6 @@ export const RADIUS = { sm: 6, md: 8, lg: 12 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
-export const FIELD_HEIGHT = 50;
 export const ACTION_BUTTON_SIZE = 60;
 /** Bottom padding that lets a list's last row scroll clear of the action button. */
 export const ACTION_BUTTON_CLEARANCE = ACTION_BUTTON_SIZE + 2 * SPACING.lg;

@@ -1,11 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useContext, useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { COMMON_TEXT } from '../../constants/text/commonText';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { INPUT_FONT } from '../../theme/fonts';
-import { FIELD_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { SurfaceContext } from '../../theme/surfaceContext';
+import { useTheme } from '../../theme/useTheme';
 import { OptionsDialog } from '../dialogs/OptionsDialog';
 import { AppText } from './AppText';
-import { FieldFrame } from './FieldFrame';
+import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
 import type { OptionValue, SelectOption } from './selectOption';
 import { Touchable } from './Touchable';
@@ -30,16 +33,18 @@ export function Select<Value extends OptionValue>({
   placeholder = COMMON_TEXT.choose,
   style,
 }: SelectProps<Value>): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[useContext(SurfaceContext)];
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const valueLabel = selectedOption?.label ?? placeholder;
   return (
-    <FieldFrame label={label} error={error} style={style}>
+    <View style={[styles.container, style]}>
       <Touchable
         aria-label={`${label}: ${valueLabel}`}
         aria-haspopup="dialog"
         onPress={() => setIsOpen(true)}
-        style={styles.field}
+        style={[styles.field, error ? styles.invalid : null]}
       >
         <AppText
           color={selectedOption ? 'text' : 'textSecondary'}
@@ -50,6 +55,16 @@ export function Select<Value extends OptionValue>({
         </AppText>
         <Icon name="chevron-down" />
       </Touchable>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color={error ? 'errorText' : 'textSecondary'}
+        numberOfLines={1}
+        style={[styles.label, { backgroundColor }]}
+      >
+        {label}
+      </AppText>
+      <FieldMessage error={error} />
       {isOpen && (
         <OptionsDialog
           title={label}
@@ -62,18 +77,30 @@ export function Select<Value extends OptionValue>({
           }}
         />
       )}
-    </FieldFrame>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+// The height and the top offset are those of Paper's outlined input, so that the two align in a row.
+const useStyles = createThemedStyles((colors) => ({
+  container: { paddingTop: 6 },
   field: {
-    minHeight: FIELD_HEIGHT,
+    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.lg,
+    paddingLeft: SPACING.lg - 1,
     paddingRight: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: RADIUS.lg,
   },
+  invalid: { borderWidth: 2, borderColor: colors.errorText },
   value: { ...INPUT_FONT, flex: 1 },
-});
+  label: {
+    position: 'absolute',
+    top: -2,
+    left: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    pointerEvents: 'none',
+  },
+}));

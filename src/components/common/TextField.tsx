@@ -1,21 +1,28 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useContext, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { INPUT_FONT } from '../../theme/fonts';
-import { FIELD_HEIGHT, SPACING } from '../../theme/metrics';
+import { SurfaceContext } from '../../theme/surfaceContext';
 import { useTheme } from '../../theme/useTheme';
-import { AppText } from './AppText';
-import { FieldFrame } from './FieldFrame';
+import { FieldMessage } from './FieldMessage';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'placeholder'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'label' | 'error' | 'style' | 'mode' | 'ref'
+> {
   label: string;
-  value: string;
   error?: string | null;
   hint?: string | null;
   /** A unit, shown at the end of the input. */
   suffix?: string | null;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function TextField({
@@ -24,61 +31,27 @@ export function TextField({
   hint,
   suffix,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const backgroundColor = useTheme().colors[useContext(SurfaceContext)];
   return (
-    <FieldFrame
-      label={label}
-      error={error}
-      hint={hint}
-      isFocused={isFocused}
-      isEmpty={inputProps.value === ''}
-      style={style}
-    >
-      <View style={styles.row}>
-        <TextInput
-          aria-label={inputProps.accessibilityLabel ?? label}
-          aria-invalid={Boolean(error)}
-          cursorColor={colors.primary}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
-        />
-        {suffix ? (
-          <AppText color="textSecondary" style={styles.suffix}>
-            {suffix}
-          </AppText>
-        ) : null}
-      </View>
-    </FieldFrame>
+    <View style={style}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={inputProps.accessibilityLabel ?? label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+        style={[styles.input, inputProps.multiline && styles.multiline, { backgroundColor }]}
+        {...inputProps}
+      />
+      <FieldMessage error={error} hint={hint} />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  input: {
-    ...INPUT_FONT,
-    flex: 1,
-    minWidth: 0,
-    minHeight: FIELD_HEIGHT,
-    paddingHorizontal: SPACING.lg,
-    color: colors.text,
-    // The frame's outline shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 112, paddingTop: 15, paddingBottom: 15, verticalAlign: 'top' },
-  suffix: { ...INPUT_FONT, paddingRight: SPACING.lg },
-}));
+const styles = StyleSheet.create({
+  input: { fontSize: INPUT_FONT.fontSize },
+  multiline: { minHeight: 112 },
+});
