@@ -16,7 +16,7 @@ import type { StepHeader } from './stepHeader';
 import type { RecordSink, ScanSummary } from './stepScanner';
 import { resolveUnknownClasses } from './unknownClasses';
 
-/** Above this size, memory counts for more than time, so no byte between records is kept. */
+/** Above this size, memory counts for more than time, so only the records' own bytes are kept. */
 const TIGHT_STORE_FILE_BYTES = 64 * 1024 * 1024;
 /** Small segments between the freed chunks of the file would fragment the allocator's heap. */
 const TIGHT_STORE_ALLOCATION_LENGTH = 32 * 1024 * 1024;
@@ -56,6 +56,7 @@ export class ModelBuilder implements RecordSink {
   private readonly classes: IfcClass[] = [];
   /** By class index. */
   private readonly storageModes = new Uint8Array(MAX_CLASS_COUNT);
+  private readonly dataStorageMode: StorageMode;
   private readonly decimalCommaIds: number[] = [];
   private readonly index: RecordIndex;
   readonly store: RecordStore;
@@ -69,10 +70,11 @@ export class ModelBuilder implements RecordSink {
     private readonly options: BuildOptions = {},
   ) {
     this.index = new RecordIndex(fileSizeBytes);
-    this.store =
-      fileSizeBytes > TIGHT_STORE_FILE_BYTES
-        ? new RecordStore(0, TIGHT_STORE_ALLOCATION_LENGTH)
-        : new RecordStore(MAX_KEPT_GAP_LENGTH);
+    const isTight = fileSizeBytes > TIGHT_STORE_FILE_BYTES;
+    this.dataStorageMode = isTight ? StorageMode.Bytes : StorageMode.BytesAndReferences;
+    this.store = isTight
+      ? new RecordStore(0, TIGHT_STORE_ALLOCATION_LENGTH)
+      : new RecordStore(MAX_KEPT_GAP_LENGTH);
     this.references = new ReferenceStore(fileSizeBytes);
     this.idLookup = new IdLookup(fileSizeBytes);
   }
@@ -151,9 +153,7 @@ export class ModelBuilder implements RecordSink {
       const isGeometry = GEOMETRY_CLASS_NAMES.some((className) => ifcClass.isA(className));
       const isSkipped = skipGeometry && isGeometry && !isClassRequired?.(ifcClass);
       const geometryMode = isSkipped ? StorageMode.Skipped : StorageMode.Bytes;
-      this.storageModes[this.classes.length] = isGeometry
-        ? geometryMode
-        : StorageMode.BytesAndReferences;
+      this.storageModes[this.classes.length] = isGeometry ? geometryMode : this.dataStorageMode;
       this.classes.push(ifcClass);
     }
   }

@@ -4,7 +4,7 @@ type Cell = string | number | null;
 export type Row = (Cell | Cell[])[];
 
 /** Few enough that the rows die young, and that the host relays them without a long task. */
-export const BATCH_ROW_COUNT = 1024;
+export const BATCH_ROW_COUNT = 512;
 
 /** Collects rows, and sends them to the host in batches of bounded size. */
 export class RowBuffer<TableName extends string> {
