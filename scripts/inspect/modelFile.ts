@@ -15,11 +15,15 @@ export async function prepareStepFile(filePath: string, context: JobContext): Pr
   return ensureStepFile(await unpackModelFile(filePath, context), `${filePath}/converted`, context);
 }
 
+export function getIndexPath(filePath: string): string {
+  return `${filePath}/index`;
+}
+
 export async function runOpenModelJob(
   filePath: string,
   context: JobContext,
 ): Promise<OpenModelResult> {
   const file = await unpackModelFile(filePath, context);
-  const outputPaths = { convertedPath: `${filePath}/converted`, indexPath: `${filePath}/index` };
+  const outputPaths = { convertedPath: `${filePath}/converted`, indexPath: getIndexPath(filePath) };
   return openModel({ file, ...outputPaths }, context);
 }

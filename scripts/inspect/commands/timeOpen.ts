@@ -1,7 +1,9 @@
+import { DiscardingJobContext } from '../discardingJobContext';
 import { measureTask, type Measurement } from '../measureTask';
-import { runOpenModelJob } from '../modelFile';
-import { NodeJobContext } from '../nodeJobContext';
+import { getIndexPath, runOpenModelJob } from '../modelFile';
 
 export function timeOpen(filePath: string): Promise<Measurement> {
-  return measureTask(() => runOpenModelJob(filePath, new NodeJobContext()));
+  return measureTask(() =>
+    runOpenModelJob(filePath, new DiscardingJobContext(getIndexPath(filePath))),
+  );
 }
