@@ -3,6 +3,7 @@ import type { IfcModel } from './ifcModel';
 import { ModelBuilder, type BuildOptions } from './modelBuilder';
 import { readChunks } from './readChunks';
 import { StepScanner } from './stepScanner';
+import { warmUpLoops } from './warmUpLoops';
 
 export interface LoadOptions extends BuildOptions {
   /** Receives the fraction of the file read. Defaults to `context.reportProgress`. */
@@ -15,6 +16,7 @@ export async function loadModel(
   context: JobContext,
   options: LoadOptions = {},
 ): Promise<IfcModel> {
+  warmUpLoops();
   const builder = new ModelBuilder(file.sizeBytes, options);
   const scanner = new StepScanner(builder);
   await readChunks(file, context, (chunk, fraction) => {
