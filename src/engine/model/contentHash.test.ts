@@ -15,3 +15,7 @@ it('tells a door from one whose width and height are swapped', () => {
     addHashes(hashNumber(width, hashText('Width', 0)), hashNumber(height, hashText('Height', 0)));
   expect(hashSize(1, 2)).not.toBe(hashSize(2, 1));
 });
+
+it('keeps the hash by which a stored IDS file is recognised', () => {
+  expect(hashText('<ids/>', 0)).toBe(2274378688386026);
+});

@@ -50,7 +50,7 @@ export class IdenticalRecords {
     private readonly store: RecordStore,
     expectedRowCount: number,
   ) {
-    this.hashShift = Math.max(Math.clz32(expectedRowCount) - 3, 32 - Cache.MaxSlotBits);
+    this.hashShift = Math.max(Math.clz32(expectedRowCount) - 1, 32 - Cache.MaxSlotBits);
     this.slots = new Int32Array(2 ** (32 - this.hashShift));
   }
 
@@ -59,24 +59,29 @@ export class IdenticalRecords {
    * `skippedLength` bytes do not count, and must be the same number for each row.
    */
   findIdenticalRow(row: number, skippedLength: number): number {
-    const { addresses, classIndexes, ordinaryLengths } = this.index;
-    const length = ordinaryLengths[row] - skippedLength;
+    const { index, slots } = this;
+    const { addresses, classIndexes, ordinaryLengths } = index;
+    const recordLength = ordinaryLengths[row];
+    const length = recordLength - skippedLength;
     if (length < Cache.WordLength) return row;
     const { pageViews } = this.store;
-    const view = pageViews[addresses[row] >>> Page.Bits];
-    const start = (addresses[row] & Page.PositionMask) + skippedLength;
-    const slot = hashWords(view, start, length, classIndexes[row]) >>> this.hashShift;
-    const earlierRow = this.slots[slot] - 1;
+    const address = addresses[row];
+    const classIndex = classIndexes[row];
+    const view = pageViews[address >>> Page.Bits];
+    const start = (address & Page.PositionMask) + skippedLength;
+    const slot = hashWords(view, start, length, classIndex) >>> this.hashShift;
+    const earlierRow = slots[slot] - 1;
     if (
       earlierRow >= 0 &&
-      ordinaryLengths[earlierRow] === ordinaryLengths[row] &&
-      classIndexes[earlierRow] === classIndexes[row]
+      ordinaryLengths[earlierRow] === recordLength &&
+      classIndexes[earlierRow] === classIndex
     ) {
-      const earlierView = pageViews[addresses[earlierRow] >>> Page.Bits];
-      const earlierStart = (addresses[earlierRow] & Page.PositionMask) + skippedLength;
+      const earlierAddress = addresses[earlierRow];
+      const earlierView = pageViews[earlierAddress >>> Page.Bits];
+      const earlierStart = (earlierAddress & Page.PositionMask) + skippedLength;
       if (hasSameWords(view, start, earlierView, earlierStart, length)) return earlierRow;
     }
-    this.slots[slot] = row + 1;
+    slots[slot] = row + 1;
     return row;
   }
 

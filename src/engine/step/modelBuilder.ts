@@ -75,7 +75,7 @@ export class ModelBuilder implements RecordSink {
     this.store = isTight
       ? new RecordStore(0, TIGHT_STORE_ALLOCATION_LENGTH)
       : new RecordStore(MAX_KEPT_GAP_LENGTH);
-    this.references = new ReferenceStore(fileSizeBytes);
+    this.references = new ReferenceStore(isTight ? 0 : fileSizeBytes);
     this.idLookup = new IdLookup(fileSizeBytes);
   }
 

@@ -1,9 +1,9 @@
-import { foldCase } from '../foldCase';
+import { foldCase, isAscii } from '../foldCase';
 import { memoizeByKey, SMALL_CACHE_SIZE } from '../../memoize';
 
 const LAST_KEY = '\uffff';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const NUMBER = /0*(\d+)/g;
+const NUMBER = /\d+/g;
 
 /** Some occurrences of one name. */
 interface NameGroup {
@@ -14,15 +14,19 @@ interface NameGroup {
 }
 
 /** Prefixes a number with its length, so that comparing text compares magnitudes first. */
-function encodeNumber(_match: string, digits: string): string {
-  return `0${String.fromCharCode(digits.length)}${digits}`;
+function encodeNumber(digits: string): string {
+  let start = 0;
+  while (digits.startsWith('0', start)) start++;
+  return `0${String.fromCharCode(digits.length - start)}${digits.slice(start)}`;
+}
+
+function foldCaseAndAccents(text: string): string {
+  if (isAscii(text)) return text.toLowerCase();
+  return foldCase(text).normalize('NFD').replace(COMBINING_ACCENTS, '');
 }
 
 function createSortKey(name: string): string {
-  return foldCase(name.trim())
-    .normalize('NFD')
-    .replace(COMBINING_ACCENTS, '')
-    .replace(NUMBER, encodeNumber);
+  return foldCaseAndAccents(name.trim()).replace(NUMBER, encodeNumber);
 }
 
 /**
