@@ -14,7 +14,7 @@ import { triangulateFaces } from './triangulateFaces';
 export interface DisplayMesh {
   /** Those of the `Mesh`, which can hold unused vertices. */
   positions: readonly number[];
-  /** The centre of the bounds of `positions`. */
+  /** The centre of the drawn vertices' bounds. */
   center: Vector3;
   /** For each drawn vertex: its vertex in `positions`. */
   sourceVertices: Int32Array;
@@ -62,7 +62,7 @@ export function createDisplayMesh(
   const { positions } = mesh;
   return {
     positions,
-    center: estimateCenter(positions),
+    center: findCenter(positions, sourceVertices),
     sourceVertices,
     normals,
     colors,
@@ -90,15 +90,19 @@ function mapCorners(corners: Int32Array, cornerVertices: Int32Array): Int32Array
   return vertices;
 }
 
-function estimateCenter(positions: readonly number[]): Vector3 {
-  return [findMidrange(positions, 0), findMidrange(positions, 1), findMidrange(positions, 2)];
+function findCenter(positions: readonly number[], vertices: Int32Array): Vector3 {
+  return [
+    findMidrange(positions, vertices, 0),
+    findMidrange(positions, vertices, 1),
+    findMidrange(positions, vertices, 2),
+  ];
 }
 
-function findMidrange(positions: readonly number[], axis: number): number {
+function findMidrange(positions: readonly number[], vertices: Int32Array, axis: number): number {
   let min = Infinity;
   let max = -Infinity;
-  for (let offset = positions.length - 3 + axis; offset >= 0; offset -= 3) {
-    const value = positions[offset];
+  for (let index = vertices.length - 1; index >= 0; index--) {
+    const value = positions[vertices[index] * 3 + axis];
     if (value < min) min = value;
     if (value > max) max = value;
   }

@@ -157,6 +157,18 @@ describe('a tessellation', () => {
     expect(drawn.triangles).toBe(1);
   });
 
+  it('keeps its size at map coordinates though its point list has an unused origin', async () => {
+    const corners = listBoxCorners([512345.1, 5412345.1, 100], [512345.4, 5412345.3, 103]);
+    const points = file.add('IfcCartesianPointList3D', [...corners, [0, 0, 0]]);
+    const faces = BOX_FACES.map((face) =>
+      file.add(
+        'IfcIndexedPolygonalFace',
+        face.map((corner) => corner + 1),
+      ),
+    );
+    expectSolid(await drawItem('IfcPolygonalFaceSet', points, null, faces), 0.3 * 0.2 * 3);
+  });
+
   it('cuts the voids of a polygonal face', async () => {
     const face = file.add('IfcIndexedPolygonalFaceWithVoids', [1, 2, 3, 4], [[5, 6, 7, 8]]);
     expectMeasure((await drawItem('IfcPolygonalFaceSet', addPoints(), null, [face])).area, 3);
