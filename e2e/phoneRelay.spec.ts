@@ -1,5 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
+import type { ShapeRow } from '../src/engine/geometry/chunks/shapeRow';
+import {
+  BuildingFile,
+  getStarArea,
+  listStarPoints,
+} from '../src/engine/geometry/testing/buildingFile';
+import { readShapeRow } from '../src/engine/geometry/testing/readMeshFile';
 import { createWallsText } from '../src/engine/testing/wallsText';
 import { createEngineHost } from '../src/services/engine/createEngineHost';
 import {
@@ -82,6 +89,26 @@ test('meshes arrive in the mesh file as whole chunks', async ({ context }) => {
   );
   expect(platform.files.getBytes('shapes.mesh')).toHaveLength(summary.byteLength);
   expect(elementCount).toBeGreaterThan(20);
+});
+
+test("the boolean kernel cuts an opening under the host page's security policy", async ({
+  context,
+}) => {
+  // More faces than plane cuts accept, so without WebAssembly the slab would stay uncut.
+  const spikeCount = 1100;
+  const building = new BuildingFile();
+  const slab = building.addElement('IfcSlab', [building.addBox([-5, -5, 0], [5, 5, 1])]);
+  building.addOpening(slab, building.addPrism(listStarPoints(spikeCount, [0, 0], 4), 2));
+  const { engine, file } = await createHost(new ChromiumPhonePlatform(context), building.getText());
+  const rows: ShapeRow[] = [];
+  await engine.runJob(
+    'buildMeshes',
+    { file, meshPath: 'shapes.mesh' },
+    { onRows: async (_tableName, rowsJson) => rows.push(...JSON.parse(rowsJson)) },
+  );
+  expect(rows.map(readShapeRow)).toMatchObject([
+    { volume: expect.closeTo(100 - getStarArea(spikeCount, 4)), problem: null },
+  ]);
 });
 
 test('cancelling destroys the page, and the next job runs in a new one', async ({ context }) => {

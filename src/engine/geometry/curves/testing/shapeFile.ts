@@ -1,9 +1,11 @@
 import type { IfcRecord } from '../../../step/ifcRecord';
-import { createModel } from '../../../testing/stepFixtures';
+import { createModel, createStepText } from '../../../testing/stepFixtures';
 import { createGeometryContext, type GeometryContext } from '../../geometryContext';
 import { buildItem } from '../../items/buildItem';
 import { measureMesh } from '../../testing/measureMesh';
 import { RADIANS_PER_DEGREE } from '../math/numeric';
+
+const DEFAULT_SCHEMA = 'IFC4X3_ADD2';
 
 type Attribute = string | number | boolean | null | Attribute[];
 
@@ -84,12 +86,16 @@ export class ShapeFile {
     return this.add(`Ifc${kind}ProfileDef`, '.AREA.', null, ...attributes);
   }
 
+  getText(): string {
+    return createStepText(this.lines, this.options.schema ?? DEFAULT_SCHEMA);
+  }
+
   /** Parses the file, and calls `read` on one record. */
   readRecord<Result>(
     reference: string,
     read: (record: IfcRecord, context: GeometryContext) => Result,
   ): Result {
-    const model = createModel(this.lines, this.options.schema ?? 'IFC4X3_ADD2');
+    const model = createModel(this.lines, this.options.schema ?? DEFAULT_SCHEMA);
     const record = model.getRecord(Number(reference.slice(1)));
     if (!record) throw new Error(`The test file has no record ${reference}`);
     return read(
