@@ -15,7 +15,7 @@ import type { DrawnPart } from './chunkGeometry';
 export interface DrawnShape {
   placed: PlacedShape;
   parts: DrawnPart[];
-  /** That of the first part. */
+  /** The centre of the first part. It selects the chunk, and can become its origin. */
   center: Vector3;
   volume: number;
   area: number;

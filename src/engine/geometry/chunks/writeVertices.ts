@@ -51,7 +51,7 @@ export function writeNormals(
   transformNormals(target, start, start + normals.length, matrix, isClosed ? CLOSED_FLAG : 0);
 }
 
-/** True when `m` only moves and enlarges or shrinks evenly. */
+/** True when `m` only translates and scales uniformly. */
 function keepsDirections(m: Transform): boolean {
   const isDiagonal = !(m[1] || m[2] || m[4] || m[6] || m[8] || m[9]);
   return isDiagonal && m[0] > 0 && m[0] === m[5] && m[0] === m[10];

@@ -67,7 +67,8 @@ function linkCorners(
       if (vertex === previous) continue;
       corners[keptCount] = previous = vertex;
       cornerFaces[keptCount] = face;
-      nextCorners[keptCount] = ++keptCount;
+      nextCorners[keptCount] = keptCount + 1;
+      keptCount++;
     }
     keptCount -= corners[start] === previous ? 1 : 0;
     if (keptCount > start) nextCorners[keptCount - 1] = start;
