@@ -2,6 +2,7 @@ import { measureDatabase } from '../../database/cacheDatabase';
 import type { AppServices } from '../../services/appServices';
 import { CACHE_DIRECTORY, EXPORTS_DIRECTORY, MODELS_DIRECTORY } from '../../services/storagePaths';
 import { useLibraryStore } from '../libraryStore';
+import { findRunningImport } from './importPipeline';
 import { findEntry, updateEntry } from './libraryEntries';
 import { deleteModelCache } from './modelCache';
 import { abortModelTasks } from './modelTasks';
@@ -22,7 +23,12 @@ export async function clearCache(services: AppServices): Promise<void> {
     clearedIds.push(id);
   }
   // Once no model is ready, whole tables are emptied, which is several times faster.
-  for (const id of clearedIds) await deleteModelCache(services, id);
+  for (const id of clearedIds) {
+    // A model that has been opened since then replaces its own cache.
+    const isReopened =
+      findRunningImport(id) !== undefined || findEntry(id)?.parseStatus === 'ready';
+    if (!isReopened) await deleteModelCache(services, id);
+  }
 }
 
 export async function measureStorage({ files, databases }: AppServices): Promise<StorageUsage> {
