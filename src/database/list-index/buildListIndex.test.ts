@@ -24,7 +24,16 @@ function createWall(wallNumber: number): TestElement {
   };
 }
 
-const DOOR_NAMES = ['Door 36" x 84"', 'Door [A]', 'Door *', 'Door \\ left', 'Door ?', 'Door\0rear'];
+const DOOR_NAMES = [
+  'Door 36" x 84"',
+  'Door [A]',
+  'Door *',
+  'Door \\ left',
+  'Door ?',
+  'Door\0rear',
+  'Door 🚪',
+  'Door 🪟',
+];
 
 const { cache, modelId, summary, listNames } = await openTestBuilding([
   ...WALL_NUMBERS.map(createWall),
@@ -52,7 +61,7 @@ async function queryWallNames(...conditions: [string, QueryOperator, string?][])
 describe('a list of more walls than fit one block', () => {
   it('counts the elements of each class', async () => {
     expect(await listEntityGroups(cache, createAllElementsSet(modelId))).toMatchObject([
-      { className: 'IfcDoor', entityCount: 6 },
+      { className: 'IfcDoor', entityCount: 8 },
       { className: 'IfcWall', entityCount: 100 },
     ]);
   });
@@ -87,12 +96,18 @@ describe('a search', () => {
     expect(await searchNames('wall:32')).toEqual(['Basic Wall:32']);
   });
 
-  it.each(['" x', '[', '*', '\\', '?'])('takes %s as plain text', async (text) => {
+  it.each(['" x', '[', '*', '\\', '?', '🚪'])('takes %s as plain text', async (text) => {
     expect(await searchNames(text)).toEqual(DOOR_NAMES.filter((name) => name.includes(text)));
   });
 
   it('finds text after a NUL in a name', async () => {
     expect(await searchNames('rear')).toHaveLength(1);
+  });
+
+  it('finds a GUID that an exporter wrote with letters outside ASCII', async () => {
+    const building = await openTestBuilding([{ name: 'Door', guid: 'TÜR-01' }]);
+    const search = { text: 'tür-01', groupClass: null, storey: 'all' } as const;
+    expect(await building.listNames(createSearchSet(building.modelId, search))).toEqual(['Door']);
   });
 
   it('does not match the separator between two stored names', async () => {
@@ -117,6 +132,16 @@ describe('a query', () => {
 
   it('lists once a wall that has the property in two sets', async () => {
     expect(await queryWallNames(['NetArea', 'exists'])).toEqual(listWallNames(() => true));
+  });
+
+  it('finds a serial number with more digits than a double holds', async () => {
+    const value = '1234567890123456789';
+    const building = await openTestBuilding([
+      { name: 'Pump', properties: { Serial: `IFCINTEGER(${value})` } },
+    ]);
+    const rows = [{ type: '', propName: 'Serial', operator: 'equals' as const, value }];
+    const matches = await runQuery(building.cache, building.modelId, [], rows);
+    expect(await building.listNames(matches)).toEqual(['Pump']);
   });
 
   it('applies a missing property, a range and "is not" together', async () => {

@@ -5,10 +5,10 @@ const LISTED_ENTITIES = 'entities NOT INDEXED CROSS JOIN list_entries USING (mod
 
 const ORDER_STATEMENTS = [
   `INSERT INTO list_groups
-   SELECT ?1, group_class, sum(block_count) OVER so_far - block_count, sum(block_count) OVER so_far
+   SELECT ?1, group_class, sum(block_count) OVER cumulative - block_count, sum(block_count) OVER cumulative
    FROM (SELECT group_class, (count(*) - 1) / ${BLOCK_SIZE} + 1 AS block_count
      FROM entities WHERE model_id = ?1 GROUP BY group_class)
-   WINDOW so_far AS (ORDER BY group_class)`,
+   WINDOW cumulative AS (ORDER BY group_class)`,
 
   `INSERT INTO list_entries
    SELECT ?1, start_block + position / ${BLOCK_SIZE}, 1 << (position % ${BLOCK_SIZE}), id
@@ -23,9 +23,10 @@ const ENTITY_MASK_COLUMNS = `is_element, is_spatial, storey_id, class_name, cont
   has_classification, has_duplicate_guid, is_empty_set`;
 const CHILD_MASK_COLUMNS = 'is_element, is_spatial, child_count > 0';
 
-/** `search_text` without its GUID. It is cut as bytes, since text functions stop at a NUL. */
-const LABEL = `CAST(substr(CAST(search_text AS BLOB), 1,
-  octet_length(search_text) - ifnull(octet_length(guid), 0)) AS TEXT)`;
+/** `search_text` is a label and then the GUID. It is split as bytes, since text functions stop at a NUL. */
+const LABEL_BYTE_COUNT = 'octet_length(search_text) - ifnull(octet_length(guid), 0)';
+const LABEL = `CAST(substr(CAST(search_text AS BLOB), 1, ${LABEL_BYTE_COUNT}) AS TEXT)`;
+const FOLDED_GUID = `CAST(substr(CAST(search_text AS BLOB), ${LABEL_BYTE_COUNT} + 1) AS TEXT)`;
 
 /** A binary search for the length that `first_label` and `last_label` share, up to 255. */
 const COMMON_PREFIX = `(
@@ -41,7 +42,7 @@ const ENTITY_STATEMENTS = [
   // SQLite feeds an order-sensitive aggregate in its subquery's order.
   `INSERT INTO search_blocks
    SELECT ?1, block, json_group_array(label), json_group_array(folded_guid) FROM (
-     SELECT block, ${LABEL} AS label, ifnull(lower(guid), '') AS folded_guid
+     SELECT block, ${LABEL} AS label, ${FOLDED_GUID} AS folded_guid
      FROM ${LISTED_ENTITIES} WHERE model_id = ?1 ORDER BY block, bit)
    GROUP BY block`,
 
@@ -86,7 +87,7 @@ const QUANTITY_STATEMENTS = [
 ];
 
 /** Text that is nothing but a number, such as a fire rating of '60', equals its own cast. */
-const NUMBER_VALUE = `iif(value_type IN ('number', 'text') AND CAST(value AS REAL) = value,
+const NUMBER_VALUE = `iif(value_type = 'number' OR (value_type = 'text' AND CAST(value AS REAL) = value),
   CAST(value AS REAL), NULL)`;
 
 const PROPERTY_STATEMENTS = [

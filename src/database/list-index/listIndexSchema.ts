@@ -33,7 +33,7 @@ CREATE TABLE IF NOT EXISTS search_blocks (
   PRIMARY KEY (model_id, block)
 ) WITHOUT ROWID;
 
--- Sorted names start alike, so a match here often spares reading a block's labels.
+-- Sorted names share a prefix. A match in it selects the whole block without reading its labels.
 CREATE TABLE IF NOT EXISTS label_prefixes (
   model_id INTEGER NOT NULL,
   block INTEGER NOT NULL,
