@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createPavilionText } from '../../viewer/testing/pavilion';
+import { createPavilionText, createWallsWithSetsText } from '../../viewer/testing/pavilion';
 import { listColorProperties, listShapeGroups, type Grouping } from './shapeGroupDao';
 import { openMeshedModel, type MeshedModel } from './testing/openMeshedModel';
 
@@ -8,9 +8,9 @@ beforeAll(async () => {
   model = await openMeshedModel(createPavilionText());
 });
 
-async function groupNames(grouping: Grouping) {
-  const groups = await listShapeGroups(model.cache, model.modelId, grouping);
-  return new Map(groups.map(({ value, ids }) => [value, model.getNames(ids)]));
+async function groupNames(grouping: Grouping, { cache, modelId, getNames } = model) {
+  const groups = await listShapeGroups(cache, modelId, grouping);
+  return new Map(groups.map(({ value, ids }) => [value, getNames(ids)]));
 }
 
 test('a type whose elements have no shape gets no group', async () => {
@@ -32,6 +32,22 @@ test('elements that lack the property form a group of their own', async () => {
       [true, ['Front wall']],
       [false, ['Back wall']],
       [null, ['101', 'Floor', 'Roof panel']],
+    ]),
+  );
+});
+
+test('walls with a property in two sets all take it from the first set by name', async () => {
+  const walls = await openMeshedModel(
+    createWallsWithSetsText([
+      { name: 'North', sets: { Outside: { Finish: 'Ash' }, Inside: { Finish: 'Oak' } } },
+      { name: 'South', sets: { Outside: { Finish: 'Oak' }, Inside: { Finish: 'Ash' } } },
+      { name: 'West', sets: { Outside: { Finish: 'Ash' }, Inside: { Finish: 'Oak' } } },
+    ]),
+  );
+  expect(await groupNames({ kind: 'property', name: 'Finish' }, walls)).toEqual(
+    new Map([
+      ['Oak', ['North', 'West']],
+      ['Ash', ['South']],
     ]),
   );
 });

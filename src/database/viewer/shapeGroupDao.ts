@@ -25,6 +25,7 @@ interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
 }
 
 const NAMED_VALUES = `model_id = ?1 AND folded_name = ?2 AND value <> ''`;
+const SET_NAME = '(SELECT name FROM property_sets WHERE model_id = ?1 AND id = set_id)';
 
 /**
  * Each gives rows of a value and its entities. An entity in several rows belongs to the first. With
@@ -51,11 +52,11 @@ const GROUP_QUERIES: Record<Grouping['kind'], string> = {
     SELECT value, value_type, unit, measure,
       iif(value_type = 'number', coalesce(si_value, value), NULL), id_list
     FROM (
-      SELECT min(set_id) AS first_set_id, property_id, group_concat(id) AS id_list
+      SELECT ${SET_NAME} AS set_name, property_id, group_concat(id) AS id_list
       FROM set_values CROSS JOIN list_entries USING (model_id, block, bit)
-      WHERE ${NAMED_VALUES} AND is_shared = 0 GROUP BY property_id
+      WHERE ${NAMED_VALUES} AND is_shared = 0 GROUP BY property_id, set_name
       UNION ALL
-      SELECT family_id, property_id, group_concat((
+      SELECT ${SET_NAME}, property_id, group_concat((
         SELECT group_concat(id) FROM list_entries WHERE model_id = ?1 AND block = owners.block
           AND bit BETWEEN mask & -mask AND mask AND bit & mask))
       FROM shared_set_masks owners CROSS JOIN set_values member USING (model_id, family_id, set_id)
@@ -63,7 +64,7 @@ const GROUP_QUERIES: Record<Grouping['kind'], string> = {
         SELECT family_id FROM set_values WHERE ${NAMED_VALUES} AND is_shared = 1)
       GROUP BY family_id, property_id)
     CROSS JOIN properties ON model_id = ?1 AND id = property_id
-    ORDER BY first_set_id`,
+    ORDER BY set_name COLLATE NOCASE, set_name`,
 };
 
 async function listValueGroups(

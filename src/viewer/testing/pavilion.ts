@@ -113,3 +113,18 @@ export function createShapelessText(): string {
   addElement(addStorey('Ground', 0), 'IfcWall', 'Scheduled wall');
   return writer.formatFile('schedule.ifc', new Date(0));
 }
+
+/** Each wall has the given text properties, by set name and then by property name. */
+export function createWallsWithSetsText(
+  walls: { name: string; sets: Record<string, Record<string, string>> }[],
+): string {
+  const { writer, addStorey, addElement } = startModel();
+  const ground = addStorey('Ground', 0);
+  for (const { name, sets } of walls) {
+    const wall = addElement(ground, 'IfcWall', name, createBox([0, 0, 0], [6, 0.5, 3]));
+    for (const [setName, properties] of Object.entries(sets)) {
+      addProperties(writer, wall, setName, properties);
+    }
+  }
+  return writer.formatFile('walls.ifc', new Date(0));
+}
