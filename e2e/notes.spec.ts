@@ -44,6 +44,12 @@ async function openOfficeNotes(page: Page) {
   await expect(getNoteDetail(page)).toContainText('How wide is it?');
 }
 
+async function chooseElement(page: Page, name: RegExp) {
+  await getButton(page, 'Choose Elements').click();
+  await page.getByRole('checkbox', { name }).click();
+  await getButton(page, 'Done').click();
+}
+
 async function chooseStatus(page: Page, status: string) {
   await getButton(page, /^Status/).click();
   await page.getByRole('radio', { name: status }).click();
@@ -148,11 +154,18 @@ test('a first note needs a title and an author, and takes chosen elements', asyn
   await expect(page.getByText(/^Enter (a title|your name)/)).toHaveCount(2);
 
   await fillFirstNote(page, 'Check length');
-  await getButton(page, 'Choose Elements').click();
-  await page.getByRole('checkbox', { name: /^Wall 2/ }).click();
-  await getButton(page, 'Done').click();
+  await chooseElement(page, /^Wall 2/);
   await getButton(page, 'Save').click();
   await expect(getNoteDetail(page)).toContainText('Wall 2');
+});
+
+test('the keyboard focus returns to Choose Elements after a choice', async ({ page }) => {
+  await openModelFile(page, HOUSE_FILE);
+  await openMoreTile(page, 'Notes');
+  await getButton(page, 'Add Note').click();
+  await chooseElement(page, /^Wall 2/);
+  await expect(getButton(page, /^Wall 2/)).toBeVisible();
+  await expect(getButton(page, 'Choose Elements')).toBeFocused();
 });
 
 test('an import keeps a local status and comment, and offers the file’s status', async ({

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
 import { QueryState } from '../../components/common/QueryState';
@@ -31,6 +31,8 @@ export function NewNoteForm({ modelId, draft }: NewNoteFormProps): ReactElement 
   const elementsQuery = useQuery({
     queryKey: ['orderedIds', elements],
     queryFn: () => listOrderedIds(services.databases.cache, elements),
+    // Keeps Choose Elements mounted, so that the focus can return to it from the dialog.
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const captureQuery = useQuery({
