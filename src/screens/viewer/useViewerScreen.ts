@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { useViewCamera } from '../../components/viewport/useViewCamera';
 import { useViewport, type ViewportHandle } from '../../components/viewport/useViewport';
@@ -18,6 +19,7 @@ interface ViewerScreenState {
 
 export function useViewerScreen(modelId: string): ViewerScreenState {
   const { isWide, isLandscape } = useLayout();
+  const windowHeight = useWindowDimensions().height;
   const [store] = useState(createViewerStore);
   const addedModelIds = useStore(store, (state) => state.addedModelIds);
   const viewport = useViewport([modelId, ...addedModelIds], useViewCamera());
@@ -33,11 +35,11 @@ export function useViewerScreen(modelId: string): ViewerScreenState {
   useLayoutEffect(() => {
     if (!scene || !size) return undefined;
     const updateInsets = (state: ViewerState): void => {
-      scene.insets = getViewInsets(state, size, { isWide, isLandscape });
+      scene.insets = getViewInsets(state, size, { isWide, isLandscape }, windowHeight);
     };
     updateInsets(store.getState());
     return store.subscribe(updateInsets);
-  }, [scene, size, store, isWide, isLandscape]);
+  }, [scene, size, store, isWide, isLandscape, windowHeight]);
 
   // An added model that cannot be shown must not take the others away with it.
   useEffect(() => {

@@ -12,16 +12,19 @@ export const MIN_FULL_HEIGHT = 400;
 const TOP_ROW_HEIGHT = 56;
 const TOOL_BAR_HEIGHT = 72;
 export const SHEET_HEIGHT = 190;
-const PORTRAIT_PANEL_HEIGHT_SHARE = 0.42;
+const PORTRAIT_PANEL_HEIGHT_SHARE = 0.4;
 
 /** The side panel leaves room for the dock. */
 export function getSidePanelWidth({ width }: ViewSize): number {
   return Math.min(SIDE_PANEL_WIDTH, width - DOCK_WIDTH - 2 * SPACING.sm);
 }
 
-/** In portrait the side panel sits beside the dock, and leaves the full width above to the model. */
-export function getPortraitPanelHeight({ height }: ViewSize): number {
-  return Math.round(height * PORTRAIT_PANEL_HEIGHT_SHARE);
+/**
+ * In portrait the side panel is beside the dock, and leaves the full width above to the model. It is
+ * sized by the window, since the keyboard shortens the view while the panel's filter has the focus.
+ */
+export function getPortraitPanelHeight(viewSize: ViewSize, windowHeight: number): number {
+  return Math.min(Math.round(windowHeight * PORTRAIT_PANEL_HEIGHT_SHARE), viewSize.height);
 }
 
 /** The parts of the viewport that framing keeps clear of. */
@@ -29,9 +32,10 @@ export function getViewInsets(
   { selection, activeTool }: ViewerState,
   size: ViewSize,
   { isWide, isLandscape }: { isWide: boolean; isLandscape: boolean },
+  windowHeight: number,
 ): ViewInsets {
   if (!isLandscape) {
-    const bottom = isWide ? getPortraitPanelHeight(size) : SHEET_HEIGHT;
+    const bottom = isWide ? getPortraitPanelHeight(size, windowHeight) : SHEET_HEIGHT;
     return { top: TOP_ROW_HEIGHT, right: 0, bottom, left: 0 };
   }
   const right = selection?.entityId ? getSidePanelWidth(size) : 0;

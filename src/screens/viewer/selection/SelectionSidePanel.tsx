@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { VIEWER_TEXT } from '../../../constants/text/viewerText';
@@ -22,7 +22,10 @@ export function SelectionSidePanel(entity: SelectedEntity): ReactElement {
   const modelName = useModelFile(entity.modelId)?.name;
   const width = getSidePanelWidth(viewer.size);
   const { isLandscape } = useLayout();
-  const height = isLandscape ? viewer.size.height : getPortraitPanelHeight(viewer.size);
+  const windowHeight = useWindowDimensions().height;
+  const height = isLandscape
+    ? viewer.size.height
+    : getPortraitPanelHeight(viewer.size, windowHeight);
   useUncoveredPick({ width, height });
   return (
     <View
