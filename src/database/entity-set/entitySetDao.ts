@@ -41,7 +41,7 @@ const ROW_COLUMNS = `e.id, e.class_name AS className, e.guid, e.name, e.long_nam
 
 /**
  * Runs a SELECT of `block` and `mask`, and returns the masks by block, up to the last selected one.
- * It unites those of one block, for which SQLite has no aggregate function.
+ * Rows of one block are combined by bitwise OR, for which SQLite has no aggregate function.
  */
 export async function readMasks(
   cache: SqlDatabase,

@@ -2,7 +2,7 @@ import { foldCase } from '../../engine/model/foldCase';
 import type { SqlDatabase } from '../sqlDatabase';
 
 const SUGGESTION_COUNT = 8;
-/** Sorting every length of a large model would hold up the query that is run next. */
+/** Sorting all distinct values of a large model would delay the query that is run next. */
 const MAX_CANDIDATE_COUNT = 1000;
 
 /** Property names that contain `typedText`: those that start with it first, then the most used. */

@@ -5,7 +5,7 @@ import { cancelImport } from '../../store/library/libraryActions';
 import { useImportProgress } from '../../store/progressStore';
 import { showErrorNotice } from '../../utils/showNotice';
 
-/** Apart from its card, so that a progress report renders the bar alone. */
+/** Separate from `ModelCard`, so that a progress report re-renders only the bar. */
 export function ImportProgressBar({ modelId }: { modelId: string }): ReactElement | null {
   const progress = useImportProgress(modelId);
   if (!progress) return null;

@@ -27,7 +27,7 @@ interface QueryEditorProps {
   onInvalid: () => void;
 }
 
-/** Memoised, since its inputs take longer to render than most queries take to run. */
+/** Memoized, since its inputs take longer to render than most queries take to run. */
 export const QueryEditor = memo(function QueryEditor({
   form,
   modelId,
