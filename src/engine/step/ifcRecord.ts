@@ -97,7 +97,7 @@ export class IfcRecord {
     if (!this.seekAttribute(attributeName)) return [];
     return (
       readPlainList(this.bytes, cursor.position, false) ??
-      cursor.readNumbers().map((value) => value | 0)
+      cursor.readNumbers().map((value) => Math.trunc(value) || 0)
     );
   }
 

@@ -2,8 +2,8 @@ import { Char } from './characterCodes';
 
 /**
  * Appends the run of values such as `#1,#2` or `1, 2` at `start` to `items`, and returns the
- * position of the first byte that is no part of it. It makes no calls, so it is fast even before the
- * JIT compiler has seen it.
+ * position of the first byte that is no part of it. It makes no calls, so it is fast in unoptimised
+ * code too.
  */
 export function appendPlainItems(
   bytes: Uint8Array,
@@ -25,6 +25,8 @@ export function appendPlainItems(
       code = bytes[++position];
     } while (code >= Char.Zero && code <= Char.Nine);
     items.push(item);
+    while (code <= Char.Space) code = bytes[++position];
+    if (code !== Char.Comma) return position;
   }
 }
 

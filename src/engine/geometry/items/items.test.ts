@@ -169,6 +169,21 @@ describe('a tessellation', () => {
     expectSolid(await drawItem('IfcPolygonalFaceSet', points, null, faces), 0.3 * 0.2 * 3);
   });
 
+  it.each(['2 1', '2\n1', 2 ** 32 + 2, `${2 ** 32 + 2}.`])(
+    'leaves out only the triangle with the invalid index %j',
+    async (index) => {
+      const points = file.add('IfcCartesianPointList3D', SQUARE);
+      // prettier-ignore
+      const triangles = [[1, index, 3], [1, 3, 4]];
+      expect(await drawItem('IfcTriangulatedFaceSet', points, null, null, triangles)).toMatchObject(
+        {
+          area: 2,
+          problem: SHAPE_PROBLEMS.missingFaces,
+        },
+      );
+    },
+  );
+
   it('cuts the voids of a polygonal face', async () => {
     const face = file.add('IfcIndexedPolygonalFaceWithVoids', [1, 2, 3, 4], [[5, 6, 7, 8]]);
     expectMeasure((await drawItem('IfcPolygonalFaceSet', addPoints(), null, [face])).area, 3);

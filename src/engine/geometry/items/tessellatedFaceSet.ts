@@ -81,8 +81,8 @@ function convertToVertices(
   vertexCount: number,
 ): number[] {
   for (let index = indices.length - 1; index >= 0; index--) {
-    const vertex = ((pointIndices ? pointIndices[indices[index] - 1] : indices[index]) | 0) - 1;
-    indices[index] = vertex >= 0 && vertex < vertexCount ? vertex : MISSING_VERTEX;
+    const vertex = (pointIndices ? pointIndices[indices[index] - 1] : indices[index]) - 1;
+    indices[index] = vertex >= 0 && vertex < vertexCount ? vertex | 0 : MISSING_VERTEX;
   }
   return indices;
 }
