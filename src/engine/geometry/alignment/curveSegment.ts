@@ -15,7 +15,7 @@ import { readAnyAxisPlacement } from './axisPlacementLinear';
 import { createTangentFrame } from './math/alignment';
 
 const CONSTANT_SPEED_CLASSES = ['IfcLine', 'IfcCircle', 'IfcSpiral'];
-/** These hold no other curve, so building one later evades no limit on nesting. */
+/** These reference no other curve, so a deferred build cannot bypass the nesting limit. */
 const ELEMENTARY_CLASSES = [...CONSTANT_SPEED_CLASSES, 'IfcPolynomialCurve'];
 
 /** The part of the parent curve that the segment selects. A negative length runs backward. */

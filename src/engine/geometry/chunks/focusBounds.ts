@@ -25,6 +25,7 @@ export function findFocusBounds(elementBounds: readonly Bounds[]): Bounds {
     middle[axis] = coordinates.sort()[centers.length >> 1];
   }
   const sizes = elementBounds.map(getDiagonal);
+  // An element's reach is the distance from `middle` to the far side of its bounding sphere.
   const reaches = centers.map((center, index) => getDistance(center, middle) + sizes[index] / 2);
   const maxReach = findMaxReach(reaches, sizes);
   return elementBounds

@@ -7,7 +7,7 @@ import { memoizeByRecordKey, type GeometryContext } from '../geometryContext';
 
 const MAX_CACHED_OPERATOR_COUNT = 16;
 
-/** Exporters give most mapped items one operator, which does nothing. */
+/** Exporters give most mapped items one shared identity operator. */
 export const getMappingTarget = memoizeByRecordKey(
   (operator) => operator.id,
   (operator, context): Transform => {
