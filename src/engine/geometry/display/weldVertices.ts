@@ -10,10 +10,21 @@ const borrowCells = createScratchArray(Int32Array);
 const borrowHashTable = createScratchArray(Int32Array);
 const borrowReplacements = createScratchArray(Int32Array);
 
-/**
- * For each vertex, the first vertex in its grid cell of size `tolerance`. Cells are numbered modulo
- * 2³². Valid until the next call.
- */
+/** Cells are numbered modulo 2³², so two vertices with one cell number can be kilometres apart. */
+function areFarApart(
+  positions: readonly number[],
+  first: number,
+  second: number,
+  tolerance: number,
+): boolean {
+  for (let axis = 0; axis < 3; axis++) {
+    if (Math.abs(positions[first * 3 + axis] - positions[second * 3 + axis]) > 2 * tolerance)
+      return true;
+  }
+  return false;
+}
+
+/** For each vertex, the first vertex in its grid cell of size `tolerance`. Valid until the next call. */
 export function weldVertices(positions: readonly number[], tolerance: number): Int32Array {
   const vertexCount = positions.length / 3;
   const hashShift = Math.clz32(vertexCount) - 1;
@@ -34,7 +45,10 @@ export function weldVertices(positions: readonly number[], tolerance: number): I
       match = table[slot];
       if (match === EMPTY_SLOT) match = table[slot] = vertex;
       slot = (slot + 1) & slotMask;
-    } while ((cells[match * 3] ^ x) | (cells[match * 3 + 1] ^ y) | (cells[match * 3 + 2] ^ z));
+    } while (
+      (cells[match * 3] ^ x) | (cells[match * 3 + 1] ^ y) | (cells[match * 3 + 2] ^ z) ||
+      (match !== vertex && areFarApart(positions, match, vertex, tolerance))
+    );
     replacements[vertex] = match;
   }
   return replacements;
