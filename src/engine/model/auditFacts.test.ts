@@ -26,6 +26,21 @@ describe('a GUID', () => {
     expect(await selectIds('has_duplicate_guid', records)).toEqual([1, 2]);
   });
 
+  it('is a duplicate when one copy is written with an escape', async () => {
+    const records = ["#1=IFCWALL('Abc',$);", String.raw`#2=IFCWALL('\X\41bc',$);`];
+    expect(await selectIds('has_duplicate_guid', records)).toEqual([1, 2]);
+  });
+
+  it('is a duplicate when one copy has a comment in its record', async () => {
+    const records = ["#1=IFCWALL('Abc',$);", "#2=IFCWALL('Abc',/* copy */$);"];
+    expect(await selectIds('has_duplicate_guid', records)).toEqual([1, 2]);
+  });
+
+  it('is still a duplicate after an earlier record has been replaced', async () => {
+    const records = ["#1=IFCWALL('Old',$);", "#2=IFCWALL('Abc',$);", "#1=IFCWALL('Abc',$);"];
+    expect(await selectIds('has_duplicate_guid', records)).toEqual([1, 2]);
+  });
+
   it('is no duplicate of one in another letter case', async () => {
     expect(
       await selectIds('has_duplicate_guid', ["#1=IFCWALL('Abc');", "#2=IFCWALL('ABC');"]),

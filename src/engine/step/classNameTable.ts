@@ -39,7 +39,7 @@ export class ClassNameTable {
   assignClassIndexes(batch: RecordBatch, firstRow: number, bytes: Uint8Array): void {
     let row = this.assignKnownHashes(batch, firstRow);
     while (row < batch.recordCount) {
-      const slot = this.findSlot(batch.nameHashes[row]);
+      const slot = this.findEmptySlot(batch.nameHashes[row]);
       this.slotClassIndexes[slot] = this.addName(bytes, batch.nameStarts[row]);
       this.slotHashes[slot] = batch.nameHashes[row];
       row = this.assignKnownHashes(batch, row);
@@ -49,18 +49,25 @@ export class ClassNameTable {
   /** Returns the first row whose hash is new, or the batch's record count. */
   private assignKnownHashes(batch: RecordBatch, firstRow: number): number {
     const { nameHashes, classIndexes, recordCount } = batch;
+    const { slotHashes, slotClassIndexes } = this;
     for (let row = firstRow; row < recordCount; row++) {
-      const classIndex = this.slotClassIndexes[this.findSlot(nameHashes[row])];
-      if (classIndex < 0) return row;
+      const hash = nameHashes[row];
+      let slot = hash & Hash.SlotMask;
+      let classIndex: number;
+      do {
+        slot = (slot + 1) & Hash.SlotMask;
+        classIndex = slotClassIndexes[slot];
+        if (classIndex < 0) return row;
+      } while (slotHashes[slot] !== hash);
       classIndexes[row] = classIndex;
     }
     return recordCount;
   }
 
-  private findSlot(hash: number): number {
+  private findEmptySlot(hash: number): number {
     let slot = hash & Hash.SlotMask;
     do slot = (slot + 1) & Hash.SlotMask;
-    while (this.slotClassIndexes[slot] >= 0 && this.slotHashes[slot] !== hash);
+    while (this.slotClassIndexes[slot] >= 0);
     return slot;
   }
 }

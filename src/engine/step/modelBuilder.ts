@@ -129,13 +129,14 @@ export class ModelBuilder implements RecordSink {
 
   private storeRecords(batch: RecordBatch, bytes: Uint8Array, firstRow: number): void {
     const { storageModes, store, index, references } = this;
-    const { addresses, ordinaryLengths, referenceEntries, storedRows } = index;
-    const { recordCount, classIndexes, parameterStarts, ends } = batch;
+    const { addresses, ordinaryLengths, referenceEntries, storedRows, storedGuidHashes } = index;
+    const { recordCount, classIndexes, parameterStarts, guidHashes, ends } = batch;
     for (let row = 0; row < recordCount; row++) {
       const storageMode = storageModes[classIndexes[row]];
       if (storageMode === StorageMode.Skipped) continue;
       const start = parameterStarts[row];
       const length = ends[row] - start;
+      storedGuidHashes[index.storedCount] = guidHashes[row];
       storedRows[index.storedCount++] = firstRow + row;
       addresses[firstRow + row] = store.addRange(bytes, start, start + length);
       ordinaryLengths[firstRow + row] = length <= MAX_ORDINARY_LENGTH ? length : 0;

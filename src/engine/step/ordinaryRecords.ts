@@ -4,13 +4,12 @@
  */
 import { Char, createByteTable, KEYWORD_CODES } from './characterCodes';
 import type { ClassNameTable } from './classNameTable';
+import { Fnv } from './guidHash';
 import { State, STATES_AFTER_REFERENCE, Transition, TRANSITIONS } from './parameterAutomaton';
 import { Capacity, type RecordBatch } from './recordBatch';
 
 const enum Scan {
   MaxIdDigits = 9,
-  /** The 32-bit FNV prime. */
-  NameHashMultiplier = 0x01000193,
   /** Optimised code takes over at the next call, so calls are kept short. */
   RecordsPerCall = 32,
 }
@@ -27,11 +26,12 @@ type RowScanner = (
 function createRowScanner(
   separatorBytes: Uint8Array,
   keywordCodes: Uint8Array,
+  guidBytes: Uint8Array,
   transitions: Uint16Array,
   statesAfterReference: Uint16Array,
 ): RowScanner {
   return (bytes, start, windowOffset, batch, endRow) => {
-    const { ids, fileOffsets, nameStarts, nameHashes, parameterStarts, ends } = batch;
+    const { ids, fileOffsets, nameStarts, nameHashes, parameterStarts, guidHashes, ends } = batch;
     const { referencedIds, referenceAttributeIndexes, referenceEnds } = batch;
     let { referenceCount } = batch;
     let position = start;
@@ -57,16 +57,31 @@ function createRowScanner(
       nameStarts[row] = position;
       let nameHash = 0;
       for (code = keywordCodes[code]; code !== 0; code = keywordCodes[bytes[++position]]) {
-        nameHash = Math.imul(nameHash ^ code, Scan.NameHashMultiplier);
+        nameHash = Math.imul(nameHash ^ code, Fnv.Prime);
       }
       position += bytes[position] === Char.Space ? 1 : 0;
       if (signCount !== 1 || bytes[position] !== Char.OpenParenthesis) return row;
       nameHashes[row] = nameHash;
       parameterStarts[row] = position++;
 
-      // The parameters and `)`
-      let state: number = State.Start;
+      // `'GUID',` if the record starts with one
       let attributeIndex = 0;
+      guidHashes[row] = 0;
+      if (bytes[position] === Char.Apostrophe) {
+        let guidEnd = position;
+        let guidHash = 0;
+        while (guidBytes[(code = bytes[++guidEnd])] === 1) {
+          guidHash = Math.imul(guidHash ^ code, Fnv.Prime);
+        }
+        if (code === Char.Apostrophe && bytes[guidEnd + 1] === Char.Comma) {
+          guidHashes[row] = guidHash;
+          position = guidEnd + 2;
+          attributeIndex = 1;
+        }
+      }
+
+      // The other parameters and `)`
+      let state: number = State.Start;
       for (;;) {
         let transition: number;
         // While the state repeats, the processor need not wait for one lookup to start the next.
@@ -97,6 +112,7 @@ function createRowScanner(
 const scanRows = createRowScanner(
   createByteTable(/[; \t\r\n]/),
   KEYWORD_CODES,
+  createByteTable(/[\w$]/),
   TRANSITIONS,
   STATES_AFTER_REFERENCE,
 );

@@ -15,6 +15,8 @@ export class RecordBatch {
   readonly fileOffsets = new Uint32Array(Capacity.Records);
   /** The position of the opening parenthesis. */
   readonly parameterStarts = new Int32Array(Capacity.Records);
+  /** The `hashGuid` of the first attribute, or 0 when the scanner did not hash it. */
+  readonly guidHashes = new Int32Array(Capacity.Records);
   /** The position after the closing parenthesis. */
   readonly ends = new Int32Array(Capacity.Records);
   referenceCount = 0;
@@ -37,6 +39,7 @@ export class RecordBatch {
     const row = this.recordCount++;
     this.fileOffsets[row] = fileOffset;
     this.parameterStarts[row] = parametersStart;
+    this.guidHashes[row] = 0;
     this.ends[row] = end;
     this.referenceEnds[row] = this.referenceCount;
   }

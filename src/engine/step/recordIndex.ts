@@ -1,7 +1,6 @@
 import { NO_ENTRY } from './referenceStore';
 import type { IdArray } from './idLookup';
 import type { RecordBatch } from './recordBatch';
-import { NO_ADDRESS } from './recordStore';
 
 export const MAX_ORDINARY_LENGTH = 0xffff;
 const MAX_UINT32 = 0xffffffff;
@@ -34,6 +33,8 @@ export class RecordIndex {
   referenceEntries: Uint32Array;
   /** The first `storedCount` items are the rows that have an address. */
   storedRows: Int32Array;
+  /** In the order of `storedRows`: the batch's `guidHashes`. */
+  storedGuidHashes: Int32Array;
   storedCount = 0;
 
   constructor(
@@ -47,6 +48,7 @@ export class RecordIndex {
     this.ordinaryLengths = new Uint16Array(capacity);
     this.referenceEntries = new Uint32Array(capacity);
     this.storedRows = new Int32Array(capacity);
+    this.storedGuidHashes = new Int32Array(capacity);
   }
 
   reserveRows(rowCount: number): void {
@@ -90,10 +92,9 @@ export class RecordIndex {
       end += rowCount;
       return groupedRows.subarray(end - rowCount, end);
     });
-    for (let index = 0; index < storedCount; index++) {
-      const row = storedRows[index];
+    storedRows.subarray(0, storedCount).forEach((row) => {
       groupedRows[nextPositions[classIndexes[row]]++] = row;
-    }
+    });
     return groups;
   }
 
@@ -111,6 +112,7 @@ export class RecordIndex {
       index.referenceEntries[row] = this.referenceEntries[oldRow];
       index.storedRows[row] = row;
     }
+    index.storedGuidHashes.set(this.storedGuidHashes.subarray(0, storedCount));
     index.count = index.storedCount = storedCount;
     return index;
   }
@@ -131,9 +133,19 @@ export class RecordIndex {
       });
     }
     this.count -= rows.length;
+    this.removeStoredRows(sortedRows);
+  }
+
+  private removeStoredRows(sortedRows: Uint32Array): void {
+    const { storedRows, storedGuidHashes, storedCount } = this;
+    let removedCount = 0;
     this.storedCount = 0;
-    for (let row = 0; row < this.count; row++) {
-      if (addresses[row] !== NO_ADDRESS) this.storedRows[this.storedCount++] = row;
+    for (let index = 0; index < storedCount; index++) {
+      const row = storedRows[index];
+      while (sortedRows[removedCount] < row) removedCount++;
+      if (sortedRows[removedCount] === row) continue;
+      storedGuidHashes[this.storedCount] = storedGuidHashes[index];
+      storedRows[this.storedCount++] = row - removedCount;
     }
   }
 
@@ -146,5 +158,6 @@ export class RecordIndex {
     this.ordinaryLengths = copyInto(new Uint16Array(capacity), this.ordinaryLengths);
     this.referenceEntries = copyInto(new Uint32Array(capacity), this.referenceEntries);
     this.storedRows = copyInto(new Int32Array(capacity), this.storedRows);
+    this.storedGuidHashes = copyInto(new Int32Array(capacity), this.storedGuidHashes);
   }
 }

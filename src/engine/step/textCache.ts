@@ -5,7 +5,7 @@ export const HASH_MULTIPLIER = 0x9e3779b1 | 0;
 
 const SLOT_BITS = 12;
 
-export function hashBytes(bytes: Uint8Array, start: number, end: number): number {
+function hashBytes(bytes: Uint8Array, start: number, end: number): number {
   let hash = 0;
   for (let position = start; position < end; position++) {
     hash = Math.imul(hash ^ bytes[position], HASH_MULTIPLIER);
