@@ -2,16 +2,21 @@
 const HASH_RANGE = 2 ** 52;
 const WORD_RANGE = 2 ** 32;
 
+const enum Multiplier {
+  LowLane = 0x5bd1e995,
+  HighLane = 0x27d4eb2f,
+}
+
 const doubleBuffer = new Float64Array(1);
 const doubleWords = new Int32Array(doubleBuffer.buffer);
 
 function mixLowLane(lane: number, word: number): number {
-  const product = Math.imul(lane ^ word, 0x5bd1e995);
+  const product = Math.imul(lane ^ word, Multiplier.LowLane);
   return product ^ (product >>> 15);
 }
 
 function mixHighLane(lane: number, word: number): number {
-  const product = Math.imul(lane ^ word, 0x27d4eb2f);
+  const product = Math.imul(lane ^ word, Multiplier.HighLane);
   return product ^ (product >>> 13);
 }
 
@@ -23,9 +28,12 @@ function joinLanes(low: number, high: number): number {
 export function hashText(text: string, seed: number): number {
   let low = mixLowLane(seed | 0, ~text.length);
   let high = mixHighLane((seed / WORD_RANGE) | 0, low);
+  // The lanes are mixed inline, since this loop mostly runs before it is optimised.
   for (let index = 0; index < text.length; index++) {
-    low = mixLowLane(low, text.charCodeAt(index));
-    high = mixHighLane(high, low);
+    low = Math.imul(low ^ text.charCodeAt(index), Multiplier.LowLane);
+    low ^= low >>> 15;
+    high = Math.imul(high ^ low, Multiplier.HighLane);
+    high ^= high >>> 13;
   }
   return joinLanes(low, high);
 }

@@ -1,3 +1,4 @@
+import type { IfcClass } from '../schema/ifcClass';
 import type { IfcModel } from '../step/ifcModel';
 import type { IfcRecord } from '../step/ifcRecord';
 import { memoizeByKey, SMALL_CACHE_SIZE } from '../memoize';
@@ -26,22 +27,35 @@ const MEMBER_ATTRIBUTE_LEVELS = [
   ['Material'],
 ];
 
+const listMemberAttributes = memoizeByKey((ifcClass: IfcClass) =>
+  MEMBER_ATTRIBUTE_LEVELS.flatMap((names, level) =>
+    names.filter((name) => ifcClass.getAttributeIndex(name) >= 0).map((name) => ({ name, level })),
+  ),
+);
+
+type DefinitionVisitor = (definition: IfcRecord, owner: IfcRecord | null) => void;
+
+function visitMembers(
+  record: IfcRecord,
+  firstLevel: number,
+  visitDefinition: DefinitionVisitor,
+): void {
+  for (const { name, level } of listMemberAttributes(record.ifcClass)) {
+    if (level < firstLevel) continue;
+    for (const member of record.getRecords(name)) {
+      visitDefinition(member, record);
+      visitMembers(member, level + 1, visitDefinition);
+    }
+  }
+}
+
 /** Calls `visitDefinition` for an IfcMaterialSelect and each set, member and material under it. */
 export function forEachMaterialDefinition(
   definition: IfcRecord,
-  visitDefinition: (definition: IfcRecord, owner: IfcRecord | null) => void,
+  visitDefinition: DefinitionVisitor,
 ): void {
-  const visitLevel = (record: IfcRecord, owner: IfcRecord | null, firstLevel: number): void => {
-    visitDefinition(record, owner);
-    for (let level = firstLevel; level < MEMBER_ATTRIBUTE_LEVELS.length; level++) {
-      for (const attributeName of MEMBER_ATTRIBUTE_LEVELS[level]) {
-        for (const member of record.getRecords(attributeName)) {
-          visitLevel(member, record, level + 1);
-        }
-      }
-    }
-  };
-  visitLevel(definition, null, 0);
+  visitDefinition(definition, null);
+  visitMembers(definition, 0, visitDefinition);
 }
 
 function readMaterials(definition: IfcRecord | null): Material[] {

@@ -89,6 +89,8 @@ export class PropertyPool {
   /** By name id: the last pass of `removeOverridden` that met the name. */
   private readonly lastPasses: number[] = [];
   private pass = 0;
+  /** By the earlier set, which is a type's. Its elements often repeat the same merge. */
+  private readonly lastMerges = new Map<PooledSet, { laterSet: PooledSet; mergedSet: PooledSet }>();
 
   get nameCount(): number {
     return this.lastPasses.length;
@@ -159,9 +161,18 @@ export class PropertyPool {
   }
 
   private mergeSets(earlierSet: PooledSet, laterSet: PooledSet): PooledSet {
+    const lastMerge = this.lastMerges.get(earlierSet);
+    if (lastMerge?.laterSet === laterSet) return lastMerge.mergedSet;
     const { name, ownProperties, typeProperties } = earlierSet;
     const kind = earlierSet.kind === laterSet.kind ? laterSet.kind : 'property';
-    return this.internSet(name, kind, ownProperties.concat(laterSet.ownProperties), typeProperties);
+    const mergedSet = this.internSet(
+      name,
+      kind,
+      ownProperties.concat(laterSet.ownProperties),
+      typeProperties,
+    );
+    this.lastMerges.set(earlierSet, { laterSet, mergedSet });
+    return mergedSet;
   }
 
   private createName(text: string): PooledName {
