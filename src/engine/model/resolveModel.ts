@@ -1,4 +1,4 @@
-import { FieldReader } from '../step/fields/fieldReader';
+import { createColumnReader } from '../step/fields/columnReader';
 import type { IfcModel } from '../step/ifcModel';
 import { findCoveredWholes } from './auditFacts';
 import { findDuplicateGuidIds } from './duplicateGuids';
@@ -30,13 +30,6 @@ export interface ResolvedModel {
   cycleIds: number[];
 }
 
-function readNames(model: IfcModel, rows: Int32Array): (string | null)[] {
-  const names: (string | null)[] = [];
-  const reader = new FieldReader(model, { name: ['text', 'Name'] } as const);
-  reader.forEachRow(rows, ({ name }) => names.push(name));
-  return names;
-}
-
 export function resolveModel(model: IfcModel): ResolvedModel {
   // First, so that its large table is freed before the heap grows.
   const duplicateGuidIds = findDuplicateGuidIds(model);
@@ -46,7 +39,7 @@ export function resolveModel(model: IfcModel): ResolvedModel {
   const { emptySetIds } = setResolver;
   const nodes = buildEntityTree(model, structure, [...duplicateGuidIds, ...emptySetIds]);
   const rows = new Int32Array(nodes.map(({ row }) => row));
-  const names = readNames(model, rows);
+  const names = createColumnReader(model, 'IfcProduct', 'Name', 'text')(rows);
   const resolveMaterials = createMaterialResolver(model);
   const materialAssignments = nodes.map(({ id }) => resolveMaterials(id, typeIds.get(id) ?? null));
   return {

@@ -1,5 +1,5 @@
 import { AttributeReferences } from '../../step/attributeReferences';
-import { FieldReader } from '../../step/fields/fieldReader';
+import { createColumnReader } from '../../step/fields/columnReader';
 import { IdenticalRecords } from '../../step/identicalRecords';
 import type { FileClass, IfcModel } from '../../step/ifcModel';
 import type { IfcRecord } from '../../step/ifcRecord';
@@ -129,11 +129,12 @@ export class PropertySetResolver {
     const { model, pool, pooledIds } = this;
     const fileClass = model.classes.find(({ ifcClass }) => ifcClass.name === className);
     if (!fileClass) return;
-    const fields = { name: ['text', 'Name'] } as const;
+    const readNames = createColumnReader(model, className, 'Name', 'text');
     const memberReferences = new AttributeReferences(model, memberAttribute);
     let hasEmptySet = false;
     this.readOnce(fileClass, (rows) =>
-      new FieldReader(model, fields).forEachRow(rows, ({ name }, row) => {
+      readNames(rows).forEach((name, index) => {
+        const row = rows[index];
         const members = this.listMembers(memberReferences.ids, memberReferences.readRow(row));
         hasEmptySet ||= members.length === 0;
         pooledIds[row] = pool.internSet(name ?? '', kind, members, NO_PROPERTIES).id;

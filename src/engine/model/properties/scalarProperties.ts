@@ -1,9 +1,12 @@
 import type { IfcClass } from '../../schema/ifcClass';
-import { FieldReader } from '../../step/fields/fieldReader';
+import { createColumnReader } from '../../step/fields/columnReader';
 import type { IfcModel } from '../../step/ifcModel';
 import type { Property } from './property';
 import { SCALAR_PROPERTY_CLASSES } from './readProperties';
 import { getDeclaredTypeName, type ValueReader } from './valueReader';
+
+/** Few enough that the values of a group die young. */
+const GROUP_ROW_COUNT = 512;
 
 type PropertyRowsReader = (
   rows: Int32Array,
@@ -25,18 +28,24 @@ export function createScalarPropertyReader(
   if (!scalarClass || ifcClass.getAttributeIndex(scalarClass.attributeName) < 0) return null;
   const { kind, attributeName } = scalarClass;
   const declaredTypeName = getDeclaredTypeName(ifcClass, attributeName);
-  const reader = new FieldReader(model, {
-    name: ['text', 'Name'],
-    value: [kind === 'quantity' ? 'number' : 'typedValue', attributeName],
-    unit: ['referenceId', 'Unit'],
-  } as const);
-  return (rows, visitProperty) =>
-    reader.forEachRow(rows, ({ name, value, unit }, row) => {
-      if (value === null) return;
-      const item =
-        typeof value === 'number'
-          ? valueReader.createValue(value, declaredTypeName, unit)
-          : valueReader.createValue(value[1], value[0], unit);
-      visitProperty({ name: name ?? '', kind, isComplexMember: false, values: [item] }, row);
-    });
+  const valueKind = kind === 'quantity' ? 'number' : 'typedValue';
+  const readNames = createColumnReader(model, ifcClass.name, 'Name', 'text');
+  const readValues = createColumnReader(model, ifcClass.name, attributeName, valueKind);
+  const readUnitIds = createColumnReader(model, ifcClass.name, 'Unit', 'referenceId');
+  return (allRows, visitProperty) => {
+    for (let start = 0; start < allRows.length; start += GROUP_ROW_COUNT) {
+      const rows = allRows.subarray(start, start + GROUP_ROW_COUNT);
+      const names = readNames(rows);
+      const unitIds = readUnitIds(rows);
+      readValues(rows).forEach((value, index) => {
+        if (value === null) return;
+        const item =
+          typeof value === 'number'
+            ? valueReader.createValue(value, declaredTypeName, unitIds[index])
+            : valueReader.createValue(value[1], value[0], unitIds[index]);
+        const name = names[index] ?? '';
+        visitProperty({ name, kind, isComplexMember: false, values: [item] }, rows[index]);
+      });
+    }
+  };
 }

@@ -1,19 +1,36 @@
-import type { FieldValues } from '../../step/fields/fields';
+import { createColumnReader } from '../../step/fields/columnReader';
+import type { IfcModel } from '../../step/ifcModel';
 import { foldCase } from '../foldCase';
-import { PREDEFINED_TYPE_FIELDS, resolvePredefinedType } from '../predefinedType';
+import { createPredefinedTypeReader } from '../predefinedType';
 import { findWholeOfSameClass, type EntityNode } from '../structure/entityTree';
 import type { Row } from './rowBuffer';
 
-export const ENTITY_FIELDS = {
-  guid: ['text', 'GlobalId'],
-  ownerId: ['referenceId', 'OwnerHistory'],
-  description: ['text', 'Description'],
-  longName: ['text', 'LongName'],
-  tag: ['text', 'Tag'],
-  ...PREDEFINED_TYPE_FIELDS,
-} as const;
+/** The attributes of a group of entities. */
+export interface EntityColumns {
+  guids: (string | null)[];
+  ownerIds: (number | null)[];
+  descriptions: (string | null)[];
+  longNames: (string | null)[];
+  tags: (string | null)[];
+  predefinedTypes: (string | null)[];
+}
 
-export type EntityAttributes = FieldValues<typeof ENTITY_FIELDS>;
+export function createEntityReader(model: IfcModel): (rows: Int32Array) => EntityColumns {
+  const readGuids = createColumnReader(model, 'IfcProduct', 'GlobalId', 'text');
+  const readOwnerIds = createColumnReader(model, 'IfcProduct', 'OwnerHistory', 'referenceId');
+  const readDescriptions = createColumnReader(model, 'IfcProduct', 'Description', 'text');
+  const readLongNames = createColumnReader(model, 'IfcProduct', 'LongName', 'text');
+  const readTags = createColumnReader(model, 'IfcProduct', 'Tag', 'text');
+  const readPredefinedTypes = createPredefinedTypeReader(model, 'IfcProduct');
+  return (rows) => ({
+    guids: readGuids(rows),
+    ownerIds: readOwnerIds(rows),
+    descriptions: readDescriptions(rows),
+    longNames: readLongNames(rows),
+    tags: readTags(rows),
+    predefinedTypes: readPredefinedTypes(rows),
+  });
+}
 
 export interface EntityType {
   id: number;
@@ -21,7 +38,7 @@ export interface EntityType {
   predefinedType: string | null;
 }
 
-/** What an entity's row holds beside its own attributes and its place in the hierarchy. */
+/** What an entity's row holds beside its own attributes and its position in the hierarchy. */
 interface EntityFacts {
   name: string | null;
   hasOwner: boolean;
@@ -36,14 +53,17 @@ interface EntityFacts {
   isEmptySet: boolean;
 }
 
-/** Creates a row of the `entities` table. */
+/** Creates a row of the `entities` table. `index` is the node's in `columns`. */
 export function createEntityRow(
   node: EntityNode,
-  attributes: EntityAttributes,
+  columns: EntityColumns,
+  index: number,
   facts: EntityFacts,
 ): Row {
   const { traits } = node;
-  const { guid, description, longName, tag } = attributes;
+  const guid = columns.guids[index];
+  const longName = columns.longNames[index];
+  const tag = columns.tags[index];
   const { name } = facts;
   return [
     node.id,
@@ -70,8 +90,8 @@ export function createEntityRow(
     name,
     longName,
     tag,
-    description,
-    resolvePredefinedType(attributes) ?? facts.type?.predefinedType ?? null,
+    columns.descriptions[index],
+    columns.predefinedTypes[index] ?? facts.type?.predefinedType ?? null,
     facts.type?.id ?? null,
     facts.type?.name ?? null,
     facts.elevation,

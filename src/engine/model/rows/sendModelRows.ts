@@ -1,15 +1,15 @@
-import { FieldReader } from '../../step/fields/fieldReader';
+import { createColumnReader } from '../../step/fields/columnReader';
 import type { IfcModel } from '../../step/ifcModel';
 import type { JobContext } from '../../worker/jobContext';
 import { createClassificationResolver } from '../classifications';
-import { PREDEFINED_TYPE_FIELDS, resolvePredefinedType } from '../predefinedType';
+import { createPredefinedTypeReader } from '../predefinedType';
 import type { ElementQuantities } from '../quantities';
 import type { ResolvedModel } from '../resolveModel';
 import type { EntityNode } from '../structure/entityTree';
 import {
+  createEntityReader,
   createEntityRow,
-  ENTITY_FIELDS,
-  type EntityAttributes,
+  type EntityColumns,
   type EntityType,
 } from './entityRow';
 import { createModelRows } from './modelTables';
@@ -17,16 +17,19 @@ import { PropertyRowWriter } from './propertyRowWriter';
 import { writeQuantityRows } from './quantityRows';
 import { RowBuffer } from './rowBuffer';
 
-const TYPE_FIELDS = { name: ['text', 'Name'], ...PREDEFINED_TYPE_FIELDS } as const;
 /** Full batches are sent after this many entities. */
 const ENTITY_GROUP_LENGTH = 256;
 
 function readEntityTypes(model: IfcModel, typeIds: Set<number>): Map<number | null, EntityType> {
   const typesById = new Map<number | null, EntityType>();
-  const rows = [...typeIds].map((id) => model.findRowInMemory(id)).filter((row) => row >= 0);
-  new FieldReader(model, TYPE_FIELDS).forEachRow(new Int32Array(rows), (values, row) => {
+  const rows = new Int32Array(
+    [...typeIds].map((id) => model.findRowInMemory(id)).filter((row) => row >= 0),
+  );
+  const names = createColumnReader(model, 'IfcTypeObject', 'Name', 'text')(rows);
+  const predefinedTypes = createPredefinedTypeReader(model, 'IfcTypeObject')(rows);
+  rows.forEach((row, index) => {
     const id = model.index.ids[row];
-    typesById.set(id, { id, name: values.name, predefinedType: resolvePredefinedType(values) });
+    typesById.set(id, { id, name: names[index], predefinedType: predefinedTypes[index] });
   });
   return typesById;
 }
@@ -45,10 +48,8 @@ export async function sendModelRows(
   const buffer = new RowBuffer(context, rows);
   const propertyWriter = new PropertyRowWriter(rows, setResolver.pool);
   const quantitiesByNode = new Map<EntityNode, ElementQuantities>();
-  let writtenCount = 0;
 
-  function writeEntity(attributes: EntityAttributes): void {
-    const nodeIndex = writtenCount++;
+  function writeEntity(nodeIndex: number, columns: EntityColumns, columnIndex: number): void {
     const node = nodes[nodeIndex];
     const { id } = node;
     const typeId = typeIds.get(id) ?? null;
@@ -72,9 +73,10 @@ export async function sendModelRows(
       rows.entity_classifications.push([id, position, system, code, name, isInherited ? 1 : 0]);
     }
 
-    const entityRow = createEntityRow(node, attributes, {
+    const ownerId = columns.ownerIds[columnIndex];
+    const entityRow = createEntityRow(node, columns, columnIndex, {
       name: resolvedModel.names[nodeIndex],
-      hasOwner: attributes.ownerId !== null && model.hasRecord(attributes.ownerId),
+      hasOwner: ownerId !== null && model.hasRecord(ownerId),
       type: typesById.get(typeId) ?? null,
       sortRank: resolvedModel.sortRanks[nodeIndex],
       elevation: elevationsByStorey.get(id) ?? null,
@@ -88,12 +90,13 @@ export async function sendModelRows(
     rows.entities.push(entityRow);
   }
 
-  const entityReader = new FieldReader(model, ENTITY_FIELDS);
-  for (let index = 0; index < nodes.length; index += ENTITY_GROUP_LENGTH) {
-    const recordRows = resolvedModel.rows.subarray(index, index + ENTITY_GROUP_LENGTH);
-    entityReader.forEachRow(recordRows, writeEntity);
+  const readEntityColumns = createEntityReader(model);
+  for (let start = 0; start < nodes.length; start += ENTITY_GROUP_LENGTH) {
+    const end = Math.min(start + ENTITY_GROUP_LENGTH, nodes.length);
+    const columns = readEntityColumns(resolvedModel.rows.subarray(start, end));
+    for (let index = start; index < end; index++) writeEntity(index, columns, index - start);
     await buffer.sendFullBatches();
-    onProgress(writtenCount / nodes.length);
+    onProgress(end / nodes.length);
   }
   const measuredNodes = [...quantitiesByNode.keys()];
   for (let index = 0; index < measuredNodes.length; index++) {

@@ -105,6 +105,7 @@ const UNSET_RULE: Rule = ['$*', 'skip0', 'null'];
 export const RULES_BY_STATE: Record<string, Rule[]> = {
   ...createSkipRules(0),
   rejectAny: [],
+  absent: [[ANY, 'accept', 'null']],
 
   text: [[WHITESPACE, 'text'], UNSET_RULE, ["'", 'textString', '"']],
   ...createStringRules('text', createEndRules('"')),

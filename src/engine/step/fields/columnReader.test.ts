@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createMutationArbitrary, PROPERTY_TEST_OPTIONS } from '../../testing/byteArbitraries';
 import { createModel } from '../../testing/stepFixtures';
 import type { IfcModel } from '../ifcModel';
-import { FieldReader } from './fieldReader';
+import { createColumnReader } from './columnReader';
 import { FIELD_GETTERS } from './fields';
 
 // prettier-ignore
@@ -18,21 +18,12 @@ const VALUES = [
 const KINDS = Object.keys(FIELD_GETTERS) as (keyof typeof FIELD_GETTERS)[];
 
 function expectSameAsGetters(model: IfcModel, kind: (typeof KINDS)[number]): void {
-  const values: unknown[] = [];
-  const fields = {
-    name: [kind, 'Name'],
-    type: [kind, 'ObjectType'],
-    absent: [kind, 'Radius'],
-  } as const;
-  new FieldReader(model, fields).forEachRow(model.listRows('IfcWall'), (item) => values.push(item));
-  const getValue = FIELD_GETTERS[kind];
-  expect(values).toEqual(
-    model.listRecords('IfcWall').map((wall) => ({
-      name: getValue(wall, 'Name'),
-      type: getValue(wall, 'ObjectType'),
-      absent: getValue(wall, 'Radius'),
-    })),
-  );
+  for (const attributeName of ['Name', 'ObjectType', 'Radius']) {
+    const readColumn = createColumnReader(model, 'IfcWall', attributeName, kind);
+    expect(readColumn(model.listRows('IfcElement'))).toEqual(
+      model.listRecords('IfcElement').map((element) => FIELD_GETTERS[kind](element, attributeName)),
+    );
+  }
 }
 
 describe.each(KINDS)('a field of kind %s reads as its getter does', (kind) => {
@@ -48,6 +39,15 @@ describe.each(KINDS)('a field of kind %s reads as its getter does', (kind) => {
       createModel(['#1=IFCWALL();', "#2=IFCWALL($,$,'a');", '#3=IFCWALL($,$,1);']),
       kind,
     );
+  });
+
+  it('in thousands of records, some of another class', () => {
+    const lines = Array.from(
+      { length: 2500 },
+      (_, index) =>
+        `#${index + 1}=${index % 7 ? 'IFCWALL' : 'IFCDOOR'}($,$,${VALUES[index % VALUES.length]},$,$);`,
+    );
+    expectSameAsGetters(createModel(lines), kind);
   });
 
   it('in very long records', () => {
