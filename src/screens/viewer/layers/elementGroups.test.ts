@@ -19,6 +19,11 @@ test('the walls of two models are one row', () => {
   expect(buildElementGroups(groups, 'type', false)).toMatchObject([{ label: 'Walls', count: 3 }]);
 });
 
+test('ratings with equal counts are in alphabetical order', () => {
+  const groups = [createGroup('EI60'), createGroup('EI30')];
+  expect(listLabels(groups, 'property')).toEqual(['EI30', 'EI60']);
+});
+
 test('storeys run from the top down, and elements outside them come last', () => {
   const groups = [
     createGroup(null),

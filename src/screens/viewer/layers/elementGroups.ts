@@ -62,6 +62,15 @@ function getScaleColor(index: number, count: number): string {
   return SCALE_COLORS[Math.round((index * (SCALE_COLORS.length - 1)) / Math.max(count - 1, 1))];
 }
 
+function compareElevations(a: ValueGroup, b: ValueGroup): number {
+  return (b.magnitude ?? 0) - (a.magnitude ?? 0);
+}
+
+/** The key breaks a tie, so that a value's colour does not depend on the order of the rows. */
+function compareCounts(a: ValueGroup, b: ValueGroup): number {
+  return countMembers(b) - countMembers(a) || (a.key < b.key ? -1 : 1);
+}
+
 /** Storeys run from the top down, numbers upwards, and anything else by its count of elements. */
 export function buildElementGroups(
   groups: readonly ShapeGroup[],
@@ -70,14 +79,14 @@ export function buildElementGroups(
 ): ElementGroup[] {
   const valued = groups.filter(({ value }) => value !== null);
   const isNumeric = valued.every(({ value }) => typeof value === 'number');
-  const getRank = (group: ValueGroup): number =>
-    kind === 'storey' ? (group.magnitude ?? 0) : countMembers(group);
   const sorted = isNumeric
     ? listRanges(
         valued.sort((a, b) => (a.magnitude ?? 0) - (b.magnitude ?? 0)),
         isMetric,
       )
-    : mergeByLabel(valued, kind, isMetric).sort((a, b) => getRank(b) - getRank(a));
+    : mergeByLabel(valued, kind, isMetric).sort(
+        kind === 'storey' ? compareElevations : compareCounts,
+      );
 
   const colored = sorted.map(({ key, label, members }, index) => {
     const color = isNumeric ? getScaleColor(index, sorted.length) : getCategoryColor(index);
