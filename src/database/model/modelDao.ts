@@ -5,16 +5,16 @@ import { selectCells, WITH_BATCH } from '../rowBatch';
 import type { ProgressListener, SqlDatabase, SqlValue } from '../sqlDatabase';
 
 /** A row holds a table's columns after `model_id`, in order. */
-const ROW_SELECTS: Record<ModelTableName, string> = {
-  entities: selectCells(30),
-  properties: selectCells(10),
-  property_names: selectCells(5),
-  property_sets: selectCells(4),
-  element_quantities: selectCells(10),
-  entity_materials: selectCells(5),
-  entity_classifications: selectCells(6),
-  set_properties: selectCells(2),
-  entity_property_sets: selectCells(2),
+const CELL_COUNTS: Record<ModelTableName, number> = {
+  entities: 30,
+  properties: 10,
+  property_names: 5,
+  property_sets: 4,
+  element_quantities: 10,
+  entity_materials: 5,
+  entity_classifications: 6,
+  set_properties: 2,
+  entity_property_sets: 2,
 };
 
 /** Inserts one batch that the `openModel` job sent. Only SQLite parses `rowsJson`. */
@@ -24,8 +24,8 @@ export async function insertModelRows(
   tableName: string,
   rowsJson: string,
 ): Promise<void> {
-  if (!(tableName in ROW_SELECTS)) throw new Error(`tableName "${tableName}" is not a model table`);
-  const select = ROW_SELECTS[tableName as ModelTableName];
+  if (!(tableName in CELL_COUNTS)) throw new Error(`tableName "${tableName}" is not a model table`);
+  const select = selectCells(CELL_COUNTS[tableName as ModelTableName]);
   await cache.runAsync(`INSERT INTO ${tableName} ${WITH_BATCH} ${select}`, [
     Number(modelId),
     rowsJson,

@@ -1,6 +1,8 @@
 import { foldCase } from '../../engine/model/foldCase';
+import type { PropertyValueType } from '../../engine/model/rows/modelTables';
 import { parseIdList } from '../entity-set/parseIdList';
-import type { SqlDatabase } from '../sqlDatabase';
+import { decodePropertyValue } from '../model/modelDao';
+import type { SqlDatabase, SqlValue } from '../sqlDatabase';
 import { listIds } from './viewerDao';
 
 export type Grouping =
@@ -19,8 +21,9 @@ export interface ShapeGroup {
   ids: number[];
 }
 
-interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'ids'> {
-  valueType: string | null;
+interface ShapeGroupRow extends Omit<ShapeGroup, 'modelId' | 'value' | 'ids'> {
+  value: SqlValue;
+  valueType: PropertyValueType | null;
   idList: string | null;
 }
 
@@ -80,7 +83,7 @@ async function listValueGroups(
   return rows.map(({ valueType, value, idList, ...group }) => ({
     ...group,
     modelId,
-    value: valueType === 'boolean' ? value === 1 : value,
+    value: valueType ? decodePropertyValue(valueType, value) : value,
     ids: parseIdList(idList),
   }));
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { RecordStore } from './recordStore';
+import { Page, RecordStore } from './recordStore';
 
 describe('a record store', () => {
   it.each([
@@ -13,7 +13,7 @@ describe('a record store', () => {
       const addresses = [store.addRange(windowBytes, 4, 7), store.addRange(windowBytes, 12, 15)];
       store.finishSegment(windowBytes);
       const texts = addresses.map((address) =>
-        new TextDecoder().decode(store.getPage(address).subarray(store.getPosition(address))),
+        new TextDecoder().decode(store.getPage(address).subarray(address & Page.PositionMask)),
       );
       expect(texts).toEqual(expectedTexts);
     },

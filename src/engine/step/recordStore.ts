@@ -62,10 +62,6 @@ export class RecordStore {
     return this.pages[address >>> Page.Bits];
   }
 
-  getPosition(address: number): number {
-    return address & Page.PositionMask;
-  }
-
   private allocateSegment(length: number): Uint8Array {
     if (length > this.freeBytes.length) {
       const allocationLength = Math.max(length, this.minAllocationLength);
